@@ -1,0 +1,151 @@
+"""Production settings. docs/self-hosting.md describes each environment variable."""
+
+from datetime import timedelta
+from typing import Any
+
+from config.environment import (
+    SERVER_DIRECTORY,
+    env,
+    read_allowed_hosts,
+    read_boolean,
+    read_database,
+    read_positive_integer,
+    read_secret_key,
+    read_url,
+)
+
+MEBIBYTE = 1024 * 1024
+
+# Application
+
+DEBUG = False
+SECRET_KEY = read_secret_key()
+ALLOWED_HOSTS = read_allowed_hosts()
+ROOT_URLCONF = "config.urls"
+USE_I18N = False
+TIME_ZONE = "UTC"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+INSTALLED_APPS = [
+    "drf_spectacular",
+    "core",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+APPEND_SLASH = False
+
+# Transport security
+
+SECURE_SSL_REDIRECT = read_boolean("REQUIRE_HTTPS", default=True)
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = int(timedelta(days=365).total_seconds())
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
+
+# Limits that the operator chooses. The protocol's fixed limits are in core/limits.py.
+
+MAX_KEY_COUNT = read_positive_integer("MAX_KEY_COUNT", default=20)
+MAX_STORAGE_BYTES_PER_KEY = read_positive_integer("MAX_STORAGE_MB_PER_KEY", default=4096) * MEBIBYTE
+KEY_REQUESTS_PER_MINUTE = read_positive_integer("KEY_REQUESTS_PER_MINUTE", default=1200)
+ANONYMOUS_REQUESTS_PER_MINUTE = read_positive_integer("ANONYMOUS_REQUESTS_PER_MINUTE", default=30)
+DELETED_MEDIA_RETENTION = timedelta(
+    days=read_positive_integer("DELETED_MEDIA_RETENTION_DAYS", default=30)
+)
+
+# PostgreSQL
+
+DATABASES = {"default": read_database()}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": read_positive_integer("DATABASE_POOL_SIZE", default=10),
+    # Below the app's 15 s request timeout, so that the app receives the 503.
+    "timeout": read_positive_integer("DATABASE_TIMEOUT_SECONDS", default=10),
+}
+
+# Redis. Without it, one process holds the channel layer and the rate counters, and runs the tasks.
+
+REDIS_URL = read_url("REDIS_URL", schemes=("redis", "rediss"))
+CHANNEL_LAYERS: dict[str, dict[str, Any]]
+if REDIS_URL:
+    CACHES = {
+        "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
+    }
+    CHANNEL_LAYERS = {
+        "default": {
+            "BACKEND": "channels_redis.core.RedisChannelLayer",
+            "CONFIG": {"hosts": [REDIS_URL]},
+        }
+    }
+else:
+    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_TASK_ALWAYS_EAGER = REDIS_URL is None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+
+# Media storage
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(SERVER_DIRECTORY / "var" / "media"))
+S3_BUCKET = env.str("S3_BUCKET", default="")
+STORAGES: dict[str, dict[str, Any]]
+if S3_BUCKET:
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {
+                "bucket_name": S3_BUCKET,
+                "endpoint_url": read_url("S3_ENDPOINT_URL", schemes=("https", "http")),
+            },
+        }
+    }
+else:
+    STORAGES = {
+        "default": {
+            "BACKEND": "django.core.files.storage.FileSystemStorage",
+            "OPTIONS": {"file_permissions_mode": 0o600, "directory_permissions_mode": 0o700},
+        }
+    }
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "UNAUTHENTICATED_USER": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Straight Time server",
+    "DESCRIPTION": "The sync relay and per diem file server. See docs/sync-protocol.md.",
+    "VERSION": "1",
+    "OAS_VERSION": "3.1.0",
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "core.logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        # Replaces Django's default handler, which mails request data to administrators.
+        "django": {"handlers": [], "level": "WARNING"},
+        "uvicorn": {"handlers": [], "propagate": True},
+        # Access lines hold client addresses and record ids.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+    },
+}
