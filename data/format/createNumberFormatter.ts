@@ -1,0 +1,77 @@
+import { getMinorUnitDigits, getRateDigits } from '../money/currencies';
+import { formatDecimal } from './decimal';
+import type { DecimalSeparator } from './decimal';
+import type { Amount, Rate } from '../../models/money';
+
+export type NumberFormatter = {
+  currency: string;
+  currencySymbol: string;
+  decimalSeparator: DecimalSeparator;
+  /** `$1,121.25` */
+  formatAmount: (amount: Amount) => string;
+  /** `$46,000`: rounded to whole units, for headlines and chart axes. */
+  formatWholeAmount: (amount: Amount) => string;
+  /** `$650.00`, `$0.765` */
+  formatRate: (rate: Rate) => string;
+  /** `$650`, `$97.50` */
+  formatShortRate: (rate: Rate) => string;
+  /** `1,204.5`, for an integer with `scale` implied decimal digits. */
+  formatNumber: (value: number, scale?: number) => string;
+  /** The text that a number field starts with; `parseDecimal` reads it back. */
+  formatInput: (value: number, scale: number) => string;
+  formatAmountInput: (amount: Amount) => string;
+  formatRateInput: (rate: Rate) => string;
+};
+
+export function createNumberFormatter(
+  languageTag: string,
+  currency: string,
+): NumberFormatter {
+  const amountDigits = getMinorUnitDigits(currency);
+  const rateDigits = getRateDigits(currency);
+  const createCurrencyFormat = (minimum: number, maximum: number) =>
+    new Intl.NumberFormat(languageTag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: minimum,
+      maximumFractionDigits: maximum,
+    });
+  const exactFormat = createCurrencyFormat(amountDigits, rateDigits);
+  const wholeFormat = createCurrencyFormat(0, 0);
+  const numberFormat = new Intl.NumberFormat(languageTag, {
+    maximumFractionDigits: 6,
+  });
+  const decimalSeparator = numberFormat.format(1.5).includes(',') ? ',' : '.';
+
+  const formatRate = (rate: Rate) =>
+    exactFormat.format(rate / 10 ** rateDigits);
+  const formatMoneyInput = (value: number, scale: number) =>
+    formatDecimal(
+      value,
+      scale,
+      value % 10 ** scale === 0 ? 0 : amountDigits,
+    ).replace('.', decimalSeparator);
+
+  return {
+    currency,
+    currencySymbol: wholeFormat
+      .format(0)
+      .replace(numberFormat.format(0), '')
+      .trim(),
+    decimalSeparator,
+    formatAmount: amount => exactFormat.format(amount / 10 ** amountDigits),
+    formatWholeAmount: amount =>
+      wholeFormat.format(amount / 10 ** amountDigits),
+    formatRate,
+    formatShortRate: rate =>
+      rate % 10 ** rateDigits === 0
+        ? wholeFormat.format(rate / 10 ** rateDigits)
+        : formatRate(rate),
+    formatNumber: (value, scale = 0) =>
+      numberFormat.format(value / 10 ** scale),
+    formatInput: (value, scale) =>
+      formatDecimal(value, scale).replace('.', decimalSeparator),
+    formatAmountInput: amount => formatMoneyInput(amount, amountDigits),
+    formatRateInput: rate => formatMoneyInput(rate, rateDigits),
+  };
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { calendarDateSchema } from '../time';
+
+export const dayTypeSchema = z.enum([
+  'travel',
+  'half',
+  'sixthDay',
+  'seventhDay',
+  'holiday',
+]);
+
+/** Choices for one project's work date. The id is `<projectId>:<workDate>`. */
+export const workDaySchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  workDate: calendarDateSchema,
+  dayType: dayTypeSchema.nullable().default(null),
+  isTurnaroundWaived: z.boolean().default(false),
+  isMealPenaltyWaived: z.boolean().default(false),
+  isKitFeeWaived: z.boolean().default(false),
+});
+export type WorkDay = z.infer<typeof workDaySchema>;
