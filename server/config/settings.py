@@ -13,8 +13,7 @@ from config.environment import (
     read_secret_key,
     read_url,
 )
-
-MEBIBYTE = 1024 * 1024
+from core.limits import MEBIBYTE
 
 # Application
 
@@ -27,8 +26,13 @@ TIME_ZONE = "UTC"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 INSTALLED_APPS = [
+    "django.contrib.postgres",
     "drf_spectacular",
     "core",
+    "keys",
+    "sync",
+    "timers",
+    "media",
 ]
 
 MIDDLEWARE = [
@@ -51,9 +55,14 @@ CSRF_COOKIE_SECURE = True
 # Limits that the operator chooses. The protocol's fixed limits are in core/limits.py.
 
 MAX_KEY_COUNT = read_positive_integer("MAX_KEY_COUNT", default=20)
-MAX_STORAGE_BYTES_PER_KEY = read_positive_integer("MAX_STORAGE_MB_PER_KEY", default=4096) * MEBIBYTE
+# Separate quotas, so that a full media store never blocks a time entry.
+MAX_RECORD_BYTES_PER_KEY = read_positive_integer("MAX_RECORD_MB_PER_KEY", default=512) * MEBIBYTE
+MAX_MEDIA_BYTES_PER_KEY = read_positive_integer("MAX_MEDIA_MB_PER_KEY", default=4096) * MEBIBYTE
 KEY_REQUESTS_PER_MINUTE = read_positive_integer("KEY_REQUESTS_PER_MINUTE", default=1200)
 ANONYMOUS_REQUESTS_PER_MINUTE = read_positive_integer("ANONYMOUS_REQUESTS_PER_MINUTE", default=30)
+SIGNAL_SUBSCRIPTION_TIMEOUT_SECONDS = read_positive_integer(
+    "SIGNAL_SUBSCRIPTION_TIMEOUT_SECONDS", default=10
+)
 DELETED_MEDIA_RETENTION = timedelta(
     days=read_positive_integer("DELETED_MEDIA_RETENTION_DAYS", default=30)
 )
@@ -90,6 +99,12 @@ CELERY_BROKER_URL = REDIS_URL or "memory://"
 CELERY_TASK_ALWAYS_EAGER = REDIS_URL is None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE = {
+    "remove-deleted-media": {
+        "task": "media.tasks.remove_deleted_media",
+        "schedule": timedelta(days=1),
+    }
+}
 
 # Media storage
 
@@ -117,8 +132,17 @@ else:
 # API
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": [],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["keys.authentication.SyncKeyAuthentication"],
+    # The authentication class refuses a request without a key, and a key may do everything.
+    "DEFAULT_PERMISSION_CLASSES": [],
+    "DEFAULT_THROTTLE_CLASSES": ["keys.throttling.KeyThrottle"],
+    # uvicorn resolves X-Forwarded-For, and only from a trusted proxy.
+    "NUM_PROXIES": 0,
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["core.renderers.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.negotiation.IgnoreAcceptNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "UNAUTHENTICATED_USER": None,
 }
@@ -128,6 +152,9 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "The sync relay and per diem file server. See docs/sync-protocol.md.",
     "VERSION": "1",
     "OAS_VERSION": "3.1.0",
+    # Inlines each enum, and so drops the generated names.
+    "POSTPROCESSING_HOOKS": [],
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
 
 LOGGING = {

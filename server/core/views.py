@@ -5,15 +5,19 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from core.serializers import ErrorSerializer
+
 
 class HealthView(APIView):
     authentication_classes = ()
-    permission_classes = ()
     throttle_classes = ()
 
     @extend_schema(
         operation_id="getHealth",
-        responses=inline_serializer("Health", {"status": serializers.CharField()}),
+        responses={
+            200: inline_serializer("Health", {"status": serializers.CharField()}),
+            "default": ErrorSerializer,
+        },
     )
     def get(self, request: Request) -> Response:
         """Answers 200 while the server can reach its database."""

@@ -1,0 +1,19 @@
+from django.db import transaction
+
+from keys.services import lock_key
+from media.tasks import remove_deleted_media
+from sync.signals import send_change_signal
+
+
+def delete_key(*, key_id: int) -> None:
+    """Deletes everything stored under the key. A task removes the media files."""
+    with lock_key(key_id=key_id) as key:
+        key.records.all().delete()
+        key.pushes.all().delete()
+        key.timers.all().delete()
+        key.is_deleted = True
+        key.device_ids = []
+        key.sequence, key.token, key.record_bytes = 0, "", 0
+        send_change_signal(key_id=key_id, device_id=None)
+        # If the broker is down, the daily run of the task removes the files.
+        transaction.on_commit(lambda: remove_deleted_media.delay(), robust=True)

@@ -1,0 +1,23 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+
+class SyncKey(models.Model):
+    """One user's data set. Its row lock serializes every write under the key.
+
+    The row outlives a deletion, so that a device can tell a deleted key from one that a
+    restored dump lacks.
+    """
+
+    digest = models.CharField(max_length=64, unique=True)
+    is_deleted = models.BooleanField(default=False)
+    device_ids = ArrayField(models.CharField(max_length=36), default=list)
+    # The checkpoint of the latest push.
+    sequence = models.BigIntegerField(default=0)
+    token = models.CharField(max_length=16, default="")
+    record_bytes = models.BigIntegerField(default=0)
+    media_bytes = models.BigIntegerField(default=0)
+
+
+class RegistrationLock(models.Model):
+    """A single row whose lock keeps concurrent registrations within MAX_KEY_COUNT."""

@@ -1,0 +1,76 @@
+import django.db.models.deletion
+from django.db import migrations, models
+
+
+class Migration(migrations.Migration):
+    initial = True
+
+    dependencies = [
+        ("keys", "0001_initial"),
+    ]
+
+    operations = [
+        migrations.CreateModel(
+            name="Push",
+            fields=[
+                (
+                    "pk",
+                    models.CompositePrimaryKey(
+                        "key",
+                        "last_sequence",
+                        blank=True,
+                        editable=False,
+                        primary_key=True,
+                        serialize=False,
+                    ),
+                ),
+                ("last_sequence", models.BigIntegerField()),
+                ("token", models.CharField(max_length=16)),
+                (
+                    "key",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="pushes",
+                        to="keys.synckey",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
+            name="Record",
+            fields=[
+                (
+                    "pk",
+                    models.CompositePrimaryKey(
+                        "key",
+                        "record_id",
+                        "collection",
+                        blank=True,
+                        editable=False,
+                        primary_key=True,
+                        serialize=False,
+                    ),
+                ),
+                ("record_id", models.TextField(db_collation="C")),
+                ("collection", models.TextField(db_collation="C")),
+                ("sequence", models.BigIntegerField()),
+                ("device_id", models.TextField()),
+                ("document", models.TextField()),
+                ("size_bytes", models.IntegerField()),
+                ("deleted_since", models.DateTimeField(null=True)),
+                (
+                    "key",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="records",
+                        to="keys.synckey",
+                    ),
+                ),
+            ],
+            options={
+                "indexes": [models.Index(fields=["key", "sequence"], name="record_key_sequence")],
+            },
+        ),
+    ]

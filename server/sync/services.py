@@ -1,0 +1,158 @@
+import secrets
+from dataclasses import dataclass
+from typing import Any, TypedDict
+
+from django.utils import timezone
+
+from core.json_codec import decode_json
+from core.limits import MAX_RECORD_BYTES
+from core.server_time import get_server_time
+from keys.models import SyncKey
+from keys.services import add_device, lock_key, reserve_record_bytes
+from sync.checkpoints import Checkpoint, get_head, verify_checkpoints
+from sync.merge import Envelope, have_same_clocks, is_deleted, merge_envelopes
+from sync.models import Push, Record
+from sync.signals import send_change_signal
+from sync.validation import RejectionError, encode_envelope, parse_record
+
+TOKEN_BYTES = 8
+
+RecordName = tuple[str, str]
+
+
+class Rejection(TypedDict):
+    index: int
+    collection: str | None
+    id: str | None
+    code: str
+    message: str
+
+
+@dataclass(frozen=True)
+class PushResult:
+    cursor: Checkpoint
+    acknowledgement: Checkpoint
+    rejections: list[Rejection]
+
+
+def build_rejection(*, index: int, value: Any, error: RejectionError) -> Rejection:
+    source = value if isinstance(value, dict) else {}
+    collection, record_id = source.get("collection"), source.get("id")
+    return {
+        "index": index,
+        "collection": collection if isinstance(collection, str) else None,
+        "id": record_id if isinstance(record_id, str) else None,
+        "code": error.code,
+        "message": str(error),
+    }
+
+
+class PushBatch:
+    """Merges the records of one push in memory, then writes the changed rows in one statement."""
+
+    def __init__(
+        self, *, key: SyncKey, device_id: str, cursor: Checkpoint, record_ids: list[str]
+    ) -> None:
+        self.key = key
+        self.device_id = device_id
+        self.cursor = cursor
+        self.rows = {
+            (row.collection, row.record_id): row
+            for row in key.records.filter(record_id__in=record_ids)
+        }
+        self.changed_rows: dict[RecordName, Record] = {}
+        self.added_bytes = 0
+        self.new_row_count = 0
+        # Whether the device lacks part of a merged record, and so has to pull it.
+        self.has_unseen_merge = False
+
+    def add_record(self, record: Envelope) -> None:
+        row = self.rows.get((record["collection"], record["id"]))
+        if row is None:
+            self.stage_row(record, previous_row=None)
+            return
+
+        stored: Envelope = decode_json(row.document)
+        if have_same_clocks(stored, record):
+            return
+        # Also refused when the stored values win, so that the device can list what it lost.
+        if row.sequence > self.cursor.sequence and row.device_id != self.device_id:
+            raise RejectionError("stale", "another device changed the record after cursor; pull")
+        merged = merge_envelopes(stored, record)
+        if not have_same_clocks(merged, stored):
+            self.stage_row(merged, previous_row=row)
+            self.has_unseen_merge |= not have_same_clocks(merged, record)
+
+    def stage_row(self, record: Envelope, *, previous_row: Record | None) -> None:
+        document = encode_envelope(record, max_bytes=MAX_RECORD_BYTES)
+        self.key.sequence += 1
+        name = (record["collection"], record["id"])
+        self.rows[name] = self.changed_rows[name] = Record(
+            key_id=self.key.pk,
+            record_id=record["id"],
+            collection=record["collection"],
+            sequence=self.key.sequence,
+            device_id=self.device_id,
+            document=document.decode(),
+            size_bytes=len(document),
+            deleted_since=timezone.now() if is_deleted(record) else None,
+        )
+        self.added_bytes += len(document) - (previous_row.size_bytes if previous_row else 0)
+        self.new_row_count += previous_row is None
+
+    def save_changes(self) -> None:
+        if not self.changed_rows:
+            return
+        key = self.key
+        reserve_record_bytes(
+            key=key, document_bytes=self.added_bytes, new_row_count=self.new_row_count + 1
+        )
+        Record.objects.bulk_create(
+            self.changed_rows.values(),
+            update_conflicts=True,
+            unique_fields=["key", "record_id", "collection"],
+            update_fields=["sequence", "device_id", "document", "size_bytes", "deleted_since"],
+        )
+        key.token = secrets.token_hex(TOKEN_BYTES)
+        Push.objects.create(key=key, last_sequence=key.sequence, token=key.token)
+        send_change_signal(key_id=key.pk, device_id=self.device_id)
+
+
+def push_records(
+    *,
+    key_id: int,
+    device_id: str,
+    cursor: Checkpoint,
+    acknowledgement: Checkpoint,
+    values: list[Any],
+) -> PushResult:
+    server_time = get_server_time()
+    records: dict[int, Envelope] = {}
+    errors: dict[int, RejectionError] = {}
+    for index, value in enumerate(values):
+        try:
+            records[index] = parse_record(value, server_time=server_time)
+        except RejectionError as error:
+            errors[index] = error
+
+    with lock_key(key_id=key_id) as key:
+        verify_checkpoints(key=key, checkpoints={cursor, acknowledgement})
+        was_up_to_date = cursor == get_head(key)
+        add_device(key=key, device_id=device_id)
+        record_ids = [record["id"] for record in records.values()]
+        batch = PushBatch(key=key, device_id=device_id, cursor=cursor, record_ids=record_ids)
+        for index, record in records.items():
+            try:
+                batch.add_record(record)
+            except RejectionError as error:
+                errors[index] = error
+        batch.save_changes()
+
+    return PushResult(
+        cursor=get_head(key) if was_up_to_date and not batch.has_unseen_merge else cursor,
+        acknowledgement=get_head(key),
+        rejections=[
+            build_rejection(index=index, value=values[index], error=errors[index])
+            for index in sorted(errors)
+        ],
+    )

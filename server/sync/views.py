@@ -1,0 +1,75 @@
+import orjson
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from core.serializers import ErrorSerializer, validate_data
+from core.server_time import get_server_time
+from keys.authentication import get_request_key
+from sync.checkpoints import parse_checkpoint
+from sync.selectors import get_pull_page
+from sync.serializers import (
+    PullQuerySerializer,
+    PullResponseSerializer,
+    PushRequestSerializer,
+    PushResponseSerializer,
+)
+from sync.services import push_records
+from timers.selectors import get_running_timer_document
+
+
+class PushView(APIView):
+    @extend_schema(
+        operation_id="pushRecords",
+        request=PushRequestSerializer,
+        responses={200: PushResponseSerializer, "default": ErrorSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """Merges whole records into the stored ones, field by field."""
+        body = validate_data(PushRequestSerializer, request.data)
+        result = push_records(
+            key_id=get_request_key(request).pk,
+            device_id=body["deviceId"],
+            cursor=parse_checkpoint(body["cursor"]),
+            acknowledgement=parse_checkpoint(body["acknowledgement"]),
+            values=body["records"],
+        )
+        return Response(
+            {
+                "cursor": str(result.cursor),
+                "acknowledgement": str(result.acknowledgement),
+                "rejections": result.rejections,
+                "serverTime": get_server_time(),
+            }
+        )
+
+
+@method_decorator(gzip_page, name="dispatch")
+class PullView(APIView):
+    @extend_schema(
+        operation_id="pullRecords",
+        parameters=[PullQuerySerializer],
+        responses={200: PullResponseSerializer, "default": ErrorSerializer},
+    )
+    def get(self, request: Request) -> Response:
+        """Returns the next page of records changed after `since`, and the running timer."""
+        query = validate_data(PullQuerySerializer, request.query_params)
+        key = get_request_key(request)
+        page = get_pull_page(
+            key=key,
+            since=parse_checkpoint(query["since"]),
+            acknowledgement=parse_checkpoint(query["acknowledgement"]),
+            limit=query["limit"],
+        )
+        return Response(
+            {
+                "records": orjson.Fragment(f"[{','.join(page.documents)}]"),
+                "cursor": str(page.cursor),
+                "remainingCount": page.remaining_count,
+                "timer": orjson.Fragment(get_running_timer_document(key=key)),
+                "serverTime": get_server_time(),
+            }
+        )
