@@ -12,6 +12,8 @@ export const ERROR_TEXTS = {
   unexpected: 'Something went wrong. Your records are safe. Try again.',
   storageFull: 'This device is out of storage. Free some space and try again.',
   recordNotFound: 'This was deleted, here or on another device.',
+  currencyFixed:
+    'Your records are in {currency}, so the currency can’t change.',
   recordBilled:
     'This is on invoice {invoiceNumber}. Void or delete that invoice to change it.',
   ...PROJECT_ERROR_TEXTS,

@@ -1,0 +1,22 @@
+import { render, screen } from '@testing-library/react-native';
+import App from './App';
+import { createRuntime } from './createRuntime';
+import { createTestServices } from './test/createTestContext';
+import { renderApp } from './test/renderApp';
+
+test('shows the tabs once onboarding is done', async () => {
+  await renderApp();
+
+  expect(await screen.findByLabelText('Invoices tab')).toBeOnTheScreen();
+});
+
+test('shows the recovery screen with the cause when a migration fails', async () => {
+  const services = await createTestServices();
+  services.executeSql('create table outbox (id text)', []);
+
+  await render(
+    <App services={services} loadRuntime={() => createRuntime(services)} />,
+  );
+
+  expect(await screen.findByText(/outbox/)).toBeOnTheScreen();
+});

@@ -1,0 +1,31 @@
+import { EXPENSE_LISTENERS } from './operations/expenses/expenseListeners';
+import { INVOICE_LISTENERS } from './operations/invoices/invoiceListeners';
+import { startListeners } from './operations/listeners';
+import { PERMISSIONS } from './operations/permissions';
+import { SYSTEM_LISTENERS } from './operations/system/systemListeners';
+import { TIME_LISTENERS } from './operations/time/timeListeners';
+import { TRANSFER_LISTENERS } from './operations/transfer/transferListeners';
+import { openDatabase } from './storage/database/openDatabase';
+import { createStore } from './store/createStore';
+import type { Services } from './models/services/services';
+import type { Context } from './operations/context';
+import type { RunningListeners } from './operations/listeners';
+import type { AppStore } from './store/createStore';
+
+export type Runtime = Context & RunningListeners & { store: AppStore };
+
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const database = await openDatabase(services);
+  const context = { database, services };
+  const store = createStore(context);
+  const listeners = startListeners(context, [
+    // The user may have been in the system settings.
+    { tableNames: [], run: () => database.changes.emit([PERMISSIONS]) },
+    ...TIME_LISTENERS,
+    ...SYSTEM_LISTENERS,
+    ...INVOICE_LISTENERS,
+    ...EXPENSE_LISTENERS,
+    ...TRANSFER_LISTENERS,
+  ]);
+  return { ...context, ...listeners, store };
+}

@@ -1,0 +1,3 @@
+import type { Context } from '../../operations/context';
+
+export async function addDemoExpenses(_context: Context): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Context } from '../../operations/context';
+
+export async function addDemoTaxRecords(_context: Context): Promise<void> {}

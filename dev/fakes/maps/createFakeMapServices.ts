@@ -1,0 +1,5 @@
+import type { FakeEnvironment } from '../core/createFakeCoreServices';
+
+export function createFakeMapServices(_environment: FakeEnvironment) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeEnvironment } from '../core/createFakeCoreServices';
+
+export function createFakeSyncServices(_environment: FakeEnvironment) {
+  return {};
+}

@@ -1,0 +1,10 @@
+import type { Runtime } from '../../createRuntime';
+import type { FakeServices } from '../fakes/createFakeServices';
+
+/* eslint-disable @typescript-eslint/consistent-type-definitions -- Only an interface extends Window. */
+declare global {
+  interface Window {
+    /** Lets browser tests and the console control the stand-ins. */
+    preview: { services: FakeServices; runtime: Runtime };
+  }
+}

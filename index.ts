@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import App from './App';
+import { createRuntime } from './createRuntime';
+import { createServices } from './services/createServices';
+import { registerTasks } from './tasks/registerTasks';
+import { memoizeAsync } from './utils/memoizeAsync';
+
+const services = createServices();
+const loadRuntime = memoizeAsync(() => createRuntime(services));
+
+preventAutoHideAsync().catch(services.logError);
+registerTasks(services, loadRuntime);
+registerRootComponent(() =>
+  createElement(App, { services, loadRuntime, onReady: hide }),
+);

@@ -1,0 +1,4 @@
+export type ExpenseRoutes = {
+  ExpenseEdit: { expenseId?: string; projectId?: string };
+  TripEdit: { tripId?: string; projectId?: string };
+};

@@ -1,0 +1,3 @@
+export type FinanceRoutes = {
+  TaxEstimate: { taxYear?: number };
+};

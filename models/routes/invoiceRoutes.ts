@@ -1,0 +1,6 @@
+export type InvoiceRoutes = {
+  InvoiceBuilder: { projectId?: string; clientId?: string; invoiceId?: string };
+  InvoiceDetail: { invoiceId: string };
+  InvoiceReminder: { invoiceId: string };
+  BusinessProfile: undefined;
+};

@@ -1,0 +1,3 @@
+export type PayRoutes = {
+  TimeCard: { projectId: string };
+};

@@ -1,0 +1,5 @@
+export type ProjectRoutes = {
+  ProjectEdit: { projectId?: string };
+  ClientEdit: { clientId?: string };
+  FlatItemEdit: { projectId: string; flatItemId?: string };
+};

@@ -1,0 +1,5 @@
+export type SyncRoutes = {
+  Sync: undefined;
+  SyncPairing: undefined;
+  ServerAddress: undefined;
+};

@@ -1,0 +1,4 @@
+export type TimeRoutes = {
+  ProjectDetail: { projectId: string };
+  EntryEdit: { projectId: string; entryId?: string };
+};

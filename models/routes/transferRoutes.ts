@@ -1,0 +1,5 @@
+export type TransferRoutes = {
+  Restore: undefined;
+  Import: undefined;
+  Unlock: undefined;
+};

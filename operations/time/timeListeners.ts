@@ -1,0 +1,3 @@
+import type { Listener } from '../listeners';
+
+export const TIME_LISTENERS: Listener[] = [];

@@ -1,0 +1,10 @@
+import type { Flow } from '../types';
+
+export const flows: Flow[] = [
+  {
+    name: 'startup',
+    data: 'fresh',
+    fault: 'migration',
+    run: (_page, capture) => capture('recovery'),
+  },
+];

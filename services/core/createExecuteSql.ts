@@ -1,0 +1,28 @@
+import { openDatabaseSync } from 'expo-sqlite';
+import type { ExecuteSql, SqlValue } from '../../models/services/coreServices';
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+function openConnection(): SQLiteDatabase {
+  const connection = openDatabaseSync('straight-time.db');
+  connection.execSync('pragma journal_mode = wal');
+  return connection;
+}
+
+export function createExecuteSql(): ExecuteSql {
+  // Opened on first use, so that a failure reaches the recovery screen.
+  let connection: SQLiteDatabase | null = null;
+  return (source, parameters) => {
+    connection ??= openConnection();
+    const statement = connection.prepareSync(source);
+    try {
+      const result = statement.executeForRawResultSync(parameters);
+      return {
+        columnNames: statement.getColumnNamesSync(),
+        rows: result.getAllSync() as SqlValue[][],
+        changeCount: result.changes,
+      };
+    } finally {
+      statement.finalizeSync();
+    }
+  };
+}

@@ -1,0 +1,5 @@
+import type { ExpenseServices } from '../../models/services/expenseServices';
+
+export function createExpenseServices(): ExpenseServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { InvoiceServices } from '../../models/services/invoiceServices';
+
+export function createInvoiceServices(): InvoiceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapServices } from '../../models/services/mapServices';
+
+export function createMapServices(): MapServices {
+  return {};
+}

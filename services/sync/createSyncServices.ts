@@ -1,0 +1,5 @@
+import type { SyncServices } from '../../models/services/syncServices';
+
+export function createSyncServices(): SyncServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemServices } from '../../models/services/systemServices';
+
+export function createSystemServices(): SystemServices {
+  return {};
+}

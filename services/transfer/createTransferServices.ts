@@ -1,0 +1,5 @@
+import type { TransferServices } from '../../models/services/transferServices';
+
+export function createTransferServices(): TransferServices {
+  return {};
+}

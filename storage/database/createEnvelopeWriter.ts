@@ -1,0 +1,88 @@
+import { getLatestClock, mergeEnvelopes } from '../../data/merge/envelopes';
+import { readRecord } from '../../data/merge/readRecord';
+import { isKnownCollection } from '../../models/collections';
+import { findEnvelope, findRecord } from '../records';
+import type { ChangeLog } from './createChangeLog';
+import type { ClockSource } from './createClockSource';
+import type { EnvelopeWriter, Reader } from './types';
+import type { Envelope } from '../../models/envelope';
+
+// These statements run once per record of an import or a first sync, where
+// building each with drizzle would cost more than running it.
+const PUT_ENVELOPE =
+  'insert or replace into "envelopes" (collection, id, envelope) values (?, ?, ?)';
+const QUEUE_RECORD = `insert into "outbox" (collection, id, queuedAt, baseClocks) values (?, ?, ?, ?)
+  on conflict do update set queuedAt = excluded.queuedAt`;
+
+/** The only code that writes envelopes, collection tables and outbox rows. */
+export function createEnvelopeWriter(
+  reader: Reader,
+  clockSource: ClockSource,
+  changeLog: ChangeLog,
+): EnvelopeWriter {
+  const { executeSql } = reader;
+
+  function updateCollectionTable(envelope: Envelope): void {
+    const { collection, id } = envelope;
+    if (!isKnownCollection(collection)) {
+      return;
+    }
+    const before = findRecord(reader, collection, id);
+    const after = readRecord(envelope);
+    if (after) {
+      executeSql(
+        `insert or replace into "${collection}" (id, record) values (?, ?)`,
+        [id, JSON.stringify(after)],
+      );
+    } else {
+      executeSql(`delete from "${collection}" where id = ?`, [id]);
+    }
+    changeLog.add(collection, id, { before, after });
+  }
+
+  function storeEnvelope(
+    envelope: Envelope,
+    previous: Envelope | null,
+    isQueued: boolean,
+  ): void {
+    const { collection, id } = envelope;
+    clockSource.observe(getLatestClock(envelope));
+    executeSql(PUT_ENVELOPE, [collection, id, JSON.stringify(envelope)]);
+    updateCollectionTable(envelope);
+    if (isQueued) {
+      const baseClocks =
+        previous &&
+        JSON.stringify({
+          updatedAt: previous.updatedAt,
+          fieldUpdatedAt: previous.fieldUpdatedAt,
+          deletedAt: previous.deletedAt,
+        });
+      const queuedAt = clockSource.createClock();
+      executeSql(QUEUE_RECORD, [collection, id, queuedAt, baseClocks]);
+    }
+  }
+
+  return {
+    createClock: clockSource.createClock,
+    putEnvelope: (envelope, { isQueued }) => {
+      const stored = findEnvelope(reader, envelope.collection, envelope.id);
+      storeEnvelope(envelope, stored, isQueued);
+    },
+    mergeEnvelope: (incoming, { isQueued }) => {
+      const stored = findEnvelope(reader, incoming.collection, incoming.id);
+      if (!stored) {
+        storeEnvelope(incoming, null, isQueued);
+        return true;
+      }
+      const merged = mergeEnvelopes(stored, incoming);
+      // Merging `stored` with itself gives it the key order of `merged`.
+      const isChanged =
+        JSON.stringify(merged) !==
+        JSON.stringify(mergeEnvelopes(stored, stored));
+      if (isChanged) {
+        storeEnvelope(merged, stored, isQueued);
+      }
+      return isChanged;
+    },
+  };
+}

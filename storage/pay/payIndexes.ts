@@ -1,0 +1,3 @@
+import type { DerivedIndex } from '../database/types';
+
+export const PAY_INDEXES: DerivedIndex[] = [];

@@ -1,0 +1,59 @@
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  createRecordColumns,
+  extractBoolean,
+  extractInteger,
+  extractText,
+} from './columns';
+import type { Amount } from '../../models/money';
+
+function getContentPaths(name: string): string[] {
+  return [`sent.content.${name}`, `draftContent.${name}`];
+}
+
+export const invoices = sqliteTable(
+  'invoices',
+  {
+    number: extractInteger('number').notNull(),
+    clientId: extractText(...getContentPaths('clientId')).notNull(),
+    issueDate: extractText(...getContentPaths('issueDate')).notNull(),
+    dueDate: extractText(...getContentPaths('dueDate')).notNull(),
+    salesTax: extractInteger(...getContentPaths('salesTax'))
+      .$type<Amount>()
+      .notNull(),
+    total: extractInteger(...getContentPaths('total'))
+      .$type<Amount>()
+      .notNull(),
+    sentAtMs: extractInteger('sent.sentAtMs'),
+    isVoid: extractBoolean('isVoid'),
+    ...createRecordColumns<'invoices'>(),
+  },
+  table => [
+    index('invoicesByNumber').on(table.number),
+    index('invoicesByIssueDate').on(table.issueDate, table.number),
+  ],
+);
+
+export const payments = sqliteTable(
+  'payments',
+  {
+    invoiceId: extractText('invoiceId').notNull(),
+    date: extractText('date').notNull(),
+    amount: extractInteger('amount').$type<Amount>().notNull(),
+    ...createRecordColumns<'payments'>(),
+  },
+  table => [
+    index('paymentsByInvoice').on(table.invoiceId),
+    index('paymentsByDate').on(table.date),
+  ],
+);
+
+/** Derived: the records that non-void invoices name. Two offline devices can bill one twice. */
+export const billedRecords = sqliteTable(
+  'billedRecords',
+  { recordId: text().notNull(), invoiceId: text().notNull() },
+  table => [
+    primaryKey({ columns: [table.recordId, table.invoiceId] }),
+    index('billedRecordsByInvoice').on(table.invoiceId),
+  ],
+);

@@ -1,0 +1,86 @@
+import { toFailure } from '../data/errors/AppError';
+import { toTags } from './api';
+import type { Failure } from '../data/errors/AppError';
+import type { Page } from '../models/page';
+import type { Context } from '../operations/context';
+
+const PAGE_SIZE = 50;
+
+type ThunkApi = { extra: unknown };
+type Outcome<Result> = { data: Result } | { error: Failure };
+
+async function runInContext<Result>(
+  { extra }: ThunkApi,
+  run: (context: Context) => Promise<Result> | Result,
+): Promise<Outcome<Result>> {
+  const context = extra as Context;
+  try {
+    // RTK Query rejects `undefined` as data.
+    return { data: ((await run(context)) ?? null) as Result };
+  } catch (error) {
+    const failure = toFailure(error);
+    if (failure.code === 'unexpected') {
+      context.services.logError(error);
+    }
+    return { error: failure };
+  }
+}
+
+/** A synchronous read. It runs again when a table that it has read changes. */
+export function defineQuery<Result, Argument = void>(
+  read: (context: Context, argument: Argument) => Result,
+) {
+  return {
+    queryFn: async (argument: Argument, thunkApi: ThunkApi) => {
+      const outcome = await runInContext(thunkApi, context =>
+        context.database.trackReads(() => read(context, argument)),
+      );
+      return 'error' in outcome
+        ? outcome
+        : { data: outcome.data.result, meta: outcome.data.tableNames };
+    },
+    providesTags: (
+      _result: unknown,
+      _error: unknown,
+      _argument: unknown,
+      meta: unknown,
+    ) => toTags((meta as string[] | undefined) ?? []),
+  };
+}
+
+/** A `defineQuery` for `build.infiniteQuery`, whose `read` returns one page of rows. */
+export function definePagedQuery<Row, Argument = void>(
+  read: (context: Context, argument: Argument, page: Page) => Row[],
+) {
+  return {
+    ...defineQuery(
+      (context, request: { queryArg: Argument; pageParam: number }) =>
+        read(context, request.queryArg, {
+          offset: request.pageParam,
+          limit: PAGE_SIZE,
+        }),
+    ),
+    infiniteQueryOptions: {
+      initialPageParam: 0,
+      getNextPageParam: (lastPage: Row[], _pages: Row[][], offset: number) =>
+        lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+    },
+  };
+}
+
+export function defineMutation<Result, Argument = void>(
+  operate: (context: Context, argument: Argument) => Promise<Result> | Result,
+) {
+  return {
+    queryFn: (argument: Argument, thunkApi: ThunkApi) =>
+      runInContext(thunkApi, context => operate(context, argument)),
+  };
+}
+
+/** A read that awaits the device, never the network. It runs again when one of `tableNames` changes. */
+export function defineAsyncQuery<Result, Argument = void>(
+  tableNames: string[],
+  read: (context: Context, argument: Argument) => Promise<Result>,
+) {
+  return { ...defineMutation(read), providesTags: toTags(tableNames) };
+}

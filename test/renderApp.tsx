@@ -1,0 +1,72 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../App';
+import { createRuntime } from '../createRuntime';
+import DialogHost from '../dev/fakes/ui/DialogHost';
+import { saveSettings } from '../operations/saveSettings';
+import { registerTasks } from '../tasks/registerTasks';
+import { createTestContext, saveRecords } from './createTestContext';
+import type { TestContext, TestRecords } from './createTestContext';
+import type { Runtime } from '../createRuntime';
+import type { Settings } from '../models/records/settings';
+
+const runningRuntimes: Runtime[] = [];
+
+afterEach(() => {
+  runningRuntimes.splice(0).forEach(runtime => runtime.stop());
+});
+
+export type TestRuntime = Runtime & TestContext;
+
+/** Starts a process on the device of `context`: listeners and tasks, but no screen. */
+export async function startRuntime({
+  services,
+}: TestContext): Promise<TestRuntime> {
+  const runtime = { ...(await createRuntime(services)), services };
+  runningRuntimes.push(runtime);
+  registerTasks(services, async () => runtime);
+  await runtime.waitUntilIdle();
+  return runtime;
+}
+
+type RenderOptions = {
+  records?: TestRecords;
+  /** Onboarding is done unless this says otherwise. */
+  settings?: Partial<Settings>;
+  /** Runs before the app starts. */
+  setUp?: (context: TestContext) => unknown;
+};
+
+/** Renders the whole app over real SQLite. */
+export async function renderApp({
+  records,
+  settings,
+  setUp,
+}: RenderOptions = {}): Promise<TestRuntime> {
+  const context = await createTestContext();
+  saveSettings(context, { isOnboarded: true, ...settings });
+  saveRecords(context.database, records ?? {});
+  await setUp?.(context);
+  const runtime = await startRuntime(context);
+  await render(
+    <>
+      <App services={runtime.services} loadRuntime={async () => runtime} />
+      <DialogHost services={runtime.services} />
+    </>,
+  );
+  return runtime;
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(
+  label: string | RegExp,
+  text: string,
+): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByLabelText(`${name} tab`));
+}
