@@ -210,6 +210,26 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /per-diem:
+    get:
+      operationId: getPerDiemRates
+      description: Returns the rate file that docs/per-diem-data.md describes.
+      tags:
+      - per-diem
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /sync/pull:
     get:
       operationId: pullRecords

@@ -1,6 +1,7 @@
 """Production settings. docs/self-hosting.md describes each environment variable."""
 
 from datetime import timedelta
+from pathlib import Path
 from typing import Any
 
 from config.environment import (
@@ -33,6 +34,7 @@ INSTALLED_APPS = [
     "sync",
     "timers",
     "media",
+    "perdiem",
 ]
 
 MIDDLEWARE = [
@@ -128,6 +130,14 @@ else:
             "OPTIONS": {"file_permissions_mode": 0o600, "directory_permissions_mode": 0o700},
         }
     }
+
+# Per diem rates. By default the server serves the file that the app bundles.
+
+PER_DIEM_FILE = Path(
+    env.str("PER_DIEM_FILE", default=str(SERVER_DIRECTORY.parent / "assets/perDiem/rates.json"))
+)
+GSA_API_KEY = env.str("GSA_API_KEY", default="")
+GSA_API_URL = "https://api.gsa.gov/travel/perdiem/v2"
 
 # API
 

@@ -4,6 +4,7 @@ from core import error_handlers
 from core.views import HealthView
 from keys.views import CurrentKeyView, KeyRegistrationView
 from media.views import MediaView, MissingMediaView
+from perdiem.views import RateFileView
 from sync.views import PullView, PushView
 from timers.views import TimerView
 
@@ -16,6 +17,7 @@ urlpatterns = [
     path("timer", TimerView.as_view()),
     path("media/missing", MissingMediaView.as_view()),
     path("media/<str:id>", MediaView.as_view()),
+    path("per-diem", RateFileView.as_view()),
 ]
 
 handler400 = error_handlers.handle_bad_request
