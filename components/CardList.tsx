@@ -1,0 +1,134 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createUseStyles } from '../context/createUseStyles';
+import { radius, size, spacing } from '../styles/metrics';
+import SectionHeader from './SectionHeader';
+import { SurfaceContext } from './SurfaceContext';
+import type { ReactNode } from 'react';
+import type { SectionHeaderProps } from './SectionHeader';
+
+const useStyles = createUseStyles(({ colors }) => ({
+  header: { gap: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  gap: { height: spacing.md },
+  sectionHeader: { paddingTop: spacing.sm },
+  // The padding keeps the row's divider inside the clipped cell.
+  cell: {
+    overflow: 'hidden',
+    paddingTop: size.divider,
+    backgroundColor: colors.card,
+  },
+  first: {
+    paddingTop: 0,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));
+
+export type CardListSection<Item> = Partial<SectionHeaderProps> & {
+  key: string;
+  items: readonly Item[];
+};
+
+type Cell<Item> =
+  | { type: 'header'; key: string; section: CardListSection<Item> }
+  | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+function listCells<Item>(
+  sections: readonly CardListSection<Item>[],
+  getKey: (item: Item) => string,
+): Cell<Item>[] {
+  return sections
+    .filter(section => section.items.length > 0)
+    .flatMap(section => [
+      { type: 'header' as const, key: section.key, section },
+      ...section.items.map((item, index) => ({
+        type: 'row' as const,
+        key: `${section.key}/${getKey(item)}`,
+        item,
+        isFirst: index === 0,
+        isLast: index === section.items.length - 1,
+      })),
+    ]);
+}
+
+type Props<Item> = {
+  sections: readonly CardListSection<Item>[];
+  getKey: (item: Item) => string;
+  /** Returns a `Row`, a `RowFrame` or a `SwipeableRow`. */
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown below `header` when no section has items. */
+  empty?: ReactNode;
+  onEndReached?: () => void;
+};
+
+/** A virtualized list that draws each section as a card. */
+export default function CardList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onEndReached,
+}: Props<Item>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const cells = useMemo(() => listCells(sections, getKey), [sections, getKey]);
+
+  const renderCell = (cell: Cell<Item>) => {
+    if (cell.type === 'row') {
+      return (
+        <SurfaceContext value="card">
+          <View
+            style={[
+              styles.cell,
+              cell.isFirst && styles.first,
+              cell.isLast && styles.last,
+            ]}
+          >
+            {renderItem(cell.item)}
+          </View>
+        </SurfaceContext>
+      );
+    }
+    const { title, trailing, action } = cell.section;
+    return title ? (
+      <View style={styles.sectionHeader}>
+        <SectionHeader title={title} trailing={trailing} action={action} />
+      </View>
+    ) : (
+      <View style={styles.gap} />
+    );
+  };
+
+  return (
+    <FlashList
+      data={cells}
+      keyExtractor={cell => cell.key}
+      getItemType={cell => cell.type}
+      renderItem={({ item }) => renderCell(item)}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={<View style={styles.footer}>{empty}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.md + insets.bottom,
+      }}
+      // A record inserted at the top must scroll into view, not stay above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import Stack from './Stack';
+import Text from './Text';
+import type { ReactNode } from 'react';
+
+type Props = { title: string; subtitle?: string; children?: ReactNode };
+
+export default function RowLabel({ title, subtitle, children }: Props) {
+  return (
+    <Stack gap="none" isFlexible>
+      <Text variant="rowTitle">{title}</Text>
+      {!!subtitle && (
+        <Text variant="secondary" color="muted">
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { createUseStyles } from '../context/createUseStyles';
+import { size, spacing } from '../styles/metrics';
+import ScreenFooter from './ScreenFooter';
+import SearchField from './SearchField';
+import StackHeader from './StackHeader';
+import { SurfaceContext } from './SurfaceContext';
+import TabHeader from './TabHeader';
+import type { ReactNode } from 'react';
+import type { SearchFieldProps } from './SearchField';
+import type { StackHeaderProps } from './StackHeader';
+
+const useStyles = createUseStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  background: { backgroundColor: colors.background },
+  card: { backgroundColor: colors.card },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  wideColumn: { maxWidth: size.wideColumn },
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+}));
+
+export type ScreenProps = Omit<StackHeaderProps, 'variant'> & {
+  /** `plain` has no header. */
+  variant: 'tab' | 'pushed' | 'modal' | 'plain';
+  /** `list` and `fixed` neither scroll nor pad; `fixed` spans the window. */
+  body?: 'scroll' | 'list' | 'fixed';
+  surface?: 'background' | 'card';
+  search?: SearchFieldProps;
+  /** Pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Widens the tablet column to fit two columns of cards. */
+  isWide?: boolean;
+  children?: ReactNode;
+};
+
+export default function Screen({
+  variant,
+  body = 'scroll',
+  surface = 'background',
+  title,
+  actions,
+  search,
+  footer,
+  isWide = false,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const bottomInset = footer || variant === 'tab' ? 0 : insets.bottom;
+
+  return (
+    // The native view measures its own insets, which have no top in a page sheet.
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[styles.fill, styles[surface]]}
+    >
+      <SurfaceContext value={surface}>
+        <View style={columnStyle}>
+          {variant === 'tab' && (
+            <TabHeader title={title} actions={actions} search={search} />
+          )}
+          {(variant === 'pushed' || variant === 'modal') && (
+            <StackHeader
+              variant={variant}
+              title={title}
+              actions={actions}
+              {...headerProps}
+            />
+          )}
+          {variant !== 'tab' && search && (
+            <View style={styles.search}>
+              <SearchField {...search} />
+            </View>
+          )}
+        </View>
+        {body === 'scroll' ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[
+              columnStyle,
+              styles.content,
+              { paddingBottom: bottomInset + spacing.xl },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.fill, body === 'list' && columnStyle]}>
+            {children}
+          </View>
+        )}
+        {!!footer && (
+          <ScreenFooter
+            isAboveTabBar={variant === 'tab'}
+            hasBorder={surface === 'background'}
+            onHeightChange={setFooterHeight}
+          >
+            {footer}
+          </ScreenFooter>
+        )}
+      </SurfaceContext>
+    </SafeAreaView>
+  );
+}

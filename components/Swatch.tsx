@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../context/useTheme';
+import { radius, size, spacing } from '../styles/metrics';
+import Touchable from './Touchable';
+import type { ReactNode } from 'react';
+
+const styles = StyleSheet.create({
+  ring: {
+    padding: spacing.xxs,
+    borderWidth: size.outline,
+    borderRadius: radius.round,
+  },
+});
+
+type Props = {
+  accessibilityLabel: string;
+  isSelected: boolean;
+  onPress: () => void;
+  children: ReactNode;
+};
+
+export default function Swatch({
+  accessibilityLabel,
+  isSelected,
+  onPress,
+  children,
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="radio"
+      accessibilityLabel={accessibilityLabel}
+      aria-checked={isSelected}
+      style={[
+        styles.ring,
+        { borderColor: isSelected ? colors.text : colors.transparent },
+      ]}
+      onPress={onPress}
+    >
+      {children}
+    </Touchable>
+  );
+}

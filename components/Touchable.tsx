@@ -1,0 +1,43 @@
+import { Pressable } from 'react-native';
+import { createUseStyles } from '../context/createUseStyles';
+import { opacity } from '../styles/metrics';
+import type { ReactNode } from 'react';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+
+const useStyles = createUseStyles(({ colors }) => ({
+  fade: { opacity: opacity.pressed },
+  highlight: { backgroundColor: colors.pressed },
+  disabled: { opacity: opacity.disabled },
+}));
+
+type Props = Omit<PressableProps, 'style' | 'disabled' | 'children'> & {
+  accessibilityLabel: string;
+  feedback?: 'fade' | 'highlight';
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** The base of every control: a role, a label and pressed feedback. */
+export default function Touchable({
+  accessibilityLabel,
+  feedback = 'fade',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles[feedback],
+        isDisabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}

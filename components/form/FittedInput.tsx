@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/metrics';
+import Input from '../Input';
+import Text from '../Text';
+import type { ComponentProps } from 'react';
+
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, justifyContent: 'center' },
+  sizer: { opacity: 0, paddingRight: spacing.xxs },
+  input: { position: 'absolute', width: '100%', height: '100%' },
+});
+
+type Props = ComponentProps<typeof Input> & { minimumWidth?: number };
+
+/** An input as wide as its text, so that a prefix or suffix stays adjacent. */
+export default function FittedInput({
+  value,
+  placeholder,
+  variant = 'rowTitle',
+  minimumWidth,
+  style,
+  ...inputProps
+}: Props) {
+  return (
+    <View style={[styles.container, { minWidth: minimumWidth }]}>
+      <Text
+        aria-hidden
+        variant={variant}
+        numberOfLines={1}
+        style={styles.sizer}
+      >
+        {value === '' ? placeholder : value}
+      </Text>
+      <Input
+        {...inputProps}
+        value={value}
+        placeholder={placeholder}
+        variant={variant}
+        style={[styles.input, style]}
+      />
+    </View>
+  );
+}

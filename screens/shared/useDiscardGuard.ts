@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useServices } from '../../context/useServices';
+
+/**
+ * Asks before a screen with unsaved changes is removed. The returned `leave`
+ * skips the question, and runs `navigate` or else goes back.
+ */
+export function useDiscardGuard(isDirty: boolean) {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const isLeavingRef = useRef(false);
+
+  const confirmDiscard = () =>
+    dialogs.confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered here hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isLeavingRef.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const leave = (navigate: () => void = () => navigation.goBack()) => {
+    isLeavingRef.current = true;
+    navigate();
+  };
+
+  return { leave };
+}
