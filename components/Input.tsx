@@ -7,10 +7,13 @@ import { SheetContext } from './SheetContext';
 import type { TextInputProps } from 'react-native';
 import type { TextVariant } from '../styles/typography';
 
+// The library types its ref as the component; at run time it is the input.
+const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+
 type Props = TextInputProps & {
   accessibilityLabel: string;
   variant?: TextVariant;
-  inputRef?: (input: { focus: () => void } | null | undefined) => void;
+  inputRef?: (input: { focus: () => void } | null) => void;
 };
 
 /** A themed text input that also keeps an enclosing sheet above the keyboard. */
@@ -44,7 +47,7 @@ export default function Input({
   };
 
   return use(SheetContext) ? (
-    <BottomSheetTextInput ref={inputRef} {...sharedProps} />
+    <SheetTextInput ref={inputRef} {...sharedProps} />
   ) : (
     <TextInput ref={inputRef} {...sharedProps} />
   );

@@ -62,7 +62,7 @@ export default function NumberField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const inputRef = useRef<{ focus: () => void } | null | undefined>(null);
+  const inputRef = useRef<{ focus: () => void } | null>(null);
   const backgroundColor = useControlFill();
 
   return (
