@@ -31,7 +31,7 @@ export function defineQuery<Result, Argument = void>(
   read: (context: Context, argument: Argument) => Result,
 ) {
   return {
-    queryFn: async (argument: Argument, thunkApi: ThunkApi) => {
+    queryFn: async (argument: NoInfer<Argument>, thunkApi: ThunkApi) => {
       const outcome = await runInContext(thunkApi, context =>
         context.database.trackReads(() => read(context, argument)),
       );
@@ -54,7 +54,7 @@ export function definePagedQuery<Row, Argument = void>(
 ) {
   return {
     ...defineQuery(
-      (context, request: { queryArg: Argument; pageParam: number }) =>
+      (context, request: { queryArg: NoInfer<Argument>; pageParam: number }) =>
         read(context, request.queryArg, {
           offset: request.pageParam,
           limit: PAGE_SIZE,
@@ -72,7 +72,7 @@ export function defineMutation<Result, Argument = void>(
   operate: (context: Context, argument: Argument) => Promise<Result> | Result,
 ) {
   return {
-    queryFn: (argument: Argument, thunkApi: ThunkApi) =>
+    queryFn: (argument: NoInfer<Argument>, thunkApi: ThunkApi) =>
       runInContext(thunkApi, context => operate(context, argument)),
   };
 }

@@ -32,7 +32,7 @@ export function launchChromium(): Promise<Browser> {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
-      .map(directory => path.join(directory, 'chromium'))
+      .map((directory: string) => path.join(directory, 'chromium'))
       .find(existsSync);
   if (!executablePath) {
     throw new Error('chromium is not on PATH; set CHROMIUM_PATH');

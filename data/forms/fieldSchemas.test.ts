@@ -1,0 +1,28 @@
+import { testFormatter } from '../../test/testFormatter';
+import {
+  allowEmpty,
+  createAmountField,
+  createHoursField,
+} from './fieldSchemas';
+
+const amountField = createAmountField(testFormatter);
+
+test('reads an amount pasted with its currency symbol', () => {
+  expect(amountField.parse('$1,250.50')).toBe(125050);
+});
+
+test.each([
+  ['abc', 'Enter a number like 12.5.'],
+  ['0', 'Enter more than 0.'],
+  ['1000000000', 'Enter 999,999,999 or less.'],
+])('explains why "%s" is not an amount', (text, expected) => {
+  expect(amountField.safeParse(text).error?.issues[0]?.message).toBe(expected);
+});
+
+test('reads decimal hours as minutes', () => {
+  expect(createHoursField(testFormatter, 24).parse('7.5')).toBe(450);
+});
+
+test('reads an empty optional field as null', () => {
+  expect(allowEmpty(amountField).parse(' ')).toBeNull();
+});
