@@ -1,5 +1,8 @@
 export type TransferRoutes = {
-  Restore: undefined;
+  Backup: undefined;
+  /** `safetyBackupName` opens a copy in the backups directory instead of the file picker. */
+  Restore: { safetyBackupName?: string } | undefined;
+  Export: undefined;
   Import: undefined;
   Unlock: undefined;
 };

@@ -1,3 +1,7 @@
+import { refreshEntitlement } from '../purchase/refreshEntitlement';
+
 import type { Listener } from '../listeners';
 
-export const TRANSFER_LISTENERS: Listener[] = [];
+export const TRANSFER_LISTENERS: Listener[] = [
+  { tableNames: ['settings'], run: refreshEntitlement },
+];

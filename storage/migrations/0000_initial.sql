@@ -143,6 +143,10 @@ CREATE TABLE `projects` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `entitlement` (
+	`isUnlocked` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `taxRecords` (
 	`taxYear` integer GENERATED ALWAYS AS (record ->> '$.taxYear') STORED NOT NULL,
 	`id` text PRIMARY KEY NOT NULL,
