@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import App from './App';
 import { createRuntime } from './createRuntime';
 import { createTestServices } from './test/createTestContext';
-import { renderApp } from './test/renderApp';
+import { pressButton, renderApp } from './test/renderApp';
 
 test('shows the tabs once onboarding is done', async () => {
   await renderApp();
@@ -17,6 +17,7 @@ test('shows the recovery screen with the cause when a migration fails', async ()
   await render(
     <App services={services} loadRuntime={() => createRuntime(services)} />,
   );
+  await pressButton('Technical details');
 
   expect(await screen.findByText(/outbox/)).toBeOnTheScreen();
 });

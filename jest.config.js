@@ -19,6 +19,8 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'gifted-charts-core',
   'uuid',
+  'fast-check',
+  'pure-rand',
 ];
 
 const common = {

@@ -3,6 +3,7 @@ import App from '../App';
 import { createRuntime } from '../createRuntime';
 import DialogHost from '../dev/fakes/ui/DialogHost';
 import { saveSettings } from '../operations/saveSettings';
+import { api } from '../store/api';
 import { registerTasks } from '../tasks/registerTasks';
 import { createTestContext, saveRecords } from './createTestContext';
 import type { TestContext, TestRecords } from './createTestContext';
@@ -12,7 +13,11 @@ import type { Settings } from '../models/records/settings';
 const runningRuntimes: Runtime[] = [];
 
 afterEach(() => {
-  runningRuntimes.splice(0).forEach(runtime => runtime.stop());
+  for (const runtime of runningRuntimes.splice(0)) {
+    runtime.stop();
+    // Cancels the cache's eviction timers.
+    runtime.store.dispatch(api.util.resetApiState());
+  }
 });
 
 export type TestRuntime = Runtime & TestContext;
