@@ -153,6 +153,15 @@ CREATE TABLE `taxRecords` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `activeTimer` (
+	`envelope` text NOT NULL,
+	`isQueued` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stoppedTimers` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `recurrences` (
 	`templateId` text GENERATED ALWAYS AS (record ->> '$.templateId') STORED NOT NULL,
 	`id` text PRIMARY KEY NOT NULL,

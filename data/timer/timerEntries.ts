@@ -1,0 +1,78 @@
+import { MS_PER_MINUTE } from '../../utils/duration';
+import { floorToMinute } from '../../utils/wallClock';
+import { createTimeEntry } from '../time/createTimeEntry';
+import { MAXIMUM_SHIFT_MS } from '../time/findShiftProblem';
+import { getLastRecordedMs } from './timerDurations';
+import type { ActiveTimer } from '../../models/activeTimer';
+import type { Interval, TimeEntry } from '../../models/records/timeEntry';
+import type { GetUtcOffset } from '../../models/time';
+
+/** Why the end of a stopped timer is only a guess. */
+export type ReviewReason = 'over24Hours' | 'clockSetBack';
+
+/** Cuts the breaks to whole minutes inside `shift`, and drops those left empty. */
+function clipBreaks(timer: ActiveTimer, shift: Interval): Interval[] {
+  return timer.breaks
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(floorToMinute(startMs), shift.startMs),
+      endMs: Math.min(floorToMinute(endMs ?? shift.endMs), shift.endMs),
+    }))
+    .filter(({ startMs, endMs }) => endMs > startMs);
+}
+
+/** The unrounded entry that `timer` amounts to at `timeMs`: between 0 and 24 hours long. */
+export function toRunningEntry(
+  timer: ActiveTimer,
+  timeMs: number,
+  getUtcOffset: GetUtcOffset,
+): TimeEntry {
+  const startMs = floorToMinute(timer.start);
+  const endMs = Math.min(
+    Math.max(floorToMinute(timeMs), startMs),
+    startMs + MAXIMUM_SHIFT_MS,
+  );
+  return createTimeEntry({
+    id: timer.id,
+    projectId: timer.projectId,
+    shift: {
+      startMs,
+      endMs,
+      startOffsetMinutes: timer.startOffsetMinutes,
+      endOffsetMinutes: getUtcOffset(endMs),
+      breaks: clipBreaks(timer, { startMs, endMs }),
+      workDate: timer.workDate,
+    },
+    roundingMinutes: 0,
+    notes: timer.notes,
+    source: timer.source,
+  });
+}
+
+export function findReviewReason(
+  timer: ActiveTimer,
+  timeMs: number,
+): ReviewReason | null {
+  if (timeMs < getLastRecordedMs(timer)) {
+    return 'clockSetBack';
+  }
+  const spanMs = floorToMinute(timeMs) - floorToMinute(timer.start);
+  return spanMs > MAXIMUM_SHIFT_MS ? 'over24Hours' : null;
+}
+
+/**
+ * The unrounded entry that stopping `timer` at `timeMs` leaves. A timer that ran
+ * under a minute leaves none, since a mistaken tap would bill a whole day rate.
+ */
+export function toStoppedEntry(
+  timer: ActiveTimer,
+  timeMs: number,
+  getUtcOffset: GetUtcOffset,
+): TimeEntry | null {
+  const needsReview = findReviewReason(timer, timeMs) !== null;
+  const earliestEndMs = timer.start + MS_PER_MINUTE;
+  if (timeMs < earliestEndMs && !needsReview) {
+    return null;
+  }
+  const endMs = Math.max(timeMs, earliestEndMs, getLastRecordedMs(timer));
+  return { ...toRunningEntry(timer, endMs, getUtcOffset), needsReview };
+}
