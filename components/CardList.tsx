@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, size, spacing } from '../styles/metrics';
+import { RowKeyContext } from './RowKeyContext';
 import SectionHeader from './SectionHeader';
 import { SurfaceContext } from './SurfaceContext';
 import type { ReactNode } from 'react';
 import type { SectionHeaderProps } from './SectionHeader';
 
 const useStyles = createUseStyles(({ colors }) => ({
+  centered: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   gap: { height: spacing.md },
@@ -95,7 +97,9 @@ export default function CardList<Item>({
               cell.isLast && styles.last,
             ]}
           >
-            {renderItem(cell.item)}
+            <RowKeyContext value={cell.key}>
+              {renderItem(cell.item)}
+            </RowKeyContext>
           </View>
         </SurfaceContext>
       );
@@ -110,6 +114,22 @@ export default function CardList<Item>({
     );
   };
 
+  const contentStyle = {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md + insets.bottom,
+  };
+
+  if (cells.length === 0 && !header) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.centered, contentStyle]}
+      >
+        {empty}
+        {footer}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={cells}
@@ -119,10 +139,7 @@ export default function CardList<Item>({
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View style={styles.footer}>{empty}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.md + insets.bottom,
-      }}
+      contentContainerStyle={contentStyle}
       // A record inserted at the top must scroll into view, not stay above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

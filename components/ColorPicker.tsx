@@ -8,7 +8,7 @@ type Props = { value: ProjectColor; onChange: (color: ProjectColor) => void };
 
 export default function ColorPicker({ value, onChange }: Props) {
   return (
-    <Stack direction="row" gap="xs" isWrapping>
+    <Stack direction="row" gap="none" isWrapping>
       {PROJECT_COLORS.map(color => (
         <Swatch
           key={color}

@@ -7,7 +7,7 @@ import type { PropsWithChildren } from 'react';
 const useStyles = createUseStyles(({ colors }) => ({
   card: {
     padding: spacing.lg,
-    gap: spacing.sm,
+    gap: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.primary,
   },

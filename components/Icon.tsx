@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import { View } from 'react-native';
 import { useTheme } from '../context/useTheme';
-import { iconSize, spacing } from '../styles/metrics';
+import { iconSize, radius } from '../styles/metrics';
 
 /** A Feather glyph, or `stop`, a filled square. */
 export type IconName = keyof typeof Feather.glyphMap | 'stop';
@@ -21,7 +21,7 @@ export default function Icon({ name, size = iconSize.medium, color }: Props) {
         style={{
           width: side,
           height: side,
-          borderRadius: spacing.xs,
+          borderRadius: radius.stopGlyph,
           backgroundColor: glyphColor,
         }}
       />

@@ -28,7 +28,7 @@ type Props = {
 export default function IconPicker({ value, color, onChange }: Props) {
   const styles = useStyles();
   return (
-    <Stack direction="row" gap="xs" isWrapping>
+    <Stack direction="row" gap="none" isWrapping>
       {PROJECT_ICONS.map(icon => (
         <Swatch
           key={icon}

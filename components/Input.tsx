@@ -1,22 +1,27 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use } from 'react';
 import { TextInput } from 'react-native';
+import { createUseStyles } from '../context/createUseStyles';
 import { useTheme } from '../context/useTheme';
 import { getMaximumFontScale, typography } from '../styles/typography';
-import { SheetContext } from './SheetContext';
 import type { TextInputProps } from 'react-native';
 import type { TextVariant } from '../styles/typography';
 
-// The library types its ref as the component; at run time it is the input.
-const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+const useStyles = createUseStyles(({ colors }) => ({
+  input: {
+    padding: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
+
+export type InputHandle = { focus: () => void };
 
 type Props = TextInputProps & {
   accessibilityLabel: string;
   variant?: TextVariant;
-  inputRef?: (input: { focus: () => void } | null) => void;
+  inputRef?: (input: InputHandle | null) => void;
 };
 
-/** A themed text input that also keeps an enclosing sheet above the keyboard. */
 export default function Input({
   accessibilityLabel,
   variant = 'rowTitle',
@@ -24,31 +29,20 @@ export default function Input({
   style,
   ...inputProps
 }: Props) {
+  const styles = useStyles();
   const { colors, scheme } = useTheme();
+  // No lineHeight: it shifts the baseline of a single-line input on iOS.
   const { fontFamily, fontSize } = typography[variant];
-  const sharedProps = {
-    'aria-label': accessibilityLabel,
-    keyboardAppearance: scheme,
-    maxFontSizeMultiplier: getMaximumFontScale(variant),
-    placeholderTextColor: colors.muted,
-    // No lineHeight: it shifts the baseline of a single-line input on iOS.
-    style: [
-      {
-        fontFamily,
-        fontSize,
-        color: colors.text,
-        padding: 0,
-        outlineStyle: 'solid' as const,
-        outlineWidth: 0,
-      },
-      style,
-    ],
-    ...inputProps,
-  };
 
-  return use(SheetContext) ? (
-    <SheetTextInput ref={inputRef} {...sharedProps} />
-  ) : (
-    <TextInput ref={inputRef} {...sharedProps} />
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label={accessibilityLabel}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
+      placeholderTextColor={colors.muted}
+      style={[styles.input, { fontFamily, fontSize }, style]}
+      {...inputProps}
+    />
   );
 }

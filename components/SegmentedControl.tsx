@@ -14,10 +14,16 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.segmentTrack,
   },
   trackOnCard: { backgroundColor: colors.divider },
-  target: { flex: 1, minHeight: size.touchTarget, padding: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.touchTarget,
+    padding: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.segmentThumb },

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -15,6 +16,12 @@ import type { ReactNode } from 'react';
 
 const useStyles = createUseStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radius.sheet,
@@ -41,7 +48,8 @@ type Props = {
 
 /**
  * Hosted in a native modal rather than a portal, so that it covers modal
- * routes, keeps its React context and receives Android's back button.
+ * routes, keeps its React context and receives Android's back button. The
+ * keyboard shrinks its container, so plain text inputs work inside it.
  */
 export default function Sheet({
   isOpen,
@@ -65,49 +73,53 @@ export default function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          style={StyleSheet.absoluteFill}
-          onPress={() => onClose()}
-        />
-        <BottomSheet
-          // The default groups the content into one accessibility element.
-          accessible={false}
-          enablePanDownToClose
-          enableDynamicSizing={!isFullHeight}
-          snapPoints={isFullHeight ? ['100%'] : undefined}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + spacing.lg}
-          style={{ marginHorizontal: Math.max(width - size.column, 0) / 2 }}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
-            <SheetContext value>
-              <SurfaceContext value="card">
-                <Stack gap="none">
-                  <Text role="heading" variant="cardTitle" align="center">
-                    {title}
-                  </Text>
-                  {!!subtitle && (
-                    <Text variant="secondary" color="muted" align="center">
-                      {subtitle}
-                    </Text>
-                  )}
-                </Stack>
-                {children}
-              </SurfaceContext>
-            </SheetContext>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <Pressable
+              role="button"
+              aria-label="Close"
+              style={styles.backdrop}
+              onPress={() => onClose()}
+            />
+            <BottomSheet
+              // The default groups the content into one accessibility element.
+              accessible={false}
+              enablePanDownToClose
+              enableDynamicSizing={!isFullHeight}
+              snapPoints={isFullHeight ? ['100%'] : undefined}
+
+              topInset={insets.top + spacing.lg}
+              style={{ marginHorizontal: Math.max(width - size.column, 0) / 2 }}
+              backgroundStyle={styles.background}
+              handleIndicatorStyle={styles.handle}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + spacing.lg },
+                ]}
+              >
+                <SheetContext value>
+                  <SurfaceContext value="card">
+                    <Stack gap="none">
+                      <Text role="heading" variant="cardTitle" align="center">
+                        {title}
+                      </Text>
+                      {!!subtitle && (
+                        <Text variant="secondary" color="muted" align="center">
+                          {subtitle}
+                        </Text>
+                      )}
+                    </Stack>
+                    {children}
+                  </SurfaceContext>
+                </SheetContext>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,10 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/useTheme';
 import { radius, size, spacing } from '../styles/metrics';
 import Touchable from './Touchable';
 import type { ReactNode } from 'react';
 
 const styles = StyleSheet.create({
+  // Six to a line where they fit.
+  cell: {
+    width: '16.6%',
+    minWidth: size.touchTarget,
+    alignItems: 'center',
+    paddingVertical: spacing.xxs,
+  },
   ring: {
     padding: spacing.xxs,
     borderWidth: size.outline,
@@ -31,13 +38,17 @@ export default function Swatch({
       role="radio"
       accessibilityLabel={accessibilityLabel}
       aria-checked={isSelected}
-      style={[
-        styles.ring,
-        { borderColor: isSelected ? colors.text : colors.transparent },
-      ]}
+      style={styles.cell}
       onPress={onPress}
     >
-      {children}
+      <View
+        style={[
+          styles.ring,
+          { borderColor: isSelected ? colors.text : colors.transparent },
+        ]}
+      >
+        {children}
+      </View>
     </Touchable>
   );
 }

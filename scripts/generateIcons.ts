@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { chromium } from 'playwright-core';
+
 import { lightColors } from '../styles/colors';
+import { launchChromium } from '../test/e2e/startPreviewBrowser';
 
 type IconSpec = {
   fileName: string;
@@ -58,11 +58,7 @@ function createHtml(
 
 async function generateIcons(): Promise<void> {
   const mark = readFileSync('assets/mark.svg', 'utf8');
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], {
-      encoding: 'utf8',
-    }).trim(),
-  });
+  const browser = await launchChromium();
   try {
     for (const icon of ICONS) {
       const page = await browser.newPage({

@@ -12,6 +12,7 @@ export const spacing = {
 export type Spacing = keyof typeof spacing;
 
 export const radius = {
+  stopGlyph: 3,
   tag: 6,
   control: 8,
   card: 12,

@@ -7,6 +7,7 @@ import Text from '../Text';
 import { useControlFill } from '../useControlFill';
 import FittedInput from './FittedInput';
 import type { FieldValues } from 'react-hook-form';
+import type { InputHandle } from '../Input';
 import type { FieldProps } from './fieldProps';
 
 const MAXIMUM_LENGTH = 14;
@@ -18,7 +19,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.xxs,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
@@ -62,7 +63,7 @@ export default function NumberField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const inputRef = useRef<{ focus: () => void } | null>(null);
+  const inputRef = useRef<InputHandle | null>(null);
   const backgroundColor = useControlFill();
 
   return (
