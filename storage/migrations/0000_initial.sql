@@ -45,6 +45,29 @@ CREATE TABLE `mileageRates` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `perDiemDownloads` (
+	`downloadedAtMs` integer NOT NULL,
+	`file` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recordingTrips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text,
+	`purpose` text NOT NULL,
+	`date` text NOT NULL,
+	`startMs` integer NOT NULL,
+	`ratePerMile` integer NOT NULL,
+	`odometer` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tripPoints` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`timeMs` integer NOT NULL,
+	`latitude` real NOT NULL,
+	`longitude` real NOT NULL,
+	`accuracyMeters` real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `trips` (
 	`projectId` text GENERATED ALWAYS AS (record ->> '$.projectId') STORED,
 	`date` text GENERATED ALWAYS AS (record ->> '$.date') STORED NOT NULL,

@@ -1,0 +1,30 @@
+import type { Coordinates } from './coordinates';
+import type { Rate } from './money';
+import type { CalendarDate } from './time';
+
+export type GpsPoint = Coordinates & { timeMs: number; accuracyMeters: number };
+
+/** What the GPS filter keeps between points. */
+export type Odometer = {
+  /** The length of the route up to `vertex`. */
+  routeMeters: number;
+  /** The last point of the route. */
+  vertex: GpsPoint | null;
+  /** The last point that was confirmed by its successor. */
+  confirmed: GpsPoint | null;
+  /** The newest point, which its successor may still show to be an outlier. */
+  candidate: GpsPoint | null;
+  /** The part of the route that bridges a loss of signal in a straight line. */
+  gapMeters: number;
+};
+
+/** Local to the recording device. Its id becomes the id of the ended trip. */
+export type RecordingTrip = {
+  id: string;
+  projectId: string | null;
+  purpose: string;
+  date: CalendarDate;
+  startMs: number;
+  ratePerMile: Rate;
+  odometer: Odometer;
+};

@@ -1,0 +1,37 @@
+import { getOdometerMeters } from '../../data/mileage/odometer';
+import { priceMileage, toMilesTenths } from '../../data/mileage/priceMileage';
+import { recordingTrips, tripPoints } from '../tables/expenseTables';
+import type { RecordingTrip } from '../../models/recordingTrip';
+import type { Trip } from '../../models/records/trip';
+import type { Reader, Transaction } from '../database/types';
+
+export type LiveTrip = RecordingTrip & { mileage: Trip['mileage'] };
+
+/** Returns the trip that this device is recording, with its distance so far. */
+export function findRecordingTrip({ orm }: Reader): LiveTrip | null {
+  const trip = orm.select().from(recordingTrips).get();
+  if (!trip) {
+    return null;
+  }
+  const milesTenths = toMilesTenths(getOdometerMeters(trip.odometer));
+  return { ...trip, mileage: priceMileage(milesTenths, trip.ratePerMile) };
+}
+
+export function insertRecordingTrip(
+  { orm }: Transaction,
+  trip: RecordingTrip,
+): void {
+  orm.insert(recordingTrips).values(trip).run();
+}
+
+export function updateRecordingTrip(
+  { orm }: Transaction,
+  fields: Partial<RecordingTrip>,
+): void {
+  orm.update(recordingTrips).set(fields).run();
+}
+
+export function removeRecordingTrip({ orm }: Transaction): void {
+  orm.delete(recordingTrips).run();
+  orm.delete(tripPoints).run();
+}
