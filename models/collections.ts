@@ -1,4 +1,5 @@
 import { clientSchema } from './records/client';
+import { dismissedConflictSchema } from './records/dismissedConflict';
 import { expenseSchema } from './records/expense';
 import { flatItemSchema } from './records/flatItem';
 import { groupSchema } from './records/group';
@@ -7,6 +8,7 @@ import { mileageRateSchema } from './records/mileageRate';
 import { paymentSchema } from './records/payment';
 import { projectSchema } from './records/project';
 import { recurrenceSchema } from './records/recurrence';
+import { replacedEditSchema } from './records/replacedEdit';
 import { settingsSchema } from './records/settings';
 import { taxRecordSchema } from './records/taxRecord';
 import { templateSchema } from './records/template';
@@ -32,6 +34,8 @@ export const RECORD_SCHEMAS = {
   invoices: invoiceSchema,
   payments: paymentSchema,
   taxRecords: taxRecordSchema,
+  replacedEdits: replacedEditSchema,
+  dismissedConflicts: dismissedConflictSchema,
 };
 
 export type Collection = keyof typeof RECORD_SCHEMAS;

@@ -170,6 +170,18 @@ CREATE TABLE `entitlement` (
 	`isUnlocked` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `dismissedConflicts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `replacedEdits` (
+	`editedAtMs` integer GENERATED ALWAYS AS (record ->> '$.editedAtMs') STORED NOT NULL,
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `replacedEditsByTime` ON `replacedEdits` (`editedAtMs`);--> statement-breakpoint
 CREATE TABLE `taxRecords` (
 	`taxYear` integer GENERATED ALWAYS AS (record ->> '$.taxYear') STORED NOT NULL,
 	`id` text PRIMARY KEY NOT NULL,
