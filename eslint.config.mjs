@@ -27,7 +27,9 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: directory,
     from: '.',
-    except: [directory, 'models', 'utils', 'node_modules', ...allowed],
+    except: [
+      ...new Set([directory, 'models', 'utils', 'node_modules', ...allowed]),
+    ],
   })),
   {
     target: ['App.tsx', 'index.ts', 'createRuntime.ts'],
