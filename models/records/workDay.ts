@@ -8,6 +8,7 @@ export const dayTypeSchema = z.enum([
   'seventhDay',
   'holiday',
 ]);
+export type DayType = z.infer<typeof dayTypeSchema>;
 
 /** Choices for one project's work date. The id is `<projectId>:<workDate>`. */
 export const workDaySchema = z.object({

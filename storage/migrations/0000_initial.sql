@@ -112,6 +112,17 @@ CREATE TABLE `payments` (
 --> statement-breakpoint
 CREATE INDEX `paymentsByInvoice` ON `payments` (`invoiceId`);--> statement-breakpoint
 CREATE INDEX `paymentsByDate` ON `payments` (`date`);--> statement-breakpoint
+CREATE TABLE `billedPayLines` (
+	`invoiceId` text NOT NULL,
+	`entryId` text NOT NULL,
+	`projectId` text NOT NULL,
+	`workDate` text NOT NULL,
+	`line` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `billedPayLinesByInvoice` ON `billedPayLines` (`invoiceId`);--> statement-breakpoint
+CREATE INDEX `billedPayLinesByEntry` ON `billedPayLines` (`entryId`,`invoiceId`);--> statement-breakpoint
+CREATE INDEX `billedPayLinesByProject` ON `billedPayLines` (`projectId`,`workDate`);--> statement-breakpoint
 CREATE TABLE `payLines` (
 	`entryId` text NOT NULL,
 	`projectId` text NOT NULL,

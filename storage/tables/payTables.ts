@@ -36,3 +36,20 @@ export const payLines = sqliteTable(
     index('payLinesByBilling').on(table.isUnbilled, table.projectId),
   ],
 );
+
+/** Derived: the pay lines of non-void invoices, so that pricing a week parses no invoice. */
+export const billedPayLines = sqliteTable(
+  'billedPayLines',
+  {
+    invoiceId: text().notNull(),
+    entryId: text().notNull(),
+    projectId: text().notNull(),
+    workDate: text().notNull(),
+    line: text({ mode: 'json' }).$type<PayLine>().notNull(),
+  },
+  table => [
+    index('billedPayLinesByInvoice').on(table.invoiceId),
+    index('billedPayLinesByEntry').on(table.entryId, table.invoiceId),
+    index('billedPayLinesByProject').on(table.projectId, table.workDate),
+  ],
+);
