@@ -1,12 +1,12 @@
 import { use } from 'react';
 import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, spacing } from '../styles/metrics';
 import { SheetContext } from './SheetContext';
 import Stack from './Stack';
 import { SurfaceContext } from './SurfaceContext';
 import Text from './Text';
-import type { ReactNode } from 'react';
 
 const useStyles = createUseStyles(({ colors }) => ({
   card: {

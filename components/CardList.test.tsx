@@ -3,6 +3,7 @@ import CardList from './CardList';
 import Row from './Row';
 import SwipeableRow from './SwipeableRow';
 import Text from './Text';
+import UiProvider from './UiProvider';
 import type { CardListSection } from './CardList';
 
 function renderList(sections: CardListSection<string>[]) {
@@ -17,6 +18,7 @@ function renderList(sections: CardListSection<string>[]) {
       )}
       empty={<Text>No receipts</Text>}
     />,
+    { wrapper: UiProvider },
   );
 }
 

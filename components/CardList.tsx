@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, size, spacing } from '../styles/metrics';
 import { RowKeyContext } from './RowKeyContext';
 import SectionHeader from './SectionHeader';
 import { SurfaceContext } from './SurfaceContext';
-import type { ReactNode } from 'react';
 import type { SectionHeaderProps } from './SectionHeader';
 
 const useStyles = createUseStyles(({ colors }) => ({

@@ -1,8 +1,8 @@
 import { Children } from 'react';
 import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { spacing } from '../styles/metrics';
 import { useIsLargeText } from './useIsLargeText';
-import type { ReactNode } from 'react';
 import type { Spacing } from '../styles/metrics';
 
 type Props = {

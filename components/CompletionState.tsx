@@ -1,5 +1,5 @@
-import EmptyState from './EmptyState';
 import type { ComponentProps } from 'react';
+import EmptyState from './EmptyState';
 
 type Props = Omit<ComponentProps<typeof EmptyState>, 'icon' | 'tone'>;
 

@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
 import RowFrame from './RowFrame';
 import RowLabel from './RowLabel';
 import Stack from './Stack';
 import { useIsLargeText } from './useIsLargeText';
-import type { ReactNode } from 'react';
 
 export type ControlRowProps = {
   label: string;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTheme } from '../context/useTheme';
 import Card from './Card';
 import Icon from './Icon';
 import RowFrame from './RowFrame';
 import RowLabel from './RowLabel';
 import Stack from './Stack';
-import type { ReactNode } from 'react';
 
 type Props = {
   label: string;

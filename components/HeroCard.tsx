@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import type { PropsWithChildren } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, spacing } from '../styles/metrics';
 import { SurfaceContext } from './SurfaceContext';
-import type { PropsWithChildren } from 'react';
 
 const useStyles = createUseStyles(({ colors }) => ({
   card: {

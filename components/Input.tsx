@@ -1,8 +1,8 @@
 import { TextInput } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
 import { useTheme } from '../context/useTheme';
 import { getMaximumFontScale, typography } from '../styles/typography';
-import type { TextInputProps } from 'react-native';
 import type { TextVariant } from '../styles/typography';
 
 const useStyles = createUseStyles(({ colors }) => ({

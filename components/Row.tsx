@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useTheme } from '../context/useTheme';
 import { spacing } from '../styles/metrics';
 import Glyph from './Glyph';
@@ -8,7 +9,6 @@ import RowLabel from './RowLabel';
 import Tag from './Tag';
 import Text from './Text';
 import { useIsLargeText } from './useIsLargeText';
-import type { ReactNode } from 'react';
 import type { GlyphProps } from './Glyph';
 import type { TagProps } from './Tag';
 

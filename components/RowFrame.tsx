@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 import { size, spacing } from '../styles/metrics';
 import Divider from './Divider';
 import FieldError from './FieldError';
 import Touchable from './Touchable';
-import type { ComponentProps, ReactNode } from 'react';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,6 +1,6 @@
+import type { ReactNode } from 'react';
 import Stack from './Stack';
 import Text from './Text';
-import type { ReactNode } from 'react';
 
 type Props = { title: string; subtitle?: string; children?: ReactNode };
 

@@ -5,6 +5,7 @@ import {
   SafeAreaView,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { size, spacing } from '../styles/metrics';
 import ScreenFooter from './ScreenFooter';
@@ -12,7 +13,6 @@ import SearchField from './SearchField';
 import StackHeader from './StackHeader';
 import { SurfaceContext } from './SurfaceContext';
 import TabHeader from './TabHeader';
-import type { ReactNode } from 'react';
 import type { SearchFieldProps } from './SearchField';
 import type { StackHeaderProps } from './StackHeader';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { size, spacing } from '../styles/metrics';
 import { SurfaceContext } from './SurfaceContext';
-import type { ReactNode } from 'react';
 
 const useStyles = createUseStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card },

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { spacing } from '../styles/metrics';
 import SectionHeader from './SectionHeader';
 import Stack from './Stack';
 import Text from './Text';
-import type { ReactNode } from 'react';
 import type { SectionHeaderProps } from './SectionHeader';
 
 const styles = StyleSheet.create({

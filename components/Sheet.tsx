@@ -1,22 +1,22 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, size, spacing } from '../styles/metrics';
 import { SheetContext } from './SheetContext';
 import Stack from './Stack';
 import { SurfaceContext } from './SurfaceContext';
 import Text from './Text';
-import type { ReactNode } from 'react';
 
 const useStyles = createUseStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.scrim },
-  fill: { flex: 1 },
+
   backdrop: {
     ...StyleSheet.absoluteFill,
     outlineStyle: 'solid',
@@ -48,8 +48,7 @@ type Props = {
 
 /**
  * Hosted in a native modal rather than a portal, so that it covers modal
- * routes, keeps its React context and receives Android's back button. The
- * keyboard shrinks its container, so plain text inputs work inside it.
+ * routes, keeps its React context and receives Android's back button.
  */
 export default function Sheet({
   isOpen,
@@ -62,6 +61,11 @@ export default function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
+  // The sheet is sized by its content, so this padding lifts it above the keyboard.
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.lg;
 
   return (
     <Modal
@@ -73,53 +77,46 @@ export default function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>
-            <Pressable
-              role="button"
-              aria-label="Close"
-              style={styles.backdrop}
-              onPress={() => onClose()}
-            />
-            <BottomSheet
-              // The default groups the content into one accessibility element.
-              accessible={false}
-              enablePanDownToClose
-              enableDynamicSizing={!isFullHeight}
-              snapPoints={isFullHeight ? ['100%'] : undefined}
+        <Pressable
+          role="button"
+          aria-label="Close"
+          style={styles.backdrop}
+          onPress={() => onClose()}
+        />
+        <BottomSheet
+          // The default groups the content into one accessibility element.
+          accessible={false}
+          enablePanDownToClose
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? ['100%'] : undefined}
 
-              topInset={insets.top + spacing.lg}
-              style={{ marginHorizontal: Math.max(width - size.column, 0) / 2 }}
-              backgroundStyle={styles.background}
-              handleIndicatorStyle={styles.handle}
-              onClose={onClose}
-            >
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.content,
-                  { paddingBottom: insets.bottom + spacing.lg },
-                ]}
-              >
-                <SheetContext value>
-                  <SurfaceContext value="card">
-                    <Stack gap="none">
-                      <Text role="heading" variant="cardTitle" align="center">
-                        {title}
-                      </Text>
-                      {!!subtitle && (
-                        <Text variant="secondary" color="muted" align="center">
-                          {subtitle}
-                        </Text>
-                      )}
-                    </Stack>
-                    {children}
-                  </SurfaceContext>
-                </SheetContext>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </View>
-        </KeyboardAvoidingView>
+          topInset={insets.top + spacing.lg}
+          style={{ marginHorizontal: Math.max(width - size.column, 0) / 2 }}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            <SheetContext value>
+              <SurfaceContext value="card">
+                <Stack gap="none">
+                  <Text role="heading" variant="cardTitle" align="center">
+                    {title}
+                  </Text>
+                  {!!subtitle && (
+                    <Text variant="secondary" color="muted" align="center">
+                      {subtitle}
+                    </Text>
+                  )}
+                </Stack>
+                {children}
+              </SurfaceContext>
+            </SheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
       </GestureHandlerRootView>
     </Modal>
   );

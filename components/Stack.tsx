@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { spacing } from '../styles/metrics';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
+import { spacing } from '../styles/metrics';
 import type { Spacing } from '../styles/metrics';
 
 type Props = {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useTheme } from '../context/useTheme';
 import { radius, size, spacing } from '../styles/metrics';
 import Touchable from './Touchable';
-import type { ReactNode } from 'react';
 
 const styles = StyleSheet.create({
   // Six to a line where they fit.

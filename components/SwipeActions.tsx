@@ -1,11 +1,11 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { createUseStyles } from '../context/createUseStyles';
 import { useTheme } from '../context/useTheme';
 import { size, spacing } from '../styles/metrics';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
-import type { SharedValue } from 'react-native-reanimated';
 import type { Action } from './types';
 
 const useStyles = createUseStyles(({ colors }) => ({

@@ -1,12 +1,12 @@
 import { use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createUseStyles } from '../context/createUseStyles';
 import Divider from './Divider';
 import { RowKeyContext } from './RowKeyContext';
 import SwipeActions from './SwipeActions';
-import type { ReactNode } from 'react';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SwipeAction } from './SwipeActions';
 
 const useStyles = createUseStyles(({ colors }) => ({

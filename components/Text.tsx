@@ -1,11 +1,11 @@
 import { Text as NativeText } from 'react-native';
+import type { TextProps } from 'react-native';
 import {
   fontFamily,
   getMaximumFontScale,
   typography,
 } from '../styles/typography';
 import { useContentColor } from './useContentColor';
-import type { TextProps } from 'react-native';
 import type { FontWeight, TextVariant } from '../styles/typography';
 import type { ContentColor } from './useContentColor';
 

@@ -2,12 +2,12 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
-import { size } from '../styles/metrics';
-import ToastMessage from './ToastMessage';
 import type {
   ToastConfig,
   ToastConfigParams,
 } from 'react-native-toast-message';
+import { size } from '../styles/metrics';
+import ToastMessage from './ToastMessage';
 import type { Action } from './types';
 
 const TOAST_CONFIG: ToastConfig = {

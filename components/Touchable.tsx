@@ -1,8 +1,8 @@
 import { Pressable } from 'react-native';
-import { createUseStyles } from '../context/createUseStyles';
-import { opacity } from '../styles/metrics';
 import type { ReactNode } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { createUseStyles } from '../context/createUseStyles';
+import { opacity } from '../styles/metrics';
 
 const useStyles = createUseStyles(({ colors }) => ({
   fade: { opacity: opacity.pressed },

@@ -5,8 +5,8 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import ToastHost from './ToastHost';
 import type { PropsWithChildren } from 'react';
+import ToastHost from './ToastHost';
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 

@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
+import type { PropsWithChildren } from 'react';
 import { darkTheme, lightTheme } from '../styles/theme';
 import { ThemeContext } from './ThemeContext';
-import type { PropsWithChildren } from 'react';
 
 export default function ThemeProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;

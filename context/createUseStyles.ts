@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
 import { darkTheme, lightTheme } from '../styles/theme';
 import { useTheme } from './useTheme';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
 import type { Theme } from '../styles/theme';
 
 type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;

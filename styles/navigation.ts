@@ -1,8 +1,8 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { size } from './metrics';
-import { typography } from './typography';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { size } from './metrics';
+import { typography } from './typography';
 import type { Theme } from './theme';
 
 export function getNavigationTheme({ scheme, colors }: Theme): NavigationTheme {

@@ -3,6 +3,8 @@ import { mixColors } from './mixColors';
 import type { Colors, Tone } from './colors';
 
 const TINT_ALPHA = 0.11;
+// A tint lowers contrast, so text on it is shifted toward the text color.
+const TEXT_SHIFT_ALPHA = 0.08;
 
 type ToneColors = {
   text: string;
@@ -19,10 +21,10 @@ export type Theme = {
 };
 
 function createTheme(scheme: Theme['scheme'], colors: Colors): Theme {
-  const createTone = (text: string) => ({
-    text,
-    fill: mixColors(text, colors.card, TINT_ALPHA),
-    backgroundFill: mixColors(text, colors.background, TINT_ALPHA),
+  const createTone = (color: string) => ({
+    text: mixColors(colors.text, color, TEXT_SHIFT_ALPHA),
+    fill: mixColors(color, colors.card, TINT_ALPHA),
+    backgroundFill: mixColors(color, colors.background, TINT_ALPHA),
   });
   return {
     scheme,

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import DateRow from '../DateRow';
 import type { FieldValues } from 'react-hook-form';
+import DateRow from '../DateRow';
 import type { CalendarDate } from '../../models/time';
 import type { DateRowProps } from '../DateRow';
 import type { BoundProp, FieldProps } from './fieldProps';

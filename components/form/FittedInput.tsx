@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import type { ComponentProps } from 'react';
 import { spacing } from '../../styles/metrics';
 import Input from '../Input';
 import Text from '../Text';
-import type { ComponentProps } from 'react';
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, justifyContent: 'center' },

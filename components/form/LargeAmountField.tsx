@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useFormatter } from '../../context/useFormatter';
 import FieldError from '../FieldError';
 import Stack from '../Stack';
 import Text from '../Text';
 import FittedInput from './FittedInput';
-import type { FieldValues } from 'react-hook-form';
 import type { FieldProps } from './fieldProps';
 
 const MAXIMUM_LENGTH = 14;

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
 import { radius, size, spacing } from '../../styles/metrics';
 import ControlRow from '../ControlRow';
 import Text from '../Text';
 import { useControlFill } from '../useControlFill';
 import FittedInput from './FittedInput';
-import type { FieldValues } from 'react-hook-form';
 import type { InputHandle } from '../Input';
 import type { FieldProps } from './fieldProps';
 

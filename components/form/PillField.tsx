@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import FilterPills from '../FilterPills';
 import RowFrame from '../RowFrame';
 import Stack from '../Stack';
 import Text from '../Text';
-import type { FieldValues } from 'react-hook-form';
 import type { OptionFieldProps } from './fieldProps';
 
 export default function PillField<Values extends FieldValues, Output>({

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import RowFrame from '../RowFrame';
 import SegmentedControl from '../SegmentedControl';
 import Stack from '../Stack';
 import Text from '../Text';
-import type { FieldValues } from 'react-hook-form';
 import type { OptionFieldProps } from './fieldProps';
 
 export default function SegmentedField<Values extends FieldValues, Output>({

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import SelectRow from '../SelectRow';
 import type { FieldValues } from 'react-hook-form';
+import SelectRow from '../SelectRow';
 import type { SelectRowProps } from '../SelectRow';
 import type { OptionValue } from '../types';
 import type { BoundProp, FieldProps } from './fieldProps';

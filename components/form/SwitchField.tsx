@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import SwitchRow from '../SwitchRow';
 import type { FieldValues } from 'react-hook-form';
+import SwitchRow from '../SwitchRow';
 import type { SwitchRowProps } from '../SwitchRow';
 import type { BoundProp, FieldProps } from './fieldProps';
 

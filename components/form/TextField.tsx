@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import { size, spacing } from '../../styles/metrics';
 import Input from '../Input';
 import RowFrame from '../RowFrame';
 import Stack from '../Stack';
 import Text from '../Text';
-import type { FieldValues } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
 import type { FieldProps } from './fieldProps';
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import TimeRow from '../TimeRow';
 import type { FieldValues } from 'react-hook-form';
+import TimeRow from '../TimeRow';
 import type { FieldProps } from './fieldProps';
 
 type Props<Values extends FieldValues, Output> = FieldProps<

@@ -1,9 +1,9 @@
+import type { ReactNode } from 'react';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import { getErrorText } from '../../data/errors/getErrorText';
-import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../components/Screen';
 
 type Props<Data> = {

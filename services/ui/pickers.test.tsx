@@ -4,10 +4,16 @@ import { Platform } from 'react-native';
 import DatePicker from './DatePicker';
 import TimePicker from './TimePicker';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 async function pickDate(label: string, date: Date): Promise<void> {
   const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
   if (Platform.OS === 'ios') {
-    await fireEvent(screen.getByLabelText(label), 'change', event);
+    await fireEvent(screen.getByLabelText(label), 'valueChange', event, date);
     return;
   }
   jest
