@@ -73,7 +73,9 @@ DELETED_MEDIA_RETENTION = timedelta(
 
 DATABASES = {"default": read_database()}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+# Quoting the arrays of a bulk insert on the client would double the time of a push.
+DATABASES["default"].setdefault("OPTIONS", {})["server_side_binding"] = True
+DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
     "max_size": read_positive_integer("DATABASE_POOL_SIZE", default=10),
     # Below the app's 15 s request timeout, so that the app receives the 503.

@@ -1,17 +1,12 @@
 """The production settings with development defaults, and CORS for the browser preview."""
 
-import os
-
 from dev.environment import set_development_defaults
 
 set_development_defaults()
 
 from config.settings import *  # noqa: E402, F403
-from config.settings import DATABASES, MIDDLEWARE  # noqa: E402
+from config.settings import MIDDLEWARE  # noqa: E402
 
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]
 CORS_EXPOSE_HEADERS = ["Retry-After"]
-
-# Concurrent test runs on one PostgreSQL server must not share a database.
-DATABASES["default"]["TEST"] = {"NAME": f"test_straight_time_{os.getpid()}"}

@@ -10,9 +10,10 @@ def delete_key(*, key_id: int) -> None:
     with lock_key(key_id=key_id) as key:
         key.records.all().delete()
         key.pushes.all().delete()
-        key.timers.all().delete()
+        key.ended_timers.all().delete()
         key.is_deleted = True
         key.device_ids = []
+        key.running_timer = "null"
         key.sequence, key.token, key.record_bytes = 0, "", 0
         send_change_signal(key_id=key_id, device_id=None)
         # If the broker is down, the daily run of the task removes the files.

@@ -15,6 +15,8 @@ class SyncKey(models.Model):
     # The checkpoint of the latest push.
     sequence = models.BigIntegerField(default=0)
     token = models.CharField(max_length=16, default="")
+    # JSON: the running timer's envelope, or null. In this row, it costs a pull no query.
+    running_timer = models.TextField(default="null")
     record_bytes = models.BigIntegerField(default=0)
     media_bytes = models.BigIntegerField(default=0)
 

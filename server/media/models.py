@@ -6,9 +6,8 @@ from keys.models import SyncKey
 class MediaFile(models.Model):
     key = models.ForeignKey(SyncKey, models.PROTECT, related_name="media_files", db_index=False)
     media_id = models.TextField(db_collation="C")
-    # The owning record, which may arrive later.
-    collection = models.TextField(db_collation="C")
-    record_id = models.TextField(db_collation="C")
+    # The path of the owning record, which may arrive later.
+    owner_path = models.TextField(db_collation="C")
     file = models.FileField(max_length=255)
     sha256 = models.CharField(max_length=64)
     size_bytes = models.IntegerField()

@@ -9,6 +9,7 @@ from keys.services import lock_key, reserve_media_bytes
 from media.models import MediaFile
 from media.selectors import find_removable_media, has_stored_file
 from media.validation import verify_media
+from sync.models import build_record_path
 
 
 def store_media(
@@ -31,7 +32,9 @@ def store_media(
             # An upload that failed before its commit may have left a partial file.
             media.file.storage.delete(name)
             media.file.save(name, ContentFile(content), save=False)
-        media.collection, media.record_id = collection, record_id
+        media.owner_path = build_record_path(
+            key_id=key_id, collection=collection, record_id=record_id
+        )
         media.save()
     return is_new
 

@@ -1,19 +1,25 @@
 from django.db import models
 
+from core.fields import Utf8BytesField
 from keys.models import SyncKey
 
 
+def build_record_path(*, key_id: int, collection: str, record_id: str) -> str:
+    return f"{key_id}/{collection}/{record_id}"
+
+
 class Record(models.Model):
-    pk = models.CompositePrimaryKey("key", "record_id", "collection")
-    key = models.ForeignKey(SyncKey, models.CASCADE, related_name="records", db_index=False)
-    record_id = models.TextField(db_collation="C")
-    collection = models.TextField(db_collation="C")
+    # One column, so that a lookup has only one usable index, also before a key has statistics.
+    path = models.TextField(primary_key=True, db_collation="C")
+    # A key's row is never deleted, and a constraint would run a trigger for each pushed record.
+    key = models.ForeignKey(
+        SyncKey, models.CASCADE, related_name="records", db_index=False, db_constraint=False
+    )
     # The position of the latest change in the key's sequence, and the device that made it.
     sequence = models.BigIntegerField()
     device_id = models.TextField()
-    # The envelope as JSON text. A pull copies it unparsed, and jsonb would refuse NUL.
-    document = models.TextField()
-    size_bytes = models.IntegerField()
+    # The envelope as JSON. A pull copies it unparsed, and jsonb would refuse NUL.
+    document = Utf8BytesField()
     # Server time, so that a device with a slow clock cannot shorten the retention of media.
     deleted_since = models.DateTimeField(null=True)
 

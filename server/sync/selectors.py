@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from itertools import accumulate
 
+from django.db.models.functions import Length
+
 from core.limits import MAX_PULL_BYTES
 from keys.models import SyncKey
 from sync.checkpoints import Checkpoint, find_checkpoint, get_head, verify_checkpoints
@@ -8,7 +10,7 @@ from sync.checkpoints import Checkpoint, find_checkpoint, get_head, verify_check
 
 @dataclass(frozen=True)
 class PullPage:
-    documents: list[str]
+    documents: list[bytes]
     cursor: Checkpoint
     remaining_count: int
 
@@ -24,7 +26,7 @@ def get_pull_page(
     pending = key.records.filter(sequence__gt=since.sequence, sequence__lte=key.sequence)
     pending = pending.order_by("sequence")
 
-    sizes = list(pending.values_list("sequence", "size_bytes")[: limit + 1])
+    sizes = list(pending.values_list("sequence", Length("document"))[: limit + 1])
     total_sizes = accumulate(size_bytes for _, size_bytes in sizes[:limit])
     page_length = sum(total_bytes <= MAX_PULL_BYTES for total_bytes in total_sizes)
     if page_length == len(sizes):

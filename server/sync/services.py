@@ -1,4 +1,5 @@
 import secrets
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, TypedDict
 
@@ -11,13 +12,11 @@ from keys.models import SyncKey
 from keys.services import add_device, lock_key, reserve_record_bytes
 from sync.checkpoints import Checkpoint, get_head, verify_checkpoints
 from sync.merge import Envelope, have_same_clocks, is_deleted, merge_envelopes
-from sync.models import Push, Record
+from sync.models import Push, Record, build_record_path
 from sync.signals import send_change_signal
 from sync.validation import RejectionError, encode_envelope, parse_record
 
 TOKEN_BYTES = 8
-
-RecordName = tuple[str, str]
 
 
 class Rejection(TypedDict):
@@ -47,27 +46,30 @@ def build_rejection(*, index: int, value: Any, error: RejectionError) -> Rejecti
     }
 
 
+def get_record_path(*, key: SyncKey, record: Envelope) -> str:
+    return build_record_path(key_id=key.pk, collection=record["collection"], record_id=record["id"])
+
+
 class PushBatch:
     """Merges the records of one push in memory, then writes the changed rows in one statement."""
 
     def __init__(
-        self, *, key: SyncKey, device_id: str, cursor: Checkpoint, record_ids: list[str]
+        self, *, key: SyncKey, device_id: str, cursor: Checkpoint, records: Iterable[Envelope]
     ) -> None:
         self.key = key
         self.device_id = device_id
         self.cursor = cursor
-        self.rows = {
-            (row.collection, row.record_id): row
-            for row in key.records.filter(record_id__in=record_ids)
-        }
-        self.changed_rows: dict[RecordName, Record] = {}
+        self.rows = Record.objects.in_bulk(
+            [get_record_path(key=key, record=record) for record in records]
+        )
+        self.changed_rows: dict[str, Record] = {}
         self.added_bytes = 0
         self.new_row_count = 0
         # Whether the device lacks part of a merged record, and so has to pull it.
         self.has_unseen_merge = False
 
     def add_record(self, record: Envelope) -> None:
-        row = self.rows.get((record["collection"], record["id"]))
+        row = self.rows.get(get_record_path(key=self.key, record=record))
         if row is None:
             self.stage_row(record, previous_row=None)
             return
@@ -86,18 +88,16 @@ class PushBatch:
     def stage_row(self, record: Envelope, *, previous_row: Record | None) -> None:
         document = encode_envelope(record, max_bytes=MAX_RECORD_BYTES)
         self.key.sequence += 1
-        name = (record["collection"], record["id"])
-        self.rows[name] = self.changed_rows[name] = Record(
+        path = get_record_path(key=self.key, record=record)
+        self.rows[path] = self.changed_rows[path] = Record(
+            path=path,
             key_id=self.key.pk,
-            record_id=record["id"],
-            collection=record["collection"],
             sequence=self.key.sequence,
             device_id=self.device_id,
-            document=document.decode(),
-            size_bytes=len(document),
+            document=document,
             deleted_since=timezone.now() if is_deleted(record) else None,
         )
-        self.added_bytes += len(document) - (previous_row.size_bytes if previous_row else 0)
+        self.added_bytes += len(document) - (len(previous_row.document) if previous_row else 0)
         self.new_row_count += previous_row is None
 
     def save_changes(self) -> None:
@@ -110,8 +110,8 @@ class PushBatch:
         Record.objects.bulk_create(
             self.changed_rows.values(),
             update_conflicts=True,
-            unique_fields=["key", "record_id", "collection"],
-            update_fields=["sequence", "device_id", "document", "size_bytes", "deleted_since"],
+            unique_fields=["path"],
+            update_fields=["sequence", "device_id", "document", "deleted_since"],
         )
         key.token = secrets.token_hex(TOKEN_BYTES)
         Push.objects.create(key=key, last_sequence=key.sequence, token=key.token)
@@ -139,8 +139,7 @@ def push_records(
         verify_checkpoints(key=key, checkpoints={cursor, acknowledgement})
         was_up_to_date = cursor == get_head(key)
         add_device(key=key, device_id=device_id)
-        record_ids = [record["id"] for record in records.values()]
-        batch = PushBatch(key=key, device_id=device_id, cursor=cursor, record_ids=record_ids)
+        batch = PushBatch(key=key, device_id=device_id, cursor=cursor, records=records.values())
         for index, record in records.items():
             try:
                 batch.add_record(record)

@@ -1,11 +1,12 @@
 import orjson
-from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from core.compression import build_json_response
+from core.json_codec import encode_json
 from core.serializers import ErrorSerializer, validate_data
 from core.server_time import get_server_time
 from keys.authentication import get_request_key
@@ -18,7 +19,6 @@ from sync.serializers import (
     PushResponseSerializer,
 )
 from sync.services import push_records
-from timers.selectors import get_running_timer_document
 
 
 class PushView(APIView):
@@ -47,14 +47,13 @@ class PushView(APIView):
         )
 
 
-@method_decorator(gzip_page, name="dispatch")
 class PullView(APIView):
     @extend_schema(
         operation_id="pullRecords",
         parameters=[PullQuerySerializer],
         responses={200: PullResponseSerializer, "default": ErrorSerializer},
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         """Returns the next page of records changed after `since`, and the running timer."""
         query = validate_data(PullQuerySerializer, request.query_params)
         key = get_request_key(request)
@@ -64,12 +63,11 @@ class PullView(APIView):
             acknowledgement=parse_checkpoint(query["acknowledgement"]),
             limit=query["limit"],
         )
-        return Response(
-            {
-                "records": orjson.Fragment(f"[{','.join(page.documents)}]"),
-                "cursor": str(page.cursor),
-                "remainingCount": page.remaining_count,
-                "timer": orjson.Fragment(get_running_timer_document(key=key)),
-                "serverTime": get_server_time(),
-            }
-        )
+        body = {
+            "records": [orjson.Fragment(document) for document in page.documents],
+            "cursor": str(page.cursor),
+            "remainingCount": page.remaining_count,
+            "timer": orjson.Fragment(key.running_timer),
+            "serverTime": get_server_time(),
+        }
+        return build_json_response(request, encode_json(body))

@@ -11,19 +11,10 @@ class TimerStatus(models.TextChoices):
     SUPERSEDED = "superseded"
 
 
-class Timer(models.Model):
-    """An ended timer keeps its row, so that a replay cannot start it again."""
+class EndedTimer(models.Model):
+    """Keeps a replay from starting a timer again. The running timer is in SyncKey."""
 
     pk = models.CompositePrimaryKey("key", "timer_id")
-    key = models.ForeignKey(SyncKey, models.CASCADE, related_name="timers", db_index=False)
+    key = models.ForeignKey(SyncKey, models.CASCADE, related_name="ended_timers", db_index=False)
     timer_id = models.TextField(db_collation="C")
     status = models.TextField(choices=TimerStatus)
-    # The envelope as JSON text while the timer runs, and empty afterwards.
-    document = models.TextField(default="")
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                fields=["key"], condition=models.Q(status="running"), name="one_running_timer"
-            )
-        ]

@@ -38,6 +38,7 @@ class Migration(migrations.Migration):
                 ),
                 ("sequence", models.BigIntegerField(default=0)),
                 ("token", models.CharField(default="", max_length=16)),
+                ("running_timer", models.TextField(default="null")),
                 ("record_bytes", models.BigIntegerField(default=0)),
                 ("media_bytes", models.BigIntegerField(default=0)),
             ],

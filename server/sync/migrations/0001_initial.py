@@ -1,6 +1,8 @@
 import django.db.models.deletion
 from django.db import migrations, models
 
+import core.fields
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -40,28 +42,15 @@ class Migration(migrations.Migration):
         migrations.CreateModel(
             name="Record",
             fields=[
-                (
-                    "pk",
-                    models.CompositePrimaryKey(
-                        "key",
-                        "record_id",
-                        "collection",
-                        blank=True,
-                        editable=False,
-                        primary_key=True,
-                        serialize=False,
-                    ),
-                ),
-                ("record_id", models.TextField(db_collation="C")),
-                ("collection", models.TextField(db_collation="C")),
+                ("path", models.TextField(db_collation="C", primary_key=True, serialize=False)),
                 ("sequence", models.BigIntegerField()),
                 ("device_id", models.TextField()),
-                ("document", models.TextField()),
-                ("size_bytes", models.IntegerField()),
+                ("document", core.fields.Utf8BytesField()),
                 ("deleted_since", models.DateTimeField(null=True)),
                 (
                     "key",
                     models.ForeignKey(
+                        db_constraint=False,
                         db_index=False,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="records",

@@ -13,10 +13,10 @@ from config.environment import SERVER_DIRECTORY
 from keys.models import SyncKey
 from media.models import MediaFile
 from sync.models import Push, Record
-from timers.models import Timer
+from timers.models import EndedTimer
 
 CONTRACT = json.loads((SERVER_DIRECTORY.parent / "test/cases/syncContract.json").read_text())
-MODELS = (MediaFile, Timer, Push, Record, SyncKey)
+MODELS = (MediaFile, EndedTimer, Push, Record, SyncKey)
 
 
 def substitute_variables(value: Any, variables: dict[str, Any]) -> Any:

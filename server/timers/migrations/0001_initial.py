@@ -11,7 +11,7 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.CreateModel(
-            name="Timer",
+            name="EndedTimer",
             fields=[
                 (
                     "pk",
@@ -35,25 +35,15 @@ class Migration(migrations.Migration):
                         ]
                     ),
                 ),
-                ("document", models.TextField(default="")),
                 (
                     "key",
                     models.ForeignKey(
                         db_index=False,
                         on_delete=django.db.models.deletion.CASCADE,
-                        related_name="timers",
+                        related_name="ended_timers",
                         to="keys.synckey",
                     ),
                 ),
             ],
-            options={
-                "constraints": [
-                    models.UniqueConstraint(
-                        condition=models.Q(("status", "running")),
-                        fields=("key",),
-                        name="one_running_timer",
-                    )
-                ],
-            },
         ),
     ]
