@@ -1,48 +1,12 @@
 import { z } from 'zod';
 import { mediaIdSchema } from '../media';
-import { amountSchema, currencySchema, rateSchema } from '../money';
-import { payLineSchema } from '../payLine';
-import { calendarDateSchema } from '../time';
+import { currencySchema } from '../money';
+import { PAPER_SIZES } from '../print';
+import { invoiceContentSchema } from './invoiceContent';
+import { INVOICE_LAYOUTS } from './invoiceSettings';
+import { PROJECT_COLORS } from './project';
 
-/** A printed line: `quantity` × `rate` is `amount`. */
-const invoiceLineSchema = z.object({
-  kind: z.enum([
-    ...payLineSchema.shape.kind.options,
-    'flatItem',
-    'custom',
-    'perDiem',
-    'mileage',
-    'expense',
-  ]),
-  projectId: z.string().nullable(),
-  description: z.string(),
-  detail: z.string(),
-  unit: z.enum(['hour', 'day', 'mile', 'item']),
-  /** Minutes when `unit` is `hour`, otherwise hundredths of `unit`. */
-  quantity: z.int(),
-  rate: rateSchema,
-  amount: amountSchema,
-});
-export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
-
-/** One synced field, because the lines and totals are valid only together. */
-const invoiceContentSchema = z.object({
-  clientId: z.string(),
-  issueDate: calendarDateSchema,
-  dueDate: calendarDateSchema,
-  poNumber: z.string(),
-  notes: z.string(),
-  /** The entries, flat items, expenses and trips that the invoice bills. */
-  recordIds: z.array(z.string()),
-  /** What was billed for each entry, from which later invoices subtract. */
-  payLines: z.array(payLineSchema),
-  lines: z.array(invoiceLineSchema),
-  subtotal: amountSchema,
-  discount: amountSchema,
-  salesTax: amountSchema,
-  total: amountSchema,
-});
-export type InvoiceContent = z.infer<typeof invoiceContentSchema>;
+export type { InvoiceContent, InvoiceLine } from './invoiceContent';
 
 const partySchema = z.object({
   name: z.string(),
@@ -50,23 +14,34 @@ const partySchema = z.object({
   address: z.string(),
 });
 
+/** Everything that an invoice prints, except its number and payments. */
+const invoiceSnapshotSchema = z.object({
+  content: invoiceContentSchema,
+  currency: currencySchema,
+  business: partySchema.extend({ phone: z.string(), taxId: z.string() }),
+  client: partySchema,
+  logoMediaId: mediaIdSchema.nullable(),
+  paymentInstructions: z.string(),
+  color: z.enum(PROJECT_COLORS).catch('blue'),
+  layout: z.enum(INVOICE_LAYOUTS).catch('classic'),
+  paperSize: z.enum(PAPER_SIZES).catch('letter'),
+  hasTimeSheet: z.boolean(),
+});
+export type InvoiceSnapshot = z.infer<typeof invoiceSnapshotSchema>;
+
 export const invoiceSchema = z.object({
   id: z.string(),
   number: z.int().positive(),
   draftContent: invoiceContentSchema,
   /** Written once, so that a draft edit from another device cannot change a sent invoice. */
-  sent: z
-    .object({
-      sentAtMs: z.int(),
-      content: invoiceContentSchema,
-      currency: currencySchema,
-      business: partySchema,
-      client: partySchema,
-      logoMediaId: mediaIdSchema.nullable(),
-    })
-    .nullable(),
+  sent: invoiceSnapshotSchema.extend({ sentAtMs: z.int() }).nullable(),
   isVoid: z.boolean(),
+  /** Days after the due date. */
   reminderDays: z.array(z.int().min(0)),
+  /** The PDF that the client received. */
   pdfMediaId: mediaIdSchema.nullable(),
+  lastReminderAtMs: z.int().nullable().default(null),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
+
+export type InvoiceStatus = 'draft' | 'sent' | 'partial' | 'paid' | 'void';

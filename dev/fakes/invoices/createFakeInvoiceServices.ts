@@ -1,5 +1,55 @@
+import { createPlaceholderPdf } from './createPlaceholderPdf';
+import FakeDocumentPreview from './FakeDocumentPreview';
+import type { PrintDocument } from '../../../models/print';
+import type {
+  InvoiceServices,
+  MailMessage,
+  MailOutcome,
+  PickedImage,
+} from '../../../models/services/invoiceServices';
 import type { FakeEnvironment } from '../core/createFakeCoreServices';
 
-export function createFakeInvoiceServices(_environment: FakeEnvironment) {
-  return {};
+/** Each message is sent, until `setBehavior` says otherwise. */
+function createFakeMail({ core }: FakeEnvironment) {
+  const messages: MailMessage[] = [];
+  let behavior: 'send' | 'cancel' | 'noAccount' = 'send';
+  return {
+    listComposed: () => messages,
+    setBehavior: (value: typeof behavior) => {
+      behavior = value;
+    },
+    isAvailable: async () => behavior !== 'noAccount',
+    compose: async (message: MailMessage): Promise<MailOutcome> => {
+      messages.push(message);
+      if (core.platform === 'android') {
+        return 'unknown';
+      }
+      return behavior === 'send' ? 'sent' : 'cancelled';
+    },
+  };
+}
+
+export function createFakeInvoiceServices(environment: FakeEnvironment) {
+  const { core, host } = environment;
+  const documents: PrintDocument[] = [];
+  return {
+    print: {
+      listPrinted: () => documents,
+      writePdf: async (document: PrintDocument, targetUri: string) => {
+        documents.push(document);
+        await core.files.write(targetUri, createPlaceholderPdf());
+      },
+    },
+    mail: createFakeMail(environment),
+    pickLogo: async (): Promise<PickedImage | null> => {
+      const file = await host.pickFile('image/png,image/jpeg');
+      if (!file) {
+        return null;
+      }
+      const uri = core.files.getUri('cache', file.name);
+      await core.files.write(uri, file.bytes);
+      return { uri, extension: file.mimeType === 'image/png' ? 'png' : 'jpg' };
+    },
+    DocumentPreview: FakeDocumentPreview,
+  } satisfies InvoiceServices;
 }

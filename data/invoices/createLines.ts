@@ -1,0 +1,110 @@
+import { convertAmountToRate } from '../money/arithmetic';
+import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
+import type { Rate } from '../../models/money';
+import type { PayLine } from '../../models/payLine';
+import type { Expense } from '../../models/records/expense';
+import type { FlatItem } from '../../models/records/flatItem';
+import type { InvoiceLine } from '../../models/records/invoiceContent';
+import type { Trip } from '../../models/records/trip';
+
+const HUNDREDTHS_PER_TENTH = 10;
+
+export type CustomLine = {
+  description: string;
+  quantityHundredths: number;
+  rate: Rate;
+};
+
+type LineFields = Pick<InvoiceLine, 'kind' | 'description' | 'amount'> &
+  Partial<InvoiceLine>;
+
+/**
+ * A line is one item at its amount, unless the given quantity and rate
+ * multiply out to that amount.
+ */
+export function createLine(fields: LineFields): InvoiceLine {
+  const singleItem = {
+    unit: 'item',
+    quantity: HUNDREDTHS_PER_UNIT,
+    rate: convertAmountToRate(fields.amount),
+  } as const;
+  const line = {
+    projectId: null,
+    recordIds: [],
+    detail: '',
+    dates: [],
+    receiptMediaId: null,
+    ...singleItem,
+    ...fields,
+  };
+  return priceLine(line) === line.amount ? line : { ...line, ...singleItem };
+}
+
+export function createTimeLine(
+  payLine: PayLine,
+  description: string,
+): InvoiceLine {
+  const { kind, quantity } = payLine;
+  const itemUnit = kind === 'dayRate' || kind === 'kitFee' ? 'day' : 'item';
+  return createLine({
+    kind,
+    projectId: payLine.projectId,
+    recordIds: [payLine.entryId],
+    description,
+    dates: [payLine.workDate],
+    ...(payLine.unit === 'minute'
+      ? { unit: 'hour', quantity }
+      : { unit: itemUnit, quantity: quantity * HUNDREDTHS_PER_UNIT }),
+    rate: payLine.rate,
+    amount: payLine.amount,
+  });
+}
+
+export function createFlatItemLine(item: FlatItem): InvoiceLine {
+  return createLine({
+    kind: 'flatItem',
+    projectId: item.projectId,
+    recordIds: [item.id],
+    description: item.description,
+    dates: [item.date],
+    quantity: item.price.quantityHundredths,
+    rate: item.price.unitRate,
+    amount: item.price.amount,
+  });
+}
+
+export function createExpenseLine(expense: Expense): InvoiceLine {
+  return createLine({
+    kind: 'expense',
+    projectId: expense.projectId,
+    recordIds: [expense.id],
+    description: expense.merchant || 'Expense',
+    dates: [expense.date],
+    amount: expense.amount,
+    receiptMediaId: expense.imageMediaId,
+  });
+}
+
+export function createMileageLine(trip: Trip): InvoiceLine {
+  return createLine({
+    kind: 'mileage',
+    projectId: trip.projectId,
+    recordIds: [trip.id],
+    description: 'Mileage',
+    detail: trip.purpose,
+    dates: [trip.date],
+    unit: 'mile',
+    quantity: trip.mileage.milesTenths * HUNDREDTHS_PER_TENTH,
+    rate: trip.mileage.ratePerMile,
+    amount: trip.mileage.amount,
+  });
+}
+
+export function createCustomLine({
+  description,
+  quantityHundredths: quantity,
+  rate,
+}: CustomLine): InvoiceLine {
+  const amount = priceLine({ unit: 'item', quantity, rate });
+  return createLine({ kind: 'custom', description, quantity, rate, amount });
+}
