@@ -32,6 +32,7 @@ export function buildInvoiceContent(
     poNumber: '',
     notes: '',
     recordIds: [],
+    recordFingerprints: {},
     payLines: [],
     perDiemDays: [],
     perDiemAdjustments: [],
@@ -49,6 +50,7 @@ export function buildInvoiceSnapshot(
   fields: Partial<InvoiceSnapshot> = {},
 ): InvoiceSnapshot {
   return {
+    number: 1,
     content: buildInvoiceContent(),
     currency: 'USD',
     business: {
@@ -98,7 +100,8 @@ export function buildSentInvoice(options: InvoiceOptions = {}): Invoice {
   const draft = buildDraftInvoice(options);
   const content = draft.draftContent;
   const sentAtMs = Date.parse(`${content.issueDate}T20:00:00Z`);
-  return { ...draft, sent: { ...buildInvoiceSnapshot({ content }), sentAtMs } };
+  const snapshot = buildInvoiceSnapshot({ number: draft.number, content });
+  return { ...draft, sent: { ...snapshot, sentAtMs } };
 }
 
 export function buildPayment(fields: Partial<Payment> = {}): Payment {

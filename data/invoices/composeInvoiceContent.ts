@@ -1,6 +1,5 @@
 import { sortBy } from '../../utils/collections';
 import { createTimeLine } from './createLines';
-import { createPerDiemLines } from './createPerDiemLines';
 import { computeInvoiceTotals, isReimbursement } from './invoiceTotals';
 import { mergeLines } from './mergeLines';
 import type { InvoiceTotals } from './invoiceTotals';
@@ -30,7 +29,7 @@ export type InvoiceParts = Omit<
   InvoiceContent,
   'recordIds' | 'lines' | keyof InvoiceTotals
 > & {
-  /** Flat items, expenses, trips and custom lines. */
+  /** Flat items, custom lines, per diem, trips and expenses. */
   itemLines: InvoiceLine[];
   describePayLine: (payLine: PayLine) => string;
 };
@@ -58,7 +57,6 @@ export function composeInvoiceContent({
   const lines = sortLines(
     [
       ...mergeLines(timeLines),
-      ...createPerDiemLines(parts.perDiemDays, parts.perDiemAdjustments),
       ...itemLines,
     ],
     parts.projects.map(project => project.id),

@@ -1,7 +1,9 @@
 import { convertAmountToRate } from '../money/arithmetic';
+import { getPerDiemTitle } from '../perDiem/getPerDiemTitle';
 import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
 import type { Rate } from '../../models/money';
 import type { PayLine } from '../../models/payLine';
+import type { PerDiemCharge } from '../../models/perDiem';
 import type { Expense } from '../../models/records/expense';
 import type { FlatItem } from '../../models/records/flatItem';
 import type { InvoiceLine } from '../../models/records/invoiceContent';
@@ -97,6 +99,25 @@ export function createMileageLine(trip: Trip): InvoiceLine {
     quantity: trip.mileage.milesTenths * HUNDREDTHS_PER_TENTH,
     rate: trip.mileage.ratePerMile,
     amount: trip.mileage.amount,
+  });
+}
+
+export function createPerDiemLine(
+  projectId: string,
+  charge: PerDiemCharge,
+): InvoiceLine {
+  return createLine({
+    kind: 'perDiem',
+    projectId,
+    description: getPerDiemTitle(charge),
+    detail: ['Meals and incidentals', charge.placeName]
+      .filter(Boolean)
+      .join(', '),
+    dates: charge.workDates,
+    unit: 'day',
+    quantity: charge.dayCount * HUNDREDTHS_PER_UNIT,
+    rate: charge.rate,
+    amount: charge.amount,
   });
 }
 

@@ -1,9 +1,12 @@
 import { composeInvoiceContent } from './composeInvoiceContent';
+import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
 import type { PayLine } from '../../models/payLine';
 import type {
   InvoiceContent,
   InvoiceLine,
+  TimeSheetEntry,
 } from '../../models/records/invoiceContent';
+import type { CalendarDate } from '../../models/time';
 
 const ITEM_KINDS: InvoiceLine['kind'][] = [
   'flatItem',
@@ -12,12 +15,38 @@ const ITEM_KINDS: InvoiceLine['kind'][] = [
   'expense',
 ];
 
+type IsRemovedDay = (projectId: string | null, date: CalendarDate) => boolean;
+
 function findDescription(lines: InvoiceLine[], payLine: PayLine): string {
   const line = lines.find(
     ({ kind, recordIds }) =>
       kind === payLine.kind && recordIds.includes(payLine.entryId),
   );
   return line?.description ?? '';
+}
+
+function hasPerDiemOnDate(
+  entries: TimeSheetEntry[],
+  projectId: string | null,
+  date: CalendarDate,
+): boolean {
+  return entries.some(
+    entry =>
+      entry.hasPerDiem &&
+      entry.projectId === projectId &&
+      entry.shift.workDate === date,
+  );
+}
+
+function removePerDiemDays(
+  line: InvoiceLine,
+  isRemovedDay: IsRemovedDay,
+): InvoiceLine[] {
+  const dates = line.dates.filter(date => !isRemovedDay(line.projectId, date));
+  const removedDayCount = line.dates.length - dates.length;
+  const quantity = line.quantity - removedDayCount * HUNDREDTHS_PER_UNIT;
+  const amount = priceLine({ ...line, quantity });
+  return quantity > 0 ? [{ ...line, dates, quantity, amount }] : [];
 }
 
 /**
@@ -30,23 +59,34 @@ export function removeRecordsFromContent(
 ): InvoiceContent {
   const removedIds = new Set(recordIds);
   const timeSheet = content.timeSheet.filter(({ id }) => !removedIds.has(id));
-  return composeInvoiceContent({
-    ...content,
-    timeSheet,
-    payLines: content.payLines.filter(line => !removedIds.has(line.entryId)),
-    perDiemDays: content.perDiemDays.filter(day =>
-      timeSheet.some(
-        ({ projectId, shift, hasPerDiem }) =>
-          hasPerDiem &&
-          projectId === day.projectId &&
-          shift.workDate === day.workDate,
+  const isRemovedDay: IsRemovedDay = (projectId, date) =>
+    hasPerDiemOnDate(content.timeSheet, projectId, date) &&
+    !hasPerDiemOnDate(timeSheet, projectId, date);
+  const itemLines = content.lines.filter(
+    line =>
+      ITEM_KINDS.includes(line.kind) &&
+      !line.recordIds.some(id => removedIds.has(id)),
+  );
+  const perDiemLines = content.lines
+    .filter(line => line.kind === 'perDiem')
+    .flatMap(line => removePerDiemDays(line, isRemovedDay));
+
+  return {
+    ...composeInvoiceContent({
+      ...content,
+      timeSheet,
+      payLines: content.payLines.filter(line => !removedIds.has(line.entryId)),
+      perDiemDays: content.perDiemDays.filter(
+        day => !isRemovedDay(day.projectId, day.workDate),
+      ),
+      itemLines: [...itemLines, ...perDiemLines],
+      describePayLine: payLine => findDescription(content.lines, payLine),
+    }),
+    recordIds: content.recordIds.filter(id => !removedIds.has(id)),
+    recordFingerprints: Object.fromEntries(
+      Object.entries(content.recordFingerprints).filter(
+        ([id]) => !removedIds.has(id),
       ),
     ),
-    itemLines: content.lines.filter(
-      line =>
-        ITEM_KINDS.includes(line.kind) &&
-        !line.recordIds.some(id => removedIds.has(id)),
-    ),
-    describePayLine: payLine => findDescription(content.lines, payLine),
-  });
+  };
 }

@@ -14,8 +14,9 @@ const partySchema = z.object({
   address: z.string(),
 });
 
-/** Everything that an invoice prints, except its number and payments. */
+/** Everything that an invoice prints, except its payments. */
 const invoiceSnapshotSchema = z.object({
+  number: z.int().positive(),
   content: invoiceContentSchema,
   currency: currencySchema,
   business: partySchema.extend({ phone: z.string(), taxId: z.string() }),

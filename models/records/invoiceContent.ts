@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { mediaIdSchema } from '../media';
 import { amountSchema, rateSchema } from '../money';
 import { payLineSchema } from '../payLine';
+import { perDiemDaySchema } from '../perDiem';
 import { calendarDateSchema } from '../time';
 import { timeEntrySchema } from './timeEntry';
 
@@ -32,21 +33,14 @@ const invoiceLineSchema = z.object({
 });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 
-const perDiemDaySchema = z.object({
+/** What the user changed in one project's per diem. */
+const perDiemAdjustmentSchema = z.object({
   projectId: z.string(),
-  workDate: calendarDateSchema,
-  /** What this invoice accounts for, from which later invoices subtract. */
-  amount: amountSchema,
-  /** The rate of a full day. */
-  dailyAmount: amountSchema,
-  placeName: z.string(),
+  /** Days added, or subtracted when negative. */
+  dayAdjustment: z.int(),
+  /** The daily amount for dates that have no rate. */
+  fallbackAmount: amountSchema.nullable(),
 });
-export type PerDiemDay = z.infer<typeof perDiemDaySchema>;
-
-/** Days added by hand at `dailyAmount`, or subtracted when `dayCount` is negative. */
-const perDiemAdjustmentSchema = perDiemDaySchema
-  .pick({ projectId: true, dailyAmount: true, placeName: true })
-  .extend({ dayCount: z.int() });
 export type PerDiemAdjustment = z.infer<typeof perDiemAdjustmentSchema>;
 
 const timeSheetEntrySchema = timeEntrySchema.pick({
@@ -80,6 +74,8 @@ export const invoiceContentSchema = z.object({
   notes: z.string(),
   /** The entries, flat items, expenses and trips that the invoice bills. */
   recordIds: z.array(z.string()),
+  /** By record id. A differing fingerprint reveals an edit from another device. */
+  recordFingerprints: z.record(z.string(), z.string()),
   /** What was billed for each entry, from which later invoices subtract. */
   payLines: z.array(payLineSchema),
   perDiemDays: z.array(perDiemDaySchema),

@@ -29,17 +29,21 @@ function createFakeMail({ core }: FakeEnvironment) {
   };
 }
 
-export function createFakeInvoiceServices(environment: FakeEnvironment) {
-  const { core, host } = environment;
+function createFakePrint({ core }: FakeEnvironment) {
   const documents: PrintDocument[] = [];
   return {
-    print: {
-      listPrinted: () => documents,
-      writePdf: async (document: PrintDocument, targetUri: string) => {
-        documents.push(document);
-        await core.files.write(targetUri, createPlaceholderPdf());
-      },
+    listPrinted: () => documents,
+    writePdf: async (document: PrintDocument, targetUri: string) => {
+      documents.push(document);
+      await core.files.write(targetUri, createPlaceholderPdf());
     },
+  };
+}
+
+export function createFakeInvoiceServices(environment: FakeEnvironment) {
+  const { core, host } = environment;
+  return {
+    print: createFakePrint(environment),
     mail: createFakeMail(environment),
     pickLogo: async (): Promise<PickedImage | null> => {
       const file = await host.pickFile('image/png,image/jpeg');
