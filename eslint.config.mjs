@@ -67,6 +67,8 @@ export default [
       // Metro resolves extensions and tsc checks every import.
       'import-x/extensions': 'off',
       'import-x/no-rename-default': 'off',
+      // dev/package.json marks an Expo project root, not a package.
+      'import-x/no-relative-packages': 'off',
       // Hermes runs for...of natively, and sequential awaits are deliberate.
       'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement'],
       'no-await-in-loop': 'off',
