@@ -9,7 +9,7 @@ export const ORDINARY_DAY_PERCENT = 100;
 export function getDayRules(
   history: readonly PayTerms[],
   date: CalendarDate,
-  workDay: WorkDay | undefined,
+  workDay?: WorkDay,
 ): DayRules {
   const terms = getTermsOnDate(history, date);
   if (!workDay) {

@@ -1,0 +1,41 @@
+import Banner from '../../components/Banner';
+import { useFormatter } from '../../context/useFormatter';
+import { useServices } from '../../context/useServices';
+import { useToday } from '../../context/useToday';
+import { formatDuration } from '../../data/format/text';
+import { countMinutes } from '../../data/pay/getPaidMinutes';
+import { useFindEarliestCallQuery } from '../../store/payApi';
+import { MS_PER_MINUTE } from '../../utils/duration';
+import { toWallClock } from '../../utils/wallClock';
+
+type Props = { projectId: string };
+
+/** After clock-out, says when the next day can start without a short turnaround. */
+export default function EarliestCallBanner({ projectId }: Props) {
+  const { clock } = useServices();
+  const { formatDate, formatTime } = useFormatter();
+  const today = useToday();
+  // Polled, because the rest ends with time and not with a write.
+  const { currentData: call } = useFindEarliestCallQuery(projectId, {
+    pollingInterval: MS_PER_MINUTE,
+    refetchOnMountOrArgChange: true,
+  });
+  if (!call) {
+    return null;
+  }
+
+  const { date, minuteOfDay } = toWallClock(
+    call.timeMs,
+    clock.getUtcOffset(call.timeMs),
+  );
+  const day = date === today ? 'today' : formatDate(date, 'longWeekday');
+  const rest = countMinutes({ startMs: call.lastEndMs, endMs: call.timeMs });
+  return (
+    <Banner
+      tone="info"
+      icon="moon"
+      title={`Earliest call: ${formatTime(minuteOfDay)} ${day}`}
+      message={`A new day with less than ${formatDuration(rest)} of rest is a short turnaround.`}
+    />
+  );
+}
