@@ -28,3 +28,5 @@ export type RecordingTrip = {
   ratePerMile: Rate;
   odometer: Odometer;
 };
+
+export type TripDetails = Pick<RecordingTrip, 'projectId' | 'purpose'>;

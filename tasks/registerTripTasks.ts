@@ -1,7 +1,18 @@
+import { recordTripPoints } from '../operations/mileage/recordTripPoints';
 import type { LoadRuntime } from './types';
 import type { Services } from '../models/services/services';
 
 export function registerTripTasks(
-  _services: Services,
-  _loadRuntime: LoadRuntime,
-): void {}
+  services: Services,
+  loadRuntime: LoadRuntime,
+): void {
+  services.tripTracker.setPointHandler(async points => {
+    try {
+      const runtime = await loadRuntime();
+      recordTripPoints(runtime, points);
+      await runtime.waitUntilIdle();
+    } catch (error) {
+      services.logError(error);
+    }
+  });
+}

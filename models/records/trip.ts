@@ -19,3 +19,4 @@ export const tripSchema = z.object({
   isReimbursable: z.boolean(),
 });
 export type Trip = z.infer<typeof tripSchema>;
+export type Route = NonNullable<Trip['route']>;

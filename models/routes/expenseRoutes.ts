@@ -1,4 +1,14 @@
 export type ExpenseRoutes = {
-  ExpenseEdit: { expenseId?: string; projectId?: string };
+  ReceiptScan: { projectId?: string } | undefined;
+  /** `imageMediaId` is a scanned receipt to read into a new expense. */
+  ExpenseEdit: {
+    expenseId?: string;
+    projectId?: string;
+    imageMediaId?: string;
+  };
+  ReceiptImage: { imageMediaId: string };
+  TripRecording: { projectId?: string } | undefined;
   TripEdit: { tripId?: string; projectId?: string };
+  MileageRates: undefined;
+  PerDiemRates: undefined;
 };

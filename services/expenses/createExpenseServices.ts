@@ -1,5 +1,9 @@
+import ReceiptCamera from './ReceiptCamera';
+import { receiptImages } from './receiptImages';
+import { receiptReader } from './receiptReader';
+import { tripTracker } from './tripTracker';
 import type { ExpenseServices } from '../../models/services/expenseServices';
 
 export function createExpenseServices(): ExpenseServices {
-  return {};
+  return { receiptReader, receiptImages, ReceiptCamera, tripTracker };
 }
