@@ -1,3 +1,4 @@
+import { isPayable } from '../../data/pay/getPaidMinutes';
 import { findDailyRate } from '../../data/perDiem/findDailyRate';
 import { listUnbilledDays } from '../../data/perDiem/listUnbilledDays';
 import { pricePerDiemDays } from '../../data/perDiem/pricePerDiemDays';
@@ -32,7 +33,7 @@ export type PerDiemRequest = {
 
 function listPerDiemDates(entries: TimeEntry[]): CalendarDate[] {
   return entries
-    .filter(entry => entry.hasPerDiem && entry.isBillable && !entry.needsReview)
+    .filter(entry => entry.hasPerDiem && isPayable(entry))
     .map(entry => entry.shift.workDate)
     .sort();
 }
