@@ -304,6 +304,38 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /sync/records/{collection}/{id}:
+    get:
+      operationId: getRecord
+      description: Returns one record or tombstone, without affecting any checkpoint.
+      parameters:
+      - in: path
+        name: collection
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sync
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncRecord'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /timer:
     put:
       operationId: putTimer

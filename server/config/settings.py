@@ -183,8 +183,8 @@ LOGGING = {
     "loggers": {
         # Replaces Django's default handler, which mails request data to administrators.
         "django": {"handlers": [], "level": "WARNING"},
-        "uvicorn": {"handlers": [], "propagate": True},
-        # Access lines hold client addresses and record ids.
+        # uvicorn's INFO lines and access lines hold client addresses.
+        "uvicorn": {"handlers": [], "propagate": True, "level": "WARNING"},
         "uvicorn.access": {"handlers": [], "propagate": False},
     },
 }

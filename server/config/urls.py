@@ -5,7 +5,7 @@ from core.views import HealthView
 from keys.views import CurrentKeyView, KeyRegistrationView
 from media.views import MediaView, MissingMediaView
 from perdiem.views import RateFileView
-from sync.views import PullView, PushView
+from sync.views import PullView, PushView, RecordView
 from timers.views import TimerView
 
 urlpatterns = [
@@ -14,6 +14,7 @@ urlpatterns = [
     path("keys/current", CurrentKeyView.as_view()),
     path("sync/push", PushView.as_view()),
     path("sync/pull", PullView.as_view()),
+    path("sync/records/<str:collection>/<str:id>", RecordView.as_view()),
     path("timer", TimerView.as_view()),
     path("media/missing", MissingMediaView.as_view()),
     path("media/<str:id>", MediaView.as_view()),

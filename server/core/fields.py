@@ -3,7 +3,7 @@ from typing import Any
 from django.db import models
 
 
-class Utf8BytesField(models.Field):  # type: ignore[type-arg]
+class Utf8BytesField(models.Field):
     """UTF-8 in a bytea column, which bulk_create sends as one binary array.
 
     A TextField array is escaped value by value in Python, and BinaryField rules out the array.
@@ -16,4 +16,5 @@ class Utf8BytesField(models.Field):  # type: ignore[type-arg]
         return value.encode() if isinstance(value, str) else value
 
     def value_to_string(self, obj: models.Model) -> str:
-        return bytes(self.value_from_object(obj)).decode()
+        value: bytes = getattr(obj, self.attname)
+        return value.decode()

@@ -1,6 +1,6 @@
-import re
 from typing import Any
 
+from django.core.validators import RegexValidator
 from rest_framework import serializers
 
 from core.errors import STATUS_BY_ERROR_CODE
@@ -8,14 +8,10 @@ from core.errors import STATUS_BY_ERROR_CODE
 Serializer = serializers.Serializer[Any]
 
 
-def build_pattern_field(pattern: str, **options: Any) -> serializers.RegexField:
+def build_pattern_field(pattern: str, **options: Any) -> serializers.CharField:
     """Returns a field for a string that matches all of pattern."""
-    return serializers.RegexField(
-        re.compile(rf"^(?:{pattern})\Z"),
-        trim_whitespace=False,
-        error_messages={"invalid": f"must match {pattern}".replace("{", "{{").replace("}", "}}")},
-        **options,
-    )
+    validator = RegexValidator(rf"^(?:{pattern})\Z", message=f"must match {pattern}")
+    return serializers.CharField(validators=[validator], trim_whitespace=False, **options)
 
 
 def validate_data(serializer_class: type[Serializer], data: Any) -> dict[str, Any]:

@@ -3,9 +3,11 @@ from itertools import accumulate
 
 from django.db.models.functions import Length
 
+from core.errors import ApiError
 from core.limits import MAX_PULL_BYTES
 from keys.models import SyncKey
 from sync.checkpoints import Checkpoint, find_checkpoint, get_head, verify_checkpoints
+from sync.models import Record, build_record_path
 
 
 @dataclass(frozen=True)
@@ -13,6 +15,14 @@ class PullPage:
     documents: list[bytes]
     cursor: Checkpoint
     remaining_count: int
+
+
+def get_record_document(*, key: SyncKey, collection: str, record_id: str) -> bytes:
+    path = build_record_path(key_id=key.pk, collection=collection, record_id=record_id)
+    try:
+        return Record.objects.get(path=path).document
+    except Record.DoesNotExist:
+        raise ApiError("not_found", f"{collection} has no record {record_id}") from None
 
 
 def get_pull_page(

@@ -97,6 +97,11 @@ class PullResponseSerializer(Serializer):
     serverTime = serializers.IntegerField(help_text="Epoch milliseconds.")
 
 
+class RecordPathSerializer(Serializer):
+    collection = build_pattern_field(COLLECTION_PATTERN)
+    id = build_pattern_field(RECORD_ID_PATTERN)
+
+
 class SignalSubscriptionSerializer(Serializer):
     key = build_pattern_field(KEY_PATTERN)
     deviceId = build_pattern_field(DEVICE_ID_PATTERN)

@@ -11,12 +11,14 @@ from core.serializers import ErrorSerializer, validate_data
 from core.server_time import get_server_time
 from keys.authentication import get_request_key
 from sync.checkpoints import parse_checkpoint
-from sync.selectors import get_pull_page
+from sync.selectors import get_pull_page, get_record_document
 from sync.serializers import (
     PullQuerySerializer,
     PullResponseSerializer,
     PushRequestSerializer,
     PushResponseSerializer,
+    RecordPathSerializer,
+    SyncRecordSerializer,
 )
 from sync.services import push_records
 
@@ -71,3 +73,17 @@ class PullView(APIView):
             "serverTime": get_server_time(),
         }
         return build_json_response(request, encode_json(body))
+
+
+class RecordView(APIView):
+    @extend_schema(
+        operation_id="getRecord",
+        responses={200: SyncRecordSerializer, "default": ErrorSerializer},
+    )
+    def get(self, request: Request, **path: str) -> HttpResponse:
+        """Returns one record or tombstone, without affecting any checkpoint."""
+        name = validate_data(RecordPathSerializer, path)
+        document = get_record_document(
+            key=get_request_key(request), collection=name["collection"], record_id=name["id"]
+        )
+        return build_json_response(request, document)

@@ -1,0 +1,85 @@
+from typing import Any
+
+import pytest
+
+from core.limits import MEBIBYTE
+from testing.device import Device
+from testing.factories import build_clock, build_record
+from testing.transport import get_error
+
+
+def get_ids(records: list[dict[str, Any]]) -> list[str]:
+    return [record["id"] for record in records]
+
+
+def test_a_page_holds_at_most_1000_records(device: Device) -> None:
+    device.push_records([build_record(str(index)) for index in range(1000)])
+    device.push_records([build_record("last")])
+
+    page = device.pair_device("tablet").request_page().json()
+
+    assert (len(page["records"]), page["remainingCount"]) == (1000, 1)
+
+
+def test_a_page_holds_at_most_4_mebibytes(device: Device) -> None:
+    for record_id in "abcde":
+        device.push_records([build_record(record_id, fields={"route": "x" * MEBIBYTE})])
+    tablet = device.pair_device("tablet")
+
+    page = tablet.request_page().json()
+
+    assert (get_ids(page["records"]), page["remainingCount"]) == (["a", "b", "c"], 2)
+    tablet.cursor = page["cursor"]
+    assert get_ids(tablet.pull_records()) == ["d", "e"]
+
+
+def test_keeps_the_order_of_small_and_large_records(device: Device) -> None:
+    records = [
+        build_record(str(size), fields={"route": "x" * size}) for size in (1, 100_000, 2, 200_000)
+    ]
+    device.push_records(records)
+
+    assert device.pair_device("tablet").pull_records() == records
+
+
+def test_fills_a_page_across_the_gaps_that_edits_leave(device: Device) -> None:
+    device.push_records([build_record("a")])
+    for milliseconds in range(1, 10):
+        device.push_records([build_record("b", updatedAt=build_clock(milliseconds))])
+    device.push_records([build_record("c")])
+
+    page = device.pair_device("tablet").request_page(limit=2).json()
+
+    assert (get_ids(page["records"]), page["remainingCount"]) == (["a", "b"], 1)
+
+
+def test_gzips_a_page_on_request(device: Device) -> None:
+    device.push_records([build_record(fields={"notes": "x" * 2000})])
+
+    response = device.pair_device("tablet").request_page()
+
+    assert response.headers["Content-Encoding"] == "gzip"
+    assert get_ids(response.json()["records"]) == ["a"]
+
+
+def test_does_not_gzip_unasked(device: Device) -> None:
+    device.push_records([build_record(fields={"notes": "x" * 2000})])
+    del device.http.headers["Accept-Encoding"]
+
+    assert "Content-Encoding" not in device.pair_device("tablet").request_page().headers
+
+
+def test_refuses_the_cursor_of_another_key(device: Device, stranger: Device) -> None:
+    device.push_records([build_record()])
+    stranger.push_records([build_record()])
+
+    assert get_error(stranger.request_page(since=device.cursor)) == (409, "checkpoint_unknown")
+
+
+@pytest.mark.parametrize(
+    "query",
+    [{"since": "7"}, {"since": f"{10**19}.{'0' * 16}"}, {"limit": 0}, {"limit": 1001}],
+    ids=str,
+)
+def test_refuses_a_malformed_query(device: Device, query: dict[str, Any]) -> None:
+    assert get_error(device.request_page(**query)) == (400, "invalid_request")

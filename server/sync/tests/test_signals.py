@@ -1,0 +1,87 @@
+import json
+from pathlib import Path
+
+import pytest
+from websockets.exceptions import ConnectionClosed
+from websockets.frames import Close
+from websockets.sync.client import ClientConnection
+
+from testing.device import Device
+from testing.factories import build_record, build_timer
+from testing.processes import Server
+from testing.signal_client import open_signal_socket, receive_signal, subscribe_to_signals
+
+
+@pytest.fixture
+def phone(server: Server) -> Device:
+    return Device.register(server.http)
+
+
+def receive_close_frame(connection: ClientConnection) -> Close | None:
+    """Fails if a message arrives first."""
+    with pytest.raises(ConnectionClosed) as closure:
+        receive_signal(connection)
+    return closure.value.rcvd
+
+
+def test_signals_a_push_to_the_other_device(server: Server, phone: Device) -> None:
+    with subscribe_to_signals(server, phone.pair_device("tablet")) as connection:
+        phone.push_records([build_record()])
+
+        assert receive_signal(connection) == "changed"
+
+
+def test_signals_a_timer_to_the_other_device(server: Server, phone: Device) -> None:
+    with subscribe_to_signals(server, phone.pair_device("tablet")) as connection:
+        phone.put_timer(build_timer())
+
+        assert receive_signal(connection) == "changed"
+
+
+def test_signals_the_deletion_of_the_key(server: Server, phone: Device) -> None:
+    with subscribe_to_signals(server, phone.pair_device("tablet")) as connection:
+        phone.delete_key()
+
+        assert receive_signal(connection) == "changed"
+
+
+def test_does_not_signal_the_sender_or_another_key(server: Server, phone: Device) -> None:
+    stranger = Device.register(server.http).pair_device("stranger")
+    with (
+        subscribe_to_signals(server, phone) as phone_connection,
+        subscribe_to_signals(server, stranger) as stranger_connection,
+        subscribe_to_signals(server, phone.pair_device("tablet")) as tablet_connection,
+    ):
+        phone.push_records([build_record()])
+        assert receive_signal(tablet_connection) == "changed"
+
+        # A second message closes a socket, behind any signal that was sent to it.
+        for connection in (phone_connection, stranger_connection):
+            connection.send("{}")
+            assert receive_close_frame(connection) == Close(4400, "")
+
+
+def test_closes_on_an_unknown_key(server: Server) -> None:
+    with open_signal_socket(server) as connection:
+        connection.send(json.dumps({"key": "u" * 32, "deviceId": "phone"}))
+
+        assert receive_close_frame(connection) == Close(4401, "key_unknown")
+
+
+@pytest.mark.parametrize("message", ["", "[]", "{", b"\0", "x" * 5000], ids=lambda m: repr(m[:4]))
+def test_closes_on_a_malformed_message(server: Server, message: str | bytes) -> None:
+    with open_signal_socket(server) as connection:
+        connection.send(message)
+
+        assert receive_close_frame(connection) == Close(4400, "")
+
+
+def test_closes_a_socket_that_sends_no_key(
+    live_environment: dict[str, str], tmp_path: Path
+) -> None:
+    environment = live_environment | {"SIGNAL_SUBSCRIPTION_TIMEOUT_SECONDS": "1"}
+    with (
+        Server(environment, directory=tmp_path) as server,
+        open_signal_socket(server) as connection,
+    ):
+        assert receive_close_frame(connection) == Close(4408, "")
