@@ -1,22 +1,31 @@
-import { count, eq } from 'drizzle-orm';
-import { sortByName } from '../utils/collections';
+import { eq } from 'drizzle-orm';
+import { groupBy, sortByName } from '../utils/collections';
+import { listRecords } from './records';
 import { invoices } from './tables/invoiceTables';
-import { clients, projects } from './tables/projectTables';
+import { projects } from './tables/projectTables';
 import type { Reader } from './database/types';
 import type { Client } from '../models/records/client';
+import type { ProjectColor } from '../models/records/project';
 
-export function listClients({
-  orm,
-}: Reader): (Client & { projectCount: number })[] {
-  const rows = orm
-    .select({ client: clients.record, projectCount: count(projects.id) })
-    .from(clients)
-    .leftJoin(projects, eq(projects.clientId, clients.id))
-    .groupBy(clients.id)
-    .all();
-  return sortByName(
-    rows.map(({ client, projectCount }) => ({ ...client, projectCount })),
+export type ClientSummary = Client & {
+  projectCount: number;
+  /** The color of the client's first project. */
+  color: ProjectColor;
+};
+
+export function listClients(reader: Reader): ClientSummary[] {
+  const projectsByClient = groupBy(
+    listRecords(reader, 'projects'),
+    project => project.clientId,
   );
+  return sortByName(listRecords(reader, 'clients')).map(client => {
+    const clientProjects = sortByName(projectsByClient.get(client.id) ?? []);
+    return {
+      ...client,
+      projectCount: clientProjects.length,
+      color: clientProjects[0]?.color ?? 'gray',
+    };
+  });
 }
 
 export function hasClientRecords({ orm }: Reader, clientId: string): boolean {

@@ -1,0 +1,22 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useFindClientQuery } from '../../store/clientsApi';
+import QueryView from '../shared/QueryView';
+import ClientForm from './ClientForm';
+import type { ScreenProps } from '../../models/routes/routes';
+
+export default function ClientEditScreen({ route }: ScreenProps<'ClientEdit'>) {
+  const { clientId } = route.params;
+  const query = useFindClientQuery(clientId ?? skipToken);
+
+  if (!clientId) {
+    return <ClientForm client={null} />;
+  }
+  return (
+    <QueryView
+      query={query}
+      screen={{ variant: 'modal', title: 'Edit client' }}
+    >
+      {client => <ClientForm client={client} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,13 @@
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import PermissionCard from './PermissionCard';
+
+export default function PermissionsScreen() {
+  return (
+    <Screen variant="pushed" title="Permissions">
+      <Section footnote="Without these you can still type in your hours, expenses and trips.">
+        <PermissionCard />
+      </Section>
+    </Screen>
+  );
+}
