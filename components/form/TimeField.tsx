@@ -7,7 +7,7 @@ type Props<Values extends FieldValues, Output> = FieldProps<
   Values,
   Output,
   number
-> & { description?: string };
+> & { description?: string; isDisabled?: boolean };
 
 /** The form value is in minutes since midnight. */
 export default function TimeField<Values extends FieldValues, Output>({

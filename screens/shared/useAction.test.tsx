@@ -1,11 +1,17 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import Button from '../../components/Button';
+import Text from '../../components/Text';
 import UiProvider from '../../components/UiProvider';
 import { ServicesContext } from '../../context/ServicesContext';
+import { AppError } from '../../data/errors/AppError';
 import DialogHost from '../../dev/fakes/ui/DialogHost';
 import { createTestContext } from '../../test/createTestContext';
 import { pressButton } from '../../test/renderApp';
 import { useAction } from './useAction';
+
+const Stack = createNativeStackNavigator();
 
 type Props = {
   action: () => Promise<string>;
@@ -33,7 +39,16 @@ async function renderButton(props: Props) {
   await render(
     <ServicesContext value={services}>
       <UiProvider>
-        <DeleteButton {...props} />
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Entry">
+              {() => <DeleteButton {...props} />}
+            </Stack.Screen>
+            <Stack.Screen name="Unlock">
+              {() => <Text>Unlock screen</Text>}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
       </UiProvider>
       <DialogHost services={services} />
     </ServicesContext>,
@@ -56,6 +71,16 @@ test('shows a failure in an alert', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Not deleted')).toBeOnTheScreen();
+});
+
+test('offers the unlock when a purchase is required', async () => {
+  const error = new AppError('purchaseRequired', 'the free period has ended');
+  await renderButton({ action: () => Promise.reject(error) });
+
+  await pressButton('Delete');
+  await pressButton('See the unlock');
+
+  expect(await screen.findByText('Unlock screen')).toBeOnTheScreen();
 });
 
 test('Undo receives the result of the action', async () => {

@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useRef, useState } from 'react';
 import { showToast } from '../../components/showToast';
 import { useServices } from '../../context/useServices';
+import { toFailure } from '../../data/errors/AppError';
 import { getErrorText } from '../../data/errors/getErrorText';
 
 type ActionOptions<Result> = {
@@ -14,13 +16,26 @@ type ActionOptions<Result> = {
 /** Runs one user action at a time and reports its outcome. */
 export function useAction() {
   const { dialogs } = useServices();
+  const navigation = use(NavigationContext);
   const [isRunning, setIsRunning] = useState(false);
   // State updates too late to stop a second tap in the same frame.
   const isRunningRef = useRef(false);
 
   // An alert, because a toast would be hidden behind a sheet on Android.
-  const showError = (title: string, error: unknown) => {
-    dialogs.alert({ title, message: getErrorText(error) });
+  const showError = async (title: string, error: unknown) => {
+    const text = { title, message: getErrorText(error) };
+    if (!navigation || toFailure(error).code !== 'purchaseRequired') {
+      await dialogs.alert(text);
+      return;
+    }
+    const isAccepted = await dialogs.confirm({
+      ...text,
+      confirmLabel: 'See the unlock',
+      cancelLabel: 'Not now',
+    });
+    if (isAccepted) {
+      navigation.navigate('Unlock');
+    }
   };
 
   /** Resolves to whether `action` ran and succeeded. Never rejects. */
