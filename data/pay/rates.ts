@@ -1,6 +1,7 @@
 import { scaleHalfUp } from '../../utils/arithmetic';
 import { MINUTES_PER_HOUR } from '../../utils/duration';
 import { toRate } from '../money/arithmetic';
+import { ORDINARY_DAY_PERCENT } from './getDayRules';
 import { splitIntoTiers, TIER_PERCENTS } from './tiers';
 import type { DayRules } from './types';
 import type { Rate } from '../../models/money';
@@ -43,6 +44,11 @@ export function getHourlyRate(
         )
       : scaleHalfUp(terms.hourlyRate, dayPercent * percent, 100 * 100),
   );
+}
+
+/** The hourly rate of regular time on an ordinary day. */
+export function getBaseRate(terms: PayTerms): Rate {
+  return getHourlyRate({ terms, dayPercent: ORDINARY_DAY_PERCENT }, TIER_PERCENTS.regular);
 }
 
 export function getDayRate({ terms, dayPercent }: DayRules): Rate {

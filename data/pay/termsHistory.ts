@@ -32,3 +32,49 @@ export function findFirstChangedDate(
     );
   return changedDate ?? null;
 }
+
+/** Gives the first terms no date, and drops terms that repeat the ones before them. */
+function normalizeHistory(history: PayTerms[]): PayTerms[] {
+  return history
+    .filter((terms, index) => {
+      const previous = history[index - 1];
+      return !previous || !areTermsEqual(previous, terms);
+    })
+    .map((terms, index) =>
+      index === 0 ? { ...terms, effectiveFrom: null } : terms,
+    );
+}
+
+function isReplaced(terms: PayTerms, from: CalendarDate | null): boolean {
+  return (terms.effectiveFrom ?? '') >= (from ?? '');
+}
+
+/** The dates of the changes that terms effective from `from` would replace. */
+export function listReplacedDates(
+  history: readonly PayTerms[],
+  from: CalendarDate | null,
+): CalendarDate[] {
+  return history
+    .filter(terms => isReplaced(terms, from))
+    .flatMap(terms => terms.effectiveFrom ?? []);
+}
+
+/** Makes `terms` apply to every date from `from` on, or to all dates when it is `null`. */
+export function applyTerms(
+  history: readonly PayTerms[],
+  terms: PayTerms,
+  from: CalendarDate | null,
+): PayTerms[] {
+  return normalizeHistory([
+    ...history.filter(earlier => !isReplaced(earlier, from)),
+    { ...terms, effectiveFrom: from },
+  ]);
+}
+
+/** The dates of the removed terms go to the terms before them, or else after them. */
+export function removeTerms(
+  history: readonly PayTerms[],
+  index: number,
+): PayTerms[] {
+  return normalizeHistory(history.filter((_, other) => other !== index));
+}

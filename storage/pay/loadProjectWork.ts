@@ -1,5 +1,5 @@
 import { getDayRules } from '../../data/pay/getDayRules';
-import { toRate } from '../../data/money/arithmetic';
+import { FLAT_TERMS } from '../../data/pay/flatTerms';
 import { addDays } from '../../utils/calendarDate';
 import { MINUTES_PER_DAY } from '../../utils/duration';
 import { findRecord } from '../records';
@@ -30,23 +30,6 @@ const SELECT_BILLED_LINES = `select line from "billedPayLines" as billed
 /** An entry starts up to a day after its work date, lasts a day, and can change time zone. */
 const MAXIMUM_DAYS_TO_END = 3;
 
-/** Entries can arrive before their project, and record only hours until it does. */
-const UNKNOWN_TERMS: PayTerms = {
-  effectiveFrom: null,
-  pricing: 'flat',
-  hourlyRate: toRate(0),
-  dayRate: toRate(0),
-  dayRateMinutes: MINUTES_PER_DAY,
-  dayRateIncludesOvertime: false,
-  overtimeAfterMinutes: null,
-  doubleTimeAfterMinutes: null,
-  weeklyOvertimeAfterMinutes: null,
-  turnaround: null,
-  mealPenalty: null,
-  kitFee: null,
-  dayTypePercents: null,
-};
-
 export type PayScope = {
   projectId: string;
   history: PayTerms[];
@@ -57,7 +40,8 @@ export type PayScope = {
 
 export function loadPayScope(reader: Reader, projectId: string): PayScope {
   const project = findRecord(reader, 'projects', projectId);
-  const history = project?.terms ?? [UNKNOWN_TERMS];
+  // Entries can arrive before their project, and record only hours until it does.
+  const history = project?.terms ?? [FLAT_TERMS];
   const restMinutes = Math.max(
     ...history.map(terms => terms.turnaround?.minimumMinutes ?? 0),
   );

@@ -1,11 +1,14 @@
+import type { NumberFormatter } from '../../format/createNumberFormatter';
 import type { z } from 'zod';
 
 /** Parses `text` with `field`. An error goes to the form field at `path`, and gives `null`. */
-export type ReadField = <Output>(
+type ReadField = <Output>(
   path: string,
   text: string,
   field: z.ZodType<Output, string>,
 ) => Output | null;
+
+export type FormContext = { read: ReadField; formatter: NumberFormatter };
 
 /** For forms in which switches decide which fields are shown, and so validated. */
 export function createFieldReader(context: z.RefinementCtx): ReadField {

@@ -5,7 +5,7 @@ import {
   formatHoursInput,
 } from '../../forms/fieldSchemas';
 import { createFieldReader } from './createFieldReader';
-import type { ReadField } from './createFieldReader';
+import type { FormContext } from './createFieldReader';
 import type { PayTerms } from '../../../models/records/payTerms';
 import type { Settings } from '../../../models/records/settings';
 import type { NumberFormatter } from '../../format/createNumberFormatter';
@@ -57,11 +57,9 @@ export function toPayRuleValues(
   };
 }
 
-type RuleContext = { read: ReadField; formatter: NumberFormatter };
-
 function readTurnaround(
   values: PayRuleValues,
-  { read, formatter }: RuleContext,
+  { read, formatter }: FormContext,
 ): PayRules['turnaround'] {
   const minimumMinutes = read(
     'turnaroundHours',
@@ -82,7 +80,7 @@ function readTurnaround(
 function readThresholds(
   values: PayRuleValues,
   pricing: PayTerms['pricing'],
-  { read, formatter }: RuleContext,
+  { read, formatter }: FormContext,
 ): Omit<PayRules, 'turnaround'> {
   const hoursField = createHoursField(formatter, MAXIMUM_DAILY_HOURS);
   // A day rate's own hours start its overtime, so the value only means "on".
@@ -105,7 +103,7 @@ function readThresholds(
 export function readPayRules(
   values: PayRuleValues,
   pricing: PayTerms['pricing'],
-  context: RuleContext,
+  context: FormContext,
 ): PayRules {
   return {
     ...(values.hasOvertime

@@ -1,0 +1,23 @@
+import { useLoadProjectEditQuery } from '../../store/projectEditApi';
+import QueryView from '../shared/QueryView';
+import ProjectForm from './ProjectForm';
+import type { ScreenProps } from '../../models/routes/routes';
+
+export default function ProjectEditScreen({
+  route,
+}: ScreenProps<'ProjectEdit'>) {
+  const projectId = route.params?.projectId;
+  const query = useLoadProjectEditQuery({ projectId });
+  const title = projectId ? 'Edit project' : 'New project';
+
+  return (
+    <QueryView
+      query={query}
+      screen={{ variant: 'modal', title }}
+      notFoundTitle="Project not found"
+    >
+      {data => <ProjectForm title={title} {...data} />}
+    </QueryView>
+  );
+}
+

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useFormatter } from '../../context/useFormatter';
+import { useSettings } from '../../context/useSettings';
+import {
+  createNewTermsValues,
+  toTermsValues,
+} from '../../data/pay/forms/termsForm';
+import {
+  createNewProjectFields,
+  createProjectSchema,
+} from '../../data/projects/projectForm';
+import type {
+  ProjectSubmission,
+  ProjectValues,
+} from '../../data/projects/projectForm';
+import type { ProjectEditData } from '../../store/projectEditApi';
+import type { UseFormReturn } from 'react-hook-form';
+
+type ProjectFormState = {
+  form: UseFormReturn<ProjectValues, unknown, ProjectSubmission>;
+  /** The values with which the form opened. */
+  initialValues: ProjectValues;
+};
+
+/** The pay fields start with the project's latest terms. */
+export function useProjectForm({
+  project,
+  clients,
+}: ProjectEditData): ProjectFormState {
+  const formatter = useFormatter();
+  const { defaultPayRules } = useSettings();
+  const [initialValues] = useState((): ProjectValues => {
+    const fields = project ?? createNewProjectFields(clients.length > 0);
+    const latestTerms = fields.terms.at(-1);
+    return {
+      ...fields,
+      newClientName: '',
+      newGroupName: '',
+      ...(latestTerms
+        ? toTermsValues(latestTerms, formatter)
+        : createNewTermsValues(defaultPayRules, formatter)),
+    };
+  });
+  const resolver = useMemo(
+    () => zodResolver(createProjectSchema(formatter)),
+    [formatter],
+  );
+  const form = useForm({ defaultValues: initialValues, resolver });
+  return { form, initialValues };
+}
+
