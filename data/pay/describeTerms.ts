@@ -34,4 +34,3 @@ export function describeTerms(
     .filter(Boolean)
     .join(' · ');
 }
-

@@ -17,4 +17,3 @@ export const FLAT_TERMS: PayTerms = {
   kitFee: null,
   dayTypePercents: null,
 };
-

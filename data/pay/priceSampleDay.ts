@@ -7,7 +7,10 @@ import type { PayLine } from '../../models/payLine';
 import type { PayTerms } from '../../models/records/payTerms';
 
 /** Prices one day of `paidMinutes` after full rest, with one meal taken on time. */
-export function priceSampleDay(terms: PayTerms, paidMinutes: number): PayLine[] {
+export function priceSampleDay(
+  terms: PayTerms,
+  paidMinutes: number,
+): PayLine[] {
   const mealStart = Math.min(terms.mealPenalty?.afterMinutes ?? 0, paidMinutes);
   const entry = createTimeEntry({
     id: 'sample',
@@ -35,4 +38,3 @@ export function priceSampleDay(terms: PayTerms, paidMinutes: number): PayLine[] 
     billing: { entryIds: new Set(), lines: [] },
   }).flatMap(day => day.lines);
 }
-

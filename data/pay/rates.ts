@@ -48,7 +48,10 @@ export function getHourlyRate(
 
 /** The hourly rate of regular time on an ordinary day. */
 export function getBaseRate(terms: PayTerms): Rate {
-  return getHourlyRate({ terms, dayPercent: ORDINARY_DAY_PERCENT }, TIER_PERCENTS.regular);
+  return getHourlyRate(
+    { terms, dayPercent: ORDINARY_DAY_PERCENT },
+    TIER_PERCENTS.regular,
+  );
 }
 
 export function getDayRate({ terms, dayPercent }: DayRules): Rate {

@@ -13,4 +13,3 @@ export function deleteProject({ database }: Context, projectId: string): void {
     transaction.remove('projects', projectId);
   });
 }
-

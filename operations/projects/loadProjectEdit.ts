@@ -28,11 +28,13 @@ export function loadProjectEdit(
     return null;
   }
   return {
-    project: project && { ...project, ...getProjectUsage(database, project.id) },
+    project: project && {
+      ...project,
+      ...getProjectUsage(database, project.id),
+    },
     clients: listClients(database).filter(
       client => !client.isArchived || client.id === project?.clientId,
     ),
     groups: listGroups(database),
   };
 }
-

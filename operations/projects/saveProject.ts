@@ -49,7 +49,9 @@ export function saveProject(
       const clientId = findIdByName(context, 'clients', newClientName);
       savedFields.clientId = saveClient(
         context,
-        clientId ? { id: clientId, isArchived: false } : { name: newClientName },
+        clientId
+          ? { id: clientId, isArchived: false }
+          : { name: newClientName },
       );
     }
     if (fields.groupId === NEW_RECORD_ID) {
@@ -61,4 +63,3 @@ export function saveProject(
     return projectId;
   });
 }
-

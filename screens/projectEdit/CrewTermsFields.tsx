@@ -98,4 +98,3 @@ export default function CrewTermsFields({ values }: Props) {
     </Disclosure>
   );
 }
-

@@ -79,4 +79,3 @@ export default function IdentityFields({ clients, groups, isNew }: Props) {
     </Card>
   );
 }
-

@@ -68,4 +68,3 @@ export default function MealPenaltyFields({ isOn }: Props) {
     </Card>
   );
 }
-

@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import AppearanceFields from './AppearanceFields';
 import EffectiveDateSheet from './EffectiveDateSheet';
 import IdentityFields from './IdentityFields';
+import PlaceFields from './PlaceFields';
 import RemovalSection from './RemovalSection';
 import TermsFields from './TermsFields';
 import TermsHistory from './TermsHistory';
@@ -82,6 +83,7 @@ export default function ProjectForm({ title, ...data }: Props) {
         <IdentityFields clients={clients} groups={groups} isNew={!project} />
         <TermsFields />
         <TermsHistory />
+        <PlaceFields />
         <AppearanceFields />
         {project && (
           <RemovalSection
@@ -108,4 +110,3 @@ export default function ProjectForm({ title, ...data }: Props) {
     </FormProvider>
   );
 }
-

@@ -51,4 +51,3 @@ export default function SampleDay({ terms }: Props) {
     </PayBreakdown>
   );
 }
-

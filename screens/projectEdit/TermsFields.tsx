@@ -35,8 +35,7 @@ export default function TermsFields() {
   const { pricing } = values;
   const preset = getPreset(values);
   const terms = parseTerms(values, formatter);
-  const baseRate =
-    terms && getBaseRate(terms);
+  const baseRate = terms && getBaseRate(terms);
 
   const handlePresetChange = (value: Preset) => {
     if (value !== preset) {
@@ -105,4 +104,3 @@ export default function TermsFields() {
     </Section>
   );
 }
-

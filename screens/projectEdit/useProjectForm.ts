@@ -50,4 +50,3 @@ export function useProjectForm({
   const form = useForm({ defaultValues: initialValues, resolver });
   return { form, initialValues };
 }
-

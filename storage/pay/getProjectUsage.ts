@@ -42,4 +42,3 @@ export function getProjectUsage(
       isTimerRunning || hasEntries || OTHER_CHILD_TABLES.some(hasRows),
   };
 }
-

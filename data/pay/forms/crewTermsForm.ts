@@ -115,11 +115,12 @@ export function readCrewTerms(
             createHoursField(formatter, HOURS_PER_WEEK),
           )
         : null,
-    mealPenalty: values.hasMealPenalty ? readMealPenalty(values, context) : null,
+    mealPenalty: values.hasMealPenalty
+      ? readMealPenalty(values, context)
+      : null,
     kitFee: values.hasKitFee
       ? read('kitFee', values.kitFee, createAmountField(formatter))
       : null,
     dayTypePercents: values.hasDayTypes ? mapDayTypes(readPercent) : null,
   };
 }
-

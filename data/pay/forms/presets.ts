@@ -2,11 +2,7 @@ import type { PayRules } from './payRuleForm';
 import type { TermsValues } from './termsForm';
 
 export type Preset =
-  | 'hourly'
-  | 'hourlyWithOvertime'
-  | 'dayRate'
-  | 'filmCrew'
-  | 'flat';
+  'hourly' | 'hourlyWithOvertime' | 'dayRate' | 'filmCrew' | 'flat';
 
 const NO_CREW_TERMS = {
   dayRateIncludesOvertime: false,
@@ -79,4 +75,3 @@ export function getPresetValues(
       return { pricing: 'flat' };
   }
 }
-

@@ -103,4 +103,3 @@ export function parseTerms(
     );
   return schema.safeParse(values).data ?? null;
 }
-
