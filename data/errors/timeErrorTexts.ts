@@ -4,10 +4,16 @@ export const TIME_ERROR_TEXTS = {
   breakEmpty: 'A break must end after it starts.',
   breakOutsideShift: 'A break must be between the start and the end.',
   breaksOverlap: 'This break overlaps another one.',
+  breakOutsideTimer: 'A break must be between the start and now.',
+  timerStartInFuture:
+    'The start must be in the past, and before a break that’s running.',
+  timerStartTooEarly: 'The start must be within the last 24 hours.',
   timerNotRunning: 'You’re not clocked in.',
   timerAlreadyRunning: 'Another timer is running. Clock out of it first.',
   timersPaused:
     'Timers are paused while sync resets. Close the app and open it again.',
   clockInOnArchivedProject:
     'This project is archived. Unarchive it to clock in.',
+  templateInUse:
+    'A recurring entry uses this template. Delete that first, or give it another template.',
 };

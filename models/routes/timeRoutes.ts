@@ -1,4 +1,20 @@
 export type TimeRoutes = {
   ProjectDetail: { projectId: string };
-  EntryEdit: { projectId: string; entryId?: string };
+  /** Without `entryId`, a new entry that starts from a template or another entry, if given. */
+  EntryEdit: {
+    projectId: string;
+    entryId?: string;
+    templateId?: string;
+    copiedEntryId?: string;
+  };
+  EntryReview: undefined;
+  TimerEdit: undefined;
+  Templates: { projectId: string };
+  TemplateEdit: {
+    projectId: string;
+    templateId?: string;
+    copiedEntryId?: string;
+  };
+  Recurrences: { projectId: string };
+  RecurrenceEdit: { projectId: string; recurrenceId?: string };
 };

@@ -1,3 +1,9 @@
+import { generateRecurringEntries } from './generateRecurringEntries';
 import type { Listener } from '../listeners';
 
-export const TIME_LISTENERS: Listener[] = [];
+export const TIME_LISTENERS: Listener[] = [
+  {
+    tableNames: ['recurrences', 'templates', 'projects', 'entitlement'],
+    run: generateRecurringEntries,
+  },
+];

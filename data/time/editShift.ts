@@ -1,0 +1,65 @@
+import { MS_PER_MINUTE } from '../../utils/duration';
+import { createShift } from './createShift';
+import { isInDeviceZone, toMinuteOfDay, toShiftTimes } from './shiftTimes';
+import type { ClockInterval, ShiftTimes } from './createShift';
+import type { Shift } from '../../models/records/timeEntry';
+import type { GetUtcOffset } from '../../models/time';
+
+/** Reads `times` in the offsets of `original`, whose time zone the device has left. */
+function createShiftInOffsets(times: ShiftTimes, original: Shift): Shift {
+  const { startOffsetMinutes, endOffsetMinutes } = original;
+  const shift = createShift(times, () => startOffsetMinutes);
+  const spanMinutes = toMinuteOfDay(
+    times.endMinuteOfDay -
+      endOffsetMinutes -
+      (times.startMinuteOfDay - startOffsetMinutes),
+  );
+  const endMs = shift.startMs + spanMinutes * MS_PER_MINUTE;
+  return { ...shift, endMs, endOffsetMinutes };
+}
+
+/**
+ * Applies edited clock times in the time zone of `original`. An unchanged time
+ * keeps its instant, because one clock time can name two when clocks go back.
+ */
+export function editShift(
+  original: Shift,
+  times: ShiftTimes,
+  getUtcOffset: GetUtcOffset,
+): Shift {
+  const edited = isInDeviceZone(original, getUtcOffset)
+    ? createShift(times, getUtcOffset)
+    : createShiftInOffsets(times, original);
+  const stored = toShiftTimes(original, getUtcOffset);
+  if (times.date !== stored.date) {
+    return edited;
+  }
+
+  // A time that the new start has pushed across midnight has moved too.
+  const isUnmoved = (minute: number | undefined, storedMinute: number) =>
+    minute === storedMinute &&
+    minute < times.startMinuteOfDay === minute < stored.startMinuteOfDay;
+  const findStoredBreak = (interval: ClockInterval | undefined) =>
+    original.breaks[
+      stored.breaks.findIndex(
+        ({ startMinuteOfDay, endMinuteOfDay }) =>
+          isUnmoved(interval?.startMinuteOfDay, startMinuteOfDay) &&
+          isUnmoved(interval?.endMinuteOfDay, endMinuteOfDay),
+      )
+    ];
+  const start =
+    times.startMinuteOfDay === stored.startMinuteOfDay ? original : edited;
+  const end = isUnmoved(times.endMinuteOfDay, stored.endMinuteOfDay)
+    ? original
+    : edited;
+  return {
+    startMs: start.startMs,
+    endMs: end.endMs,
+    startOffsetMinutes: start.startOffsetMinutes,
+    endOffsetMinutes: end.endOffsetMinutes,
+    breaks: edited.breaks.map(
+      (interval, index) => findStoredBreak(times.breaks[index]) ?? interval,
+    ),
+    workDate: edited.workDate,
+  };
+}

@@ -1,0 +1,15 @@
+import type { PayLine } from './payLine';
+import type { Shift, TimeEntry } from './records/timeEntry';
+
+export type Overlap = {
+  /** `null` until sync delivers the project. */
+  projectName: string | null;
+  shift: Shift;
+  isRunning: boolean;
+};
+
+export type EntryPreview = {
+  entry: TimeEntry;
+  lines: PayLine[];
+  overlaps: Overlap[];
+};

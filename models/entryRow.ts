@@ -1,0 +1,23 @@
+import type { Amount } from './money';
+import type { PayLine } from './payLine';
+import type { TimeEntry } from './records/timeEntry';
+import type { DayType } from './records/workDay';
+import type { DateRange } from './time';
+
+/** An entry with what a list derives for it. */
+export type EntryRow = {
+  entry: TimeEntry;
+  lines: PayLine[];
+  invoice: { id: string; number: number } | null;
+  hasOverlap: boolean;
+  dayType: DayType | null;
+};
+
+/** The totals of a project's whole week, whichever of its entries a page holds. */
+export type WeekTotals = {
+  range: DateRange;
+  workedMinutes: number;
+  amount: Amount;
+};
+
+export type WeekEntryRow = EntryRow & { week: WeekTotals };

@@ -1,0 +1,32 @@
+import { isOverlapping } from '../../data/time/overlaps';
+import { toRunningEntry } from '../../data/timer/timerEntries';
+import { findRecord } from '../../storage/records';
+import { listOverlappingEntries } from '../../storage/time/entries';
+import { findActiveTimer } from '../../storage/timer/activeTimer';
+import { previewEntryPay } from '../pay/previewEntryPay';
+import type { EntryPreview } from '../../models/entryPreview';
+import type { TimeEntry } from '../../models/records/timeEntry';
+import type { Context } from '../context';
+
+/** What saving `entry` would pay, and what it would overlap, the running timer included. */
+export function previewEntry(context: Context, entry: TimeEntry): EntryPreview {
+  const { database, services } = context;
+  const { getTimeMs, getUtcOffset } = services.clock;
+  const timer = findActiveTimer(database);
+  const runningEntries = timer
+    ? [toRunningEntry(timer, getTimeMs(), getUtcOffset)]
+    : [];
+  const overlappingEntries = [
+    ...listOverlappingEntries(database, entry),
+    ...runningEntries.filter(({ shift }) => isOverlapping(shift, entry.shift)),
+  ];
+  return {
+    entry,
+    lines: previewEntryPay(context, entry),
+    overlaps: overlappingEntries.map(({ id, projectId, shift }) => ({
+      projectName: findRecord(database, 'projects', projectId)?.name ?? null,
+      shift,
+      isRunning: id === timer?.id,
+    })),
+  };
+}
