@@ -27,6 +27,10 @@ export const entryFormSchema = clockIntervalSchema.extend({
 });
 export type EntryValues = z.infer<typeof entryFormSchema>;
 
+/** What the form does not edit. A new entry has no `shift` yet. */
+export type EntryBase = Pick<TimeEntry, 'id' | 'source' | 'imported'> &
+  Partial<Pick<TimeEntry, 'shift'>>;
+
 export function getWorkDate(values: {
   date: CalendarDate;
   isContinuation: boolean;
@@ -52,8 +56,7 @@ export function toEntryValues(
 
 /** Returns the entry that saving `values` stores. Saving also confirms it. */
 export function applyEntryValues(
-  base: Pick<TimeEntry, 'id' | 'source' | 'imported'> &
-    Partial<Pick<TimeEntry, 'shift'>>,
+  base: EntryBase,
   values: EntryValues,
   getUtcOffset: GetUtcOffset,
 ): TimeEntry {

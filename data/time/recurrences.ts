@@ -1,6 +1,3 @@
-import { z } from 'zod';
-import { recurrenceSchema } from '../../models/records/recurrence';
-import { calendarDateSchema } from '../../models/time';
 import {
   addDays,
   getWeekday,
@@ -13,7 +10,6 @@ import type { DateFormatter } from '../format/createDateFormatter';
 
 export type Schedule = Omit<Recurrence, 'id' | 'templateId'>;
 
-const MAXIMUM_BACKDATED_DAYS = 366;
 const WEEKDAYS_BY_RULE = {
   daily: [0, 1, 2, 3, 4, 5, 6],
   weekdays: [1, 2, 3, 4, 5],
@@ -69,50 +65,4 @@ export function formatSchedule(
     weekly: `Every ${weekdayNames.join(', ')}`,
   }[rule];
   return until ? `${days} until ${formatDate(until, 'monthDay')}` : days;
-}
-
-const recurrenceValuesSchema = recurrenceSchema
-  .pick({ rule: true, weekdays: true, startDate: true, lastGenerated: true })
-  .extend({
-    templateId: z.string().min(1, 'Choose the times to repeat.'),
-    hasEnd: z.boolean(),
-    until: calendarDateSchema,
-  });
-export type RecurrenceValues = z.infer<typeof recurrenceValuesSchema>;
-
-export function toSchedule(values: RecurrenceValues): Schedule {
-  const { rule, weekdays, startDate, lastGenerated, hasEnd, until } = values;
-  return {
-    rule,
-    weekdays,
-    startDate,
-    lastGenerated,
-    until: hasEnd ? until : null,
-  };
-}
-
-export function isStartTooEarly(
-  { startDate, lastGenerated }: Pick<Schedule, 'startDate' | 'lastGenerated'>,
-  today: CalendarDate,
-): boolean {
-  return (
-    lastGenerated === null &&
-    startDate < addDays(today, -MAXIMUM_BACKDATED_DAYS)
-  );
-}
-
-export function createRecurrenceFormSchema(today: CalendarDate) {
-  return recurrenceValuesSchema
-    .refine(({ rule, weekdays }) => rule !== 'weekly' || weekdays.length > 0, {
-      path: ['weekdays'],
-      error: 'Choose at least one day.',
-    })
-    .refine(values => !isStartTooEarly(values, today), {
-      path: ['startDate'],
-      error: 'Start within the past year.',
-    })
-    .refine(({ hasEnd, until, startDate }) => !hasEnd || until >= startDate, {
-      path: ['until'],
-      error: 'The last day can’t be before the first.',
-    });
 }

@@ -70,14 +70,21 @@ export function explainClockChange(shift: Shift): string | null {
 /** Says so when clocks went forward over a typed time, which moved with them. */
 export function explainSkippedTime(
   { formatTime }: DateFormatter,
-  typed: ClockInterval,
-  stored: ClockInterval,
-): string | null {
-  const movedName = (['startMinuteOfDay', 'endMinuteOfDay'] as const).find(
-    name => typed[name] !== stored[name],
-  );
-  return movedName
-    ? `Clocks skipped ${formatTime(typed[movedName])} that night, so it counts as ${formatTime(stored[movedName])}.`
+  typedMinuteOfDay: number,
+  storedMinuteOfDay: number,
+): string | undefined {
+  return typedMinuteOfDay === storedMinuteOfDay
+    ? undefined
+    : `Clocks went forward, so this counts as ${formatTime(storedMinuteOfDay)}`;
+}
+
+/** Says why the project's pay rules do not price `entry`. */
+export function explainPricing(entry: TimeEntry): string | null {
+  if (!entry.isBillable) {
+    return 'Non-billable: counted as hours worked, and never invoiced.';
+  }
+  return entry.imported
+    ? 'Imported with its own amount, which stays the same if you change the times.'
     : null;
 }
 

@@ -11,11 +11,10 @@ import type { TimeEntry } from '../../models/records/timeEntry';
 import type { Formatter } from '../format/createFormatter';
 import type { PayForecast } from '../pay/getForecast';
 
-/** The running timer, priced at the whole minute `nowMs`. */
+/** The running timer, priced up to the current minute. */
 export type TimerStatus = PayForecast & {
-  nowMs: number;
   timer: ActiveTimer;
-  /** The timer as an entry that ends at `nowMs`. */
+  /** The timer as an entry that ends now. */
   entry: TimeEntry;
   lines: PayLine[];
   /** `null` until sync delivers the project, as is `terms`. */

@@ -20,7 +20,6 @@ export function getTimerStatus(
   const entry = toRunningEntry(timer, nowMs, services.clock.getUtcOffset);
   return {
     ...getPayForecast(context, entry),
-    nowMs,
     timer,
     entry,
     projectName: project?.name ?? null,

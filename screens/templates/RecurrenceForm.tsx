@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import ActionRow from '../../components/ActionRow';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import DateField from '../../components/form/DateField';
+import SegmentedField from '../../components/form/SegmentedField';
+import SwitchField from '../../components/form/SwitchField';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { useFormatter } from '../../context/useFormatter';
+import { useToday } from '../../context/useToday';
+import {
+  createRecurrenceFormSchema,
+  explainSchedule,
+  toRecurrenceValues,
+  toSchedule,
+} from '../../data/time/recurrenceForm';
+import { useSaveRecurrenceMutation } from '../../store/templatesApi';
+import { useAction } from '../shared/useAction';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useDeleteRecord } from '../time/useDeleteRecord';
+import TemplateField from './TemplateField';
+import WeekdaysField from './WeekdaysField';
+import type { RecurrenceValues } from '../../data/time/recurrenceForm';
+import type { Recurrence } from '../../models/records/recurrence';
+
+const RULE_OPTIONS = [
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekdays', label: 'Weekdays' },
+  { value: 'weekly', label: 'Weekly' },
+];
+
+type Props = { projectId: string; recurrence: Recurrence | null };
+
+export default function RecurrenceForm({ projectId, recurrence }: Props) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createRecurrenceFormSchema(today)),
+    defaultValues: toRecurrenceValues(recurrence, today),
+  });
+  const values = useWatch({ control, compute: (all: RecurrenceValues) => all });
+  const [saveRecurrence] = useSaveRecurrenceMutation();
+  const deleteRecurrence = useDeleteRecord('recurrences');
+  const { run, isRunning } = useAction();
+  const { leave } = useDiscardGuard(formState.isDirty);
+
+  const handleSave = handleSubmit(saved =>
+    run(
+      () =>
+        saveRecurrence({
+          ...toSchedule(saved),
+          id: recurrence?.id,
+          templateId: saved.templateId,
+        }).unwrap(),
+      { errorTitle: 'Couldn’t save this', onSuccess: () => leave() },
+    ),
+  );
+
+  return (
+    <Screen
+      variant="modal"
+      title="Recurring entry"
+      footer={<Button label="Save" isLoading={isRunning} onPress={handleSave} />}
+    >
+      <TemplateField control={control} projectId={projectId} />
+      <Section title="Repeats" footnote={explainSchedule(formatter, toSchedule(values), today)}>
+        <Card>
+          <SegmentedField
+            control={control}
+            name="rule"
+            label="Repeats"
+            options={RULE_OPTIONS}
+            isLabelHidden
+          />
+          {values.rule === 'weekly' && <WeekdaysField control={control} />}
+          {values.lastGenerated ? (
+            <Row title="Started" detail={formatter.formatDate(values.startDate, 'full')} />
+          ) : (
+            <DateField control={control} name="startDate" label="First day" />
+          )}
+          <SwitchField control={control} name="hasEnd" label="Ends" />
+          {values.hasEnd && <DateField control={control} name="until" label="Last day" />}
+        </Card>
+      </Section>
+      {recurrence && (
+        <Card>
+          <ActionRow
+            label="Stop repeating"
+            icon="trash-2"
+            isDestructive
+            onPress={() => deleteRecurrence(recurrence.id, () => leave())}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import RowFrame from '../../components/RowFrame';
+import Stack from '../../components/Stack';
+import SwipeableRow from '../../components/SwipeableRow';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import TierBar from '../../components/TierBar';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { useFormatter } from '../../context/useFormatter';
+import { formatDuration } from '../../data/format/text';
+import { sumAmounts } from '../../data/money/arithmetic';
+import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
+import { sumTierMinutes } from '../../data/pay/tiers';
+import { formatShift } from '../../data/time/shiftTexts';
+import { PAY_TIERS } from '../../models/payLine';
+import { size, spacing } from '../../styles/metrics';
+import { listEntryTags } from './listEntryTags';
+import type { EntryRow } from '../../models/entryRow';
+import type { Project } from '../../models/records/project';
+
+const styles = StyleSheet.create({
+  date: { minWidth: size.dateColumn, alignItems: 'center' },
+  // A fixed minimum keeps the bars of a list on one scale.
+  figures: { minWidth: size.amountColumn, alignItems: 'flex-end', gap: spacing.xxs },
+});
+
+/** The paid minutes that fill the bar. */
+const BAR_MINUTES = 840;
+
+type Props = {
+  row: EntryRow;
+  project: Project | undefined;
+  /** Set when the section's header already names the invoice. */
+  isInvoiceHidden?: boolean;
+  onDelete: (entryId: string) => void;
+};
+
+export default function EntryListRow({ row, project, isInvoiceHidden = false, onDelete }: Props) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const isStacked = useIsLargeText();
+  const { entry, lines, invoice } = row;
+  const { workDate } = entry.shift;
+  const times = formatShift(formatter, entry.shift);
+  const duration = formatDuration(getPaidMinutes(entry));
+  const isPaid = lines.some(line => line.rate > 0 || line.kind === 'dayRate');
+  const amount = isPaid ? formatter.formatAmount(sumAmounts(lines)) : null;
+  const tierMinutes = sumTierMinutes(lines);
+  const tags = listEntryTags(isInvoiceHidden ? { ...row, invoice: null } : row, project);
+  const deleteAction = {
+    label: 'Delete',
+    icon: 'trash-2',
+    isDestructive: true,
+    onPress: () => onDelete(entry.id),
+  } as const;
+  const figures = (
+    <View style={!isStacked && styles.figures}>
+      <Text variant="label">{amount ?? duration}</Text>
+      {!!amount && (
+        <Text variant="caption" color="muted">
+          {duration}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    // The key closes an open swipe when the list reuses the cell.
+    <SwipeableRow key={entry.id} actions={invoice ? [] : [deleteAction]}>
+      <RowFrame
+        pressable={{
+          accessibilityLabel: `${formatter.formatDate(workDate, 'weekdayMonthDay')}, ${times}`,
+          'aria-valuetext': [amount, duration, ...tags.map(tag => tag.label)]
+            .filter(Boolean)
+            .join(', '),
+          onPress: () =>
+            navigation.navigate('EntryEdit', { projectId: entry.projectId, entryId: entry.id }),
+        }}
+      >
+        <View style={styles.date}>
+          <Text variant="caption" color="muted">
+            {formatter.formatDate(workDate, 'weekday')}
+          </Text>
+          <Text variant="cardTitle">{Number(workDate.slice(8))}</Text>
+        </View>
+        <Stack gap="sm" isFlexible>
+          <Text variant="rowTitle">{times}</Text>
+          {lines.length > 0 && (
+            <TierBar
+              total={BAR_MINUTES}
+              segments={PAY_TIERS.map(tier => ({ tier, value: tierMinutes[tier] }))}
+            />
+          )}
+          {!!entry.notes && (
+            <Text variant="secondary" color="muted" numberOfLines={1}>
+              {entry.notes}
+            </Text>
+          )}
+          {tags.length > 0 && (
+            <Stack direction="row" gap="xs" isWrapping>
+              {tags.map(tag => (
+                <Tag key={tag.label} {...tag} />
+              ))}
+            </Stack>
+          )}
+          {isStacked && figures}
+        </Stack>
+        {!isStacked && figures}
+      </RowFrame>
+    </SwipeableRow>
+  );
+}

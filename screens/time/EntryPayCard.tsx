@@ -1,0 +1,33 @@
+import Text from '../../components/Text';
+import { useServices } from '../../context/useServices';
+import {
+  explainClockChange,
+  explainPaidTime,
+  explainPricing,
+  explainTimeZone,
+} from '../../data/time/shiftTexts';
+import PayBreakdown from '../pay/PayBreakdown';
+import type { PayLine } from '../../models/payLine';
+import type { TimeEntry } from '../../models/records/timeEntry';
+
+type Props = { entry: TimeEntry; lines: PayLine[] };
+
+/** An entry's pay, with the reason for anything that its clock times do not explain. */
+export default function EntryPayCard({ entry, lines }: Props) {
+  const { clock } = useServices();
+  const explanations = [
+    explainPricing(entry),
+    explainClockChange(entry.shift),
+    explainTimeZone(entry.shift, clock.getUtcOffset),
+  ].filter(text => text !== null);
+
+  return (
+    <PayBreakdown lines={lines} caption={explainPaidTime(entry) ?? undefined}>
+      {explanations.map(text => (
+        <Text key={text} variant="secondary" color="muted">
+          {text}
+        </Text>
+      ))}
+    </PayBreakdown>
+  );
+}

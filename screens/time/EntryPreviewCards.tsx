@@ -1,0 +1,61 @@
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import Text from '../../components/Text';
+import { useFormatter } from '../../context/useFormatter';
+import { getErrorText } from '../../data/errors/getErrorText';
+import { formatCount } from '../../data/format/text';
+import { formatShift } from '../../data/time/shiftTexts';
+import { usePreviewEntryQuery } from '../../store/entriesApi';
+import EntryPayCard from './EntryPayCard';
+import type { Formatter } from '../../data/format/createFormatter';
+import type { Overlap } from '../../models/entryPreview';
+import type { TimeEntry } from '../../models/records/timeEntry';
+
+function describeOverlaps(
+  formatter: Formatter,
+  { projectName, shift, isRunning }: Overlap,
+  otherCount: number,
+): string {
+  const name = projectName ?? 'another project';
+  const first = isRunning
+    ? `the timer on ${name}`
+    : `${name}, ${formatShift(formatter, shift)}`;
+  const others =
+    otherCount > 0 ? `, and ${formatCount(otherCount, 'other entry', 'other entries')}` : '';
+  return `Overlaps ${first}${others}.`;
+}
+
+type Props = { entry: TimeEntry; isValid: boolean };
+
+/** The pay of the entry being edited, and the warning when it overlaps another. */
+export default function EntryPreviewCards({ entry, isValid }: Props) {
+  const formatter = useFormatter();
+  const { data: preview, error } = usePreviewEntryQuery(entry, { skip: !isValid });
+
+  if (!isValid || error || !preview) {
+    return (
+      <Card isPadded>
+        <Text variant="amount" color="muted">
+          –
+        </Text>
+        <Text variant="secondary" color="muted">
+          {!isValid && 'Correct the times below to see hours and pay.'}
+          {isValid && !!error && getErrorText(error)}
+        </Text>
+      </Card>
+    );
+  }
+  const [overlap, ...otherOverlaps] = preview.overlaps;
+  return (
+    <>
+      <EntryPayCard entry={preview.entry} lines={preview.lines} />
+      {overlap && (
+        <Banner
+          tone="warning"
+          title={describeOverlaps(formatter, overlap, otherOverlaps.length)}
+          message="You can still save it."
+        />
+      )}
+    </>
+  );
+}

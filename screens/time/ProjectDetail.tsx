@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import CardList from '../../components/CardList';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import { useFormatter } from '../../context/useFormatter';
+import { useToday } from '../../context/useToday';
+import { groupEntriesByWeek } from '../../data/time/groupEntriesByWeek';
+import { useListProjectEntriesInfiniteQuery } from '../../store/entriesApi';
+import FlatItemSection from '../flatItems/FlatItemSection';
+import QueryView from '../shared/QueryView';
+import ProjectClock from '../timer/ProjectClock';
+import EntryListRow from './EntryListRow';
+import ProjectActions from './ProjectActions';
+import ProjectMenuSheet from './ProjectMenuSheet';
+import ReviewBanner from './ReviewBanner';
+import { useDeleteRecord } from './useDeleteRecord';
+import type { WeekItem } from '../../data/time/groupEntriesByWeek';
+import type { Project } from '../../models/records/project';
+
+function getItemKey({ row }: WeekItem): string {
+  return row.entry.id;
+}
+
+type Props = { project: Project };
+
+export default function ProjectDetail({ project }: Props) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const deleteEntry = useDeleteRecord('timeEntries');
+  const projectId = project.id;
+  const query = useListProjectEntriesInfiniteQuery(projectId);
+  const sections = useMemo(
+    () => groupEntriesByWeek(query.data?.pages.flat() ?? [], formatter, today),
+    [query.data, formatter, today],
+  );
+
+  return (
+    <Screen
+      variant="pushed"
+      body="list"
+      title={project.name}
+      actions={[{ icon: 'more-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }]}
+      textAction={{
+        label: 'Edit',
+        onPress: () => navigation.navigate('ProjectEdit', { projectId }),
+      }}
+    >
+      <CardList
+        sections={sections}
+        getKey={getItemKey}
+        renderItem={({ row, isInvoiceInHeader }) => (
+          <EntryListRow
+            row={row}
+            project={project}
+            isInvoiceHidden={isInvoiceInHeader}
+            onDelete={deleteEntry}
+          />
+        )}
+        header={
+          <>
+            <ProjectClock project={project} />
+            <ReviewBanner projectId={projectId} />
+            <ProjectActions projectId={projectId} />
+            <FlatItemSection projectId={projectId} />
+          </>
+        }
+        empty={
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon="clock"
+                title="No hours yet"
+                message="Clock in when you start, or add an entry for work you’ve already done."
+              />
+            )}
+          </QueryView>
+        }
+        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      />
+      <ProjectMenuSheet
+        project={project}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import Button from '../../components/Button';
+import HeroCard from '../../components/HeroCard';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import { useFormatter } from '../../context/useFormatter';
+import { useToday } from '../../context/useToday';
+import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
+import { summarizeTerms } from '../../data/pay/labels';
+import { useListProjectSummariesQuery } from '../../store/projectsApi';
+import { useTimerActions } from './useTimerActions';
+import type { Project } from '../../models/records/project';
+
+type Props = {
+  project: Project;
+  /** The other project whose timer is running. */
+  runningProjectName: string | null;
+};
+
+export default function ClockInCard({ project, runningProjectName }: Props) {
+  const formatter = useFormatter();
+  const terms = getTermsOnDate(project.terms, useToday());
+  const { handleClockIn } = useTimerActions();
+  const summary = useListProjectSummariesQuery().data?.find(({ id }) => id === project.id);
+
+  return (
+    <HeroCard>
+      <Stack gap="lg">
+        <Stack direction="row" justify="space-between" gap="sm">
+          <Text variant="secondary" numberOfLines={1}>
+            {summary?.clientName}
+          </Text>
+          <Tag label={summarizeTerms(terms, formatter)} />
+        </Stack>
+        <Stack gap="none" align="center">
+          <Text variant="display" isFitted>
+            {summary ? formatter.formatAmount(summary.unbilledAmount) : '–'}
+          </Text>
+          <Text variant="secondary">not invoiced yet</Text>
+        </Stack>
+        {project.isArchived ? (
+          <Text variant="secondary" align="center">
+            This project is archived. Unarchive it under Edit to clock in.
+          </Text>
+        ) : (
+          <Stack gap="sm">
+            <Button label="Clock In" icon="play" onPress={() => handleClockIn(project.id)} />
+            {!!runningProjectName && (
+              <Text variant="caption" align="center">
+                Saves your timer on {runningProjectName} first
+              </Text>
+            )}
+          </Stack>
+        )}
+      </Stack>
+    </HeroCard>
+  );
+}
