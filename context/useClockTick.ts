@@ -29,6 +29,7 @@ export function useClockTick(periodMs: number, originMs = 0): number {
   return useSyncExternalStore(
     subscribe,
     () =>
-      originMs + Math.floor((clock.getTimeMs() - originMs) / periodMs) * periodMs,
+      originMs +
+      Math.floor((clock.getTimeMs() - originMs) / periodMs) * periodMs,
   );
 }

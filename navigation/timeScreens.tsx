@@ -15,12 +15,29 @@ export const timeScreens = (
       component={ProjectDetailScreen}
       getId={({ params }) => params.projectId}
     />
-    <Stack.Screen name="EntryEdit" component={EntryEditScreen} options={MODAL} getId={({ params }) => params.entryId} />
+    <Stack.Screen
+      name="EntryEdit"
+      component={EntryEditScreen}
+      options={MODAL}
+      getId={({ params }) => params.entryId}
+    />
     <Stack.Screen name="EntryReview" component={EntryReviewScreen} />
-    <Stack.Screen name="TimerEdit" component={TimerEditScreen} options={MODAL} />
+    <Stack.Screen
+      name="TimerEdit"
+      component={TimerEditScreen}
+      options={MODAL}
+    />
     <Stack.Screen name="Templates" component={TemplatesScreen} />
-    <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} options={MODAL} />
+    <Stack.Screen
+      name="TemplateEdit"
+      component={TemplateEditScreen}
+      options={MODAL}
+    />
     <Stack.Screen name="Recurrences" component={RecurrencesScreen} />
-    <Stack.Screen name="RecurrenceEdit" component={RecurrenceEditScreen} options={MODAL} />
+    <Stack.Screen
+      name="RecurrenceEdit"
+      component={RecurrenceEditScreen}
+      options={MODAL}
+    />
   </>
 );

@@ -10,7 +10,11 @@ import {
   listReviewRows,
 } from '../storage/time/entryRows';
 import { api } from './api';
-import { defineMutation, definePagedQuery, defineQuery } from './defineEndpoints';
+import {
+  defineMutation,
+  definePagedQuery,
+  defineQuery,
+} from './defineEndpoints';
 import type { ContinuationRequest } from '../storage/time/entries';
 import type { ReviewScope } from '../storage/time/entryRows';
 

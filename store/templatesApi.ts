@@ -1,4 +1,7 @@
-import { deleteRecurrence, saveRecurrence } from '../operations/time/recurrences';
+import {
+  deleteRecurrence,
+  saveRecurrence,
+} from '../operations/time/recurrences';
 import { deleteTemplate, saveTemplate } from '../operations/time/templates';
 import { findRecord } from '../storage/records';
 import { listRecurrences } from '../storage/time/recurrences';

@@ -2,7 +2,10 @@ import { endBreak, startBreak } from '../operations/timer/breaks';
 import { clockIn } from '../operations/timer/clockIn';
 import { clockOut } from '../operations/timer/clockOut';
 import { discardTimer } from '../operations/timer/discardTimer';
-import { continuePreviousShift, editTimer } from '../operations/timer/editTimer';
+import {
+  continuePreviousShift,
+  editTimer,
+} from '../operations/timer/editTimer';
 import { getTimerStatus } from '../operations/timer/getTimerStatus';
 import { resumeTimer } from '../operations/timer/resumeTimer';
 import { findActiveTimer } from '../storage/timer/activeTimer';
@@ -31,7 +34,9 @@ export const {
     startBreak: build.mutation(defineMutation(context => startBreak(context))),
     endBreak: build.mutation(defineMutation(context => endBreak(context))),
     editTimer: build.mutation(defineMutation(editTimer)),
-    continuePreviousShift: build.mutation(defineMutation(continuePreviousShift)),
+    continuePreviousShift: build.mutation(
+      defineMutation(continuePreviousShift),
+    ),
     discardTimer: build.mutation(defineMutation(discardTimer)),
     resumeTimer: build.mutation(defineMutation(resumeTimer)),
   }),

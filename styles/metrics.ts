@@ -52,6 +52,7 @@ export const size = {
   multilineInput: 72,
   swipeAction: 88,
   dateColumn: 36,
+  amountColumn: 76,
   tabBar: 54,
   /** Clears the tab bar and a pinned footer. */
   toastOffset: 88,

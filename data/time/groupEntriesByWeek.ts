@@ -14,8 +14,13 @@ export type WeekSection = {
   items: WeekItem[];
 };
 
-function formatWeek(formatter: Formatter, week: DateRange, today: CalendarDate): string {
-  const includesDate = (date: CalendarDate) => date >= week.from && date <= week.to;
+function formatWeek(
+  formatter: Formatter,
+  week: DateRange,
+  today: CalendarDate,
+): string {
+  const includesDate = (date: CalendarDate) =>
+    date >= week.from && date <= week.to;
   if (includesDate(today)) {
     return 'This week';
   }
@@ -37,7 +42,8 @@ export function groupEntriesByWeek(
   return weeks.flatMap(weekRows =>
     weekRows.slice(0, 1).map(({ week, invoice }) => {
       const isInvoiceInHeader =
-        invoice !== null && weekRows.every(row => row.invoice?.id === invoice.id);
+        invoice !== null &&
+        weekRows.every(row => row.invoice?.id === invoice.id);
       const figures = [formatDuration(week.workedMinutes)];
       if (isInvoiceInHeader) {
         figures.push(`Invoice ${invoice.number}`);

@@ -14,7 +14,9 @@ const MAXIMUM_BACKDATED_DAYS = 366;
 const valuesSchema = recurrenceSchema
   .pick({ rule: true, weekdays: true, startDate: true, lastGenerated: true })
   .extend({
-    templateId: z.string().min(1, 'Choose a template with the hours to repeat.'),
+    templateId: z
+      .string()
+      .min(1, 'Choose a template with the hours to repeat.'),
     hasEnd: z.boolean(),
     until: calendarDateSchema,
   });
@@ -24,7 +26,10 @@ function isStartTooEarly(
   { startDate, lastGenerated }: Schedule,
   today: CalendarDate,
 ): boolean {
-  return lastGenerated === null && startDate < addDays(today, -MAXIMUM_BACKDATED_DAYS);
+  return (
+    lastGenerated === null &&
+    startDate < addDays(today, -MAXIMUM_BACKDATED_DAYS)
+  );
 }
 
 export function createRecurrenceFormSchema(today: CalendarDate) {
@@ -45,10 +50,11 @@ export function createRecurrenceFormSchema(today: CalendarDate) {
 
 export function toRecurrenceValues(
   recurrence: Recurrence | null,
+  defaultTemplateId: string,
   today: CalendarDate,
 ): RecurrenceValues {
   return {
-    templateId: '',
+    templateId: defaultTemplateId,
     rule: 'weekdays',
     weekdays: [getWeekday(today)],
     startDate: today,
@@ -61,7 +67,13 @@ export function toRecurrenceValues(
 
 export function toSchedule(values: RecurrenceValues): Schedule {
   const { rule, weekdays, startDate, lastGenerated, hasEnd, until } = values;
-  return { rule, weekdays, startDate, lastGenerated, until: hasEnd ? until : null };
+  return {
+    rule,
+    weekdays,
+    startDate,
+    lastGenerated,
+    until: hasEnd ? until : null,
+  };
 }
 
 /** Says what saving `schedule` adds now, and when the next entry follows. */
@@ -76,7 +88,8 @@ export function explainSchedule(
   const dueCount = listDueDates(schedule, today).length;
   const nextDate = findNextDate(schedule, today);
   return [
-    dueCount > 0 && `Saving adds ${formatCount(dueCount, 'entry', 'entries')}, up to today.`,
+    dueCount > 0 &&
+      `Saving adds ${formatCount(dueCount, 'entry', 'entries')}, up to today.`,
     nextDate
       ? `The next entry is added on ${formatDate(nextDate, 'weekdayMonthDay')}.`
       : 'No later entries will be added.',

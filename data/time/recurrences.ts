@@ -47,7 +47,9 @@ export function findNextDate(
   const tomorrow = addDays(today, 1);
   const startDate =
     schedule.startDate > tomorrow ? schedule.startDate : tomorrow;
-  return listDueDates({ ...schedule, startDate }, addDays(startDate, 6))[0] ?? null;
+  return (
+    listDueDates({ ...schedule, startDate }, addDays(startDate, 6))[0] ?? null
+  );
 }
 
 /** `Every day`, `Mon, Wed until Mar 31` */

@@ -22,7 +22,11 @@ export const timerFormSchema = entryFormSchema.pick({
 export type TimerValues = z.infer<typeof timerFormSchema>;
 
 export type TimerProblem = {
-  code: ShiftProblem['code'] | 'timerStartInFuture' | 'timerStartTooEarly' | 'breakOutsideTimer';
+  code:
+    | ShiftProblem['code']
+    | 'timerStartInFuture'
+    | 'timerStartTooEarly'
+    | 'breakOutsideTimer';
   /** `null` when the start is at fault. */
   breakIndex: number | null;
 };

@@ -1,4 +1,8 @@
-import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/duration';
+import {
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+} from '../../utils/duration';
 import { formatDuration } from '../format/text';
 import { formatHoursInput } from '../forms/fieldSchemas';
 import { sumAmounts } from '../money/arithmetic';

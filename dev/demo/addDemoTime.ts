@@ -38,7 +38,12 @@ const TEMPLATES: Template[] = [
 ];
 
 const FLAT_ITEMS = [
-  { daysAgo: 2, description: 'Episodes 41 and 42, edit and mix', quantity: 2, price: 420_00 },
+  {
+    daysAgo: 2,
+    description: 'Episodes 41 and 42, edit and mix',
+    quantity: 2,
+    price: 420_00,
+  },
   { daysAgo: 6, description: 'Season trailer', quantity: 1, price: 280_00 },
 ];
 
@@ -47,12 +52,19 @@ function startDemoTimer(context: Context): void {
   const { clock } = context.services;
   const date = getToday(clock);
   const steps = [
-    { hour: 6, run: (timeMs: number) => clockIn(context, { projectId: 'northlight', timeMs }) },
+    {
+      hour: 6,
+      run: (timeMs: number) =>
+        clockIn(context, { projectId: 'northlight', timeMs }),
+    },
     { hour: 12, run: (timeMs: number) => startBreak(context, { timeMs }) },
     { hour: 12.5, run: (timeMs: number) => endBreak(context, { timeMs }) },
   ];
   for (const { hour, run } of steps) {
-    const timeMs = toTimeMs({ date, minuteOfDay: hour * 60 }, clock.getUtcOffset);
+    const timeMs = toTimeMs(
+      { date, minuteOfDay: hour * 60 },
+      clock.getUtcOffset,
+    );
     if (timeMs <= clock.getTimeMs()) {
       run(timeMs);
     }

@@ -32,5 +32,7 @@ export function deleteRecurrence(
   { database }: Context,
   recurrenceId: string,
 ): void {
-  database.write(transaction => transaction.remove('recurrences', recurrenceId));
+  database.write(transaction =>
+    transaction.remove('recurrences', recurrenceId),
+  );
 }

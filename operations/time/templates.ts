@@ -14,7 +14,12 @@ export type TemplateRequest = TemplateValues & {
 /** Returns the template's id. Entries made from it keep their times. */
 export function saveTemplate(
   context: Context,
-  { id = context.services.createId(), projectId, name, ...times }: TemplateRequest,
+  {
+    id = context.services.createId(),
+    projectId,
+    name,
+    ...times
+  }: TemplateRequest,
 ): string {
   const problem = findShiftProblem(toUtcShift(times));
   if (problem) {
@@ -36,7 +41,10 @@ export function saveTemplate(
   return id;
 }
 
-export function deleteTemplate({ database }: Context, templateId: string): void {
+export function deleteTemplate(
+  { database }: Context,
+  templateId: string,
+): void {
   database.write(transaction => {
     if (isTemplateInUse(transaction, templateId)) {
       throw new AppError(

@@ -1,5 +1,8 @@
 import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
-import { findReviewReason, toRunningEntry } from '../../data/timer/timerEntries';
+import {
+  findReviewReason,
+  toRunningEntry,
+} from '../../data/timer/timerEntries';
 import { findRecord } from '../../storage/records';
 import { findActiveTimer } from '../../storage/timer/activeTimer';
 import { getPayForecast } from '../pay/getPayForecast';

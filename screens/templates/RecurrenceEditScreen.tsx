@@ -1,20 +1,39 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useFindRecurrenceQuery } from '../../store/templatesApi';
+import {
+  useFindRecurrenceQuery,
+  useListTemplatesQuery,
+} from '../../store/templatesApi';
 import QueryView from '../shared/QueryView';
 import { useLastFound } from '../time/useLastFound';
 import RecurrenceForm from './RecurrenceForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
-export default function RecurrenceEditScreen({ route }: ScreenProps<'RecurrenceEdit'>) {
-  const { projectId, recurrenceId } = route.params;
-  const query = useLastFound(useFindRecurrenceQuery(recurrenceId ?? skipToken));
+const SCREEN = { variant: 'modal', title: 'Recurring entry' } as const;
 
-  if (!recurrenceId) {
-    return <RecurrenceForm projectId={projectId} recurrence={null} />;
-  }
-  return (
-    <QueryView query={query} screen={{ variant: 'modal', title: 'Recurring entry' }}>
-      {recurrence => <RecurrenceForm projectId={projectId} recurrence={recurrence} />}
+export default function RecurrenceEditScreen({
+  route,
+}: ScreenProps<'RecurrenceEdit'>) {
+  const { projectId, recurrenceId } = route.params;
+  const recurrenceQuery = useLastFound(
+    useFindRecurrenceQuery(recurrenceId ?? skipToken),
+  );
+  const templatesQuery = useListTemplatesQuery(projectId);
+
+  return recurrenceId ? (
+    <QueryView query={recurrenceQuery} screen={SCREEN}>
+      {recurrence => (
+        <RecurrenceForm projectId={projectId} recurrence={recurrence} />
+      )}
+    </QueryView>
+  ) : (
+    <QueryView query={templatesQuery} screen={SCREEN}>
+      {([template]) => (
+        <RecurrenceForm
+          projectId={projectId}
+          recurrence={null}
+          defaultTemplateId={template?.id}
+        />
+      )}
     </QueryView>
   );
 }

@@ -32,14 +32,22 @@ const RULE_OPTIONS = [
   { value: 'weekly', label: 'Weekly' },
 ];
 
-type Props = { projectId: string; recurrence: Recurrence | null };
+type Props = {
+  projectId: string;
+  recurrence: Recurrence | null;
+  defaultTemplateId?: string;
+};
 
-export default function RecurrenceForm({ projectId, recurrence }: Props) {
+export default function RecurrenceForm({
+  projectId,
+  recurrence,
+  defaultTemplateId = '',
+}: Props) {
   const formatter = useFormatter();
   const today = useToday();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createRecurrenceFormSchema(today)),
-    defaultValues: toRecurrenceValues(recurrence, today),
+    defaultValues: toRecurrenceValues(recurrence, defaultTemplateId, today),
   });
   const values = useWatch({ control, compute: (all: RecurrenceValues) => all });
   const [saveRecurrence] = useSaveRecurrenceMutation();
@@ -63,10 +71,15 @@ export default function RecurrenceForm({ projectId, recurrence }: Props) {
     <Screen
       variant="modal"
       title="Recurring entry"
-      footer={<Button label="Save" isLoading={isRunning} onPress={handleSave} />}
+      footer={
+        <Button label="Save" isLoading={isRunning} onPress={handleSave} />
+      }
     >
       <TemplateField control={control} projectId={projectId} />
-      <Section title="Repeats" footnote={explainSchedule(formatter, toSchedule(values), today)}>
+      <Section
+        title="Repeats"
+        footnote={explainSchedule(formatter, toSchedule(values), today)}
+      >
         <Card>
           <SegmentedField
             control={control}
@@ -77,12 +90,17 @@ export default function RecurrenceForm({ projectId, recurrence }: Props) {
           />
           {values.rule === 'weekly' && <WeekdaysField control={control} />}
           {values.lastGenerated ? (
-            <Row title="Started" detail={formatter.formatDate(values.startDate, 'full')} />
+            <Row
+              title="Started"
+              detail={formatter.formatDate(values.startDate, 'full')}
+            />
           ) : (
             <DateField control={control} name="startDate" label="First day" />
           )}
           <SwitchField control={control} name="hasEnd" label="Ends" />
-          {values.hasEnd && <DateField control={control} name="until" label="Last day" />}
+          {values.hasEnd && (
+            <DateField control={control} name="until" label="Last day" />
+          )}
         </Card>
       </Section>
       {recurrence && (

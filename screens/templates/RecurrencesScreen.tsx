@@ -8,13 +8,17 @@ import QueryView from '../shared/QueryView';
 import RecurrenceListRow from './RecurrenceListRow';
 import type { ScreenProps } from '../../models/routes/routes';
 
-export default function RecurrencesScreen({ navigation, route }: ScreenProps<'Recurrences'>) {
+export default function RecurrencesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Recurrences'>) {
   const { projectId } = route.params;
   const requireUnlock = useRequireUnlock();
   const query = useListRecurrencesQuery(projectId);
   const createAction = {
     label: 'New recurring entry',
-    onPress: () => requireUnlock(() => navigation.navigate('RecurrenceEdit', { projectId })),
+    onPress: () =>
+      requireUnlock(() => navigation.navigate('RecurrenceEdit', { projectId })),
   };
 
   return (

@@ -7,13 +7,22 @@ import { useLastFound } from '../time/useLastFound';
 import TemplateForm from './TemplateForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
-export default function TemplateEditScreen({ route }: ScreenProps<'TemplateEdit'>) {
+export default function TemplateEditScreen({
+  route,
+}: ScreenProps<'TemplateEdit'>) {
   const { projectId, templateId } = route.params;
-  const templateQuery = useLastFound(useFindTemplateQuery(templateId ?? skipToken));
-  const draftQuery = useGetEntryDraftQuery(templateId ? skipToken : route.params);
+  const templateQuery = useLastFound(
+    useFindTemplateQuery(templateId ?? skipToken),
+  );
+  const draftQuery = useGetEntryDraftQuery(
+    templateId ? skipToken : route.params,
+  );
 
   return templateId ? (
-    <QueryView query={templateQuery} screen={{ variant: 'modal', title: 'Edit template' }}>
+    <QueryView
+      query={templateQuery}
+      screen={{ variant: 'modal', title: 'Edit template' }}
+    >
       {template => (
         <TemplateForm
           projectId={template.projectId}
@@ -23,7 +32,10 @@ export default function TemplateEditScreen({ route }: ScreenProps<'TemplateEdit'
       )}
     </QueryView>
   ) : (
-    <QueryView query={draftQuery} screen={{ variant: 'modal', title: 'New template' }}>
+    <QueryView
+      query={draftQuery}
+      screen={{ variant: 'modal', title: 'New template' }}
+    >
       {draft => (
         <TemplateForm
           projectId={projectId}

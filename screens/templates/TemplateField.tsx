@@ -37,7 +37,9 @@ export default function TemplateField({ control, projectId }: Props) {
           onPress={() => navigation.navigate('TemplateEdit', { projectId })}
         />
       </Card>
-      {!!fieldState.error?.message && <FieldError message={fieldState.error.message} />}
+      {!!fieldState.error?.message && (
+        <FieldError message={fieldState.error.message} />
+      )}
     </Section>
   );
 }

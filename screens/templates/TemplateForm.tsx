@@ -26,7 +26,11 @@ type Props = {
   initialValues: TemplateValues;
 };
 
-export default function TemplateForm({ projectId, templateId, initialValues }: Props) {
+export default function TemplateForm({
+  projectId,
+  templateId,
+  initialValues,
+}: Props) {
   const { control, formState, handleSubmit, setValues } = useForm({
     resolver: zodResolver(templateFormSchema),
     defaultValues: initialValues,
@@ -39,7 +43,9 @@ export default function TemplateForm({ projectId, templateId, initialValues }: P
 
   const shift = toUtcShift(values);
   const problem = findShiftProblem(shift);
-  const paidTime = formatDuration(getPaidMinutes({ shift, roundingMinutes: 0 }));
+  const paidTime = formatDuration(
+    getPaidMinutes({ shift, roundingMinutes: 0 }),
+  );
 
   const handleChange = (fields: Partial<TemplateValues>) =>
     setValues(fields, { shouldDirty: true });
@@ -56,7 +62,13 @@ export default function TemplateForm({ projectId, templateId, initialValues }: P
     <Screen
       variant="modal"
       title={templateId ? 'Edit template' : 'New template'}
-      footer={<Button label="Save template" isLoading={isRunning} onPress={handleSave} />}
+      footer={
+        <Button
+          label="Save template"
+          isLoading={isRunning}
+          onPress={handleSave}
+        />
+      }
     >
       <Card>
         <TextField
@@ -69,13 +81,21 @@ export default function TemplateForm({ projectId, templateId, initialValues }: P
         <TimeField control={control} name="startMinuteOfDay" label="Start" />
         <TimeRow
           label="End"
-          description={values.endMinuteOfDay < values.startMinuteOfDay ? 'Next day' : undefined}
+          description={
+            values.endMinuteOfDay < values.startMinuteOfDay
+              ? 'Next day'
+              : undefined
+          }
           value={values.endMinuteOfDay}
-          error={problem?.breakIndex === null ? ERROR_TEXTS[problem.code] : undefined}
+          error={
+            problem?.breakIndex === null ? ERROR_TEXTS[problem.code] : undefined
+          }
           onChange={endMinuteOfDay => handleChange({ endMinuteOfDay })}
         />
       </Card>
-      <Section footnote={problem ? undefined : `${paidTime} of work, before rounding.`}>
+      <Section
+        footnote={problem ? undefined : `${paidTime} of work, before rounding.`}
+      >
         <BreaksCard
           times={values}
           problem={problem}

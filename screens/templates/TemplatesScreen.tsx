@@ -14,7 +14,10 @@ import { useDeleteRecord } from '../time/useDeleteRecord';
 import type { Template } from '../../models/records/template';
 import type { ScreenProps } from '../../models/routes/routes';
 
-export default function TemplatesScreen({ navigation, route }: ScreenProps<'Templates'>) {
+export default function TemplatesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Templates'>) {
   const { projectId } = route.params;
   const formatter = useFormatter();
   const requireUnlock = useRequireUnlock();

@@ -30,7 +30,10 @@ export default function BilledEntryView({ entry, lines, invoice }: Props) {
       <Card>
         <Row title="Date" detail={formatter.formatDate(times.date, 'full')} />
         {workDate !== times.date && (
-          <Row title="Counts toward" detail={formatter.formatDate(workDate, 'full')} />
+          <Row
+            title="Counts toward"
+            detail={formatter.formatDate(workDate, 'full')}
+          />
         )}
         <Row title="Time" detail={formatClockInterval(formatter, times)} />
         {times.breaks.map(interval => (

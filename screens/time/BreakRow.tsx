@@ -29,7 +29,13 @@ type Props = {
   onRemove: () => void;
 };
 
-export default function BreakRow({ label, value, error, onChange, onRemove }: Props) {
+export default function BreakRow({
+  label,
+  value,
+  error,
+  onChange,
+  onRemove,
+}: Props) {
   // Moving the start keeps the break's length.
   const handleStartChange = (startMinuteOfDay: number) =>
     onChange({

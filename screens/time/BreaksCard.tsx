@@ -33,7 +33,11 @@ export default function BreaksCard({
           key={label}
           label={label}
           value={interval}
-          error={problem?.breakIndex === index ? ERROR_TEXTS[problem.code] : undefined}
+          error={
+            problem?.breakIndex === index
+              ? ERROR_TEXTS[problem.code]
+              : undefined
+          }
           onChange={edited =>
             onChange(breaks.map(other => (other === interval ? edited : other)))
           }

@@ -11,19 +11,30 @@ type Props = {
   onDelete?: () => void;
 };
 
-export default function EntryActionsCard({ entry, isEdited = false, onDelete }: Props) {
+export default function EntryActionsCard({
+  entry,
+  isEdited = false,
+  onDelete,
+}: Props) {
   const navigation = useNavigation();
   const requireUnlock = useRequireUnlock();
   const copy = { projectId: entry.projectId, copiedEntryId: entry.id };
 
   const handleDuplicate = () =>
-    requireUnlock(() => navigation.dispatch(StackActions.replace('EntryEdit', copy)));
+    requireUnlock(() =>
+      navigation.dispatch(StackActions.replace('EntryEdit', copy)),
+    );
 
   return (
     <Card>
       {!entry.needsReview && (
         <>
-          <ActionRow label="Duplicate" icon="copy" isDisabled={isEdited} onPress={handleDuplicate} />
+          <ActionRow
+            label="Duplicate"
+            icon="copy"
+            isDisabled={isEdited}
+            onPress={handleDuplicate}
+          />
           <ActionRow
             label="Save as template"
             icon="bookmark"
@@ -33,7 +44,12 @@ export default function EntryActionsCard({ entry, isEdited = false, onDelete }: 
         </>
       )}
       {onDelete && (
-        <ActionRow label="Delete entry" icon="trash-2" isDestructive onPress={onDelete} />
+        <ActionRow
+          label="Delete entry"
+          icon="trash-2"
+          isDestructive
+          onPress={onDelete}
+        />
       )}
     </Card>
   );

@@ -2,7 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useServices } from '../../context/useServices';
 import { toEntryValues } from '../../data/time/entryForm';
-import { useFindEntryRowQuery, useGetEntryDraftQuery } from '../../store/entriesApi';
+import {
+  useFindEntryRowQuery,
+  useGetEntryDraftQuery,
+} from '../../store/entriesApi';
 import QueryView from '../shared/QueryView';
 import BilledEntryView from './BilledEntryView';
 import EntryForm from './EntryForm';
@@ -19,9 +22,15 @@ export default function EntryEditScreen({ route }: ScreenProps<'EntryEdit'>) {
   if (!entryId) {
     const source = request.templateId ? 'template' : 'manual';
     return (
-      <QueryView query={draftQuery} screen={{ variant: 'modal', title: 'New entry' }}>
+      <QueryView
+        query={draftQuery}
+        screen={{ variant: 'modal', title: 'New entry' }}
+      >
         {values => (
-          <EntryForm base={{ id: newId, source, imported: null }} initialValues={values} />
+          <EntryForm
+            base={{ id: newId, source, imported: null }}
+            initialValues={values}
+          />
         )}
       </QueryView>
     );

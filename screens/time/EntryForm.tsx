@@ -79,7 +79,12 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
     >
       {review && <Banner tone="warning" {...review} />}
       <EntryPreviewCards entry={entry} isValid={!problem} />
-      <ShiftCard entry={entry} values={values} problem={problem} onChange={handleChange} />
+      <ShiftCard
+        entry={entry}
+        values={values}
+        problem={problem}
+        onChange={handleChange}
+      />
       <BreaksCard
         times={values}
         problem={problem}
@@ -99,7 +104,9 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
           isMultiline
         />
       </Card>
-      {!entry.imported && <WorkDayOptions {...day} entry={problem ? undefined : entry} />}
+      {!entry.imported && (
+        <WorkDayOptions {...day} entry={problem ? undefined : entry} />
+      )}
       <EntryOptions control={control} values={values} />
       {storedEntry && (
         <EntryActionsCard

@@ -22,7 +22,11 @@ import type { Project } from '../../models/records/project';
 const styles = StyleSheet.create({
   date: { minWidth: size.dateColumn, alignItems: 'center' },
   // A fixed minimum keeps the bars of a list on one scale.
-  figures: { minWidth: size.amountColumn, alignItems: 'flex-end', gap: spacing.xxs },
+  figures: {
+    minWidth: size.amountColumn,
+    alignItems: 'flex-end',
+    gap: spacing.xxs,
+  },
 });
 
 /** The paid minutes that fill the bar. */
@@ -36,7 +40,12 @@ type Props = {
   onDelete: (entryId: string) => void;
 };
 
-export default function EntryListRow({ row, project, isInvoiceHidden = false, onDelete }: Props) {
+export default function EntryListRow({
+  row,
+  project,
+  isInvoiceHidden = false,
+  onDelete,
+}: Props) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const isStacked = useIsLargeText();
@@ -47,7 +56,10 @@ export default function EntryListRow({ row, project, isInvoiceHidden = false, on
   const isPaid = lines.some(line => line.rate > 0 || line.kind === 'dayRate');
   const amount = isPaid ? formatter.formatAmount(sumAmounts(lines)) : null;
   const tierMinutes = sumTierMinutes(lines);
-  const tags = listEntryTags(isInvoiceHidden ? { ...row, invoice: null } : row, project);
+  const tags = listEntryTags(
+    isInvoiceHidden ? { ...row, invoice: null } : row,
+    project,
+  );
   const deleteAction = {
     label: 'Delete',
     icon: 'trash-2',
@@ -75,7 +87,10 @@ export default function EntryListRow({ row, project, isInvoiceHidden = false, on
             .filter(Boolean)
             .join(', '),
           onPress: () =>
-            navigation.navigate('EntryEdit', { projectId: entry.projectId, entryId: entry.id }),
+            navigation.navigate('EntryEdit', {
+              projectId: entry.projectId,
+              entryId: entry.id,
+            }),
         }}
       >
         <View style={styles.date}>
@@ -89,7 +104,10 @@ export default function EntryListRow({ row, project, isInvoiceHidden = false, on
           {lines.length > 0 && (
             <TierBar
               total={BAR_MINUTES}
-              segments={PAY_TIERS.map(tier => ({ tier, value: tierMinutes[tier] }))}
+              segments={PAY_TIERS.map(tier => ({
+                tier,
+                value: tierMinutes[tier],
+              }))}
             />
           )}
           {!!entry.notes && (

@@ -34,7 +34,12 @@ export default function EntryOptions({ control, values }: Props) {
           label="Rounding"
           options={ROUNDING_OPTIONS}
         />
-        <SelectField control={control} name="projectId" label="Project" options={projectOptions} />
+        <SelectField
+          control={control}
+          name="projectId"
+          label="Project"
+          options={projectOptions}
+        />
       </Card>
     </Disclosure>
   );

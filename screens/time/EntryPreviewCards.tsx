@@ -21,7 +21,9 @@ function describeOverlaps(
     ? `the timer on ${name}`
     : `${name}, ${formatShift(formatter, shift)}`;
   const others =
-    otherCount > 0 ? `, and ${formatCount(otherCount, 'other entry', 'other entries')}` : '';
+    otherCount > 0
+      ? `, and ${formatCount(otherCount, 'other entry', 'other entries')}`
+      : '';
   return `Overlaps ${first}${others}.`;
 }
 
@@ -30,7 +32,9 @@ type Props = { entry: TimeEntry; isValid: boolean };
 /** The pay of the entry being edited, and the warning when it overlaps another. */
 export default function EntryPreviewCards({ entry, isValid }: Props) {
   const formatter = useFormatter();
-  const { data: preview, error } = usePreviewEntryQuery(entry, { skip: !isValid });
+  const { data: preview, error } = usePreviewEntryQuery(entry, {
+    skip: !isValid,
+  });
 
   if (!isValid || error || !preview) {
     return (

@@ -11,13 +11,16 @@ import EntryListRow from './EntryListRow';
 import { useDeleteRecord } from './useDeleteRecord';
 import type { ScreenProps } from '../../models/routes/routes';
 
-export default function EntryReviewScreen({ navigation }: ScreenProps<'EntryReview'>) {
+export default function EntryReviewScreen({
+  navigation,
+}: ScreenProps<'EntryReview'>) {
   const { formatDate } = useFormatter();
   const deleteEntry = useDeleteRecord('timeEntries');
   const query = useListReviewEntriesInfiniteQuery();
   const { data: projects } = useListProjectsQuery();
   const rows = query.data?.pages.flat() ?? [];
-  const findProject = (projectId = '') => projects?.find(({ id }) => id === projectId);
+  const findProject = (projectId = '') =>
+    projects?.find(({ id }) => id === projectId);
   const groups = groupBy(
     rows,
     ({ entry }) => `${entry.projectId}:${entry.shift.workDate.slice(0, 7)}`,
@@ -25,17 +28,22 @@ export default function EntryReviewScreen({ navigation }: ScreenProps<'EntryRevi
   const sections = [...groups].map(([key, items]) => ({
     key,
     items,
-    title: findProject(items[0]?.entry.projectId)?.name ?? 'Project not synced yet',
-    trailing: items[0] && formatDate(items[0].entry.shift.workDate, 'monthYear'),
+    title:
+      findProject(items[0]?.entry.projectId)?.name ?? 'Project not synced yet',
+    trailing:
+      items[0] && formatDate(items[0].entry.shift.workDate, 'monthYear'),
   }));
 
   return (
-    <Screen variant="pushed" title="Waiting for review" body={rows.length > 0 ? 'list' : 'scroll'}>
+    <Screen
+      variant="pushed"
+      title="Waiting for review"
+      body={rows.length > 0 ? 'list' : 'scroll'}
+    >
       <QueryView query={query}>
         {() =>
           rows.length === 0 ? (
             <CompletionState
-              icon="check"
               title="All reviewed"
               message="Every entry counts toward your pay."
               action={{ label: 'Done', onPress: () => navigation.goBack() }}

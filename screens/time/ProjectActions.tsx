@@ -15,7 +15,9 @@ export default function ProjectActions({ projectId }: Props) {
       <ActionTile
         label="Add entry"
         icon="plus"
-        onPress={() => requireUnlock(() => navigation.navigate('EntryEdit', params))}
+        onPress={() =>
+          requireUnlock(() => navigation.navigate('EntryEdit', params))
+        }
       />
       <ActionTile
         label="Templates"
@@ -30,7 +32,9 @@ export default function ProjectActions({ projectId }: Props) {
       <ActionTile
         label="New invoice"
         icon="file-plus"
-        onPress={() => requireUnlock(() => navigation.navigate('InvoiceBuilder', params))}
+        onPress={() =>
+          requireUnlock(() => navigation.navigate('InvoiceBuilder', params))
+        }
       />
     </Columns>
   );

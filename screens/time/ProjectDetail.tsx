@@ -42,7 +42,13 @@ export default function ProjectDetail({ project }: Props) {
       variant="pushed"
       body="list"
       title={project.name}
-      actions={[{ icon: 'more-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }]}
+      actions={[
+        {
+          icon: 'more-horizontal',
+          label: 'More',
+          onPress: () => setIsMenuOpen(true),
+        },
+      ]}
       textAction={{
         label: 'Edit',
         onPress: () => navigation.navigate('ProjectEdit', { projectId }),

@@ -3,7 +3,9 @@ import QueryView from '../shared/QueryView';
 import ProjectDetail from './ProjectDetail';
 import type { ScreenProps } from '../../models/routes/routes';
 
-export default function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
+export default function ProjectDetailScreen({
+  route,
+}: ScreenProps<'ProjectDetail'>) {
   const query = useFindProjectQuery(route.params.projectId);
 
   return (

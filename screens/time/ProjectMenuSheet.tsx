@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
+import { durationMs } from '../../styles/metrics';
 import type { Project } from '../../models/records/project';
 
 const ITEMS = [
@@ -45,7 +46,11 @@ export default function ProjectMenuSheet({ project, isOpen, onClose }: Props) {
             {...rowProps}
             onPress={() => {
               onClose();
-              navigation.navigate(route, { projectId: project.id });
+              // iOS cannot present a modal while another is being dismissed.
+              setTimeout(
+                () => navigation.navigate(route, { projectId: project.id }),
+                durationMs.sheetDismissal,
+              );
             }}
           />
         ))}

@@ -7,7 +7,10 @@ type Props = { projectId?: string; clientId?: string };
 /** Says how many entries wait for review, in one project, one client's projects, or all. */
 export default function ReviewBanner({ projectId, clientId }: Props) {
   const navigation = useNavigation();
-  const { data: entryCount } = useCountReviewEntriesQuery({ projectId, clientId });
+  const { data: entryCount } = useCountReviewEntriesQuery({
+    projectId,
+    clientId,
+  });
 
   if (!entryCount) {
     return null;
@@ -21,7 +24,10 @@ export default function ReviewBanner({ projectId, clientId }: Props) {
           : `${entryCount} entries are waiting for review`
       }
       message="Left out of pay and invoices until you confirm."
-      action={{ label: 'Review', onPress: () => navigation.navigate('EntryReview') }}
+      action={{
+        label: 'Review',
+        onPress: () => navigation.navigate('EntryReview'),
+      }}
     />
   );
 }

@@ -40,17 +40,27 @@ export default function ShiftCard({ entry, values, problem, onChange }: Props) {
       />
       <TimeRow
         label="Start"
-        description={explainSkippedTime(formatter, values.startMinuteOfDay, stored.startMinuteOfDay)}
+        description={explainSkippedTime(
+          formatter,
+          values.startMinuteOfDay,
+          stored.startMinuteOfDay,
+        )}
         value={values.startMinuteOfDay}
         onChange={startMinuteOfDay => onChange({ startMinuteOfDay })}
       />
       <TimeRow
         label="End"
         description={
-          explainSkippedTime(formatter, values.endMinuteOfDay, stored.endMinuteOfDay) ?? nextDay
+          explainSkippedTime(
+            formatter,
+            values.endMinuteOfDay,
+            stored.endMinuteOfDay,
+          ) ?? nextDay
         }
         value={values.endMinuteOfDay}
-        error={problem?.breakIndex === null ? ERROR_TEXTS[problem.code] : undefined}
+        error={
+          problem?.breakIndex === null ? ERROR_TEXTS[problem.code] : undefined
+        }
         onChange={endMinuteOfDay => onChange({ endMinuteOfDay })}
       />
       <ContinuationRow

@@ -8,7 +8,10 @@ import type { PayLine } from '../../models/payLine';
 import type { Project } from '../../models/records/project';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
-const IMPORT_LABELS: Record<NonNullable<TimeEntry['imported']>['status'], string> = {
+const IMPORT_LABELS: Record<
+  NonNullable<TimeEntry['imported']>['status'],
+  string
+> = {
   unbilled: 'Imported',
   billed: 'Imported, billed',
   paid: 'Imported, paid',
@@ -20,22 +23,49 @@ export function listEntryTags(
   project: Project | undefined,
 ): TagProps[] {
   const terms = project && getTermsOnDate(project.terms, entry.shift.workDate);
-  const hasLine = (kind: PayLine['kind']) => lines.some(line => line.kind === kind);
+  const hasLine = (kind: PayLine['kind']) =>
+    lines.some(line => line.kind === kind);
   const multiplier = terms?.turnaround
     ? ` ${formatDecimal(terms.turnaround.multiplierPercent, 2)}×`
     : '';
   const tags: (TagProps | false | null | undefined)[] = [
-    entry.needsReview && { label: 'Needs review', tone: 'warning', icon: 'alert-circle' },
+    entry.needsReview && {
+      label: 'Needs review',
+      tone: 'warning',
+      icon: 'alert-circle',
+    },
     hasOverlap && { label: 'Overlap', tone: 'warning', icon: 'alert-triangle' },
-    hasLine('turnaround') && { label: LINE_LABELS.turnaround + multiplier, tone: 'accent' },
-    hasLine('mealPenalty') && { label: LINE_LABELS.mealPenalty, tone: 'accent' },
-    terms?.dayTypePercents && dayType && { label: DAY_TYPE_LABELS[dayType], tone: 'accent' },
+    hasLine('turnaround') && {
+      label: LINE_LABELS.turnaround + multiplier,
+      tone: 'accent',
+    },
+    hasLine('mealPenalty') && {
+      label: LINE_LABELS.mealPenalty,
+      tone: 'accent',
+    },
+    terms?.dayTypePercents &&
+      dayType && { label: DAY_TYPE_LABELS[dayType], tone: 'accent' },
     entry.hasPerDiem && { label: 'Per diem' },
-    isOvernight(entry.shift) && { label: 'Overnight', tone: 'neutral', icon: 'moon' },
+    isOvernight(entry.shift) && {
+      label: 'Overnight',
+      tone: 'neutral',
+      icon: 'moon',
+    },
     !entry.isBillable && { label: 'Non-billable', tone: 'neutral' },
-    entry.source === 'recurring' && { label: 'Recurring', tone: 'neutral', icon: 'repeat' },
-    entry.imported && { label: IMPORT_LABELS[entry.imported.status], tone: 'neutral' },
-    invoice && { label: `Invoice ${invoice.number}`, tone: 'neutral', icon: 'lock' },
+    entry.source === 'recurring' && {
+      label: 'Recurring',
+      tone: 'neutral',
+      icon: 'repeat',
+    },
+    entry.imported && {
+      label: IMPORT_LABELS[entry.imported.status],
+      tone: 'neutral',
+    },
+    invoice && {
+      label: `Invoice ${invoice.number}`,
+      tone: 'neutral',
+      icon: 'lock',
+    },
   ];
   return tags.filter(tag => !!tag);
 }

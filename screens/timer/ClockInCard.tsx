@@ -21,7 +21,9 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
   const formatter = useFormatter();
   const terms = getTermsOnDate(project.terms, useToday());
   const { handleClockIn } = useTimerActions();
-  const summary = useListProjectSummariesQuery().data?.find(({ id }) => id === project.id);
+  const summary = useListProjectSummariesQuery().data?.find(
+    ({ id }) => id === project.id,
+  );
 
   return (
     <HeroCard>
@@ -44,7 +46,11 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
           </Text>
         ) : (
           <Stack gap="sm">
-            <Button label="Clock In" icon="play" onPress={() => handleClockIn(project.id)} />
+            <Button
+              label="Clock In"
+              icon="play"
+              onPress={() => handleClockIn(project.id)}
+            />
             {!!runningProjectName && (
               <Text variant="caption" align="center">
                 Saves your timer on {runningProjectName} first

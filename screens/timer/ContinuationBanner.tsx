@@ -24,12 +24,21 @@ export default function ContinuationBanner({ runningEntry }: Props) {
 
   if (shift.workDate < date) {
     const workDate = formatDate(shift.workDate, 'weekdayMonthDay');
-    return <Banner tone="info" icon="moon" title={`Continues the shift of ${workDate}`} />;
+    return (
+      <Banner
+        tone="info"
+        icon="moon"
+        title={`Continues the shift of ${workDate}`}
+      />
+    );
   }
   if (!previous) {
     return null;
   }
-  const end = toWallClock(previous.shift.endMs, previous.shift.endOffsetMinutes);
+  const end = toWallClock(
+    previous.shift.endMs,
+    previous.shift.endOffsetMinutes,
+  );
   return (
     <Banner
       tone="info"

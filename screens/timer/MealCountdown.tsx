@@ -18,7 +18,11 @@ export default function MealCountdown({ status }: Props) {
   }
   return (
     <Tag
-      label={minutes === 0 ? 'Meal due now' : `Meal due in ${formatDuration(minutes)}`}
+      label={
+        minutes === 0
+          ? 'Meal due now'
+          : `Meal due in ${formatDuration(minutes)}`
+      }
       icon="coffee"
       tone={minutes <= WARNING_MINUTES ? 'warning' : 'info'}
     />

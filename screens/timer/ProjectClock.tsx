@@ -20,7 +20,10 @@ export default function ProjectClock({ project }: Props) {
   if (status?.timer.projectId !== project.id) {
     return (
       <>
-        <ClockInCard project={project} runningProjectName={status?.projectName ?? null} />
+        <ClockInCard
+          project={project}
+          runningProjectName={status?.projectName ?? null}
+        />
         <EarliestCallBanner projectId={project.id} />
       </>
     );

@@ -6,7 +6,10 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useFormatter } from '../../context/useFormatter';
-import { formatPaySoFar, formatTierCountdown } from '../../data/timer/timerStatus';
+import {
+  formatPaySoFar,
+  formatTierCountdown,
+} from '../../data/timer/timerStatus';
 import { spacing } from '../../styles/metrics';
 import MealCountdown from './MealCountdown';
 import TimerBar from './TimerBar';
@@ -32,7 +35,10 @@ export default function TimerBanner() {
   }
   const { timer } = status;
   const projectName = status.projectName ?? 'Project not synced yet';
-  const caption = [formatPaySoFar(status, formatter), formatTierCountdown(status)]
+  const caption = [
+    formatPaySoFar(status, formatter),
+    formatTierCountdown(status),
+  ]
     .filter(Boolean)
     .join(' · ');
 

@@ -8,7 +8,10 @@ import { useServices } from '../../context/useServices';
 import { LINE_LABELS } from '../../data/pay/labels';
 import { findRunningBreak } from '../../data/timer/timerDurations';
 import { formatFirstTier, formatPaySoFar } from '../../data/timer/timerStatus';
-import { useEndBreakMutation, useStartBreakMutation } from '../../store/timerApi';
+import {
+  useEndBreakMutation,
+  useStartBreakMutation,
+} from '../../store/timerApi';
 import { toWallClock } from '../../utils/wallClock';
 import { useAction } from '../shared/useAction';
 import ElapsedText from './ElapsedText';
@@ -69,10 +72,17 @@ export default function TimerCard({ status }: Props) {
           !!firstTier && (
             <Stack gap="sm">
               <TimerBar status={status} />
-              <Stack direction="row" justify="space-between" gap="sm" isWrapping>
+              <Stack
+                direction="row"
+                justify="space-between"
+                gap="sm"
+                isWrapping
+              >
                 <Text variant="caption">{firstTier}</Text>
                 {tierChanges[0] && (
-                  <Text variant="caption">{formatTierChange(tierChanges[0])}</Text>
+                  <Text variant="caption">
+                    {formatTierChange(tierChanges[0])}
+                  </Text>
                 )}
               </Stack>
             </Stack>

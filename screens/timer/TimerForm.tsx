@@ -83,7 +83,9 @@ export default function TimerForm({ timer }: Props) {
     <Screen
       variant="modal"
       title="Edit timer"
-      footer={<Button label="Save timer" isLoading={isRunning} onPress={handleSave} />}
+      footer={
+        <Button label="Save timer" isLoading={isRunning} onPress={handleSave} />
+      }
     >
       <Card>
         <DateRow
@@ -94,7 +96,9 @@ export default function TimerForm({ timer }: Props) {
         <TimeRow
           label="Start"
           value={values.startMinuteOfDay}
-          error={problem?.breakIndex === null ? ERROR_TEXTS[problem.code] : undefined}
+          error={
+            problem?.breakIndex === null ? ERROR_TEXTS[problem.code] : undefined
+          }
           onChange={startMinuteOfDay => handleChange({ startMinuteOfDay })}
         />
         <ContinuationRow
@@ -117,7 +121,12 @@ export default function TimerForm({ timer }: Props) {
         />
       </Card>
       <Card>
-        <ActionRow label="Discard timer" icon="trash-2" isDestructive onPress={handleDiscard} />
+        <ActionRow
+          label="Discard timer"
+          icon="trash-2"
+          isDestructive
+          onPress={handleDiscard}
+        />
       </Card>
     </Screen>
   );

@@ -31,9 +31,11 @@ export default function TimerStartButton({ shift }: Props) {
   const { colors } = useTheme();
   const { formatDate, formatTime } = useFormatter();
   const start = toWallClock(shift.startMs, shift.startOffsetMinutes);
-  const day = start.date === useToday() ? '' : `${formatDate(start.date, 'weekday')} `;
+  const day =
+    start.date === useToday() ? '' : `${formatDate(start.date, 'weekday')} `;
   const breakMinutes = getBreakMinutes(shift);
-  const breaks = breakMinutes > 0 ? ` · ${formatDuration(breakMinutes)} break` : '';
+  const breaks =
+    breakMinutes > 0 ? ` · ${formatDuration(breakMinutes)} break` : '';
   const text = `Since ${day}${formatTime(start.minuteOfDay)}${breaks}`;
 
   return (
@@ -44,7 +46,11 @@ export default function TimerStartButton({ shift }: Props) {
       onPress={() => navigation.navigate('TimerEdit')}
     >
       <Text variant="secondary">{text}</Text>
-      <Icon name="chevron-right" size={iconSize.small} color={colors.onPrimary} />
+      <Icon
+        name="chevron-right"
+        size={iconSize.small}
+        color={colors.onPrimary}
+      />
     </Touchable>
   );
 }

@@ -1,4 +1,15 @@
-import { and, between, count, desc, eq, exists, gt, lt, ne, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  exists,
+  gt,
+  lt,
+  ne,
+  sql,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { sumAmounts } from '../../data/money/arithmetic';
 import { MAXIMUM_SHIFT_MS } from '../../data/time/findShiftProblem';
@@ -61,7 +72,11 @@ function listEntryRows(
     .all();
   const entryIds = rows.map(({ entry }) => entry.id);
   const linesByEntry = groupBy(
-    orm.select().from(payLines).where(isOneOf(payLines.entryId, entryIds)).all(),
+    orm
+      .select()
+      .from(payLines)
+      .where(isOneOf(payLines.entryId, entryIds))
+      .all(),
     line => line.entryId,
   );
   const invoicesByEntry = new Map(
@@ -97,7 +112,11 @@ export function listProjectEntryRows(
   page: Page,
 ): WeekEntryRow[] {
   const { weekStartDay } = getSettings(reader);
-  const rows = listEntryRows(reader, eq(timeEntries.projectId, projectId), page);
+  const rows = listEntryRows(
+    reader,
+    eq(timeEntries.projectId, projectId),
+    page,
+  );
   const weeks = rows.map(({ entry }) =>
     getWeekRange(entry.shift.workDate, weekStartDay),
   );
@@ -111,7 +130,11 @@ export function listProjectEntryRows(
     .where(
       and(
         eq(payLines.projectId, projectId),
-        between(payLines.workDate, weeks.at(-1)?.from ?? '', weeks[0]?.to ?? ''),
+        between(
+          payLines.workDate,
+          weeks.at(-1)?.from ?? '',
+          weeks[0]?.to ?? '',
+        ),
       ),
     )
     .groupBy(payLines.workDate)
@@ -122,7 +145,10 @@ export function listProjectEntryRows(
       ({ workDate }) => workDate >= range.from && workDate <= range.to,
     );
     const workedMinutes = sumBy(totals, total => total.workedMinutes);
-    return { ...row, week: { range, workedMinutes, amount: sumAmounts(totals) } };
+    return {
+      ...row,
+      week: { range, workedMinutes, amount: sumAmounts(totals) },
+    };
   });
 }
 

@@ -1,0 +1,128 @@
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../../../test/e2e/actions';
+import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
+import type { Page } from 'playwright-core';
+import type { Flow } from '../types';
+
+function advanceMinutes(page: Page, minutes: number): Promise<void> {
+  return page.evaluate(
+    count => window.preview.services.clock.advanceMinutes(count),
+    minutes,
+  );
+}
+
+export const flows: Flow[] = [
+  {
+    name: 'time-timer',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Northlight Pilot');
+      await capture('running', { isMainScreen: true });
+      await capture('history', { isTall: true });
+      await pressButton(page, 'More');
+      await capture('menu');
+      await page.keyboard.press('Escape');
+      await pressButton(page, 'Edit timer');
+      await capture('edit');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Break');
+      await advanceMinutes(page, 12);
+      await waitForText(page, /^0:12:/);
+      await capture('break');
+      await pressButton(page, 'Clock Out');
+      await capture('clocked-out');
+      await advanceMinutes(page, 200);
+      await pressButton(page, 'Clock In');
+      await advanceMinutes(page, 130);
+      await pressButton(page, 'Clock Out');
+      await advanceMinutes(page, 60);
+      await pressButton(page, 'Clock In');
+      await capture('continuation');
+    },
+  },
+  {
+    name: 'time-entry',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Spring Gala Load-in');
+      await pressButton(page, /^Thu, /);
+      await capture('billed');
+      await page.getByRole('button', { name: /^(Close|Cancel)$/ }).click();
+      await fillNewEntry(page, {
+        date: '2027-01-09',
+        start: '07:00',
+        end: '20:07',
+      });
+      await pressButton(page, 'Add break');
+      await capture('new', { isMainScreen: true });
+      await fillField(page, 'Break start', '21:00');
+      await capture('invalid-break');
+      await pressButton(page, 'Remove break');
+      await fillField(page, 'Date', '2026-10-31');
+      await fillField(page, 'Start', '22:00');
+      await fillField(page, 'End', '06:00');
+      await capture('clock-change');
+      await saveEntry(page);
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Northlight Pilot');
+      await pressButton(page, /^Wed, Jan 13/);
+      await pressButton(page, 'More options');
+      await capture('turnaround', { isTall: true });
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Podcast Edits');
+      await capture('flat-project');
+    },
+  },
+  {
+    name: 'time-review',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Northlight Pilot');
+      await advanceMinutes(page, 900);
+      await waitForText(page, 'Forgot to clock out?');
+      await capture('over-24-hours');
+      await pressButton(page, 'Clock Out');
+      await capture('real-end');
+      await pressButton(page, 'Later');
+      await capture('waiting');
+      await pressButton(page, 'Review');
+      await capture('list');
+      await pressButton(page, /^Thu, Jan 14/);
+      await fillField(page, 'End', '18:00');
+      await pressButton(page, 'Confirm entry');
+      await capture('done');
+    },
+  },
+  {
+    name: 'time-templates',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Coffee Spot');
+      await pressButton(page, 'Templates');
+      await capture('empty');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Northlight Pilot');
+      await pressButton(page, 'Templates');
+      await capture('list');
+      await pressButton(page, 'Edit Night exteriors');
+      await capture('edit');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Recurring');
+      await capture('recurring-empty');
+      await pressButton(page, 'New recurring entry');
+      await pressControl(page, 'Weekly');
+      await pressControl(page, 'Monday');
+      await pressControl(page, 'Ends');
+      await capture('recurring-edit', { isMainScreen: true });
+      await pressButton(page, 'Save');
+      await capture('recurring-list');
+    },
+  },
+];
