@@ -4,6 +4,7 @@ import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
 import { summarizeTerms } from '../../data/pay/labels';
+import ClockInButton from '../timer/ClockInButton';
 import type { ProjectSummary } from '../../models/projectSummary';
 
 type Props = { project: ProjectSummary };
@@ -28,6 +29,9 @@ export default function ProjectRow({ project }: Props) {
       title={name}
       subtitle={`${termsText} · ${billingText}`}
       tag={isArchived ? { label: 'Archived', tone: 'neutral' } : undefined}
+      trailing={
+        !isArchived && <ClockInButton projectId={id} projectName={name} />
+      }
       onPress={() => navigation.navigate('ProjectDetail', { projectId: id })}
     />
   );

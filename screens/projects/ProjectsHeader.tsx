@@ -10,6 +10,8 @@ import { useSumWorkedMinutesQuery } from '../../store/projectsApi';
 import { sumBy } from '../../utils/arithmetic';
 import { getWeekRange } from '../../utils/calendarDate';
 import { MS_PER_MINUTE } from '../../utils/duration';
+import ReviewBanner from '../time/ReviewBanner';
+import TimerBanner from '../timer/TimerBanner';
 import type { ProjectSummary } from '../../models/projectSummary';
 
 type Props = { projects: ProjectSummary[] };
@@ -29,6 +31,8 @@ export default function ProjectsHeader({ projects }: Props) {
 
   return (
     <>
+      <TimerBanner />
+      <ReviewBanner />
       <Columns gap="md">
         <StatTile
           label="This week"

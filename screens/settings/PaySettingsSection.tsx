@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
+import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SelectRow from '../../components/SelectRow';
 import { useSettings } from '../../context/useSettings';
 import { formatDuration } from '../../data/format/text';
 import { useHasStoredAmountsQuery } from '../../store/projectsApi';
+import PerDiemRatesRow from '../perDiem/PerDiemRatesRow';
 import {
   CURRENCY_OPTIONS,
   ROUNDING_OPTIONS,
@@ -12,6 +14,12 @@ import {
 } from './settingOptions';
 import SettingsLinkRow from './SettingsLinkRow';
 import { useSettingsUpdate } from './useSettingsUpdate';
+
+const CURRENCY_GLYPH = {
+  icon: 'dollar-sign',
+  color: 'gray',
+  shape: 'square',
+} as const;
 
 export default function PaySettingsSection() {
   const navigation = useNavigation();
@@ -48,15 +56,23 @@ export default function PaySettingsSection() {
           value={settings.weekStartDay}
           onChange={weekStartDay => updateSettings({ weekStartDay })}
         />
-        <SelectRow
-          glyph={{ icon: 'dollar-sign', color: 'gray', shape: 'square' }}
-          label="Currency"
-          description={isCurrencyFixed ? 'Fixed by your records' : undefined}
-          isDisabled={isCurrencyFixed}
-          options={CURRENCY_OPTIONS}
-          value={settings.currency}
-          onChange={currency => updateSettings({ currency })}
-        />
+        <PerDiemRatesRow />
+        {isCurrencyFixed ? (
+          <Row
+            glyph={CURRENCY_GLYPH}
+            title="Currency"
+            subtitle="Fixed by your records"
+            detail={settings.currency}
+          />
+        ) : (
+          <SelectRow
+            glyph={CURRENCY_GLYPH}
+            label="Currency"
+            options={CURRENCY_OPTIONS}
+            value={settings.currency}
+            onChange={currency => updateSettings({ currency })}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -31,7 +31,7 @@ export const flows: Flow[] = [
     data: 'demo',
     run: async (page, capture) => {
       await capture('list', { isMainScreen: true });
-      await pressButton(page, 'Search projects');
+      await pressButton(page, 'Search');
       await page.getByRole('searchbox').fill('alder');
       await capture('search');
       await page.getByRole('searchbox').fill('zebra');
