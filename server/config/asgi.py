@@ -1,3 +1,4 @@
+import gc
 import os
 
 import django
@@ -20,3 +21,6 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter([path("sync/signals", SignalConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )
+
+# The modules loaded above live forever. Each large push would make the collector scan them again.
+gc.freeze()

@@ -1,10 +1,10 @@
 from dataclasses import dataclass
-from itertools import accumulate
 
+from django.db.models import Count, Max, QuerySet, Sum
 from django.db.models.functions import Length
 
 from core.errors import ApiError
-from core.limits import MAX_PULL_BYTES
+from core.limits import MAX_PULL_BYTES, MAX_RECORD_BYTES
 from keys.models import SyncKey
 from sync.checkpoints import Checkpoint, find_checkpoint, get_head, verify_checkpoints
 from sync.models import Record, build_record_path
@@ -20,9 +20,34 @@ class PullPage:
 def get_record_document(*, key: SyncKey, collection: str, record_id: str) -> bytes:
     path = build_record_path(key_id=key.pk, collection=collection, record_id=record_id)
     try:
-        return Record.objects.get(path=path).document
+        return bytes(Record.objects.get(path=path).document)
     except Record.DoesNotExist:
         raise ApiError("not_found", f"{collection} has no record {record_id}") from None
+
+
+def filter_by_sequence(*, key: SyncKey, after: int, through: int) -> QuerySet[Record]:
+    return key.records.filter(sequence__gt=after, sequence__lte=through).order_by("sequence")
+
+
+def find_page_end(*, key: SyncKey, after: int, limit: int) -> int:
+    """Returns the last sequence of the page that is within limit and MAX_PULL_BYTES."""
+    if key.sequence - after <= min(limit, MAX_PULL_BYTES // MAX_RECORD_BYTES):
+        return key.sequence
+    # The range starts narrow because, without statistics, PostgreSQL sorts all of it.
+    range_length = limit
+    while True:
+        through = min(after + range_length, key.sequence)
+        page = filter_by_sequence(key=key, after=after, through=through)[:limit].aggregate(
+            count=Count("*"), end=Max("sequence"), size_bytes=Sum(Length("document"), default=0)
+        )
+        if page["size_bytes"] > MAX_PULL_BYTES:
+            limit = page["count"] // 2
+        elif page["count"] == limit:
+            return int(page["end"])
+        elif through == key.sequence:
+            return through
+        else:
+            range_length *= 4
 
 
 def get_pull_page(
@@ -33,18 +58,14 @@ def get_pull_page(
     A record that changes during the read moves past that head, and the next pull returns it.
     """
     verify_checkpoints(key=key, checkpoints={since, acknowledgement})
-    pending = key.records.filter(sequence__gt=since.sequence, sequence__lte=key.sequence)
-    pending = pending.order_by("sequence")
-
-    sizes = list(pending.values_list("sequence", Length("document"))[: limit + 1])
-    total_sizes = accumulate(size_bytes for _, size_bytes in sizes[:limit])
-    page_length = sum(total_bytes <= MAX_PULL_BYTES for total_bytes in total_sizes)
-    if page_length == len(sizes):
-        return PullPage(list(pending.values_list("document", flat=True)), get_head(key), 0)
-
-    last_sequence, _ = sizes[page_length - 1]
+    end = find_page_end(key=key, after=since.sequence, limit=limit)
+    records = filter_by_sequence(key=key, after=since.sequence, through=end)
+    documents = list(records.values_list("document", flat=True))
+    if end == key.sequence:
+        return PullPage(documents, get_head(key), remaining_count=0)
     return PullPage(
-        list(pending.filter(sequence__lte=last_sequence).values_list("document", flat=True)),
-        find_checkpoint(key=key, sequence=last_sequence) or since,
-        pending.filter(sequence__gt=last_sequence).count(),
+        documents,
+        # The checkpoint is absent only if the key was deleted during the read.
+        find_checkpoint(key=key, sequence=end) or since,
+        remaining_count=filter_by_sequence(key=key, after=end, through=key.sequence).count(),
     )

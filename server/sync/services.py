@@ -3,10 +3,12 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, TypedDict
 
+from django.db.models import F
 from django.utils import timezone
 
 from core.json_codec import decode_json
 from core.limits import MAX_RECORD_BYTES
+from core.lookups import EqualsAny
 from core.server_time import get_server_time
 from keys.models import SyncKey
 from keys.services import add_device, lock_key, reserve_record_bytes
@@ -51,7 +53,7 @@ def get_record_path(*, key: SyncKey, record: Envelope) -> str:
 
 
 class PushBatch:
-    """Merges the records of one push in memory, then writes the changed rows in one statement."""
+    """Merges the records of one push in memory, then writes the changed rows in bulk."""
 
     def __init__(
         self, *, key: SyncKey, device_id: str, cursor: Checkpoint, records: Iterable[Envelope]
@@ -59,19 +61,19 @@ class PushBatch:
         self.key = key
         self.device_id = device_id
         self.cursor = cursor
-        self.rows = Record.objects.in_bulk(
-            [get_record_path(key=key, record=record) for record in records]
-        )
+        paths = [get_record_path(key=key, record=record) for record in records]
+        self.stored_rows = {
+            row.path: row for row in Record.objects.filter(EqualsAny(F("path"), paths))
+        }
         self.changed_rows: dict[str, Record] = {}
-        self.added_bytes = 0
-        self.new_row_count = 0
         # Whether the device lacks part of a merged record, and so has to pull it.
         self.has_unseen_merge = False
 
     def add_record(self, record: Envelope) -> None:
-        row = self.rows.get(get_record_path(key=self.key, record=record))
+        path = get_record_path(key=self.key, record=record)
+        row = self.changed_rows.get(path) or self.stored_rows.get(path)
         if row is None:
-            self.stage_row(record, previous_row=None)
+            self.stage_row(path, record)
             return
 
         stored: Envelope = decode_json(row.document)
@@ -82,14 +84,13 @@ class PushBatch:
             raise RejectionError("stale", "another device changed the record after cursor; pull")
         merged = merge_envelopes(stored, record)
         if not have_same_clocks(merged, stored):
-            self.stage_row(merged, previous_row=row)
+            self.stage_row(path, merged)
             self.has_unseen_merge |= not have_same_clocks(merged, record)
 
-    def stage_row(self, record: Envelope, *, previous_row: Record | None) -> None:
+    def stage_row(self, path: str, record: Envelope) -> None:
         document = encode_envelope(record, max_bytes=MAX_RECORD_BYTES)
         self.key.sequence += 1
-        path = get_record_path(key=self.key, record=record)
-        self.rows[path] = self.changed_rows[path] = Record(
+        self.changed_rows[path] = Record(
             path=path,
             key_id=self.key.pk,
             sequence=self.key.sequence,
@@ -97,18 +98,23 @@ class PushBatch:
             document=document,
             deleted_since=timezone.now() if is_deleted(record) else None,
         )
-        self.added_bytes += len(document) - (len(previous_row.document) if previous_row else 0)
-        self.new_row_count += previous_row is None
 
     def save_changes(self) -> None:
         if not self.changed_rows:
             return
-        key = self.key
+        key, rows = self.key, self.changed_rows.values()
+        new_rows = [row for row in rows if row.path not in self.stored_rows]
+        updated_rows = [row for row in rows if row.path in self.stored_rows]
+        written_bytes = sum(len(row.document) for row in rows)
+        replaced_bytes = sum(len(self.stored_rows[row.path].document) for row in updated_rows)
+        # The push has a row too.
         reserve_record_bytes(
-            key=key, document_bytes=self.added_bytes, new_row_count=self.new_row_count + 1
+            key=key, document_bytes=written_bytes - replaced_bytes, new_row_count=len(new_rows) + 1
         )
+        Record.objects.bulk_create(new_rows)
+        # An upsert, because bulk_update builds a CASE branch per row and column.
         Record.objects.bulk_create(
-            self.changed_rows.values(),
+            updated_rows,
             update_conflicts=True,
             unique_fields=["path"],
             update_fields=["sequence", "device_id", "document", "deleted_since"],
