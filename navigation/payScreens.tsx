@@ -1,4 +1,6 @@
 import ProjectEditScreen from '../screens/projectEdit/ProjectEditScreen';
+import TimeCardPreviewScreen from '../screens/timeCard/TimeCardPreviewScreen';
+import TimeCardScreen from '../screens/timeCard/TimeCardScreen';
 import { MODAL, Stack } from './stack';
 
 export const payScreens = (
@@ -8,5 +10,8 @@ export const payScreens = (
       component={ProjectEditScreen}
       options={MODAL}
     />
+    <Stack.Screen name="TimeCard" component={TimeCardScreen} />
+    <Stack.Screen name="TimeCardPreview" component={TimeCardPreviewScreen} />
   </>
 );
+

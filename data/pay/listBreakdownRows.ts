@@ -1,9 +1,10 @@
+import { payLineSchema } from '../../models/payLine';
 import { sumBy } from '../../utils/arithmetic';
 import { groupBy, sortBy } from '../../utils/collections';
-import { payLineSchema } from '../../models/payLine';
-import { formatDuration } from '../format/text';
+import { MINUTES_PER_HOUR } from '../../utils/duration';
+import { formatCount, formatDuration } from '../format/text';
 import { formatHoursInput } from '../forms/fieldSchemas';
-import { sumAmounts } from '../money/arithmetic';
+import { multiplyRate, sumAmounts } from '../money/arithmetic';
 import { LINE_LABELS } from './labels';
 import { getLineTier } from './tiers';
 import type { Amount } from '../../models/money';
@@ -38,15 +39,29 @@ function describeLines(
 ): string {
   const quantity = sumBy(lines, line => line.quantity);
   if (first.unit === 'minute') {
-    const rate = formatter.formatShortRate(first.rate);
-    return `${formatHours(quantity, formatter)} × ${rate}`;
+    const hours = formatHours(quantity, formatter);
+    // The lines of several entries are rounded one by one, so their sum can be a cent off the product.
+    const isProduct =
+      multiplyRate(first.rate, quantity, MINUTES_PER_HOUR) === sumAmounts(lines);
+    return isProduct
+      ? `${hours} × ${formatter.formatShortRate(first.rate)}`
+      : hours;
   }
   if (first.kind === 'mealPenalty') {
-    return quantity === 1 ? '' : `${quantity} half hours`;
+    return formatCount(quantity, 'half hour');
+  }
+  const dayCount = new Set(lines.map(line => line.workDate)).size;
+  if (dayCount > 1) {
+    return formatCount(dayCount, 'day');
   }
   const minutes = sumBy(lines, line => line.workedMinutes);
   const hours = minutes > 0 ? formatHours(minutes, formatter) : '';
-  return quantity === 0 ? `${hours}, already counted` : hours;
+  return quantity === 0 ? `${hours}, paid with another entry` : hours;
+}
+
+/** False for flat and non-billable work, which has only hours. */
+export function isPaidWork(lines: readonly PayLine[]): boolean {
+  return lines.some(line => line.rate > 0 || line.kind === 'dayRate');
 }
 
 /** One row per kind of line, and per rate where hours are priced. */

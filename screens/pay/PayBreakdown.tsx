@@ -6,7 +6,7 @@ import TierBar from '../../components/TierBar';
 import { useFormatter } from '../../context/useFormatter';
 import { formatDuration } from '../../data/format/text';
 import { sumAmounts } from '../../data/money/arithmetic';
-import { listBreakdownRows } from '../../data/pay/listBreakdownRows';
+import { isPaidWork, listBreakdownRows } from '../../data/pay/listBreakdownRows';
 import { sumTierMinutes } from '../../data/pay/tiers';
 import { PAY_TIERS } from '../../models/payLine';
 import { sumBy } from '../../utils/arithmetic';
@@ -26,7 +26,7 @@ export default function PayBreakdown({ lines, caption, children }: Props) {
   const formatter = useFormatter();
   const duration = formatDuration(sumBy(lines, line => line.workedMinutes));
   const tierMinutes = sumTierMinutes(lines);
-  const isPaid = lines.some(line => line.rate > 0 || line.kind === 'dayRate');
+  const isPaid = isPaidWork(lines);
 
   return (
     <Card isPadded>

@@ -1,0 +1,137 @@
+import { getYear } from '../../utils/calendarDate';
+import { sumAmounts } from '../money/arithmetic';
+import { summarizeTerms } from '../pay/labels';
+import { isPaidWork, listBreakdownRows } from '../pay/listBreakdownRows';
+import { getPageGeometry } from '../print/geometry';
+import {
+  createSpacer,
+  keepWithNext,
+  paginateBlocks,
+} from '../print/paginateBlocks';
+import { renderDocument } from '../print/renderDocument';
+import { renderRow } from '../print/renderRow';
+import { renderTable } from '../print/renderTable';
+import { renderDaysTable } from './renderDaysTable';
+import type { TimeCard } from './timeCard';
+import type { PayLine } from '../../models/payLine';
+import type { PaperSize, PrintDocument } from '../../models/print';
+import type { Settings } from '../../models/records/settings';
+import type { Formatter } from '../format/createFormatter';
+import type { PrintBlock } from '../print/paginateBlocks';
+
+const SECTION_GAP = 32;
+const COLUMN_GAP = 24;
+const SIGNATURE_HEIGHT = 36;
+
+type TimeCardOptions = {
+  isPayShown: boolean;
+  settings: Pick<Settings, 'businessName' | 'businessEmail' | 'invoiceColor'>;
+  paperSize: PaperSize;
+  formatter: Formatter;
+};
+
+/** Equal columns of a label above its value. */
+function renderFacts(facts: [string, string][], width: number): PrintBlock[] {
+  return renderRow(
+    facts
+      .filter(([, value]) => value !== '')
+      .flatMap(([label, value]) => [
+        {
+          width: width / facts.length - COLUMN_GAP,
+          paragraphs: [
+            { text: label, style: 'label' as const },
+            { text: value, style: 'name' as const },
+          ],
+        },
+        { width: COLUMN_GAP },
+      ]),
+  );
+}
+
+function renderPayTable(
+  lines: PayLine[],
+  width: number,
+  formatter: Formatter,
+): PrintBlock[] {
+  const { formatAmount } = formatter;
+  return renderTable({
+    width,
+    density: 'compact',
+    columns: [
+      { title: 'Pay', isFlexible: true },
+      { title: '', align: 'right' },
+      { title: 'Amount', align: 'right' },
+    ],
+    rows: [
+      ...listBreakdownRows(lines, formatter).map(row => ({
+        cells: [row.label, row.detail, formatAmount(row.amount)],
+      })),
+      { kind: 'total', cells: ['Total', '', formatAmount(sumAmounts(lines))] },
+    ],
+  });
+}
+
+function renderSignatureLine(label: string, width: number): PrintBlock[] {
+  const space = { width, graphic: { html: '', height: SIGNATURE_HEIGHT } };
+  return [
+    ...keepWithNext(renderRow([space], { rule: 'thin' })),
+    ...renderRow([
+      { width: width * 0.75, paragraphs: [{ text: label, style: 'label' }] },
+      { width: width * 0.25, paragraphs: [{ text: 'Date', style: 'label' }] },
+    ]),
+  ];
+}
+
+export function renderTimeCard(
+  card: TimeCard,
+  { isPayShown, settings, paperSize, formatter }: TimeCardOptions,
+): PrintDocument {
+  const { contentWidth: width, contentHeight } = getPageGeometry(paperSize);
+  const lines = card.days.flatMap(day => day.lines);
+  const hasPay = isPayShown && isPaidWork(lines);
+  const period = `${formatter.formatDateRange(card.week)}, ${getYear(card.week.to)}`;
+  const rates = new Set(card.terms.map(it => summarizeTerms(it, formatter)));
+
+  const blocks = [
+    ...renderRow([
+      {
+        width: width * 0.6,
+        paragraphs: [
+          { text: settings.businessName, style: 'heading' },
+          { text: settings.businessEmail, style: 'detail' },
+        ],
+      },
+      {
+        width: width * 0.4,
+        align: 'right',
+        paragraphs: [
+          { text: 'Time card', style: 'title' },
+          { text: period, style: 'body' },
+        ],
+      },
+    ]),
+    createSpacer(SECTION_GAP),
+    ...renderFacts(
+      [
+        ['Project', card.projectName],
+        ['Client', card.clientName],
+        ['Rate', hasPay ? [...rates].join(', then ') : ''],
+      ],
+      width,
+    ),
+    createSpacer(SECTION_GAP),
+    ...renderDaysTable(card.days, { width, hasPay, formatter }),
+    createSpacer(SECTION_GAP),
+    ...(hasPay ? renderPayTable(lines, width, formatter) : []),
+    ...keepWithNext(renderSignatureLine('Signature', width)),
+    ...renderSignatureLine('Approved by', width),
+  ];
+  return renderDocument({
+    title: `Time card ${card.week.from} ${card.projectName}`,
+    footerText: `${card.projectName} · ${period}`,
+    paperSize,
+    color: settings.invoiceColor,
+    pages: paginateBlocks(blocks, contentHeight),
+  });
+}
+
