@@ -29,12 +29,13 @@ function listVersions<Record>(
     .filter(record => record !== null);
 }
 
+/** Dates that get their first lines in this transaction are stale for that reason. */
 function selectProjectDates(
   reader: Reader,
   projectId: string,
   from: CalendarDate,
 ): ProjectDate[] {
-  const source = `${SELECT_DATES} "timeEntries" where projectId = ? and workDate >= ?`;
+  const source = `${SELECT_DATES} "payLines" where projectId = ? and workDate >= ?`;
   return selectDates(reader, source, [projectId, from]);
 }
 
