@@ -93,4 +93,3 @@ export function generateEntries(dayCount: number): fc.Arbitrary<TimeEntry[]> {
       entries.map((entry, index) => ({ ...entry, id: `entry-${index}` })),
     );
 }
-

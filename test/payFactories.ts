@@ -75,7 +75,10 @@ export function priceEntries(
     .filter(line => !entryIds.has(line.entryId));
 }
 
-export function getTotal(entries: TimeEntry[], options?: PricingOptions): number {
+export function getTotal(
+  entries: TimeEntry[],
+  options?: PricingOptions,
+): number {
   return sumAmounts(priceEntries(entries, options));
 }
 
@@ -106,4 +109,3 @@ export function buildInvoiceOfEntries(
     content: { recordIds: entryIds, payLines: lines },
   });
 }
-

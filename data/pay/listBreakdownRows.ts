@@ -42,7 +42,8 @@ function describeLines(
     const hours = formatHours(quantity, formatter);
     // The lines of several entries are rounded one by one, so their sum can be a cent off the product.
     const isProduct =
-      multiplyRate(first.rate, quantity, MINUTES_PER_HOUR) === sumAmounts(lines);
+      multiplyRate(first.rate, quantity, MINUTES_PER_HOUR) ===
+      sumAmounts(lines);
     return isProduct
       ? `${hours} × ${formatter.formatShortRate(first.rate)}`
       : hours;

@@ -103,7 +103,9 @@ test('a non-billable entry changes the pay of no other entry', () => {
         isBillable: index > 0,
       }));
 
-      expect(getTotal(marked, options)).toBe(getTotal(entries.slice(1), options));
+      expect(getTotal(marked, options)).toBe(
+        getTotal(entries.slice(1), options),
+      );
     }),
     RUNS,
   );
@@ -214,4 +216,3 @@ describe('after the terms of billed work have changed', () => {
     );
   });
 });
-

@@ -19,7 +19,9 @@ const earlyShift = buildTimeEntry({
 });
 
 function buildDays(daysOfMonth: string[], end = '17:00'): TimeEntry[] {
-  return daysOfMonth.map(day => buildTimeEntry({ date: `2027-01-${day}`, end }));
+  return daysOfMonth.map(day =>
+    buildTimeEntry({ date: `2027-01-${day}`, end }),
+  );
 }
 
 describe('tiers', () => {
@@ -39,13 +41,17 @@ describe('tiers', () => {
   test('pays no double time when overtime is off', () => {
     const terms = buildTerms({ overtimeAfterMinutes: null });
 
-    expect(getTotal([buildTimeEntry({ end: '23:00' })], { terms })).toBe(700_00);
+    expect(getTotal([buildTimeEntry({ end: '23:00' })], { terms })).toBe(
+      700_00,
+    );
   });
 
   test('stays at overtime when double time is off', () => {
     const terms = buildTerms({ doubleTimeAfterMinutes: null });
 
-    expect(getTotal([buildTimeEntry({ end: '23:00' })], { terms })).toBe(850_00);
+    expect(getTotal([buildTimeEntry({ end: '23:00' })], { terms })).toBe(
+      850_00,
+    );
   });
 
   test('rounds half of a whole-unit currency up', () => {
@@ -70,13 +76,18 @@ describe('entries outside the pay rules', () => {
   test('a flat project records hours and no pay', () => {
     const terms = buildTerms({ pricing: 'flat', kitFee: toAmount(75_00) });
 
-    expect(priceEntries([buildTimeEntry({ end: '20:00' })], { terms })).toMatchObject([
+    expect(
+      priceEntries([buildTimeEntry({ end: '20:00' })], { terms }),
+    ).toMatchObject([
       { kind: 'regular', workedMinutes: 660, amount: 0, isUnbilled: false },
     ]);
   });
 
   test('a non-billable entry counts as hours and causes no short turnaround', () => {
-    const lines = priceEntries([{ ...lateShift, isBillable: false }, earlyShift]);
+    const lines = priceEntries([
+      { ...lateShift, isBillable: false },
+      earlyShift,
+    ]);
 
     expect(summarizeLines(lines)).toEqual([
       ['regular', 480, 0],
@@ -85,7 +96,10 @@ describe('entries outside the pay rules', () => {
   });
 
   test('an entry that needs review has no lines and causes no short turnaround', () => {
-    const lines = priceEntries([{ ...lateShift, needsReview: true }, earlyShift]);
+    const lines = priceEntries([
+      { ...lateShift, needsReview: true },
+      earlyShift,
+    ]);
 
     expect(summarizeLines(lines)).toEqual([['regular', 480, 400_00]]);
   });
@@ -97,7 +111,9 @@ describe('entries outside the pay rules', () => {
   ] as const)('imported %s history keeps its amount', (status, isUnbilled) => {
     const imported = { importId: 'import', amount: toAmount(123_45), status };
 
-    expect(priceEntries([buildTimeEntry({ end: '23:00', imported })])).toMatchObject([
+    expect(
+      priceEntries([buildTimeEntry({ end: '23:00', imported })]),
+    ).toMatchObject([
       { kind: 'imported', workedMinutes: 840, amount: 123_45, isUnbilled },
     ]);
   });
@@ -105,7 +121,11 @@ describe('entries outside the pay rules', () => {
 
 describe('turnaround', () => {
   const shortfallTerms = buildTerms({
-    turnaround: { minimumMinutes: 600, multiplierPercent: 150, mode: 'shortfall' },
+    turnaround: {
+      minimumMinutes: 600,
+      multiplierPercent: 150,
+      mode: 'shortfall',
+    },
     dayTypePercents: DAY_TYPE_PERCENTS,
   });
 
@@ -135,7 +155,9 @@ describe('turnaround', () => {
       end: '04:00',
     });
 
-    const lines = priceEntries([lateShift, shortShift], { terms: shortfallTerms });
+    const lines = priceEntries([lateShift, shortShift], {
+      terms: shortfallTerms,
+    });
 
     expect(lines.at(-1)).toMatchObject({ quantity: 60, amount: 25_00 });
   });
@@ -234,7 +256,9 @@ describe('weekly overtime', () => {
   });
 
   test('is not paid on a date scaled above 100%', () => {
-    const workDays = [buildWorkDay({ workDate: '2027-01-09', dayType: 'sixthDay' })];
+    const workDays = [
+      buildWorkDay({ workDate: '2027-01-09', dayType: 'sixthDay' }),
+    ];
 
     expect(getTotal(sixDays, { terms, workDays })).toBe(2600_00);
   });
@@ -250,9 +274,10 @@ describe('weekly overtime', () => {
   });
 
   test('does not apply to a day rate', () => {
-    const dayRateTerms = buildDayRateTerms({ weeklyOvertimeAfterMinutes: 2400 });
+    const dayRateTerms = buildDayRateTerms({
+      weeklyOvertimeAfterMinutes: 2400,
+    });
 
     expect(getTotal(sixDays, { terms: dayRateTerms })).toBe(3000_00);
   });
 });
-

@@ -46,28 +46,39 @@ test('bills only the meal penalties that added work causes', () => {
 });
 
 test('carries the premium of a short turnaround that was found after billing', () => {
-  const night = buildTimeEntry({ date: '2027-01-03', start: '20:00', end: '01:00' });
+  const night = buildTimeEntry({
+    date: '2027-01-03',
+    start: '20:00',
+    end: '01:00',
+  });
 
   const lines = priceEntries([night, ...both], {
     billedLines: priceEntries([day]),
   });
 
-  expect(summarizeLines(lines.filter(it => it.entryId === evening.id))).toEqual([
-    ['overtime', 120, 150_00],
-    ['turnaround', 0, 200_00],
-    ['turnaround', 0, 75_00],
-  ]);
+  expect(summarizeLines(lines.filter(it => it.entryId === evening.id))).toEqual(
+    [
+      ['overtime', 120, 150_00],
+      ['turnaround', 0, 200_00],
+      ['turnaround', 0, 75_00],
+    ],
+  );
 });
 
 test('does not reprice billed hours after a raise', () => {
   const terms = buildTerms({ hourlyRate: toRate(100_0000) });
 
-  expect(getTotal(both, { terms, billedLines: priceEntries([day]) })).toBe(300_00);
+  expect(getTotal(both, { terms, billedLines: priceEntries([day]) })).toBe(
+    300_00,
+  );
 });
 
 test('bills the last hours of the date after its thresholds were lowered', () => {
   const lines = priceEntries(both, {
-    terms: buildTerms({ overtimeAfterMinutes: 360, doubleTimeAfterMinutes: 540 }),
+    terms: buildTerms({
+      overtimeAfterMinutes: 360,
+      doubleTimeAfterMinutes: 540,
+    }),
     billedLines: priceEntries([day]),
   });
 
@@ -98,11 +109,15 @@ test('bills nothing when a billed full day becomes a half day', () => {
 test('counts billed hours toward a day rate that replaced hourly pay', () => {
   const billedLines = priceEntries([day]);
 
-  expect(getTotal(both, { terms: buildDayRateTerms(), billedLines })).toBe(100_00);
+  expect(getTotal(both, { terms: buildDayRateTerms(), billedLines })).toBe(
+    100_00,
+  );
 });
 
 test('counts the billed hours of an entry that another device deleted', () => {
-  expect(getTotal([evening], { billedLines: priceEntries([day]) })).toBe(150_00);
+  expect(getTotal([evening], { billedLines: priceEntries([day]) })).toBe(
+    150_00,
+  );
 });
 
 test('pays weekly overtime on a day that is added before 40 billed hours', () => {
@@ -114,4 +129,3 @@ test('pays weekly overtime on a day that is added before 40 billed hours', () =>
 
   expect(getTotal([day, ...laterDays], { terms, billedLines })).toBe(600_00);
 });
-

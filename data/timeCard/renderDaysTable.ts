@@ -26,7 +26,9 @@ export function renderDaysTable(
     const tierMinutes = sumTierMinutes(lines);
     return [
       ...PAY_TIERS.map(tier =>
-        tierMinutes[tier] > 0 ? formatClockHours(tierMinutes[tier]) : EMPTY_CELL,
+        tierMinutes[tier] > 0
+          ? formatClockHours(tierMinutes[tier])
+          : EMPTY_CELL,
       ),
       formatClockHours(sumBy(lines, line => line.workedMinutes)),
       ...(hasPay ? [formatAmount(sumAmounts(lines))] : []),
@@ -73,4 +75,3 @@ export function renderDaysTable(
     ],
   });
 }
-

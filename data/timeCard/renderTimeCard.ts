@@ -134,4 +134,3 @@ export function renderTimeCard(
     pages: paginateBlocks(blocks, contentHeight),
   });
 }
-

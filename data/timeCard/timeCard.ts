@@ -11,4 +11,3 @@ export type TimeCard = {
   terms: PayTerms[];
   days: TimeCardDay[];
 };
-

@@ -38,4 +38,3 @@ export function shareTimeCard(
 ): Promise<void> {
   return sharePdf(context, createTimeCardDocument(context, request));
 }
-

@@ -6,7 +6,10 @@ import TierBar from '../../components/TierBar';
 import { useFormatter } from '../../context/useFormatter';
 import { formatDuration } from '../../data/format/text';
 import { sumAmounts } from '../../data/money/arithmetic';
-import { isPaidWork, listBreakdownRows } from '../../data/pay/listBreakdownRows';
+import {
+  isPaidWork,
+  listBreakdownRows,
+} from '../../data/pay/listBreakdownRows';
 import { sumTierMinutes } from '../../data/pay/tiers';
 import { PAY_TIERS } from '../../models/payLine';
 import { sumBy } from '../../utils/arithmetic';

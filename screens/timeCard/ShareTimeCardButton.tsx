@@ -22,4 +22,3 @@ export default function ShareTimeCardButton({ request }: Props) {
     />
   );
 }
-

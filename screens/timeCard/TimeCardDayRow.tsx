@@ -43,4 +43,3 @@ export default function TimeCardDayRow({ day }: Props) {
     </Row>
   );
 }
-

@@ -47,7 +47,11 @@ export default function TimeCardScreen({
         );
         return (
           <Screen {...HEADER} footer={footer}>
-            <WeekSwitcher week={week} caption={projectName} onChange={setDate} />
+            <WeekSwitcher
+              week={week}
+              caption={projectName}
+              onChange={setDate}
+            />
             <ReviewBanner projectId={projectId} />
             {days.length === 0 ? (
               <EmptyState
@@ -57,7 +61,8 @@ export default function TimeCardScreen({
                 action={{
                   label: 'Add entry',
                   icon: 'plus',
-                  onPress: () => navigation.navigate('EntryEdit', { projectId }),
+                  onPress: () =>
+                    navigation.navigate('EntryEdit', { projectId }),
                 }}
               />
             ) : (
@@ -87,4 +92,3 @@ export default function TimeCardScreen({
     </QueryView>
   );
 }
-

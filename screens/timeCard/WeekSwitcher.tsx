@@ -38,4 +38,3 @@ export default function WeekSwitcher({ week, caption, onChange }: Props) {
     </Stack>
   );
 }
-
