@@ -1,5 +1,6 @@
 import type { Coordinates } from './coordinates';
 import type { Rate } from './money';
+import type { Trip } from './records/trip';
 import type { CalendarDate } from './time';
 
 export type GpsPoint = Coordinates & { timeMs: number; accuracyMeters: number };
@@ -30,3 +31,5 @@ export type RecordingTrip = {
 };
 
 export type TripDetails = Pick<RecordingTrip, 'projectId' | 'purpose'>;
+
+export type LiveTrip = RecordingTrip & Pick<Trip, 'mileage' | 'gapMilesTenths'>;

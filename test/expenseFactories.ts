@@ -14,6 +14,7 @@ export function buildTrip(fields: Partial<Trip> = {}): Trip {
     purpose: 'Drive to set',
     mileage: priceMileage(100_0, toRate(7650)),
     route: null,
+    gapMilesTenths: 0,
     isReimbursable: true,
     ...fields,
   };

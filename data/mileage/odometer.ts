@@ -107,3 +107,7 @@ export function getOdometerMeters(odometer: Odometer): number {
     ? routeMeters + getDistanceMeters(vertex, confirmed)
     : routeMeters;
 }
+
+export function hasPosition({ candidate, confirmed }: Odometer): boolean {
+  return candidate !== null || confirmed !== null;
+}

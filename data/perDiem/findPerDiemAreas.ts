@@ -2,11 +2,12 @@ import { getYear } from '../../utils/calendarDate';
 import { toAmount } from '../money/arithmetic';
 import type { PerDiemArea } from '../../models/perDiem';
 import type { PerDiemFile } from '../../models/perDiemFile';
-import type { CalendarDate } from '../../models/time';
+import type { CalendarDate, DateRange } from '../../models/time';
 
 const FIRST_FISCAL_MONTH = 10;
 const CENTS_PER_DOLLAR = 100;
 
+export const ZIP_LENGTH = 5;
 export const ZIP_PATTERN = /^\d{5}$/;
 
 function getMonth(date: CalendarDate): number {
@@ -15,6 +16,10 @@ function getMonth(date: CalendarDate): number {
 
 function getFiscalYear(date: CalendarDate): number {
   return getYear(date) + (getMonth(date) >= FIRST_FISCAL_MONTH ? 1 : 0);
+}
+
+export function getFiscalYearRange(fiscalYear: number): DateRange {
+  return { from: `${fiscalYear - 1}-10-01`, to: `${fiscalYear}-09-30` };
 }
 
 function findZone(file: PerDiemFile, zip: string): number | undefined {

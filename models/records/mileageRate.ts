@@ -8,3 +8,6 @@ export const mileageRateSchema = z.object({
   ratePerMile: rateSchema,
 });
 export type MileageRate = z.infer<typeof mileageRateSchema>;
+
+/** A rate to save, which is new when it has no `id`. */
+export type MileageRateDraft = Omit<MileageRate, 'id'> & { id?: string };

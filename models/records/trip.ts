@@ -16,7 +16,12 @@ export const tripSchema = z.object({
   }),
   /** `[latitude, longitude]` pairs; `null` on a manual trip. */
   route: z.array(z.tuple([z.number(), z.number()])).nullable(),
+  /** The part of a recorded distance that was bridged in a straight line. */
+  gapMilesTenths: z.int().min(0).default(0),
   isReimbursable: z.boolean(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 export type Route = NonNullable<Trip['route']>;
+
+/** A trip to save, which is new when it has no `id`. */
+export type TripDraft = Omit<Trip, 'id'> & { id?: string };

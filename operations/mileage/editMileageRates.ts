@@ -2,7 +2,7 @@ import { AppError } from '../../data/errors/AppError';
 import { findMileageRate } from '../../data/mileage/findMileageRate';
 import { listUnbilledTrips } from '../../storage/mileage/listUnbilledTrips';
 import { listMileageRates } from '../../storage/mileage/mileageRates';
-import type { MileageRate } from '../../models/records/mileageRate';
+import type { MileageRateDraft } from '../../models/records/mileageRate';
 import type { Transaction } from '../../storage/database/types';
 import type { Context } from '../context';
 
@@ -33,10 +33,7 @@ function changeRateTable(
 /** Creates the rate when `id` is absent. Changes no trip. */
 export function saveMileageRate(
   context: Context,
-  {
-    id = context.services.createId(),
-    ...fields
-  }: Omit<MileageRate, 'id'> & { id?: string },
+  { id = context.services.createId(), ...fields }: MileageRateDraft,
 ): RateTableChange {
   return changeRateTable(context, transaction => {
     const isDateTaken = listMileageRates(transaction).some(

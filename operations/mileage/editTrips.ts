@@ -1,8 +1,6 @@
 import { assertNotBilled } from '../../storage/invoices/billedRecords';
-import type { Trip } from '../../models/records/trip';
+import type { TripDraft } from '../../models/records/trip';
 import type { Context } from '../context';
-
-export type TripDraft = Omit<Trip, 'id'> & { id?: string };
 
 /** Creates the trip when `id` is absent. Returns its id. */
 export function saveTrip(

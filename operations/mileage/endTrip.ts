@@ -18,7 +18,7 @@ export async function endTrip(context: Context): Promise<Trip | null> {
     if (!recording) {
       return null;
     }
-    const { id, projectId, date, purpose, mileage } = recording;
+    const { id, projectId, date, purpose, mileage, gapMilesTenths } = recording;
     const trip: Trip = {
       id,
       projectId,
@@ -26,6 +26,7 @@ export async function endTrip(context: Context): Promise<Trip | null> {
       purpose,
       mileage,
       route: getRecordedRoute(context),
+      gapMilesTenths,
       isReimbursable: projectId !== null,
     };
     transaction.save('trips', trip);

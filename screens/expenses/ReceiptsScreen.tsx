@@ -1,3 +1,89 @@
-export default function ReceiptsScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Columns from '../../components/Columns';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import { useGetRecordingQuery } from '../../store/mileageApi';
+import RecordingTripBanner from '../mileage/RecordingTripBanner';
+import TripList from '../mileage/TripList';
+import ExpenseList from './ExpenseList';
+import type { ReactElement } from 'react';
+
+const LIST_OPTIONS = [
+  { value: 'receipts', label: 'Receipts' },
+  { value: 'trips', label: 'Trips' },
+] as const;
+
+const BUTTON_WEIGHTS = [3, 2];
+
+export default function ReceiptsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const [list, setList] = useState<'receipts' | 'trips'>('receipts');
+  const [searchText, setSearchText] = useState('');
+  // The distance changes every few seconds, which must not render the list.
+  const { isRecording } = useGetRecordingQuery(undefined, {
+    selectFromResult: ({ data }) => ({ isRecording: Boolean(data?.trip) }),
+  });
+  const List = list === 'receipts' ? ExpenseList : TripList;
+
+  const footer =
+    list === 'receipts' ? (
+      <Columns weights={BUTTON_WEIGHTS}>
+        <Button
+          label="Scan receipt"
+          icon="camera"
+          onPress={() => navigation.navigate('ReceiptScan')}
+        />
+        <Button
+          variant="secondary"
+          label="Type it in"
+          icon="edit-2"
+          onPress={() => navigation.navigate('ExpenseEdit', {})}
+        />
+      </Columns>
+    ) : (
+      <Columns weights={BUTTON_WEIGHTS}>
+        <Button
+          label={isRecording ? 'Show trip' : 'Start trip'}
+          icon="navigation"
+          onPress={() => navigation.navigate('TripRecording')}
+        />
+        <Button
+          variant="secondary"
+          label="Type it in"
+          icon="edit-2"
+          onPress={() => navigation.navigate('TripEdit', {})}
+        />
+      </Columns>
+    );
+
+  return (
+    <Screen
+      variant="tab"
+      body="list"
+      title="Receipts & Mileage"
+      search={{
+        label: `Search ${list}`,
+        value: searchText,
+        onChangeText: setSearchText,
+      }}
+      footer={footer}
+    >
+      <List
+        searchText={searchText}
+        header={
+          <>
+            {isRecording && <RecordingTripBanner />}
+            <SegmentedControl
+              accessibilityLabel="Show"
+              options={LIST_OPTIONS}
+              value={list}
+              onChange={setList}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
 }

@@ -15,12 +15,11 @@ import {
   createPerDiemFormSchema,
   toPerDiemFormValues,
 } from '../../data/perDiem/perDiemForm';
+import { ZIP_LENGTH } from '../../data/perDiem/findPerDiemAreas';
 import { describeArea } from './describeArea';
 import { useZipLookup } from './useZipLookup';
 import type { ReactElement } from 'react';
 import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
-
-const ZIP_LENGTH = 5;
 
 type Props = {
   perDiem: ProjectPerDiem | null;

@@ -1,11 +1,8 @@
 import { getOdometerMeters } from '../../data/mileage/odometer';
 import { priceMileage, toMilesTenths } from '../../data/mileage/priceMileage';
 import { recordingTrips, tripPoints } from '../tables/expenseTables';
-import type { RecordingTrip } from '../../models/recordingTrip';
-import type { Trip } from '../../models/records/trip';
+import type { LiveTrip, RecordingTrip } from '../../models/recordingTrip';
 import type { Reader, Transaction } from '../database/types';
-
-export type LiveTrip = RecordingTrip & { mileage: Trip['mileage'] };
 
 /** Returns the trip that this device is recording, with its distance so far. */
 export function findRecordingTrip({ orm }: Reader): LiveTrip | null {
@@ -14,7 +11,11 @@ export function findRecordingTrip({ orm }: Reader): LiveTrip | null {
     return null;
   }
   const milesTenths = toMilesTenths(getOdometerMeters(trip.odometer));
-  return { ...trip, mileage: priceMileage(milesTenths, trip.ratePerMile) };
+  return {
+    ...trip,
+    mileage: priceMileage(milesTenths, trip.ratePerMile),
+    gapMilesTenths: toMilesTenths(trip.odometer.gapMeters),
+  };
 }
 
 export function insertRecordingTrip(

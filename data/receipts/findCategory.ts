@@ -1,0 +1,57 @@
+import { sumBy } from '../../utils/arithmetic';
+import { sortBy } from '../../utils/collections';
+import { createTermMatcher, splitTerms, toSearchableText } from './receiptText';
+import type { Row } from './groupIntoRows';
+import type { ExpenseCategory } from '../../models/records/expense';
+
+/** A word in the merchant's name says more than one on an item. */
+const MERCHANT_WEIGHT = 3;
+
+const KEYWORDS: Record<ExpenseCategory, string> = {
+  meals: `
+    restaurant, cafe, grill, grille, bar, pub, tavern, diner, bistro, deli,
+    bakery, kitchen, cuisine, pizzeria, taqueria, trattoria, cantina, steakhouse,
+    brewing, brewery, buffet, bbq, eatery, catering, ice cream, server, table,
+    tbl, guest, gst, chk, gratuity, dine in, dining, eat in, take out, to go,
+    drive thru, carry out, breakfast, brunch, lunch, dinner, entree, combo, meal,
+    food, beverage, drink, coffee, latte, espresso, tea, soda, coke, juice,
+    lemonade, beer, wine, burger, fries, pizza, taco, burrito, sandwich, salad,
+    soup, sushi, roll, noodle, rice, pasta, chicken, beef, pork, steak, shrimp,
+    fish, bacon, egg, cheese, bagel, donut, cookie`,
+  travel: `
+    fuel, gas, gasoline, unleaded, unlead, diesel, pump, gal, gallon, price/g,
+    shell oil, car wash, parking, garage, valet, toll, taxi, cab, fare, medallion,
+    transit, metro, airline, airways, flight, baggage, boarding, rent a car,
+    car rental`,
+  lodging: `
+    hotel, motel, inn, suites, resort, lodge, lodging, hostel, folio, room,
+    room charge, room rate, occupancy, night, arrival, departure, check out`,
+  equipment: `
+    camera, lens, tripod, electronics, computer, laptop, monitor, printer,
+    hard drive, ssd, usb, hdmi, microphone, headphone, audio, serial, tool,
+    drill, equipment`,
+  supplies: `
+    hardware, lumber, supply, supplies, stationery, office, paper, ink, toner,
+    envelope, postage, shipping, tape, gaffer, batteries, battery, paint, screw,
+    bolt, glue, marker`,
+  other: `
+    pharmacy, apparel, clothing, shoes, shirt, dress, thrift, salon, barber,
+    cleaners, laundry, cinema, theatre, admission, books, toys`,
+};
+
+/** Returns the category with the most keywords, or `null` for none or a tie. */
+export function findCategory(
+  rows: Row[],
+  merchant: string | null,
+): ExpenseCategory | null {
+  const merchantText = toSearchableText(merchant ?? '');
+  const fullText = toSearchableText(rows.map(row => row.text).join(' '));
+  const scores = Object.entries(KEYWORDS).map(([category, keywords]) => ({
+    category: category as ExpenseCategory,
+    score: sumBy(splitTerms(keywords).map(createTermMatcher), isMatch =>
+      isMatch(merchantText) ? MERCHANT_WEIGHT : Number(isMatch(fullText)),
+    ),
+  }));
+  const [best, second] = sortBy(scores, ({ score }) => -score);
+  return best && second && best.score > second.score ? best.category : null;
+}

@@ -1,0 +1,97 @@
+import { calendarDateSchema } from '../../models/time';
+import type { Row } from './groupIntoRows';
+import type { CalendarDate } from '../../models/time';
+
+export type DateOptions = {
+  /** A later date is a misreading or an expiry date. */
+  latestDate: CalendarDate;
+  /** Whether 03/04 is the 3rd of April. */
+  isDayFirst: boolean;
+};
+
+type DateParts = [year?: string, month?: string | number, day?: string];
+
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
+  ' ',
+);
+const MONTH = `(${MONTH_NAMES.join('|')})(?:[a-z]{0,6})`;
+/** Readers drop the space before a time, so 2012:59 is the year 20 at 12:59. */
+const YEAR = String.raw`(20\d\d(?!:)|\d\d(?=\D|$|\d\d?:))`;
+
+const NUMERIC_PATTERNS = [
+  new RegExp(String.raw`(1[0-9]|[0-3]?\d) ?/ ?(\d\d?) ?/ ?${YEAR}`),
+  new RegExp(String.raw`(?<![\d.-])(\d\d?)[-.](\d\d?)[-.]${YEAR}(?![-.]\d)`),
+];
+const YEAR_FIRST_PATTERN = /(?<![\d-])(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?!-)/;
+const MONTH_FIRST_PATTERN = new RegExp(
+  String.raw`${MONTH}[ .,-]*(\d\d?)(?:st|nd|rd|th)?[ .,'"-]*${YEAR}`,
+);
+const DAY_FIRST_PATTERN = new RegExp(
+  String.raw`(?<![\d:])(\d\d?)[ /-]?${MONTH}[ .,'/-]*${YEAR}(?!:)`,
+);
+
+const OTHER_DATE_PATTERN =
+  /exp|birth|valid|until|thru|through|before|return|\bends?\b|since|arriv|check.?in/;
+const TIME_PATTERN = /\d:\d\d/;
+
+function getMonthNumber(name = ''): number {
+  return MONTH_NAMES.indexOf(name) + 1;
+}
+
+/** Returns every reading of `text`, the likeliest first. */
+function listReadings(text: string, isDayFirst: boolean): DateParts[] {
+  const [, isoYear, isoMonth, isoDay] = YEAR_FIRST_PATTERN.exec(text) ?? [];
+  const monthFirst = MONTH_FIRST_PATTERN.exec(text) ?? [];
+  const dayFirst = DAY_FIRST_PATTERN.exec(text) ?? [];
+  const numericReadings = NUMERIC_PATTERNS.flatMap(pattern => {
+    const [, first, second, year] = pattern.exec(text) ?? [];
+    const readings: DateParts[] = [
+      [year, first, second],
+      [year, second, first],
+    ];
+    return isDayFirst ? readings.reverse() : readings;
+  });
+  return [
+    [isoYear, isoMonth, isoDay],
+    ...numericReadings,
+    [monthFirst[3], getMonthNumber(monthFirst[1]), monthFirst[2]],
+    [dayFirst[3], getMonthNumber(dayFirst[2]), dayFirst[1]],
+  ];
+}
+
+function toDate([year, month, day]: DateParts): CalendarDate | undefined {
+  const pad = (part: DateParts[number]) => String(part).padStart(2, '0');
+  return calendarDateSchema.safeParse(
+    `${year?.padStart(4, '20')}-${pad(month)}-${pad(day)}`,
+  ).data;
+}
+
+function normalizeDateText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/ju[1i](?=[ .]?\d)/, 'jul')
+    .replace('0ct', 'oct')
+    .replace('n0v', 'nov')
+    .replace(/(?<=[\d/])o(?=[\d/])|\bo(?=\d\/)/g, '0');
+}
+
+/** Prefers the first date printed beside a time, as a till prints the sale's. */
+export function findDate(
+  rows: Row[],
+  { latestDate, isDayFirst }: DateOptions,
+): CalendarDate | null {
+  const candidates = rows
+    .map(row => normalizeDateText(row.text))
+    .filter(text => TIME_PATTERN.test(text) || !OTHER_DATE_PATTERN.test(text))
+    .flatMap(text => {
+      const date = listReadings(text, isDayFirst)
+        .filter(([year]) => year !== undefined)
+        .map(toDate)
+        .find(Boolean);
+      return date && date <= latestDate
+        ? { date, hasTime: TIME_PATTERN.test(text) }
+        : [];
+    });
+  const best = candidates.find(({ hasTime }) => hasTime) ?? candidates[0];
+  return best?.date ?? null;
+}

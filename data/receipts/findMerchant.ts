@@ -1,0 +1,119 @@
+import { CHAINS } from './chains';
+import { hasAmount } from './readAmountRows';
+import { createTermMatcher, toLetters, toSearchableText } from './receiptText';
+import type { Chain } from './chains';
+import type { Row } from './groupIntoRows';
+
+const HEADER_ROW_COUNT = 14;
+/** A name, a slogan and a branch can stand above the address. */
+const NAME_ROW_COUNT = 4;
+const LARGER_TYPE_RATIO = 1.4;
+const MINIMUM_NAME_LETTERS = 3;
+const MAXIMUM_NAME_WORDS = 6;
+
+const STREET_PATTERN =
+  /^\d+[a-z]?\b.*(\b|[a-z])(st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|way|hwy|highway|ln|lane|pkwy|plaza|broadway)\b|^\d{3,5} ?[a-z]{1,}[. ]+[a-z]/i;
+const CITY_PATTERN = /[a-z][,. ]+[a-z]{2}[,. ]*\d{5}\b|[A-Za-z], ?[A-Z]{2}$/i;
+const PHONE_PATTERN = /\(?\d{3}[). -]+\d{3}[. -]\d{4}/;
+
+const GREETING_PATTERN =
+  /^\W*(welcome\s*to|thanks?\s*(you)?\s*for\s*(choosing|visiting|\w+ing\s*at))\s*/i;
+/** A store number or a phone number after the name. */
+const NAME_SUFFIX_PATTERN =
+  /\s*((store\s*)?#|\b(store|tel|phone)\b|\(?\d{3}[). -]+\d{3}).*$/i;
+/** A labelled value, a web address, a date or a numbered check. */
+const DETAIL_PATTERN = /:|\.com|\d\/\d|(check|chk|table|guests?|order) ?\d/i;
+const BOILERPLATE_PATTERN =
+  /^(welcome|sale|order|check|table|guest|date|time|store|ticket|tel|phone|duplicate|reprint|your|dinein|takeout|togo)(?![a-z]{4})|thank|receipt|invoice|customer|copy|server|cashier|survey|feedback|www|http|manager/;
+
+function isAddress({ text }: Row): boolean {
+  return STREET_PATTERN.test(text) || CITY_PATTERN.test(text);
+}
+
+function extractName(text: string): string {
+  return text
+    .replace(GREETING_PATTERN, '')
+    .replace(NAME_SUFFIX_PATTERN, '')
+    .replace(/^[^a-z\d]+|[^a-z\d.')]+$/gi, '');
+}
+
+function isName(row: Row): boolean {
+  const name = extractName(row.text);
+  const letters = toLetters(name);
+  return (
+    letters.length >= Math.max(MINIMUM_NAME_LETTERS, name.length / 2) &&
+    name.split(' ').length <= MAXIMUM_NAME_WORDS &&
+    !DETAIL_PATTERN.test(name) &&
+    !BOILERPLATE_PATTERN.test(letters) &&
+    !isAddress(row) &&
+    !hasAmount(row)
+  );
+}
+
+/** Returns the rows just above the address, or else the first rows. */
+function listNameRows(rows: Row[]): Row[] {
+  const header = rows.slice(0, HEADER_ROW_COUNT);
+  const addressIndex = header.findIndex(
+    row => isAddress(row) || PHONE_PATTERN.test(row.text),
+  );
+  const endIndex = addressIndex < 0 ? NAME_ROW_COUNT : addressIndex + 1;
+  const block = header.slice(
+    Math.max(endIndex - NAME_ROW_COUNT - 1, 0),
+    endIndex,
+  );
+  // Text far above the header is something behind the receipt.
+  const isNearNextRow = (row: Row, index: number) =>
+    (block[index + 1]?.top ?? row.bottom) - row.bottom <
+    3 * (row.bottom - row.top);
+  const lastGapIndex = block.map(isNearNextRow).lastIndexOf(false);
+  const nearRows = block.slice(lastGapIndex + 1).filter(isName);
+  return nearRows.length > 0 ? nearRows : block.filter(isName);
+}
+
+/** Capitalizes a name printed in capitals, keeping abbreviations such as BBQ. */
+function fixCase(name: string): string {
+  return /[a-z]/.test(name)
+    ? name
+    : name.replace(/[A-Z][A-Z']+/g, word =>
+        /[AEIOU]|.Y./.test(word)
+          ? word.charAt(0) + word.slice(1).toLowerCase()
+          : word,
+      );
+}
+
+/** Returns the first name in the header, unless a later one is in clearly larger type. */
+export function findPrintedName(rows: Row[]): string | null {
+  const nameRows = listNameRows(rows);
+  const [first] = nameRows;
+  if (!first) {
+    return null;
+  }
+  const largerRow = nameRows.find(
+    row => row.characterWidth > first.characterWidth * LARGER_TYPE_RATIO,
+  );
+  return fixCase(extractName((largerRow ?? first).text));
+}
+
+/** Ignores items and addresses, where a chain's name is a product or a street. */
+export function findChain(rows: Row[]): Chain | null {
+  const matchers = CHAINS.map(chain => ({
+    chain,
+    isMatch: createTermMatcher(chain.name),
+  }));
+  const texts = rows
+    .filter(
+      ({ text }, index) =>
+        index < NAME_ROW_COUNT ||
+        !/[:\d]/.test(extractName(text)) ||
+        /\.com/i.test(text),
+    )
+    .filter(row => !isAddress(row) && !hasAmount(row))
+    .map(row => row.text);
+  // A logo can break the name over two rows.
+  const chains = [...texts, texts.slice(0, 2).join(' ')]
+    .map(toSearchableText)
+    .flatMap(
+      text => matchers.find(({ isMatch }) => isMatch(text))?.chain ?? [],
+    );
+  return chains[0] ?? null;
+}

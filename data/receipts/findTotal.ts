@@ -1,0 +1,96 @@
+import { sumBy } from '../../utils/arithmetic';
+import { sortBy } from '../../utils/collections';
+import { readAmountRows } from './readAmountRows';
+import type { Row } from './groupIntoRows';
+import type { AmountRow, Label } from './readAmountRows';
+
+// A tilted photo shifts the amounts a row up or down from their labels, so the
+// receipt's own arithmetic outranks a label.
+
+/** A subtotal, then up to three of taxes, fees and a tip. */
+const ADDEND_COUNTS = [2, 3, 4];
+
+type Figure = AmountRow & { cents: number; rowIndex: number };
+
+type Candidate = Figure & {
+  /** It is the sum of the figures above it, with a tax or tip among them. */
+  isSum: boolean;
+  /** It is the next figure less the change. */
+  isPaidInCash: boolean;
+  /** A payment row repeats it. */
+  isPaidExactly: boolean;
+};
+
+function hasLabelBetween(
+  rows: AmountRow[],
+  label: Label,
+  fromIndex: number,
+  toIndex: number,
+): boolean {
+  return rows.slice(fromIndex, toIndex + 1).some(row => row.label === label);
+}
+
+function listCandidates(rows: AmountRow[]): Candidate[] {
+  const figures = rows.flatMap(({ cents, ...row }, rowIndex) =>
+    cents && row.label !== 'ignored' ? { ...row, cents, rowIndex } : [],
+  );
+  return figures.map((figure, index) => {
+    const { cents, rowIndex } = figure;
+    const [cash, change] = figures.slice(index + 1);
+    return {
+      ...figure,
+      isSum: ADDEND_COUNTS.some(count => {
+        const first = figures[index - count];
+        return (
+          first !== undefined &&
+          sumBy(figures.slice(index - count, index), f => f.cents) === cents &&
+          hasLabelBetween(rows, 'surcharge', first.rowIndex, rowIndex)
+        );
+      }),
+      isPaidInCash:
+        cash !== undefined &&
+        change !== undefined &&
+        cash.cents - change.cents === cents &&
+        hasLabelBetween(rows, 'change', cash.rowIndex, change.rowIndex + 1),
+      isPaidExactly: figures.some(
+        other =>
+          other !== figure &&
+          other.label === 'payment' &&
+          other.cents === cents,
+      ),
+    };
+  });
+}
+
+/** In order of trust. The largest figure that passes a rule is the total. */
+function listRules(candidates: Candidate[]): ((c: Candidate) => boolean)[] {
+  const subtotalCents =
+    candidates.filter(({ label }) => label === 'subtotal').at(-1)?.cents ?? 0;
+  // Discounts can follow a subtotal, but a far smaller figure is a shifted tax.
+  const isPlausible = ({ cents }: Candidate) => cents > subtotalCents / 2;
+  const hasChange = candidates.some(({ label }) => label === 'change');
+  return [
+    c => c.label === 'total' && (c.isSum || c.isPaidInCash || c.isPaidExactly),
+    c => c.isPaidInCash,
+    c => c.isSum && c.label !== 'subtotal',
+    c => c.label === 'total' && isPlausible(c),
+    c => c.label === 'payment' && isPlausible(c) && !hasChange,
+  ];
+}
+
+/** Returns the total in hundredths, negative for a refund. */
+export function findTotal(rows: Row[]): number | null {
+  const candidates = sortBy(
+    listCandidates(readAmountRows(rows)),
+    ({ cents }) => -cents,
+  );
+  const total = listRules(candidates)
+    .map(rule => candidates.find(rule))
+    .find(Boolean);
+  if (!total) {
+    return null;
+  }
+  // A payment is often printed as a negative amount on an ordinary sale.
+  const isRefund = total.isNegative && total.label !== 'payment';
+  return isRefund ? -total.cents : total.cents;
+}

@@ -1,0 +1,25 @@
+import { toAmount } from '../money/arithmetic';
+import { findCategory } from './findCategory';
+import { findDate } from './findDate';
+import { findChain, findPrintedName } from './findMerchant';
+import { findTotal } from './findTotal';
+import { groupIntoRows } from './groupIntoRows';
+import type { DateOptions } from './findDate';
+import type { ReceiptFields, RecognizedLine } from '../../models/receipt';
+
+/** `amount` is in hundredths, so it suits only a currency with two decimals. */
+export function parseReceipt(
+  lines: RecognizedLine[],
+  dateOptions: DateOptions,
+): ReceiptFields {
+  const rows = groupIntoRows(lines);
+  const total = findTotal(rows);
+  const chain = findChain(rows);
+  const merchant = chain?.name ?? findPrintedName(rows);
+  return {
+    amount: total === null ? null : toAmount(total),
+    date: findDate(rows, dateOptions),
+    merchant,
+    category: chain?.category ?? findCategory(rows, merchant),
+  };
+}

@@ -1,0 +1,79 @@
+import { toLetters } from './receiptText';
+import type { Row } from './groupIntoRows';
+
+/** In order of precedence: "total tax" is tax, and "total savings" is neither. */
+const LABEL_PATTERNS = [
+  [
+    'ignored',
+    /sav(ed|ing)|disc|coupon|suggest|points|reward|remaining|items?sold|(new|card|ending|avail\w*)bal/,
+  ],
+  [
+    'subtotal',
+    /su[bh]t[oa]?t|subttl|btotal|mdsest|nett?otal|itemt?otal|taxable|pretax|beforetax/,
+  ],
+  ['change', /change|cashback/],
+  ['total', /total.*(incl|with|after)/],
+  [
+    'surcharge',
+    /tax|^tip|tip$|tip(amount|amt)|gratuity|servicech|[ghp]st$|vat$/,
+  ],
+  ['payment', /tend|^cash(?!ier)/],
+  [
+    'total',
+    /t[oa]ta[li]|tota$|otal|totl|^ttl|(amount|amt|bal)\w*due|^balance|^due|topay|pleasepay/,
+  ],
+  [
+    'payment',
+    /visa|master|amex|americanex|discover|debit|credit|card|paid|payment|amount|amt$|charge|^sale$|purchase/,
+  ],
+] as const;
+
+export type Label = (typeof LABEL_PATTERNS)[number][0];
+
+export type AmountRow = {
+  label: Label | null;
+  hasText: boolean;
+  /** The row's last amount, without its sign. */
+  cents: number | null;
+  isNegative: boolean;
+};
+
+/** Two decimals after a point or comma, but no part of a date, a percentage or a unit price. */
+const AMOUNT_PATTERN =
+  /(\(|(?<![-\w])-)?[$€£]?(?<!\d|\d[.,])(\d{1,3}(?:[,.]\d{3})+|\d{0,6})[.,] ?(\d{2})(?![\d%]|[./]\d| %)(-(?![-\d]))?/g;
+
+function readAmountRow({ text }: Row): AmountRow {
+  const digitText = text.replace(/(?<=\d\.\d?)[Oo]|[Oo](?=\.\d)/g, '0');
+  const match = [...digitText.matchAll(AMOUNT_PATTERN)].at(-1);
+  const [, prefixSign, integer = '', fraction = '', suffixSign] = match ?? [];
+  const labelText = digitText.slice(0, match?.index);
+  const letters = toLetters(labelText);
+  const label =
+    LABEL_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
+  // A table of suggested tips prints a total beside each percentage.
+  const isSuggestion = label === 'total' && labelText.includes('%');
+  return {
+    label: isSuggestion ? 'ignored' : label,
+    hasText: letters.length > 1,
+    cents: match ? Number(integer.replace(/\D/g, '') + fraction) : null,
+    isNegative: Boolean(prefixSign ?? suffixSign),
+  };
+}
+
+/** Gives a label without an amount the bare amount printed just below or above it. */
+export function readAmountRows(rows: Row[]): AmountRow[] {
+  const amountRows = rows.map(readAmountRow);
+  amountRows.forEach((row, index) => {
+    const bareRow = [amountRows[index + 1], amountRows[index - 1]].find(
+      other => other && other.cents !== null && !other.hasText && !other.label,
+    );
+    if (row.label && row.cents === null && bareRow) {
+      bareRow.label = row.label;
+    }
+  });
+  return amountRows;
+}
+
+export function hasAmount(row: Row): boolean {
+  return readAmountRow(row).cents !== null;
+}

@@ -1,0 +1,37 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useFormatter } from '../../context/useFormatter';
+import { toExpenseFormValues } from '../../data/expenses/expenseForm';
+import { useFindExpenseQuery } from '../../store/expensesApi';
+import QueryView from '../shared/QueryView';
+import BilledExpense from './BilledExpense';
+import ExpenseForm from './ExpenseForm';
+import NewExpense from './NewExpense';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../models/routes/routes';
+
+export default function ExpenseEditScreen({
+  route,
+}: ScreenProps<'ExpenseEdit'>): ReactElement {
+  const { expenseId, ...newExpenseProps } = route.params;
+  const formatter = useFormatter();
+  const query = useFindExpenseQuery(expenseId ?? skipToken);
+
+  if (!expenseId) {
+    return <NewExpense {...newExpenseProps} />;
+  }
+  return (
+    <QueryView query={query} screen={{ variant: 'modal', title: 'Expense' }}>
+      {({ expense, invoice }) =>
+        invoice ? (
+          <BilledExpense expense={expense} invoice={invoice} />
+        ) : (
+          <ExpenseForm
+            title="Expense"
+            expenseId={expenseId}
+            defaultValues={toExpenseFormValues(formatter, expense)}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,11 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Row from '../../components/Row';
+import { useFindProjectQuery } from '../../store/projectsApi';
+import type { ReactElement } from 'react';
+
+type Props = { projectId: string | null };
+
+export default function ProjectNameRow({ projectId }: Props): ReactElement {
+  const { data: project } = useFindProjectQuery(projectId ?? skipToken);
+  return <Row title="Project" detail={project?.name ?? 'No project'} />;
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import AmountInput from './AmountInput';
+import ReceiptTile from './ReceiptTile';
+import { useReceiptPhoto } from './useReceiptPhoto';
+import type { ReactElement } from 'react';
+import type { ExpenseFormHandle } from './useExpenseForm';
+
+type Props = {
+  form: ExpenseFormHandle;
+  isAmountRead: boolean;
+  autoFocus: boolean;
+};
+
+/** The photo beside the amount, so that one can be checked against the other. */
+export default function ReceiptCard({
+  form,
+  isAmountRead,
+  autoFocus,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const imageMediaId = useWatch({
+    control: form.control,
+    name: 'imageMediaId',
+  });
+  const { isBusy, choosePhoto, rotatePhoto, removePhoto } =
+    useReceiptPhoto(form);
+
+  return (
+    <Card isPadded>
+      <Stack direction="row" gap="lg" align="stretch">
+        <ReceiptTile
+          imageMediaId={imageMediaId}
+          onPress={
+            imageMediaId
+              ? () => navigation.navigate('ReceiptImage', { imageMediaId })
+              : choosePhoto
+          }
+        />
+        <Stack isFlexible justify={imageMediaId ? 'space-between' : 'center'}>
+          <Stack gap="xs">
+            <AmountInput form={form} autoFocus={autoFocus} />
+            <Stack direction="row">
+              {isBusy && <Tag tone="neutral" label="Reading…" />}
+              {!isBusy && isAmountRead && (
+                <Tag tone="success" icon="check" label="Read from photo" />
+              )}
+            </Stack>
+          </Stack>
+          {!!imageMediaId && (
+            <Stack direction="row" gap="xs">
+              <IconButton
+                icon="rotate-cw"
+                accessibilityLabel="Rotate photo"
+                isDisabled={isBusy}
+                onPress={() => rotatePhoto(imageMediaId)}
+              />
+              <IconButton
+                icon="camera"
+                accessibilityLabel="Replace photo"
+                isDisabled={isBusy}
+                onPress={choosePhoto}
+              />
+              <IconButton
+                icon="trash-2"
+                accessibilityLabel="Remove photo"
+                tone="danger"
+                isDisabled={isBusy}
+                onPress={removePhoto}
+              />
+            </Stack>
+          )}
+        </Stack>
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import HeroCard from '../../components/HeroCard';
+import Icon from '../../components/Icon';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import { useFormatter } from '../../context/useFormatter';
+import { formatMiles } from '../../data/mileage/formatMiles';
+import { hasPosition } from '../../data/mileage/odometer';
+import { useGetPermissionStatusQuery } from '../../store/coreApi';
+import { useFindProjectQuery } from '../../store/projectsApi';
+import { iconSize } from '../../styles/metrics';
+import { useElapsedText } from './useElapsedText';
+import type { ReactElement, ReactNode } from 'react';
+import type { TagProps } from '../../components/Tag';
+import type { LiveTrip } from '../../models/recordingTrip';
+
+function getStatusTag(trip: LiveTrip, isLocationOff: boolean): TagProps {
+  if (isLocationOff) {
+    return { label: 'Location off', tone: 'danger' };
+  }
+  return hasPosition(trip.odometer)
+    ? { label: 'Recording' }
+    : { label: 'Finding GPS', tone: 'warning' };
+}
+
+type Props = {
+  trip: LiveTrip;
+  isLarge?: boolean;
+  /** A button beside the distance. */
+  children?: ReactNode;
+};
+
+export default function LiveTripCard({
+  trip,
+  isLarge = false,
+  children,
+}: Props): ReactElement {
+  const formatter = useFormatter();
+  const { currentData: project } = useFindProjectQuery(
+    trip.projectId ?? skipToken,
+  );
+  const { data: status = 'granted' } = useGetPermissionStatusQuery('location');
+  const elapsedText = useElapsedText(trip.startMs);
+
+  return (
+    <HeroCard>
+      <Stack direction="row" gap="sm">
+        <Icon name="navigation" size={iconSize.small} />
+        <Stack isFlexible>
+          <Text variant="label" numberOfLines={2}>
+            {project ? `Trip to ${project.name}` : trip.purpose || 'Trip'}
+          </Text>
+        </Stack>
+        <Tag {...getStatusTag(trip, status !== 'granted')} />
+      </Stack>
+      <Stack direction="row" justify="space-between" isWrapping>
+        <Stack gap="none">
+          <Text variant={isLarge ? 'timer' : 'amount'} isTabular isFitted>
+            {formatMiles(formatter, trip.mileage.milesTenths)}
+          </Text>
+          <Text variant="secondary">
+            {formatter.formatAmount(trip.mileage.amount)} so far · {elapsedText}
+          </Text>
+        </Stack>
+        {children}
+      </Stack>
+    </HeroCard>
+  );
+}

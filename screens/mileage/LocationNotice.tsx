@@ -1,0 +1,31 @@
+import PermissionNotice from '../../components/PermissionNotice';
+import { useServices } from '../../context/useServices';
+import { useRequestPermissionMutation } from '../../store/coreApi';
+import type { ReactElement } from 'react';
+import type { PermissionStatus } from '../../models/services/coreServices';
+
+type Props = { status: PermissionStatus; message: string };
+
+export default function LocationNotice({
+  status,
+  message,
+}: Props): ReactElement {
+  const { permissions } = useServices();
+  const [requestPermission] = useRequestPermissionMutation();
+
+  return (
+    <PermissionNotice
+      icon="map-pin"
+      title="Location is off"
+      message={message}
+      action={
+        status === 'denied'
+          ? { label: 'Open Settings', onPress: permissions.openSystemSettings }
+          : {
+              label: 'Allow location',
+              onPress: () => requestPermission('location'),
+            }
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
+import { useGetRecordingQuery } from '../../store/mileageApi';
+import LiveTripCard from './LiveTripCard';
+import { useEndTrip } from './useEndTrip';
+import type { ReactElement } from 'react';
+
+/** Renders nothing unless this device is recording a trip. */
+export default function RecordingTripBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const trip = useGetRecordingQuery().data?.trip;
+  const endTrip = useEndTrip(tripId => {
+    if (tripId) {
+      navigation.navigate('TripEdit', { tripId });
+    }
+  });
+
+  return trip ? (
+    <LiveTripCard trip={trip}>
+      <Button label="End trip" isCompact onPress={() => endTrip(trip)} />
+    </LiveTripCard>
+  ) : null;
+}

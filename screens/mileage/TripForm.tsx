@@ -1,0 +1,133 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import ActionRow from '../../components/ActionRow';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import DateRow from '../../components/DateRow';
+import NumberField from '../../components/form/NumberField';
+import SwitchField from '../../components/form/SwitchField';
+import TextField from '../../components/form/TextField';
+import Screen from '../../components/Screen';
+import { useFormatter } from '../../context/useFormatter';
+import { findMileageRate } from '../../data/mileage/findMileageRate';
+import {
+  createTripFormSchema,
+  toTripFormValues,
+} from '../../data/mileage/tripForm';
+import { useSaveTripMutation } from '../../store/mileageApi';
+import BillingFields from '../expenses/BillingFields';
+import { useDeleteCost } from '../expenses/useDeleteCost';
+import { useAction } from '../shared/useAction';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { describeRate } from './describeRate';
+import GapBanner from './GapBanner';
+import MileageSummary from './MileageSummary';
+import RouteDrawing from './RouteDrawing';
+import type { ReactElement } from 'react';
+import type { MileageRate } from '../../models/records/mileageRate';
+import type { TripDraft } from '../../models/records/trip';
+import type { CalendarDate } from '../../models/time';
+
+type Props = { trip: TripDraft; rates: MileageRate[] };
+
+export default function TripForm({ trip, rates }: Props): ReactElement {
+  const { id, route, gapMilesTenths } = trip;
+  const formatter = useFormatter();
+  const schema = createTripFormSchema(formatter);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    defaultValues: toTripFormValues(formatter, trip),
+    resolver: zodResolver(schema),
+  });
+  const values = useWatch({ control });
+  const { date = trip.date, ratePerMile = '' } = values;
+  const [saveTrip] = useSaveTripMutation();
+  const deleteTrip = useDeleteCost('trips');
+  const { run, isRunning } = useAction();
+  const { leave } = useDiscardGuard(formState.isDirty);
+
+  const getTableRateText = (tripDate: CalendarDate) => {
+    const rate = findMileageRate(rates, tripDate);
+    return rate ? formatter.formatRateInput(rate.ratePerMile) : '';
+  };
+
+  // A rate from the table follows the date, and a typed one stays.
+  const handleDateChange = (newDate: CalendarDate) => {
+    if (ratePerMile === getTableRateText(date)) {
+      setValue('ratePerMile', getTableRateText(newDate));
+    }
+    setValue('date', newDate, { shouldDirty: true });
+  };
+
+  const handleSave = handleSubmit(fields =>
+    run(() => saveTrip({ ...trip, ...fields }).unwrap(), {
+      successMessage: 'Trip saved',
+      errorTitle: 'Couldn’t save this trip',
+      onSuccess: () => leave(),
+    }),
+  );
+
+  return (
+    <Screen
+      variant="modal"
+      title={id ? 'Trip' : 'New trip'}
+      cancelLabel={id && !formState.isDirty ? 'Close' : undefined}
+      footer={
+        <Button label="Save trip" isLoading={isRunning} onPress={handleSave} />
+      }
+    >
+      <MileageSummary mileage={schema.safeParse(values).data?.mileage} />
+      {route && route.length > 1 && <RouteDrawing route={route} />}
+      <GapBanner gapMilesTenths={gapMilesTenths} />
+      <Card>
+        <NumberField
+          control={control}
+          name="miles"
+          label="Distance"
+          description={
+            route ? 'Measured by GPS. Correct it if needed.' : undefined
+          }
+          suffix="mi"
+          autoFocus={trip.mileage.milesTenths === 0}
+        />
+        {!id && (
+          <SwitchField
+            control={control}
+            name="isRoundTrip"
+            label="Round trip"
+            description="Doubles the distance"
+          />
+        )}
+        <TextField
+          control={control}
+          name="purpose"
+          label="Purpose"
+          placeholder="Drive to set, client meeting…"
+        />
+        <DateRow label="Date" value={date} onChange={handleDateChange} />
+        <NumberField
+          control={control}
+          name="ratePerMile"
+          label="Rate per mile"
+          description={describeRate(
+            formatter,
+            findMileageRate(rates, date),
+            date,
+            ratePerMile,
+          )}
+          prefix={formatter.currencySymbol}
+        />
+      </Card>
+      <BillingFields control={control} />
+      {!!id && (
+        <Card>
+          <ActionRow
+            label="Delete trip"
+            isCentered
+            isDestructive
+            onPress={() => deleteTrip(id, () => leave())}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import SelectField from '../../components/form/SelectField';
+import TextField from '../../components/form/TextField';
+import HeroCard from '../../components/HeroCard';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useFormatter } from '../../context/useFormatter';
+import { useServices } from '../../context/useServices';
+import { useToday } from '../../context/useToday';
+import { findMileageRate } from '../../data/mileage/findMileageRate';
+import { formatMiles } from '../../data/mileage/formatMiles';
+import { tripDetailsSchema } from '../../data/mileage/tripForm';
+import { useGetPermissionStatusQuery } from '../../store/coreApi';
+import {
+  useListMileageRatesQuery,
+  useStartTripMutation,
+} from '../../store/mileageApi';
+import { useProjectOptions } from '../expenses/useProjectOptions';
+import { useAction } from '../shared/useAction';
+import LocationNotice from './LocationNotice';
+import type { ReactElement } from 'react';
+
+type Props = {
+  defaultProjectId: string | null;
+  onTypeMiles: (projectId: string | null) => void;
+};
+
+export default function TripStartForm({
+  defaultProjectId,
+  onTypeMiles,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const { haptics } = useServices();
+  const { data: status } = useGetPermissionStatusQuery('location');
+  const { data: rates } = useListMileageRatesQuery();
+  const rate = findMileageRate(rates ?? [], useToday());
+  const [startTrip] = useStartTripMutation();
+  const { run, isRunning } = useAction();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { projectId: defaultProjectId, purpose: '' },
+    resolver: zodResolver(tripDetailsSchema),
+  });
+  const projectId = useWatch({ control, name: 'projectId' });
+  const projectOptions = useProjectOptions(projectId);
+
+  const handleStart = handleSubmit(details =>
+    run(() => startTrip(details).unwrap(), {
+      errorTitle: 'Couldn’t start the trip',
+      onSuccess: () => haptics.play('impact'),
+    }),
+  );
+
+  return (
+    <Screen
+      variant="pushed"
+      title="Trip"
+      footer={
+        <>
+          <Button
+            label="Start recording"
+            icon="navigation"
+            isLoading={isRunning}
+            isDisabled={status === 'denied' || rates?.length === 0}
+            onPress={handleStart}
+          />
+          <Button
+            variant="plain"
+            label="Type the miles in"
+            onPress={() => onTypeMiles(projectId)}
+          />
+        </>
+      }
+    >
+      {status === 'denied' && (
+        <LocationNotice
+          status={status}
+          message="Allow it to measure your trips. You can still type the miles in."
+        />
+      )}
+      {rates?.length === 0 && (
+        <Banner
+          tone="warning"
+          title="Add your rate per mile first"
+          action={{
+            label: 'Add rate',
+            onPress: () => navigation.navigate('MileageRates'),
+          }}
+        />
+      )}
+      {status !== 'denied' && rate && (
+        <HeroCard>
+          <Text variant="label">Ready when you are</Text>
+          <Stack gap="none">
+            <Text variant="timer">{formatMiles(formatter, 0)}</Text>
+            <Text variant="secondary">
+              {formatter.formatRate(rate.ratePerMile)} a mile
+            </Text>
+          </Stack>
+        </HeroCard>
+      )}
+      <Section footnote="Recording goes on with the screen locked or another app open.">
+        <Card>
+          <SelectField
+            control={control}
+            name="projectId"
+            label="Project"
+            options={projectOptions}
+          />
+          <TextField
+            control={control}
+            name="purpose"
+            label="Purpose"
+            placeholder="Drive to set, client meeting…"
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

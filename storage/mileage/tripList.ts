@@ -1,0 +1,60 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import {
+  matchesSearch,
+  selectInvoiceNumber,
+  selectMonth,
+} from '../expenses/costListColumns';
+import { sumColumn } from '../sqlExpressions';
+import { trips } from '../tables/expenseTables';
+import { projects } from '../tables/projectTables';
+import type { TripListItem, TripMonthTotal } from '../../models/costList';
+import type { Page } from '../../models/page';
+import type { Reader } from '../database/types';
+
+const PURPOSE = sql<string>`(${trips.record} ->> '$.purpose')`;
+
+/** The newest date first, and within a date the last added. Leaves out the routes. */
+export function listTrips(
+  { orm }: Reader,
+  searchText: string,
+  { offset, limit }: Page,
+): TripListItem[] {
+  return orm
+    .select({
+      id: trips.id,
+      date: trips.date,
+      purpose: PURPOSE,
+      milesTenths: trips.milesTenths,
+      amount: trips.amount,
+      isRecorded: sql`json_type(${trips.record}, '$.route') = 'array'`.mapWith(
+        Boolean,
+      ),
+      projectName: projects.name,
+      invoiceNumber: selectInvoiceNumber(trips.id),
+    })
+    .from(trips)
+    .leftJoin(projects, eq(projects.id, trips.projectId))
+    .where(matchesSearch(PURPOSE, searchText))
+    .orderBy(desc(trips.date), desc(sql`${trips}.rowid`))
+    .limit(limit)
+    .offset(offset)
+    .all();
+}
+
+export function sumTripsByMonth(
+  { orm }: Reader,
+  searchText: string,
+): TripMonthTotal[] {
+  const month = selectMonth(trips.date);
+  return orm
+    .select({
+      month,
+      amount: sumColumn(trips.amount),
+      milesTenths: sumColumn(trips.milesTenths),
+    })
+    .from(trips)
+    .leftJoin(projects, eq(projects.id, trips.projectId))
+    .where(matchesSearch(PURPOSE, searchText))
+    .groupBy(month)
+    .all();
+}

@@ -1,0 +1,79 @@
+import {
+  deleteExpense,
+  saveExpense,
+} from '../operations/expenses/editExpenses';
+import { readReceipt } from '../operations/expenses/readReceipt';
+import {
+  addReceiptImage,
+  pickReceiptImage,
+  rotateReceiptImage,
+} from '../operations/expenses/receiptImages';
+import {
+  findDuplicateExpense,
+  listExpenses,
+  sumExpensesByMonth,
+} from '../storage/expenses/expenseList';
+import { findWorkedProjectId } from '../storage/expenses/findWorkedProjectId';
+import { findBillingInvoice } from '../storage/invoices/billedRecords';
+import { findRecord } from '../storage/records';
+import { api } from './api';
+import {
+  defineAsyncQuery,
+  defineMutation,
+  definePagedQuery,
+  defineQuery,
+} from './defineEndpoints';
+import type { CalendarDate } from '../models/time';
+import type { DuplicateRequest } from '../storage/expenses/expenseList';
+
+export const {
+  useListExpensesInfiniteQuery,
+  useSumExpensesByMonthQuery,
+  useFindExpenseQuery,
+  useFindDuplicateExpenseQuery,
+  useFindWorkedProjectQuery,
+  useSaveExpenseMutation,
+  useDeleteExpenseMutation,
+  useAddReceiptImageMutation,
+  usePickReceiptImageMutation,
+  useRotateReceiptImageMutation,
+  useReadReceiptQuery,
+  useLazyReadReceiptQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    listExpenses: build.infiniteQuery(
+      definePagedQuery(({ database }, searchText: string, page) =>
+        listExpenses(database, searchText, page),
+      ),
+    ),
+    sumExpensesByMonth: build.query(
+      defineQuery(({ database }, searchText: string) =>
+        sumExpensesByMonth(database, searchText),
+      ),
+    ),
+    findExpense: build.query(
+      defineQuery(({ database }, id: string) => {
+        const expense = findRecord(database, 'expenses', id);
+        return (
+          expense && { expense, invoice: findBillingInvoice(database, id) }
+        );
+      }),
+    ),
+    findDuplicateExpense: build.query(
+      defineQuery(({ database }, request: DuplicateRequest) =>
+        findDuplicateExpense(database, request),
+      ),
+    ),
+    findWorkedProject: build.query(
+      defineQuery(({ database }, date: CalendarDate) => ({
+        projectId: findWorkedProjectId(database, date),
+      })),
+    ),
+    saveExpense: build.mutation(defineMutation(saveExpense)),
+    deleteExpense: build.mutation(defineMutation(deleteExpense)),
+    addReceiptImage: build.mutation(defineMutation(addReceiptImage)),
+    pickReceiptImage: build.mutation(defineMutation(pickReceiptImage)),
+    rotateReceiptImage: build.mutation(defineMutation(rotateReceiptImage)),
+    readReceipt: build.query(defineAsyncQuery([], readReceipt)),
+  }),
+});

@@ -1,0 +1,82 @@
+import {
+  deleteMileageRate,
+  saveMileageRate,
+} from '../operations/mileage/editMileageRates';
+import { deleteTrip, saveTrip } from '../operations/mileage/editTrips';
+import { discardTrip, endTrip } from '../operations/mileage/endTrip';
+import { getRecordedRoute } from '../operations/mileage/getRecordedRoute';
+import { repriceTrips } from '../operations/mileage/repriceTrips';
+import { startTrip } from '../operations/mileage/startTrip';
+import { findBillingInvoice } from '../storage/invoices/billedRecords';
+import { listMileageRates } from '../storage/mileage/mileageRates';
+import {
+  findRecordingTrip,
+  updateRecordingTrip,
+} from '../storage/mileage/recordingTrip';
+import { listTrips, sumTripsByMonth } from '../storage/mileage/tripList';
+import { findRecord } from '../storage/records';
+import { api } from './api';
+import {
+  defineMutation,
+  definePagedQuery,
+  defineQuery,
+} from './defineEndpoints';
+
+export const {
+  useListTripsInfiniteQuery,
+  useSumTripsByMonthQuery,
+  useFindTripQuery,
+  useSaveTripMutation,
+  useDeleteTripMutation,
+  useGetRecordingQuery,
+  useGetRecordedRouteQuery,
+  useStartTripMutation,
+  useSetRecordingProjectMutation,
+  useEndTripMutation,
+  useDiscardTripMutation,
+  useListMileageRatesQuery,
+  useSaveMileageRateMutation,
+  useDeleteMileageRateMutation,
+  useRepriceTripsMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    listTrips: build.infiniteQuery(
+      definePagedQuery(({ database }, searchText: string, page) =>
+        listTrips(database, searchText, page),
+      ),
+    ),
+    sumTripsByMonth: build.query(
+      defineQuery(({ database }, searchText: string) =>
+        sumTripsByMonth(database, searchText),
+      ),
+    ),
+    findTrip: build.query(
+      defineQuery(({ database }, id: string) => {
+        const trip = findRecord(database, 'trips', id);
+        return trip && { trip, invoice: findBillingInvoice(database, id) };
+      }),
+    ),
+    saveTrip: build.mutation(defineMutation(saveTrip)),
+    deleteTrip: build.mutation(defineMutation(deleteTrip)),
+    getRecording: build.query(
+      defineQuery(({ database }) => ({ trip: findRecordingTrip(database) })),
+    ),
+    getRecordedRoute: build.query(defineQuery(getRecordedRoute)),
+    startTrip: build.mutation(defineMutation(startTrip)),
+    setRecordingProject: build.mutation(
+      defineMutation(({ database }, projectId: string | null) =>
+        database.write(transaction =>
+          updateRecordingTrip(transaction, { projectId }),
+        ),
+      ),
+    ),
+    endTrip: build.mutation(defineMutation(endTrip)),
+    discardTrip: build.mutation(defineMutation(discardTrip)),
+    listMileageRates: build.query(
+      defineQuery(({ database }) => listMileageRates(database)),
+    ),
+    saveMileageRate: build.mutation(defineMutation(saveMileageRate)),
+    deleteMileageRate: build.mutation(defineMutation(deleteMileageRate)),
+    repriceTrips: build.mutation(defineMutation(repriceTrips)),
+  }),
+});
