@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Row from '../../components/Row';
 import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { findMileageRate } from '../../data/mileage/findMileageRate';
 import { useListMileageRatesQuery } from '../../store/mileageApi';
+import SettingsLinkRow from '../settings/SettingsLinkRow';
 import type { ReactElement } from 'react';
 
 export default function MileageRatesRow(): ReactElement {
@@ -13,11 +13,11 @@ export default function MileageRatesRow(): ReactElement {
   const rate = findMileageRate(rates ?? [], useToday());
 
   return (
-    <Row
+    <SettingsLinkRow
       title="Mileage rates"
-      glyph={{ icon: 'navigation', color: 'green', shape: 'square' }}
+      icon="navigation"
+      color="green"
       detail={rate ? `${formatRate(rate.ratePerMile)} / mi` : rates && 'None'}
-      hasChevron
       onPress={() => navigation.navigate('MileageRates')}
     />
   );

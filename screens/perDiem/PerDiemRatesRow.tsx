@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Row from '../../components/Row';
 import { useSettings } from '../../context/useSettings';
+import SettingsLinkRow from '../settings/SettingsLinkRow';
 import type { ReactElement } from 'react';
 
 export default function PerDiemRatesRow(): ReactElement | null {
@@ -8,11 +8,11 @@ export default function PerDiemRatesRow(): ReactElement | null {
   const { currency } = useSettings();
 
   return currency === 'USD' ? (
-    <Row
+    <SettingsLinkRow
       title="Per diem rates"
-      glyph={{ icon: 'map-pin', color: 'orange', shape: 'square' }}
+      icon="map-pin"
+      color="pink"
       detail="GSA"
-      hasChevron
       onPress={() => navigation.navigate('PerDiemRates')}
     />
   ) : null;
