@@ -1,6 +1,6 @@
 import { sortBy } from '../../utils/collections';
 import { createTimeLine } from './createLines';
-import { computeInvoiceTotals, isReimbursement } from './invoiceTotals';
+import { computeInvoiceTotals } from './invoiceTotals';
 import { mergeLines } from './mergeLines';
 import type { InvoiceTotals } from './invoiceTotals';
 import type { PayLine } from '../../models/payLine';
@@ -34,15 +34,14 @@ export type InvoiceParts = Omit<
   describePayLine: (payLine: PayLine) => string;
 };
 
-/** Services come before reimbursements; each part is ordered by project, kind and date. */
+/** Orders by project, kind and date. Among several projects, custom lines come last. */
 function sortLines(lines: InvoiceLine[], projectIds: string[]): InvoiceLine[] {
-  const getProjectIndex = ({ projectId }: InvoiceLine) =>
+  const getProjectIndex = ({ projectId }: InvoiceLine): number =>
     projectId === null ? projectIds.length : projectIds.indexOf(projectId);
   // Each stable sort keeps the order of the one before it among equal keys.
   const byDate = sortBy(lines, line => line.dates[0] ?? '');
   const byKind = sortBy(byDate, line => KIND_ORDER.indexOf(line.kind));
-  const byProject = sortBy(byKind, getProjectIndex);
-  return sortBy(byProject, line => Number(isReimbursement(line)));
+  return projectIds.length > 1 ? sortBy(byKind, getProjectIndex) : byKind;
 }
 
 /** Derives the printed lines, the billed record ids and the totals. */
@@ -54,15 +53,13 @@ export function composeInvoiceContent({
   const timeLines = parts.payLines
     .filter(payLine => payLine.amount !== 0)
     .map(payLine => createTimeLine(payLine, describePayLine(payLine)));
-  const lines = sortLines(
-    [
-      ...mergeLines(timeLines),
-      ...itemLines,
-    ],
-    parts.projects.map(project => project.id),
-  );
   const projectIds = new Set(
-    [...lines, ...parts.timeSheet].map(({ projectId }) => projectId),
+    [...itemLines, ...parts.timeSheet].map(({ projectId }) => projectId),
+  );
+  const projects = parts.projects.filter(({ id }) => projectIds.has(id));
+  const lines = sortLines(
+    [...mergeLines(timeLines), ...itemLines],
+    projects.map(({ id }) => id),
   );
   return {
     ...parts,
@@ -70,7 +67,7 @@ export function composeInvoiceContent({
       ...parts.timeSheet.map(entry => entry.id),
       ...itemLines.flatMap(line => line.recordIds),
     ],
-    projects: parts.projects.filter(project => projectIds.has(project.id)),
+    projects,
     lines,
     ...computeInvoiceTotals({ ...parts, lines }),
   };

@@ -1,7 +1,7 @@
 import { convertAmountToRate } from '../money/arithmetic';
 import { getPerDiemTitle } from '../perDiem/getPerDiemTitle';
 import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
-import type { Rate } from '../../models/money';
+import type { CustomLine } from '../../models/invoiceDraft';
 import type { PayLine } from '../../models/payLine';
 import type { PerDiemCharge } from '../../models/perDiem';
 import type { Expense } from '../../models/records/expense';
@@ -10,12 +10,6 @@ import type { InvoiceLine } from '../../models/records/invoiceContent';
 import type { Trip } from '../../models/records/trip';
 
 const HUNDREDTHS_PER_TENTH = 10;
-
-export type CustomLine = {
-  description: string;
-  quantityHundredths: number;
-  rate: Rate;
-};
 
 type LineFields = Pick<InvoiceLine, 'kind' | 'description' | 'amount'> &
   Partial<InvoiceLine>;

@@ -1,6 +1,7 @@
 import { countDaysBetween } from '../../utils/calendarDate';
 import { ZERO_AMOUNT, toAmount } from '../money/arithmetic';
 import { getInvoiceContent } from './getInvoiceContent';
+import type { InvoiceState } from '../../models/invoiceSummary';
 import type { Amount } from '../../models/money';
 import type { Invoice, InvoiceStatus } from '../../models/records/invoice';
 import type { CalendarDate } from '../../models/time';
@@ -11,16 +12,6 @@ export type InvoiceFigures = {
   total: Amount;
   paid: Amount;
   dueDate: CalendarDate;
-};
-
-export type InvoiceState = {
-  status: InvoiceStatus;
-  paid: Amount;
-  /** What is left to pay. Never negative, and zero on a void invoice. */
-  balance: Amount;
-  overpayment: Amount;
-  /** Zero unless the invoice is overdue. */
-  overdueDayCount: number;
 };
 
 function getStatus({

@@ -26,6 +26,8 @@ export const TEXT_STYLES = {
   smallStrong: { size: 11, height: 16, weight: 600, color: 'text' },
   smallLabel: { size: 11, height: 16, weight: 600, color: 'muted' },
   smallDetail: { size: 11, height: 16, weight: 400, color: 'muted' },
+  /** A paragraph of one space, which separates two others. */
+  gap: { size: 8, height: 8, weight: 400, color: 'text' },
 } as const;
 export type TextStyle = keyof typeof TEXT_STYLES;
 

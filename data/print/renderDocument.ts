@@ -40,8 +40,13 @@ footer{position:absolute;left:${PAGE_MARGIN}px;right:${PAGE_MARGIN}px;bottom:36p
 footer p:first-child{overflow:hidden;text-overflow:ellipsis}
 .row{display:flex}
 .row>div{flex:none}
+.row>.right:last-child{margin-left:auto}
 .left{text-align:left}
 .right{text-align:right}
+.logo{display:block;max-width:100%;object-fit:contain;object-position:left;padding-right:12px}
+.initials{margin-right:12px;border-radius:22%;background:var(--text);color:var(--paper);font-weight:600;text-align:center;overflow:hidden}
+.panel{border-radius:12px;background:var(--accent-tint);text-align:left}
+.receipt{display:block;object-fit:contain;object-position:left top}
 .thin{border-bottom:${RULE_HEIGHTS.thin}px solid var(--divider)}
 .thick{border-bottom:${RULE_HEIGHTS.thick}px solid var(--text)}
 ${textRules.join('\n')}`;

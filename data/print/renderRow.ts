@@ -17,7 +17,7 @@ export type Cell = {
   align?: 'left' | 'right';
   /** Empty paragraphs are left out. */
   paragraphs?: Paragraph[];
-  /** Escaped markup, printed in place of paragraphs. */
+  /** Escaped markup, printed in place of paragraphs. It can be narrower than `width`. */
   graphic?: PrintBlock;
 };
 
@@ -64,7 +64,7 @@ export function renderRow(
   { padding = 0, rule = 'none' }: RowOptions = {},
 ): PrintBlock[] {
   const columns = cells.map(({ width, align, paragraphs = [], graphic }) => ({
-    startTag: `<div class="${align ?? 'left'}" style="width:${width}px">`,
+    startTag: `<div class="${align ?? 'left'}" style="${graphic ? 'max-width' : 'width'}:${width}px">`,
     lines: graphic ? [graphic] : renderLines(paragraphs, width),
   }));
   const lineCount = Math.max(...columns.map(({ lines }) => lines.length));

@@ -24,6 +24,10 @@ export const invoices = sqliteTable(
     total: extractInteger(...getContentPaths('total'))
       .$type<Amount>()
       .notNull(),
+    poNumber: extractText(...getContentPaths('poNumber')).notNull(),
+    projectsJson: extractText(...getContentPaths('projects')).notNull(),
+    reminderDaysJson: extractText('reminderDays').notNull(),
+    sentClientName: extractText('sent.client.name'),
     sentAtMs: extractInteger('sent.sentAtMs'),
     isVoid: extractBoolean('isVoid'),
     ...createRecordColumns<'invoices'>(),

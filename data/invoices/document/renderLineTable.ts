@@ -1,0 +1,74 @@
+import { groupBy } from '../../../utils/collections';
+import { renderTable } from '../../print/renderTable';
+import { formatLineDetail, formatQuantity } from '../formatLine';
+import type { InvoicePrintContext, PageReferences } from './types';
+import type { InvoiceLine } from '../../../models/records/invoiceContent';
+import type { PrintBlock } from '../../print/paginateBlocks';
+import type { TableColumn, TableRow } from '../../print/renderTable';
+
+const DESCRIPTION_COLUMN = { title: 'Description', isFlexible: true };
+const DETAIL_COLUMN = { title: 'Details', isFlexible: true };
+const FIGURE_COLUMNS: TableColumn[] = [
+  { title: 'Quantity', align: 'right' },
+  { title: 'Rate', align: 'right' },
+  { title: 'Amount', align: 'right' },
+];
+
+function createLineRow(
+  { formatter, snapshot }: InvoicePrintContext,
+  references: PageReferences,
+  line: InvoiceLine,
+): TableRow {
+  const receiptPage = references.receipts.get(line.receiptMediaId ?? '');
+  const detail = [
+    formatLineDetail(formatter, line),
+    receiptPage && `receipt on page ${receiptPage}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const title = { text: line.description, isStrong: true };
+  return {
+    cells: [
+      ...(snapshot.layout === 'compact'
+        ? [title, { text: '', detail }]
+        : [{ ...title, detail }]),
+      formatQuantity(formatter, line),
+      formatter.formatRate(line.rate),
+      { text: formatter.formatAmount(line.amount), isStrong: true },
+    ],
+  };
+}
+
+/** With several projects, each one's lines follow a heading. */
+export function renderLineTable(
+  context: InvoicePrintContext,
+  references: PageReferences,
+): PrintBlock[] {
+  const { lines, projects } = context.snapshot.content;
+  const isCompact = context.snapshot.layout === 'compact';
+  const createRow = (line: InvoiceLine): TableRow =>
+    createLineRow(context, references, line);
+  const createHeading = (projectId: string | null): TableRow => ({
+    kind: 'heading',
+    cells: [projects.find(({ id }) => id === projectId)?.name ?? 'Other'],
+  });
+
+  return renderTable({
+    width: context.width,
+    density: isCompact ? 'compact' : 'regular',
+    columns: [
+      DESCRIPTION_COLUMN,
+      ...(isCompact ? [DETAIL_COLUMN] : []),
+      ...FIGURE_COLUMNS,
+    ],
+    rows:
+      projects.length > 1
+        ? [...groupBy(lines, line => line.projectId)].flatMap(
+            ([projectId, projectLines]) => [
+              createHeading(projectId),
+              ...projectLines.map(createRow),
+            ],
+          )
+        : lines.map(createRow),
+  });
+}

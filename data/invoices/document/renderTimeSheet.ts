@@ -1,0 +1,90 @@
+import { PAY_TIERS } from '../../../models/payLine';
+import { sumBy } from '../../../utils/arithmetic';
+import { groupBy } from '../../../utils/collections';
+import { MS_PER_MINUTE } from '../../../utils/duration';
+import { LINE_LABELS } from '../../pay/labels';
+import { sumTierMinutes } from '../../pay/tiers';
+import { renderTable } from '../../print/renderTable';
+import { formatClockHours } from '../formatLine';
+import { formatShiftTimes } from '../formatShiftTimes';
+import { renderSectionTitle } from './renderSectionTitle';
+import type { InvoicePrintContext } from './types';
+import type { PayLine } from '../../../models/payLine';
+import type { TimeSheetEntry } from '../../../models/records/invoiceContent';
+import type { Formatter } from '../../format/createFormatter';
+import type { PrintBlock } from '../../print/paginateBlocks';
+import type { TableColumn, TableRow } from '../../print/renderTable';
+
+const COLUMNS: TableColumn[] = [
+  { title: 'Date' },
+  { title: 'In' },
+  { title: 'Out' },
+  ...['Breaks', ...PAY_TIERS.map(tier => LINE_LABELS[tier]), 'Hours'].map(
+    title => ({ title, align: 'right' as const }),
+  ),
+];
+
+function formatMinutes(minutes: number): string {
+  return minutes === 0 ? '–' : formatClockHours(minutes);
+}
+
+function listHourCells(payLines: PayLine[]): string[] {
+  const tierMinutes = sumTierMinutes(payLines);
+  return [
+    ...PAY_TIERS.map(tier => tierMinutes[tier]),
+    sumBy(payLines, line => line.workedMinutes),
+  ].map(formatMinutes);
+}
+
+function createEntryRow(
+  formatter: Formatter,
+  { shift }: TimeSheetEntry,
+  payLines: PayLine[],
+): TableRow {
+  const { start, end } = formatShiftTimes(formatter, shift);
+  const breakMs = sumBy(shift.breaks, ({ startMs, endMs }) => endMs - startMs);
+  const date = formatter.formatDate(shift.workDate, 'weekdayMonthDay');
+  return {
+    cells: [
+      { text: date, isStrong: true },
+      start,
+      end,
+      formatMinutes(Math.round(breakMs / MS_PER_MINUTE)),
+      ...listHourCells(payLines),
+    ],
+  };
+}
+
+/** One table for each project. Returns no blocks for an invoice without entries. */
+export function renderTimeSheet({
+  snapshot: { content, layout },
+  formatter,
+  width,
+}: InvoicePrintContext): PrintBlock[] {
+  const linesByEntry = groupBy(content.payLines, line => line.entryId);
+  const listLines = ({ id }: TimeSheetEntry): PayLine[] =>
+    linesByEntry.get(id) ?? [];
+  const entriesByProject = groupBy(content.timeSheet, entry => entry.projectId);
+
+  return content.projects.flatMap(({ id, name }) => {
+    const entries = entriesByProject.get(id);
+    if (!entries) {
+      return [];
+    }
+    const totalCells = listHourCells(entries.flatMap(listLines));
+    return [
+      ...renderSectionTitle(width, 'Time sheet', name),
+      ...renderTable({
+        width,
+        density: layout === 'compact' ? 'compact' : 'regular',
+        columns: COLUMNS,
+        rows: [
+          ...entries.map(entry =>
+            createEntryRow(formatter, entry, listLines(entry)),
+          ),
+          { kind: 'total', cells: ['All hours', '', '', '', ...totalCells] },
+        ],
+      }),
+    ];
+  });
+}

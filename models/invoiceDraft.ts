@@ -1,0 +1,63 @@
+import type { Amount, Rate } from './money';
+import type { PerDiemPrice } from './perDiem';
+import type {
+  InvoiceContent,
+  InvoiceLine,
+  PerDiemAdjustment,
+} from './records/invoiceContent';
+import type { Shift } from './records/timeEntry';
+import type { CalendarDate } from './time';
+
+/** Whose records an invoice can bill. */
+export type InvoiceScope = {
+  /** The draft being edited, whose own records stay available. */
+  invoiceId: string | null;
+  clientId: string;
+  /** `null` for all of the client's projects. */
+  projectId: string | null;
+};
+
+export type InvoiceSelection = InvoiceScope & {
+  recordIds: string[];
+  perDiemAdjustments: PerDiemAdjustment[];
+};
+
+export type CustomLine = {
+  description: string;
+  quantityHundredths: number;
+  rate: Rate;
+};
+
+/** What the user decides about an invoice. Its lines and totals follow from it. */
+export type InvoiceDraft = InvoiceSelection &
+  Pick<
+    InvoiceContent,
+    'issueDate' | 'poNumber' | 'notes' | 'discountRule' | 'salesTaxThousandths'
+  > & { termsDays: number; customLines: CustomLine[] };
+
+/** A record as the builder lists it. */
+export type BillableItem = {
+  id: string;
+  projectName: string;
+  date: CalendarDate;
+  amount: Amount;
+} & (
+  | {
+      kind: 'entry';
+      shift: Shift;
+      workedMinutes: number;
+      hasOverlap: boolean;
+    }
+  | { kind: 'flatItem' | 'expense' | 'trip'; line: InvoiceLine }
+);
+
+export type ProjectPerDiemPrice = PerDiemPrice & {
+  projectId: string;
+  projectName: string;
+};
+
+/** The priced selection, without custom lines, discount and tax. */
+export type InvoiceQuote = {
+  lines: InvoiceLine[];
+  perDiemPrices: ProjectPerDiemPrice[];
+};

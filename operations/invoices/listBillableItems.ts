@@ -1,0 +1,61 @@
+import {
+  createExpenseLine,
+  createFlatItemLine,
+  createMileageLine,
+} from '../../data/invoices/createLines';
+import { sumAmounts } from '../../data/money/arithmetic';
+import { loadBillables } from '../../storage/invoices/billables';
+import { findOverlappingEntryIds } from '../../storage/invoices/findOverlappingEntryIds';
+import { sumBy } from '../../utils/arithmetic';
+import type { BillableItem, InvoiceScope } from '../../models/invoiceDraft';
+import type { InvoiceLine } from '../../models/records/invoiceContent';
+import type { Context } from '../context';
+
+/** Lists what an invoice for `scope` can bill, by kind and date. */
+export function listBillableItems(
+  { database }: Context,
+  scope: InvoiceScope,
+): BillableItem[] {
+  const { projects, entries, flatItems, expenses, trips } = loadBillables(
+    database,
+    scope,
+  );
+  const overlappingIds = findOverlappingEntryIds(
+    database,
+    entries.map(entry => entry.id),
+  );
+  const getProjectName = (projectId: string | null): string =>
+    projects.find(project => project.id === projectId)?.name ?? '';
+  const createItem = (
+    kind: 'flatItem' | 'expense' | 'trip',
+    { id, date }: { id: string; date: string },
+    line: InvoiceLine,
+  ): BillableItem => ({
+    kind,
+    id,
+    date,
+    line,
+    amount: line.amount,
+    projectName: getProjectName(line.projectId),
+  });
+
+  return [
+    ...entries.map(({ id, projectId, shift, payLines }) => ({
+      kind: 'entry' as const,
+      id,
+      date: shift.workDate,
+      shift,
+      amount: sumAmounts(payLines),
+      workedMinutes: sumBy(payLines, line => line.workedMinutes),
+      hasOverlap: overlappingIds.has(id),
+      projectName: getProjectName(projectId),
+    })),
+    ...flatItems.map(item =>
+      createItem('flatItem', item, createFlatItemLine(item)),
+    ),
+    ...expenses.map(expense =>
+      createItem('expense', expense, createExpenseLine(expense)),
+    ),
+    ...trips.map(trip => createItem('trip', trip, createMileageLine(trip))),
+  ];
+}

@@ -1,0 +1,110 @@
+import { composeInvoiceContent } from '../../data/invoices/composeInvoiceContent';
+import {
+  createCustomLine,
+  createExpenseLine,
+  createFlatItemLine,
+  createMileageLine,
+  createPerDiemLine,
+} from '../../data/invoices/createLines';
+import { getBillingFingerprint } from '../../data/sync/getBillingFingerprint';
+import { loadBillables } from '../../storage/invoices/billables';
+import { createPayLineDescriber } from '../../storage/invoices/createPayLineDescriber';
+import { addDays } from '../../utils/calendarDate';
+import { pricePerDiem } from '../perDiem/pricePerDiem';
+import type {
+  InvoiceDraft,
+  InvoiceSelection,
+  ProjectPerDiemPrice,
+} from '../../models/invoiceDraft';
+import type { InvoiceContent } from '../../models/records/invoiceContent';
+import type { Billables } from '../../storage/invoices/billables';
+import type { Context } from '../context';
+
+export type PricedInvoice = {
+  content: InvoiceContent;
+  /** For each selected project that pays per diem. */
+  perDiemPrices: ProjectPerDiemPrice[];
+};
+
+function selectBillables(billables: Billables, recordIds: string[]): Billables {
+  const selectedIds = new Set(recordIds);
+  const isSelected = ({ id }: { id: string }): boolean => selectedIds.has(id);
+  return {
+    projects: billables.projects,
+    entries: billables.entries.filter(isSelected),
+    flatItems: billables.flatItems.filter(isSelected),
+    expenses: billables.expenses.filter(isSelected),
+    trips: billables.trips.filter(isSelected),
+  };
+}
+
+function listPerDiemPrices(
+  context: Context,
+  { invoiceId, perDiemAdjustments }: InvoiceSelection,
+  { projects, entries }: Billables,
+): ProjectPerDiemPrice[] {
+  return projects.flatMap(({ id: projectId, name, perDiem }) => {
+    const price = pricePerDiem(context, {
+      ...perDiemAdjustments.find(item => item.projectId === projectId),
+      projectId,
+      entries,
+      invoiceId,
+    });
+    const isRelevant =
+      perDiem !== null || price.status !== 'priced' || price.days.length > 0 || price.charges.length > 0;
+    return isRelevant ? [{ ...price, projectId, projectName: name }] : [];
+  });
+}
+
+/** Prices `draft` without saving it. Records that are not billable are left out. */
+export function priceInvoice(
+  context: Context,
+  draft: InvoiceDraft,
+): PricedInvoice {
+  const { database } = context;
+  const selected = selectBillables(
+    loadBillables(database, draft),
+    draft.recordIds,
+  );
+  const { projects, entries, flatItems, expenses, trips } = selected;
+  const perDiemPrices = listPerDiemPrices(context, draft, selected);
+  const perDiems = perDiemPrices.filter(price => price.status === 'priced');
+
+  const content = composeInvoiceContent({
+    clientId: draft.clientId,
+    projectId: draft.projectId,
+    issueDate: draft.issueDate,
+    dueDate: addDays(draft.issueDate, draft.termsDays),
+    poNumber: draft.poNumber,
+    notes: draft.notes,
+    discountRule: draft.discountRule,
+    salesTaxThousandths: draft.salesTaxThousandths,
+    projects: projects.map(({ id, name }) => ({ id, name })),
+    recordFingerprints: Object.fromEntries(
+      [...entries, ...flatItems, ...expenses, ...trips].map(record => [
+        record.id,
+        getBillingFingerprint(record),
+      ]),
+    ),
+    timeSheet: entries.map(({ id, projectId, shift, hasPerDiem }) => ({
+      id,
+      projectId,
+      shift,
+      hasPerDiem,
+    })),
+    payLines: entries.flatMap(entry => entry.payLines),
+    describePayLine: createPayLineDescriber(database, projects),
+    perDiemDays: perDiems.flatMap(price => price.days),
+    perDiemAdjustments: draft.perDiemAdjustments,
+    itemLines: [
+      ...flatItems.map(createFlatItemLine),
+      ...draft.customLines.map(createCustomLine),
+      ...perDiems.flatMap(({ projectId, charges }) =>
+        charges.map(charge => createPerDiemLine(projectId, charge)),
+      ),
+      ...trips.map(createMileageLine),
+      ...expenses.map(createExpenseLine),
+    ],
+  });
+  return { content, perDiemPrices };
+}
