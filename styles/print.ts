@@ -13,6 +13,9 @@ const SCREEN_MARGIN = 24;
 /** The longer side of a stored logo, in pixels. */
 export const MAXIMUM_LOGO_PIXELS = 600;
 
+/** Shows the top of a sample page, down to its totals. */
+export const SAMPLE_PREVIEW_ASPECT_RATIO = 1.25;
+
 export type PrintFont = { weight: 400 | 600 | 700; base64: string };
 
 const { paper, onPaper, muted, divider, project } = lightColors;

@@ -1,6 +1,8 @@
 export const INVOICE_ERROR_TEXTS = {
   invoiceEmpty:
     'There is nothing on this invoice yet. Select some work or add a line.',
+  invoiceTotalNegative:
+    'The refunds on this invoice exceed its charges. Add work to it, or keep a refund for the next one.',
   invoiceRecordUnavailable:
     'Something you selected was billed or deleted in the meantime. Check the list and try again.',
   invoicePerDiemRateMissing:

@@ -4,6 +4,7 @@ import { PERCENT_SCALE, sumServiceLines } from './invoiceTotals';
 import type { Amount } from '../../models/money';
 import type { InvoiceStatus } from '../../models/records/invoice';
 import type { InvoiceContent } from '../../models/records/invoiceContent';
+import type { InvoiceLayout } from '../../models/records/invoiceSettings';
 import type { PaymentMethod } from '../../models/records/payment';
 import type { Formatter } from '../format/createFormatter';
 import type { InvoiceTotals } from './invoiceTotals';
@@ -14,6 +15,11 @@ export const STATUS_LABELS: Record<InvoiceStatus, string> = {
   partial: 'Partial',
   paid: 'Paid',
   void: 'Void',
+};
+
+export const LAYOUT_LABELS: Record<InvoiceLayout, string> = {
+  classic: 'Classic',
+  compact: 'Compact',
 };
 
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {

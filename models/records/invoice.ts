@@ -30,6 +30,9 @@ const invoiceSnapshotSchema = z.object({
 });
 export type InvoiceSnapshot = z.infer<typeof invoiceSnapshotSchema>;
 
+/** What left the device. The draft may have changed since it was printed. */
+export type Delivery = { snapshot: InvoiceSnapshot; pdfUri: string };
+
 export const invoiceSchema = z.object({
   id: z.string(),
   number: z.int().positive(),

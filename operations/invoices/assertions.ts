@@ -42,9 +42,15 @@ export function assertNoPayments(reader: Reader, invoice: Invoice): void {
   }
 }
 
-export function assertHasLines({ lines }: InvoiceContent): void {
+export function assertSendable({ lines, total }: InvoiceContent): void {
   if (lines.length === 0) {
     throw new AppError('invoiceEmpty', 'content.lines must not be empty');
+  }
+  if (total < 0) {
+    throw new AppError(
+      'invoiceTotalNegative',
+      `content.total must not be negative; received ${total}`,
+    );
   }
 }
 

@@ -1,11 +1,8 @@
 import { addMedia } from '../media';
-import { assertHasLines, assertNotVoid } from './assertions';
+import { assertSendable, assertNotVoid } from './assertions';
 import { getInvoiceDetail } from './getInvoiceDetail';
-import type { InvoiceSnapshot } from '../../models/records/invoice';
+import type { Delivery } from '../../models/records/invoice';
 import type { Context } from '../context';
-
-/** What left the device. The draft may have changed since it was printed. */
-export type Delivery = { snapshot: InvoiceSnapshot; pdfUri: string };
 
 type Request = { invoiceId: string; delivery?: Delivery };
 
@@ -21,7 +18,7 @@ export function freezeInvoice(
       return false;
     }
     const snapshot = delivery?.snapshot ?? detail.snapshot;
-    assertHasLines(snapshot.content);
+    assertSendable(snapshot.content);
     transaction.update('invoices', invoiceId, {
       number: snapshot.number,
       sent: { ...snapshot, sentAtMs: context.services.clock.getTimeMs() },

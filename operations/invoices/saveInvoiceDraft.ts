@@ -2,7 +2,7 @@ import { AppError } from '../../data/errors/AppError';
 import { getRecord } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { assertUnlocked } from '../purchase/assertUnlocked';
-import { assertDraft, assertHasLines } from './assertions';
+import { assertDraft, assertSendable } from './assertions';
 import { takeInvoiceNumber } from './invoiceNumbers';
 import { priceInvoice } from './priceInvoice';
 import type { InvoiceDraft } from '../../models/invoiceDraft';
@@ -28,7 +28,7 @@ function priceWholeDraft(context: Context, draft: InvoiceDraft): InvoiceContent 
       { projectName: unpriced.projectName },
     );
   }
-  assertHasLines(content);
+  assertSendable(content);
   return content;
 }
 

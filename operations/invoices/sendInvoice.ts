@@ -9,15 +9,15 @@ import {
 import { getRecord } from '../../storage/records';
 import { PDF_MIME_TYPE, getPdfUri, writePdf } from '../writePdf';
 import {
-  assertHasLines,
+  assertSendable,
   assertNotVoid,
   createInvoiceError,
 } from './assertions';
 import { getInvoiceDetail } from './getInvoiceDetail';
 import { markInvoiceSent } from './markInvoiceSent';
 import { printInvoice } from './printInvoice';
-import type { Delivery } from './markInvoiceSent';
 import type { InvoiceDetail } from '../../models/invoiceSummary';
+import type { Delivery } from '../../models/records/invoice';
 import type { MailOutcome } from '../../models/services/invoiceServices';
 import type { Context } from '../context';
 
@@ -28,7 +28,7 @@ async function createDelivery(
   context: Context,
   detail: InvoiceDetail,
 ): Promise<Delivery> {
-  assertHasLines(detail.snapshot.content);
+  assertSendable(detail.snapshot.content);
   const { document } = await printInvoice(context, detail);
   return {
     snapshot: detail.snapshot,

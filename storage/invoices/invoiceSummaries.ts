@@ -32,7 +32,7 @@ const SUMMARY_COLUMNS = {
   id: invoices.id,
   number: invoices.number,
   clientName: CLIENT_NAME,
-  color: sql<ProjectColor>`coalesce((select projects.record ->> '$.color' from ${projects} where projects.id = ${invoices.projectsJson} ->> '$[0].id'), 'gray')`,
+  color: sql<ProjectColor>`coalesce((select projects.record ->> '$.color' from ${projects} where projects.clientId = invoices.clientId order by projects.name collate nocase limit 1), 'gray')`,
   issueDate: invoices.issueDate,
   dueDate: invoices.dueDate,
   total: invoices.total,

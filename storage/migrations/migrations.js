@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// db654699467c
+// dd0b71fae8b1

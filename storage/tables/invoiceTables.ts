@@ -27,6 +27,7 @@ export const invoices = sqliteTable(
     poNumber: extractText(...getContentPaths('poNumber')).notNull(),
     projectsJson: extractText(...getContentPaths('projects')).notNull(),
     reminderDaysJson: extractText('reminderDays').notNull(),
+    sentNumber: extractInteger('sent.number'),
     sentClientName: extractText('sent.client.name'),
     sentAtMs: extractInteger('sent.sentAtMs'),
     isVoid: extractBoolean('isVoid'),

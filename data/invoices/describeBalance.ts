@@ -1,0 +1,25 @@
+import type { InvoiceDetail } from '../../models/invoiceSummary';
+import type { Formatter } from '../format/createFormatter';
+
+/** The sentence under an invoice's headline amount. */
+export function describeBalance(
+  { formatAmount, formatDate }: Formatter,
+  { snapshot, state, payments }: InvoiceDetail,
+): string {
+  const { dueDate, issueDate, total } = snapshot.content;
+  const dueText = `${state.overdueDayCount > 0 ? 'Was due' : 'Due'} ${formatDate(dueDate, 'full')}`;
+  switch (state.status) {
+    case 'draft':
+      return 'Not sent yet';
+    case 'sent':
+      return dueText;
+    case 'partial':
+      return `${dueText} · ${formatAmount(state.paid)} of ${formatAmount(total)} paid`;
+    case 'paid':
+      return state.overpayment > 0
+        ? `Overpaid by ${formatAmount(state.overpayment)}`
+        : `Paid in full on ${formatDate(payments.at(-1)?.date ?? issueDate, 'full')}`;
+    case 'void':
+      return 'Nothing is due, and its work can be billed again.';
+  }
+}

@@ -1,0 +1,77 @@
+import { getYear } from '../../utils/calendarDate';
+import { groupBy } from '../../utils/collections';
+import { formatCount } from '../format/text';
+import { convertAmountToRate } from '../money/arithmetic';
+import { isAwaitingPayment } from './invoiceStatus';
+import { STATUS_LABELS } from './labels';
+import type { InvoiceState, InvoiceSummary } from '../../models/invoiceSummary';
+import type { Amount } from '../../models/money';
+import type { CalendarDate } from '../../models/time';
+import type { Formatter } from '../format/createFormatter';
+
+const STATUS_TONES = {
+  draft: 'neutral',
+  sent: 'info',
+  partial: 'warning',
+  paid: 'success',
+  void: 'neutral',
+} as const;
+
+export type StatusTag = {
+  label: string;
+  tone: (typeof STATUS_TONES)[keyof typeof STATUS_TONES] | 'danger' | 'accent';
+};
+
+export function getStatusTag(state: InvoiceState): StatusTag {
+  if (state.overdueDayCount > 0) {
+    const label = `${formatCount(state.overdueDayCount, 'day')} late`;
+    return { label, tone: 'danger' };
+  }
+  return state.status === 'paid' && state.overpayment > 0
+    ? { label: 'Overpaid', tone: 'accent' }
+    : { label: STATUS_LABELS[state.status], tone: STATUS_TONES[state.status] };
+}
+
+/** The balance while one is owed, and otherwise the total. */
+export function getHeadlineAmount(state: InvoiceState, total: Amount): Amount {
+  return isAwaitingPayment(state.status) ? state.balance : total;
+}
+
+/** `due Feb 10`, `$400 of $1,000 paid`, `paid Jan 8` */
+export function describeProgress(
+  { formatDate, formatShortRate }: Formatter,
+  invoice: InvoiceSummary,
+): string {
+  const formatShortAmount = (amount: Amount): string =>
+    formatShortRate(convertAmountToRate(amount));
+  switch (invoice.status) {
+    case 'draft':
+      return 'not sent yet';
+    case 'sent':
+      return `due ${formatDate(invoice.dueDate, 'monthDay')}`;
+    case 'partial':
+      return `${formatShortAmount(invoice.paid)} of ${formatShortAmount(invoice.total)} paid`;
+    case 'paid':
+      return `paid ${formatDate(invoice.lastPaymentDate ?? invoice.issueDate, 'monthDay')}`;
+    case 'void':
+      return `issued ${formatDate(invoice.issueDate, 'monthDay')}`;
+  }
+}
+
+/** Groups overdue invoices together, and the others by the month of issue. */
+export function groupSummaries(
+  { formatDate }: Formatter,
+  invoices: InvoiceSummary[],
+  today: CalendarDate,
+): { key: string; title: string; items: InvoiceSummary[] }[] {
+  const groups = groupBy(invoices, ({ overdueDayCount, issueDate }) =>
+    overdueDayCount > 0 ? null : `${issueDate.slice(0, 7)}-01`,
+  );
+  const formatMonth = (date: CalendarDate): string =>
+    formatDate(date, getYear(date) === getYear(today) ? 'longMonth' : 'monthYear');
+  return [...groups].map(([month, items]) => ({
+    key: month ?? 'overdue',
+    title: month === null ? 'Overdue' : formatMonth(month),
+    items,
+  }));
+}

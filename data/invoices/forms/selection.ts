@@ -1,0 +1,63 @@
+import {
+  addDays,
+  getMonthRange,
+  getWeekRange,
+} from '../../../utils/calendarDate';
+import type { BillableItem, InvoiceDraft } from '../../../models/invoiceDraft';
+import type { CalendarDate, DateRange } from '../../../models/time';
+
+export const BILLING_PERIODS = [
+  'all',
+  'thisWeek',
+  'lastWeek',
+  'thisMonth',
+  'lastMonth',
+  'custom',
+] as const;
+export type BillingPeriod = (typeof BILLING_PERIODS)[number];
+
+export type SelectableItem = BillableItem & { isSelected: boolean };
+
+/** Returns `null` for all dates. `from` and `to` are those of a custom period. */
+export function getPeriodRange(
+  { period, from, to }: DateRange & { period: BillingPeriod },
+  today: CalendarDate,
+  weekStartDay: number,
+): DateRange | null {
+  const thisWeek = getWeekRange(today, weekStartDay);
+  const thisMonth = getMonthRange(today);
+  return {
+    all: null,
+    thisWeek,
+    lastWeek: getWeekRange(addDays(thisWeek.from, -1), weekStartDay),
+    thisMonth,
+    lastMonth: getMonthRange(addDays(thisMonth.from, -1)),
+    custom: { from, to },
+  }[period];
+}
+
+/** A new invoice starts with every item selected, and a saved draft with its own. */
+export function listSelectableItems(
+  items: BillableItem[],
+  draft: InvoiceDraft,
+  { range, toggledIds }: { range: DateRange | null; toggledIds: string[] },
+): SelectableItem[] {
+  const draftIds = new Set(draft.recordIds);
+  const toggledIdSet = new Set(toggledIds);
+  return items
+    .filter(({ date }) => !range || (range.from <= date && date <= range.to))
+    .map(item => {
+      const isPreselected = draft.invoiceId === null || draftIds.has(item.id);
+      return {
+        ...item,
+        isSelected: isPreselected !== toggledIdSet.has(item.id),
+      };
+    });
+}
+
+/** Returns `toggledIds` with each of `ids` added if absent, and removed if present. */
+export function toggleIds(toggledIds: string[], ids: string[]): string[] {
+  const result = new Set(toggledIds);
+  ids.forEach(id => result.delete(id) || result.add(id));
+  return [...result];
+}

@@ -1,0 +1,24 @@
+import AmountRow from '../../components/AmountRow';
+import { useFormatter } from '../../context/useFormatter';
+import { listAdjustmentTexts } from '../../data/invoices/labels';
+import type { TotalsContent } from '../../data/invoices/labels';
+
+type Props = { content: TotalsContent };
+
+/** The subtotal, discount, sales tax and total, for a padded card. */
+export default function TotalRows({ content }: Props) {
+  const formatter = useFormatter();
+
+  return (
+    <>
+      {listAdjustmentTexts(formatter, content).map(text => (
+        <AmountRow key={text.label} {...text} />
+      ))}
+      <AmountRow
+        label="Total"
+        value={formatter.formatAmount(content.total)}
+        isTotal
+      />
+    </>
+  );
+}

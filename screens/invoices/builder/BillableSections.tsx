@@ -1,0 +1,72 @@
+import Banner from '../../../components/Banner';
+import { formatCount } from '../../../data/format/text';
+import { groupBy } from '../../../utils/collections';
+import ReviewBanner from '../../time/ReviewBanner';
+import BillableSection from './BillableSection';
+import type { SelectableItem } from '../../../data/invoices/forms/selection';
+
+const SECTION_TITLES: Record<SelectableItem['kind'], string> = {
+  entry: 'Time',
+  flatItem: 'Flat items',
+  expense: 'Expenses',
+  trip: 'Mileage',
+};
+
+type Props = {
+  clientId: string;
+  projectId: string | null;
+  items: SelectableItem[];
+  /** The unbilled records outside the chosen dates. */
+  hiddenCount: number;
+  onToggle: (ids: string[]) => void;
+};
+
+export default function BillableSections({
+  clientId,
+  projectId,
+  items,
+  hiddenCount,
+  onToggle,
+}: Props) {
+  const overlapCount = items.filter(
+    item => item.kind === 'entry' && item.isSelected && item.hasOverlap,
+  ).length;
+  const hasSeveralProjects =
+    new Set(items.map(item => item.projectName)).size > 1;
+
+  return (
+    <>
+      <ReviewBanner {...(projectId ? { projectId } : { clientId })} />
+      {overlapCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(overlapCount, 'entry overlaps', 'entries overlap')} another`}
+          message="Check that you aren’t billing the same time twice."
+        />
+      )}
+      {hiddenCount > 0 && (
+        <Banner
+          tone="info"
+          title={`${formatCount(hiddenCount, 'unbilled record')} outside these dates`}
+          message="Left for a later invoice."
+        />
+      )}
+      {items.length + hiddenCount === 0 && (
+        <Banner
+          tone="info"
+          title="No unbilled work here"
+          message="Choose another project, or add a line of your own below."
+        />
+      )}
+      {[...groupBy(items, item => item.kind)].map(([kind, kindItems]) => (
+        <BillableSection
+          key={kind}
+          title={SECTION_TITLES[kind]}
+          items={kindItems}
+          isProjectShown={hasSeveralProjects}
+          onToggle={onToggle}
+        />
+      ))}
+    </>
+  );
+}

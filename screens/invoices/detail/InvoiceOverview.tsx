@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Screen from '../../../components/Screen';
+import { isAwaitingPayment } from '../../../data/invoices/invoiceStatus';
+import BalanceCard from './BalanceCard';
+import DetailSection from './DetailSection';
+import DocumentTiles from './DocumentTiles';
+import LineSection from './LineSection';
+import PaymentSection from './PaymentSection';
+import PaymentSheet from './PaymentSheet';
+import ReminderSection from './ReminderSection';
+import RemovalCard from './RemovalCard';
+import type { InvoiceDetail } from '../../../models/invoiceSummary';
+import type { Payment } from '../../../models/records/payment';
+
+type Props = { detail: InvoiceDetail };
+
+export default function InvoiceOverview({ detail }: Props) {
+  const navigation = useNavigation();
+  const { invoice, snapshot, state, payments } = detail;
+  const [sheet, setSheet] = useState<{ payment: Payment | null } | null>(null);
+  const edit = {
+    label: 'Edit',
+    onPress: () =>
+      navigation.navigate('InvoiceBuilder', { invoiceId: invoice.id }),
+  };
+
+  return (
+    <Screen
+      variant="pushed"
+      title={`Invoice ${invoice.number}`}
+      textAction={state.status === 'draft' ? edit : undefined}
+    >
+      <BalanceCard
+        detail={detail}
+        onRecordPayment={() => setSheet({ payment: null })}
+      />
+      <DocumentTiles detail={detail} />
+      {payments.length > 0 && (
+        <PaymentSection
+          detail={detail}
+          onOpen={payment => setSheet({ payment })}
+        />
+      )}
+      <LineSection content={snapshot.content} />
+      <DetailSection detail={detail} />
+      {(state.status === 'draft' || isAwaitingPayment(state.status)) && (
+        <ReminderSection invoice={invoice} />
+      )}
+      <RemovalCard detail={detail} />
+      {sheet && (
+        <PaymentSheet
+          detail={detail}
+          payment={sheet.payment}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Banner from '../../../components/Banner';
+import { formatCount } from '../../../data/format/text';
+import type { InvoiceDetail } from '../../../models/invoiceSummary';
+
+type Props = { detail: InvoiceDetail; missingImageCount: number };
+
+/** Shows the first thing that is worth fixing before the invoice is sent. */
+export default function PreviewWarning({ detail, missingImageCount }: Props) {
+  const navigation = useNavigation();
+  const { snapshot, state, recipientEmail } = detail;
+  const { clientId } = snapshot.content;
+
+  if (missingImageCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        title={`${formatCount(missingImageCount, 'image hasn’t', 'images haven’t')} reached this device`}
+        message="Wait for sync, or send the invoice as shown."
+      />
+    );
+  }
+  if (state.status !== 'draft') {
+    return null;
+  }
+  if (snapshot.business.name === '') {
+    return (
+      <Banner
+        tone="warning"
+        title="Your name isn’t on this invoice"
+        action={{
+          label: 'Add details',
+          onPress: () => navigation.navigate('BusinessProfile'),
+        }}
+      />
+    );
+  }
+  if (recipientEmail === '') {
+    return (
+      <Banner
+        tone="info"
+        title="This client has no email address"
+        action={{
+          label: 'Add one',
+          onPress: () => navigation.navigate('ClientEdit', { clientId }),
+        }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,67 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { Image } from 'react-native';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import { createUseStyles } from '../../../context/createUseStyles';
+import { useSettings } from '../../../context/useSettings';
+import {
+  useGetMediaDataUriQuery,
+  useSaveSettingsMutation,
+} from '../../../store/coreApi';
+import { useChooseLogoMutation } from '../../../store/invoicesApi';
+import { radius, size } from '../../../styles/metrics';
+import { useAction } from '../../shared/useAction';
+
+const useStyles = createUseStyles(({ colors }) => ({
+  logo: {
+    width: size.glyph,
+    height: size.glyph,
+    borderRadius: radius.control,
+    backgroundColor: colors.paper,
+  },
+}));
+
+export default function LogoRow() {
+  const styles = useStyles();
+  const { logoMediaId } = useSettings();
+  const { currentData: uri } = useGetMediaDataUriQuery(logoMediaId ?? skipToken);
+  const [chooseLogo] = useChooseLogoMutation();
+  const [saveSettings] = useSaveSettingsMutation();
+  const { run, isRunning } = useAction();
+
+  const handleRemove = (): Promise<boolean> =>
+    run(() => saveSettings({ logoMediaId: null }).unwrap(), {
+      successMessage: 'Logo removed',
+      undo: () => saveSettings({ logoMediaId }).unwrap(),
+    });
+
+  return (
+    <Row
+      title={logoMediaId ? 'Change logo' : 'Add a logo'}
+      subtitle="From your photo library"
+      glyph={uri ? undefined : { icon: 'image', color: 'blue' }}
+      leading={
+        !!uri && (
+          <Image source={{ uri }} resizeMode="contain" style={styles.logo} />
+        )
+      }
+      hasChevron={!logoMediaId}
+      isDisabled={isRunning}
+      trailing={
+        !!logoMediaId && (
+          <IconButton
+            icon="trash-2"
+            accessibilityLabel="Remove logo"
+            tone="danger"
+            onPress={handleRemove}
+          />
+        )
+      }
+      onPress={() =>
+        run(() => chooseLogo().unwrap(), {
+          errorTitle: 'Couldn’t use that image',
+        })
+      }
+    />
+  );
+}

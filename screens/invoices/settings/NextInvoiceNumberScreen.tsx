@@ -1,0 +1,13 @@
+import { useGetNextInvoiceNumberQuery } from '../../../store/invoicesApi';
+import QueryView from '../../shared/QueryView';
+import NextInvoiceNumberForm from './NextInvoiceNumberForm';
+
+export default function NextInvoiceNumberScreen() {
+  const query = useGetNextInvoiceNumberQuery();
+
+  return (
+    <QueryView query={query} screen={{ variant: 'pushed', title: 'Numbering' }}>
+      {number => <NextInvoiceNumberForm initialNumber={number} />}
+    </QueryView>
+  );
+}

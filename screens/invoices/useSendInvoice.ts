@@ -1,0 +1,80 @@
+import { showToast } from '../../components/showToast';
+import { useServices } from '../../context/useServices';
+import {
+  useEmailInvoiceMutation,
+  useMarkInvoiceSentMutation,
+  useShareInvoiceMutation,
+} from '../../store/invoicesApi';
+import { useAction } from '../shared/useAction';
+import { MARK_AS_SENT, NO_MAIL_ACCOUNT, WAS_INVOICE_SENT } from './dialogTexts';
+import type { InvoiceDetail } from '../../models/invoiceSummary';
+import type { Delivery } from '../../models/records/invoice';
+import type { ConfirmationRequest } from '../../models/services/uiServices';
+
+type SendActions = {
+  email: () => void;
+  share: () => void;
+  markAsSent: () => void;
+  isRunning: boolean;
+};
+
+/** The ways in which an invoice leaves the app. `onSent` runs once it has. */
+export function useSendInvoice(
+  { invoice, state }: InvoiceDetail,
+  onSent?: () => void,
+): SendActions {
+  const { dialogs, haptics } = useServices();
+  const [emailInvoice] = useEmailInvoiceMutation();
+  const [shareInvoice] = useShareInvoiceMutation();
+  const [markInvoiceSent] = useMarkInvoiceSentMutation();
+  const { run, isRunning } = useAction();
+
+  // Each step resolves to whether the invoice was sent.
+
+  async function confirmSent(
+    question: ConfirmationRequest,
+    delivery?: Delivery,
+  ): Promise<boolean> {
+    if (state.status !== 'draft' || !(await dialogs.confirm(question))) {
+      return false;
+    }
+    await markInvoiceSent({ invoiceId: invoice.id, delivery }).unwrap();
+    return true;
+  }
+
+  async function sendByShareSheet(): Promise<boolean> {
+    const delivery = await shareInvoice(invoice.id).unwrap();
+    return confirmSent(WAS_INVOICE_SENT, delivery);
+  }
+
+  async function sendByMail(): Promise<boolean> {
+    const result = await emailInvoice(invoice.id).unwrap();
+    switch (result.outcome) {
+      case 'noAccount':
+        return (await dialogs.confirm(NO_MAIL_ACCOUNT)) && sendByShareSheet();
+      case 'unknown':
+        return confirmSent(WAS_INVOICE_SENT, result.delivery);
+      default:
+        return result.outcome === 'sent';
+    }
+  }
+
+  const runSending = (send: () => Promise<boolean>): Promise<boolean> =>
+    run(send, {
+      errorTitle: 'Couldn’t send the invoice',
+      onSuccess: isSent => {
+        if (isSent) {
+          haptics.play('success');
+          showToast(`Invoice ${invoice.number} sent`);
+          onSent?.();
+        }
+      },
+    });
+
+  return {
+    email: () => runSending(sendByMail),
+    share: () => runSending(sendByShareSheet),
+    markAsSent: () => runSending(() => confirmSent(MARK_AS_SENT)),
+    isRunning,
+  };
+}
