@@ -16,7 +16,10 @@ export const invoiceScreens = (
     <Stack.Screen name="InvoiceReminder" component={InvoiceReminderScreen} />
     <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
     <Stack.Screen name="InvoiceBranding" component={InvoiceBrandingScreen} />
-    <Stack.Screen name="NextInvoiceNumber" component={NextInvoiceNumberScreen} />
+    <Stack.Screen
+      name="NextInvoiceNumber"
+      component={NextInvoiceNumberScreen}
+    />
     <Stack.Screen name="InvoiceDefaults" component={InvoiceDefaultsScreen} />
   </>
 );

@@ -68,7 +68,10 @@ export function groupSummaries(
     overdueDayCount > 0 ? null : `${issueDate.slice(0, 7)}-01`,
   );
   const formatMonth = (date: CalendarDate): string =>
-    formatDate(date, getYear(date) === getYear(today) ? 'longMonth' : 'monthYear');
+    formatDate(
+      date,
+      getYear(date) === getYear(today) ? 'longMonth' : 'monthYear',
+    );
   return [...groups].map(([month, items]) => ({
     key: month ?? 'overdue',
     title: month === null ? 'Overdue' : formatMonth(month),

@@ -57,6 +57,7 @@ export function getPaperSize(
   regionCode: string | null,
 ): PaperSize {
   return (
-    chosenSize ?? (LETTER_REGIONS.includes(regionCode ?? 'US') ? 'letter' : 'a4')
+    chosenSize ??
+    (LETTER_REGIONS.includes(regionCode ?? 'US') ? 'letter' : 'a4')
   );
 }

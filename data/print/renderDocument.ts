@@ -62,7 +62,9 @@ export function renderDocument({
 }: DocumentOptions): PrintDocument {
   const sheets = pages.map((blocks, index) => {
     const content = blocks
-      .map(({ html, height }) => `<div style="height:${height}px">${html}</div>`)
+      .map(
+        ({ html, height }) => `<div style="height:${height}px">${html}</div>`,
+      )
       .join('');
     const footer = `<footer><p class="detail">${escapeHtml(footerText)}</p><p class="detail">Page ${index + 1} of ${pages.length}</p></footer>`;
     return `<section class="page"><div class="band"></div>${content}${footer}</section>`;

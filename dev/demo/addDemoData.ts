@@ -10,6 +10,6 @@ export async function addDemoData(context: Context): Promise<void> {
   addDemoProjects(context);
   await addDemoTime(context);
   await addDemoExpenses(context);
-  await addDemoInvoices(context);
+  addDemoInvoices(context);
   await addDemoTaxRecords(context);
 }

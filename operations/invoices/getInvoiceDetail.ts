@@ -38,7 +38,10 @@ export function getInvoiceDetail(
   context: Context,
   invoiceId: string,
 ): InvoiceDetail {
-  return loadDetail(context, getRecord(context.database, 'invoices', invoiceId));
+  return loadDetail(
+    context,
+    getRecord(context.database, 'invoices', invoiceId),
+  );
 }
 
 export function findInvoiceDetail(

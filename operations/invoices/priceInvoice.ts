@@ -51,7 +51,10 @@ function listPerDiemPrices(
       invoiceId,
     });
     const isRelevant =
-      perDiem !== null || price.status !== 'priced' || price.days.length > 0 || price.charges.length > 0;
+      perDiem !== null ||
+      price.status !== 'priced' ||
+      price.days.length > 0 ||
+      price.charges.length > 0;
     return isRelevant ? [{ ...price, projectId, projectName: name }] : [];
   });
 }

@@ -25,7 +25,8 @@ export async function scheduleReminders({
   services,
 }: Context): Promise<void> {
   const { clock, locale, notifications, permissions } = services;
-  const isGranted = (await permissions.getStatus('notifications')) === 'granted';
+  const isGranted =
+    (await permissions.getStatus('notifications')) === 'granted';
   const invoices =
     isGranted && !getDeviceState(database).isPaused
       ? listInvoiceSummaries(database, {

@@ -24,10 +24,7 @@ export function deleteInvoice({ database }: Context, invoiceId: string): void {
 }
 
 /** Undoes `deleteInvoice`, unless another invoice has taken its number or a record. */
-export function restoreInvoice(
-  { database }: Context,
-  invoice: Invoice,
-): void {
+export function restoreInvoice({ database }: Context, invoice: Invoice): void {
   database.write(transaction => {
     assertNumberUnused(transaction, invoice.number);
     if (!invoice.isVoid) {

@@ -10,7 +10,10 @@ import type { InvoiceContent } from '../../models/records/invoiceContent';
 import type { Context } from '../context';
 
 /** Refuses a draft that would bill less than the user selected. */
-function priceWholeDraft(context: Context, draft: InvoiceDraft): InvoiceContent {
+function priceWholeDraft(
+  context: Context,
+  draft: InvoiceDraft,
+): InvoiceContent {
   const { content, perDiemPrices } = priceInvoice(context, draft);
   const billedIds = new Set(content.recordIds);
   const unavailableId = draft.recordIds.find(id => !billedIds.has(id));

@@ -20,7 +20,9 @@ export default function InvoiceBuilderScreen({
         <QueryView query={projectsQuery} screen={screen}>
           {projects => (
             <QueryView query={draftQuery} screen={screen}>
-              {draft => <BuilderForm {...{ title, draft, clients, projects }} />}
+              {draft => (
+                <BuilderForm {...{ title, draft, clients, projects }} />
+              )}
             </QueryView>
           )}
         </QueryView>

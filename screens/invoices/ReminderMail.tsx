@@ -49,7 +49,10 @@ export default function ReminderMail({ detail, onOpenInvoice }: Props) {
       }
     >
       <Card>
-        <Row title="To" subtitle={recipients[0] ?? detail.snapshot.client.name} />
+        <Row
+          title="To"
+          subtitle={recipients[0] ?? detail.snapshot.client.name}
+        />
         <Row title="Subject" subtitle={subject} />
       </Card>
       <Card isPadded>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import InvoiceSettingsSection from '../invoices/settings/InvoiceSettingsSection';
 import PaySettingsSection from './PaySettingsSection';
 import SettingsLinkRow from './SettingsLinkRow';
 
@@ -10,6 +11,7 @@ export default function SettingsScreen() {
 
   return (
     <Screen variant="tab" title="Settings">
+      <InvoiceSettingsSection />
       <PaySettingsSection />
       <Section title="Projects">
         <Card>

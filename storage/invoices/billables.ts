@@ -101,7 +101,10 @@ function listUnbilledLines({
     .select()
     .from(payLines)
     .where(
-      and(eq(payLines.isUnbilled, true), isOneOf(payLines.projectId, projectIds)),
+      and(
+        eq(payLines.isUnbilled, true),
+        isOneOf(payLines.projectId, projectIds),
+      ),
     )
     .orderBy(sql`rowid`)
     .all();
@@ -125,7 +128,10 @@ function listEntries(source: Source): BillableEntry[] {
     .from(timeEntries)
     .where(
       and(
-        or(isOneOf(timeEntries.id, [...linesByEntry.keys()]), hasBillablePerDiem),
+        or(
+          isOneOf(timeEntries.id, [...linesByEntry.keys()]),
+          hasBillablePerDiem,
+        ),
         isAvailable(source, timeEntries),
       ),
     )

@@ -18,7 +18,10 @@ export function createPayLineDescriber(
       .from(workDays)
       .where(isOneOf(workDays.projectId, projectIds))
       .all()
-      .map(({ record }) => [record.projectId + record.workDate, record.dayType]),
+      .map(({ record }) => [
+        record.projectId + record.workDate,
+        record.dayType,
+      ]),
   );
   return ({ kind, projectId, workDate }) => {
     const project = projects.find(({ id }) => id === projectId);

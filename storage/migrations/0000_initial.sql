@@ -97,6 +97,7 @@ CREATE TABLE `invoices` (
 	`poNumber` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.poNumber',record ->> '$.draftContent.poNumber')) STORED NOT NULL,
 	`projectsJson` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.projects',record ->> '$.draftContent.projects')) STORED NOT NULL,
 	`reminderDaysJson` text GENERATED ALWAYS AS (record ->> '$.reminderDays') STORED NOT NULL,
+	`sentNumber` integer GENERATED ALWAYS AS (record ->> '$.sent.number') STORED,
 	`sentClientName` text GENERATED ALWAYS AS (record ->> '$.sent.client.name') STORED,
 	`sentAtMs` integer GENERATED ALWAYS AS (record ->> '$.sent.sentAtMs') STORED,
 	`isVoid` integer GENERATED ALWAYS AS (record ->> '$.isVoid') STORED NOT NULL,

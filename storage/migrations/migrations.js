@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// dd0b71fae8b1
+// f71881a8bfbf

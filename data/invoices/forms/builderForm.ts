@@ -36,10 +36,13 @@ function getDiscountValues(
 
 function getPerDiemValues(
   formatter: Formatter,
-  adjustment: PerDiemAdjustment | undefined,
-): BuilderFormValues['perDiems'][string] {
+  { perDiemAdjustments }: InvoiceDraft,
+  projectId: string,
+): BuilderFormValues['perDiems'][number] {
+  const adjustment = perDiemAdjustments.find(it => it.projectId === projectId);
   const amount = adjustment?.fallbackAmount;
   return {
+    projectId,
     dayAdjustment: adjustment?.dayAdjustment ?? 0,
     fallbackAmount: amount ? formatter.formatAmountInput(amount) : '',
   };
@@ -57,15 +60,7 @@ export function getBuilderFormValues(
     from: getMonthRange(draft.issueDate).from,
     to: draft.issueDate,
     toggledIds: [],
-    perDiems: Object.fromEntries(
-      projectIds.map(id => [
-        id,
-        getPerDiemValues(
-          formatter,
-          draft.perDiemAdjustments.find(({ projectId }) => projectId === id),
-        ),
-      ]),
-    ),
+    perDiems: projectIds.map(id => getPerDiemValues(formatter, draft, id)),
     customLines: draft.customLines.map(line => ({
       description: line.description,
       quantityHundredths: formatter.formatInput(line.quantityHundredths, 2),
@@ -94,12 +89,8 @@ function toDiscountRule(
     : null;
 }
 
-function toPerDiemAdjustments(
-  perDiems: BuilderFormResult['perDiems'],
-): PerDiemAdjustment[] {
-  return Object.entries(perDiems)
-    .map(([projectId, fields]) => ({ projectId, ...fields }))
-    .filter(it => it.dayAdjustment !== 0 || it.fallbackAmount !== null);
+function isAdjusted(perDiem: PerDiemAdjustment): boolean {
+  return perDiem.dayAdjustment !== 0 || perDiem.fallbackAmount !== null;
 }
 
 export function toInvoiceDraft(
@@ -111,7 +102,7 @@ export function toInvoiceDraft(
     recordIds,
     clientId: result.clientId,
     projectId: result.projectId,
-    perDiemAdjustments: toPerDiemAdjustments(result.perDiems),
+    perDiemAdjustments: result.perDiems.filter(isAdjusted),
     customLines: result.customLines,
     discountRule: toDiscountRule(result.discount),
     salesTaxThousandths: result.salesTaxThousandths,
@@ -127,19 +118,14 @@ export function readPerDiemAdjustments(
   schema: BuilderFormSchema,
   perDiems: BuilderFormValues['perDiems'],
 ): PerDiemAdjustment[] {
-  const amountField = schema.shape.perDiems.valueType.shape.fallbackAmount;
-  return toPerDiemAdjustments(
-    Object.fromEntries(
-      Object.entries(perDiems).map(([projectId, fields]) => [
-        projectId,
-        {
-          dayAdjustment: fields.dayAdjustment,
-          fallbackAmount:
-            amountField.safeParse(fields.fallbackAmount).data ?? null,
-        },
-      ]),
-    ),
-  );
+  const amountField = schema.shape.perDiems.element.shape.fallbackAmount;
+  return perDiems
+    .map(perDiem => ({
+      ...perDiem,
+      fallbackAmount:
+        amountField.safeParse(perDiem.fallbackAmount).data ?? null,
+    }))
+    .filter(isAdjusted);
 }
 
 /** Totals a form that is still being typed in: unreadable fields count as empty. */
@@ -155,7 +141,9 @@ export function readBuilderTotals(
   });
   const content = {
     lines: [...quotedLines, ...customLines],
-    discountRule: toDiscountRule(shape.discount.safeParse(values.discount).data),
+    discountRule: toDiscountRule(
+      shape.discount.safeParse(values.discount).data,
+    ),
     salesTaxThousandths:
       shape.salesTaxThousandths.safeParse(values.salesTaxThousandths).data ?? 0,
   };

@@ -52,10 +52,10 @@ export function createBuilderFormSchema(formatter: Formatter) {
     to: calendarDateSchema,
     /** The records whose selection differs from the one that the builder opened with. */
     toggledIds: z.array(z.string()),
-    /** By project id. */
-    perDiems: z.record(
-      z.string(),
+    /** One for each project. */
+    perDiems: z.array(
       z.object({
+        projectId: z.string(),
         dayAdjustment: z.int(),
         fallbackAmount: allowEmpty(createAmountField(formatter)),
       }),

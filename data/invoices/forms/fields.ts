@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { MAXIMUM_NAME_LENGTH, allowEmpty, createNumberField } from '../../forms/fieldSchemas';
+import {
+  MAXIMUM_NAME_LENGTH,
+  allowEmpty,
+  createNumberField,
+} from '../../forms/fieldSchemas';
 import { FULL_PERCENT_THOUSANDTHS, PERCENT_SCALE } from '../invoiceTotals';
 import type { Formatter } from '../../format/createFormatter';
 

@@ -10,6 +10,8 @@ const MAXIMUM_ADDED_DAY_COUNT = 365;
 
 type Props = {
   form: BuilderFormMethods;
+  /** In the form's `perDiems`. */
+  index: number;
   price: ProjectPerDiemPrice;
   label: string;
   dayAdjustment: number;
@@ -18,13 +20,14 @@ type Props = {
 
 export default function PerDiemRows({
   form: { control, setValue },
+  index,
   price,
   label,
   dayAdjustment,
   hasTypedAmount,
 }: Props) {
   const { formatAmount, currencySymbol } = useFormatter();
-  const { projectId, dayCount } = price;
+  const { dayCount } = price;
   const isMissingRate = price.status === 'missingRate';
   const description = [
     isMissingRate ? 'Needs a rate' : formatAmount(sumAmounts(price.charges)),
@@ -40,7 +43,7 @@ export default function PerDiemRows({
         value={Math.max(dayCount + dayAdjustment, 0)}
         maximum={dayCount + MAXIMUM_ADDED_DAY_COUNT}
         onChange={count =>
-          setValue(`perDiems.${projectId}.dayAdjustment`, count - dayCount, {
+          setValue(`perDiems.${index}.dayAdjustment`, count - dayCount, {
             shouldDirty: true,
           })
         }
@@ -48,7 +51,7 @@ export default function PerDiemRows({
       {(isMissingRate || hasTypedAmount) && (
         <NumberField
           control={control}
-          name={`perDiems.${projectId}.fallbackAmount`}
+          name={`perDiems.${index}.fallbackAmount`}
           label="Daily amount"
           description={
             isMissingRate

@@ -18,12 +18,16 @@ export default function PerDiemSection({ form, values, prices }: Props) {
   return (
     <Section title="Per diem">
       {prices.map(price => {
-        const fields = values.perDiems[price.projectId];
+        const index = values.perDiems.findIndex(
+          ({ projectId }) => projectId === price.projectId,
+        );
+        const fields = values.perDiems[index];
         return (
           fields && (
             <Card key={price.projectId}>
               <PerDiemRows
                 form={form}
+                index={index}
                 price={price}
                 label={prices.length > 1 ? price.projectName : 'Days'}
                 dayAdjustment={fields.dayAdjustment}

@@ -48,7 +48,8 @@ export default function PaymentSheet({ detail, payment, onClose }: Props) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      amount: initialAmount > 0 ? formatter.formatAmountInput(initialAmount) : '',
+      amount:
+        initialAmount > 0 ? formatter.formatAmountInput(initialAmount) : '',
       date: payment?.date ?? today,
       method: (payment ?? payments.at(-1))?.method ?? 'bankTransfer',
     },

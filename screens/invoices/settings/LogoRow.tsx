@@ -24,7 +24,9 @@ const useStyles = createUseStyles(({ colors }) => ({
 export default function LogoRow() {
   const styles = useStyles();
   const { logoMediaId } = useSettings();
-  const { currentData: uri } = useGetMediaDataUriQuery(logoMediaId ?? skipToken);
+  const { currentData: uri } = useGetMediaDataUriQuery(
+    logoMediaId ?? skipToken,
+  );
   const [chooseLogo] = useChooseLogoMutation();
   const [saveSettings] = useSaveSettingsMutation();
   const { run, isRunning } = useAction();

@@ -1,0 +1,119 @@
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../test/e2e/actions';
+import { completeOnboarding } from '../../../test/e2e/onboardingActions';
+import type { Flow } from '../types';
+import type { Page } from 'playwright-core';
+
+async function openFirstInvoice(page: Page, filter: string): Promise<void> {
+  await pressControl(page, filter);
+  await page.waitForTimeout(500);
+  await page
+    .getByRole('button', { name: /^Invoice \d+,/ })
+    .first()
+    .click();
+}
+
+export const flows: Flow[] = [
+  {
+    name: 'invoices-list',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTab(page, 'Invoices');
+      await capture('list', { isMainScreen: true });
+      await openFirstInvoice(page, 'Overdue');
+      await capture('overdue', { isTall: true, isMainScreen: true });
+      await pressButton(page, 'Record payment');
+      await capture('payment');
+      await fillField(page, 'Amount', '99999');
+      await pressButton(page, 'Save payment');
+      await capture('overpaid');
+      await pressButton(page, 'Back');
+      await capture('no-overdue');
+      await openFirstInvoice(page, 'Draft');
+      await capture('draft');
+      await pressButton(page, 'Back');
+      await openFirstInvoice(page, 'Void');
+      await capture('void');
+    },
+  },
+  {
+    name: 'invoices-builder',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTab(page, 'Invoices');
+      await pressButton(page, 'New invoice');
+      await capture('client');
+      await pressButton(page, 'Harbor Light Films');
+      await capture('records', { isMainScreen: true });
+      await pressButton(page, 'Add a line');
+      await pressButton(page, 'Discount and sales tax');
+      await fillField(page, 'Discount', '10');
+      await fillField(page, 'Sales tax', '8.25');
+      await pressButton(page, 'Preview');
+      await capture('errors', { isTall: true });
+      await fillField(page, 'Description', 'Prep day');
+      await fillField(page, 'Price each', '325');
+      await pressButton(page, 'Preview');
+      await capture('preview', { isMainScreen: true });
+      await page.evaluate(() =>
+        window.preview.services.mail.setBehavior('noAccount'),
+      );
+      await pressButton(page, 'Send');
+      await capture('no-mail-account');
+      await pressButton(page, 'Share PDF');
+      await pressButton(page, 'Yes, it’s sent');
+      await capture('sent');
+      await page.evaluate(() => {
+        const { runtime, services } = window.preview;
+        const { rows } = runtime.database.executeSql(
+          'select id from invoices order by number desc',
+          [],
+        );
+        services.mail.setBehavior('cancel');
+        services.links.open(`straighttime://invoices/${rows[0]?.[0]}/reminder`);
+      });
+      await capture('reminder');
+    },
+  },
+  {
+    name: 'invoices-settings',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTab(page, 'Settings');
+      await pressButton(page, 'Business profile');
+      await capture('profile');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Invoice design');
+      await capture('design', { isMainScreen: true });
+      const chooser = page.waitForEvent('filechooser');
+      await pressButton(page, 'Add a logo');
+      await (await chooser).setFiles('assets/icon.png');
+      await pressControl(page, 'Compact');
+      await pressControl(page, 'Green');
+      await capture('design-compact');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Reminders and tax');
+      await capture('defaults');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Next invoice number');
+      await fillField(page, 'Next number', '1003');
+      await pressButton(page, 'Save number');
+      await capture('number-in-use');
+    },
+  },
+  {
+    name: 'invoices-empty',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await openTab(page, 'Invoices');
+      await capture('list');
+      await pressButton(page, 'New invoice');
+      await capture('no-client');
+    },
+  },
+];
