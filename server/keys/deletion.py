@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from keys.services import lock_key
-from media.tasks import remove_deleted_media
+from media.tasks import remove_key_media
 from sync.signals import send_change_signal
 
 
@@ -16,5 +16,5 @@ def delete_key(*, key_id: int) -> None:
         key.running_timer = "null"
         key.sequence, key.token, key.record_bytes = 0, "", 0
         send_change_signal(key_id=key_id, device_id=None)
-        # If the broker is down, the daily run of the task removes the files.
-        transaction.on_commit(lambda: remove_deleted_media.delay(), robust=True)
+        # If the broker is down, the daily remove_deleted_media removes the files.
+        transaction.on_commit(lambda: remove_key_media.delay(key.digest), robust=True)

@@ -1,6 +1,8 @@
 import hashlib
+from contextlib import suppress
 
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.db import transaction
 
 from core.errors import ApiError
@@ -51,3 +53,11 @@ def remove_media_if_removable(*, key_id: int, media_pk: int) -> bool:
     key.media_bytes -= media.size_bytes
     key.save()
     return True
+
+
+def remove_key_directory(*, digest: str) -> None:
+    """Also removes files that have no row, as a failed commit or a restored dump leaves them."""
+    with suppress(FileNotFoundError):
+        _, file_names = default_storage.listdir(digest)
+        for file_name in file_names:
+            default_storage.delete(f"{digest}/{file_name}")

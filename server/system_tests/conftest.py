@@ -1,5 +1,4 @@
 from collections.abc import Iterator
-from pathlib import Path
 
 import pytest
 
@@ -16,11 +15,14 @@ def postgres(tmp_path_factory: pytest.TempPathFactory) -> Iterator[PostgresClust
         yield cluster
 
 
-@pytest.fixture
-def isolated_server(postgres: PostgresCluster, tmp_path: Path) -> Iterator[Server]:
-    """A server on the private cluster. A test may kill either."""
+@pytest.fixture(scope="session")
+def isolated_server(
+    postgres: PostgresCluster, tmp_path_factory: pytest.TempPathFactory
+) -> Iterator[Server]:
+    """A server on the private cluster. A test may kill either, and then starts it again."""
+    directory = tmp_path_factory.mktemp("isolated")
     environment = build_environment(
-        database_url=postgres.url, directory=tmp_path, DATABASE_TIMEOUT_SECONDS="1"
+        database_url=postgres.url, directory=directory, DATABASE_TIMEOUT_SECONDS="1"
     )
-    with Server(environment, directory=tmp_path) as server:
+    with Server(environment, directory=directory) as server:
         yield server

@@ -1,8 +1,10 @@
 import sys
+import time
 from collections.abc import Iterator
 from pathlib import Path
 
 import pytest
+from channels_redis.core import RedisChannelLayer
 
 from config.environment import SERVER_DIRECTORY
 from testing.device import Device
@@ -53,6 +55,16 @@ def test_two_processes_deliver_each_others_signals(servers: tuple[Server, Server
 
         tablet.push_records([build_record("b")])
         assert receive_signal(phone_connection) == "changed"
+
+
+def test_a_socket_outlives_a_blocking_read_on_redis(servers: tuple[Server, Server]) -> None:
+    phone = Device.register(servers[0].http)
+
+    with subscribe_to_signals(servers[0], phone.pair_device("tablet")) as connection:
+        time.sleep(RedisChannelLayer.brpop_timeout + 0.5)
+        phone.push_records([build_record()])
+
+        assert receive_signal(connection) == "changed"
 
 
 def test_a_celery_worker_removes_the_media_of_a_deleted_key(

@@ -49,6 +49,20 @@ def test_deletion_leaves_only_the_hash(
     assert (key.device_ids, key.running_timer, key.media_bytes) == ([], "null", 0)
 
 
+def test_deletion_removes_a_file_that_has_no_row(
+    device: Device,
+    settings: Settings,
+    django_capture_on_commit_callbacks: DjangoCaptureOnCommitCallbacks,
+) -> None:
+    store_everything(device)
+    MediaFile.objects.all().delete()
+
+    with django_capture_on_commit_callbacks(execute=True):
+        device.delete_key()
+
+    assert list(Path(settings.MEDIA_ROOT).rglob("*.pdf")) == []
+
+
 def test_deletion_keeps_the_data_of_another_key(
     device: Device,
     stranger: Device,
