@@ -1,5 +1,75 @@
-import { index, sqliteTable } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 import { createRecordColumns, extractInteger } from './columns';
+import type { Failure } from '../../data/errors/AppError';
+import type { RejectionCode } from '../../models/sync';
+
+/** One row while sync is on, and none while it is off. */
+export const syncState = sqliteTable('syncState', {
+  /** Changes when sync restarts, so that a response from before is discarded. */
+  sessionId: text().notNull(),
+  cursor: text().notNull().default('0'),
+  acknowledgement: text().notNull().default('0'),
+  isFullSync: integer({ mode: 'boolean' }).notNull().default(true),
+  /** Whether records were pulled since the last `repairMergedRecords`. */
+  needsRepair: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Whether the user is waiting for the outcome of an attempt. */
+  isRequested: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Records pushed or pulled since the last complete sync. */
+  transferredCount: integer().notNull().default(0),
+  /** Records that the server still has for this device. */
+  remainingCount: integer().notNull().default(0),
+  deviceCount: integer().notNull().default(1),
+  lastSyncedAtMs: integer(),
+  failure: text({ mode: 'json' }).$type<Failure>(),
+});
+
+/** The files that this device or the server may lack, with the records that name them. */
+export const mediaTransfers = sqliteTable(
+  'mediaTransfers',
+  {
+    mediaId: text().notNull(),
+    collection: text().notNull(),
+    recordId: text().notNull(),
+    /** `unavailable`: neither side has the file, so another device must upload it. */
+    status: text()
+      .$type<'pending' | 'unavailable' | RejectionCode>()
+      .notNull()
+      .default('pending'),
+  },
+  table => [
+    primaryKey({ columns: [table.mediaId, table.collection, table.recordId] }),
+  ],
+);
+
+/** Derived: live records of known collections that fail this version's schemas. */
+export const unreadableRecords = sqliteTable(
+  'unreadableRecords',
+  { collection: text().notNull(), id: text().notNull() },
+  table => [primaryKey({ columns: [table.collection, table.id] })],
+);
+
+/** Derived: billed records that differ from what their invoice billed. */
+export const changedBilledRecords = sqliteTable(
+  'changedBilledRecords',
+  {
+    recordId: text().notNull(),
+    invoiceId: text().notNull(),
+    /** `null` when the record is deleted or has not arrived. */
+    fingerprint: text(),
+  },
+  table => [primaryKey({ columns: [table.recordId, table.invoiceId] })],
+);
+
+/** The recovered timers that the user has not been notified of. */
+export const recoveredTimerNotices = sqliteTable('recoveredTimerNotices', {
+  entryId: text().primaryKey(),
+});
 
 export const replacedEdits = sqliteTable(
   'replacedEdits',

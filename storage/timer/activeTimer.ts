@@ -1,19 +1,19 @@
-import { mergeEnvelopes } from '../../data/merge/envelopes';
+import { isSameValue, mergeEnvelopes } from '../../data/merge/envelopes';
 import { activeTimerSchema } from '../../models/activeTimer';
-import { activeTimer, stoppedTimers } from '../tables/timerTables';
+import { activeTimer } from '../tables/timerTables';
+import { findTimerRow, putTimerRow, queueTimerStop } from './timerQueue';
 import type { ActiveTimer } from '../../models/activeTimer';
 import type { Envelope } from '../../models/envelope';
 import type { Reader, Transaction } from '../database/types';
 
-function findTimerEnvelope({ orm }: Reader): Envelope | null {
-  return orm.select().from(activeTimer).get()?.envelope ?? null;
-}
+/** The `collection` of a timer's envelope. The server stores timers apart from records. */
+export const TIMER_COLLECTION = 'timer';
 
 export function findActiveTimer(reader: Reader): ActiveTimer | null {
-  const envelope = findTimerEnvelope(reader);
-  return (
-    envelope && activeTimerSchema.parse({ ...envelope.fields, id: envelope.id })
-  );
+  const envelope = findTimerRow(reader)?.envelope;
+  return envelope
+    ? activeTimerSchema.parse({ ...envelope.fields, id: envelope.id })
+    : null;
 }
 
 /** Starts `timer`, or edits it if it is running. Only changed fields get a new clock. */
@@ -22,35 +22,37 @@ export function saveActiveTimer(
   timer: ActiveTimer,
 ): void {
   const { id, ...fields } = activeTimerSchema.parse(timer);
-  const stored = findTimerEnvelope(transaction);
+  const row = findTimerRow(transaction);
+  const stored = row?.envelope;
   if (stored && stored.id !== id) {
     throw new Error(`timer ${stored.id} must stop before timer ${id} starts`);
   }
   const changedFields = Object.entries(fields).filter(
-    ([name, value]) =>
-      JSON.stringify(value) !== JSON.stringify(stored?.fields[name]),
+    ([name, value]) => !isSameValue(value, stored?.fields[name]),
   );
   if (changedFields.length === 0) {
     return;
   }
   const edit: Envelope = {
-    collection: 'timer',
+    collection: TIMER_COLLECTION,
     id,
     fields: Object.fromEntries(changedFields),
     updatedAt: transaction.createClock(),
     fieldUpdatedAt: {},
     deletedAt: null,
   };
-  const envelope = stored ? mergeEnvelopes(stored, edit) : edit;
-  transaction.orm.delete(activeTimer).run();
-  transaction.orm
-    .insert(activeTimer)
-    .values({ envelope, isQueued: true })
-    .run();
+  putTimerRow(transaction, {
+    envelope: stored ? mergeEnvelopes(stored, edit) : edit,
+    isQueued: true,
+    baseClocks: row?.baseClocks ?? null,
+  });
 }
 
 /** Removes the running timer, and queues its id so that it stops on every device. */
-export function removeActiveTimer({ orm }: Transaction, timerId: string): void {
-  orm.delete(activeTimer).run();
-  orm.insert(stoppedTimers).values({ id: timerId }).onConflictDoNothing().run();
+export function removeActiveTimer(
+  transaction: Transaction,
+  timerId: string,
+): void {
+  transaction.orm.delete(activeTimer).run();
+  queueTimerStop(transaction, timerId);
 }

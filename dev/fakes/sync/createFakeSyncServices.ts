@@ -1,5 +1,10 @@
-import type { FakeEnvironment } from '../core/createFakeCoreServices';
+import FakeQrScanner from './FakeQrScanner';
+import type { SyncServices } from '../../../models/services/syncServices';
 
-export function createFakeSyncServices(_environment: FakeEnvironment) {
-  return {};
+/** The socket never connects. The preview and the sync tests supply their own. */
+export function createFakeSyncServices(): SyncServices {
+  return {
+    openSocket: () => ({ send: () => undefined, close: () => undefined }),
+    QrScanner: FakeQrScanner,
+  };
 }

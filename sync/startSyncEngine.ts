@@ -1,0 +1,139 @@
+import { toFailure } from '../data/errors/AppError';
+import { getRetryDelayMs } from '../data/sync/getRetryDelayMs';
+import { hasQueuedChanges } from '../storage/sync/hasQueuedChanges';
+import { countMediaTransfers } from '../storage/sync/mediaTransfers';
+import { createSignalListener } from './createSignalListener';
+import { SYNC_REQUEST } from './requestSync';
+import { resumeAfterReset } from './resetSync';
+import { DEFAULT_PAGE_SIZE, runSync } from './runSync';
+import { ServerError } from './server/ServerError';
+import { findActiveSyncState } from './session';
+import type { Context } from '../operations/context';
+import type { RunningListeners } from '../operations/listeners';
+
+const QUEUE_TABLE_NAMES = ['outbox', 'activeTimer', 'stoppedTimers'];
+
+/** Retrying cannot resolve these. */
+const FINAL_ERROR_CODES = ['syncKeyDeleted', 'syncKeyMissing'];
+
+/**
+ * Syncs at start, after each write, on each return to the foreground and on the
+ * server's signal, one sync at a time, and retries with backoff.
+ */
+export function startSyncEngine(context: Context): RunningListeners {
+  const { database, services } = context;
+  let activeLoop: Promise<void> | null = null;
+  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  let isDue = false;
+  let isStopped = false;
+  let retryCount = 0;
+  let disconnectCount = 0;
+  let pageSize = DEFAULT_PAGE_SIZE;
+
+  /* eslint-disable @typescript-eslint/no-use-before-define -- A sync schedules the next one. */
+  function scheduleRetry(delayMs: number): void {
+    clearTimeout(retryTimeout);
+    retryTimeout = isStopped ? undefined : setTimeout(scheduleSync, delayMs);
+  }
+
+  // Each sync reconnects, so without WebSockets this becomes polling.
+  const signals = createSignalListener(context, {
+    onSignal: () => {
+      disconnectCount = 0;
+      scheduleSync();
+    },
+    onDisconnect: () => {
+      disconnectCount += 1;
+      scheduleRetry(getRetryDelayMs(disconnectCount));
+    },
+  });
+  /* eslint-enable @typescript-eslint/no-use-before-define */
+
+  async function handleSuccess(): Promise<void> {
+    if (isStopped || !findActiveSyncState(database)) {
+      return;
+    }
+    pageSize = Math.min(pageSize * 2, DEFAULT_PAGE_SIZE);
+    isDue ||= hasQueuedChanges(database);
+    // An upload sends no signal, so a file that is not there yet is polled for.
+    const isFileAwaited = countMediaTransfers(database, 'unavailable') > 0;
+    retryCount = isFileAwaited ? retryCount + 1 : 0;
+    if (isFileAwaited) {
+      scheduleRetry(getRetryDelayMs(retryCount));
+    }
+    if (services.appState.isForeground()) {
+      await signals.connect();
+    }
+  }
+
+  function handleFailure(error: unknown): void {
+    const { code } = toFailure(error);
+    if (code === 'unexpected') {
+      services.logError(error);
+    }
+    if (code === 'syncTimeout') {
+      pageSize = Math.ceil(pageSize / 2);
+    }
+    signals.disconnect();
+    retryCount += 1;
+    if (!FINAL_ERROR_CODES.includes(code)) {
+      const minimumMs = error instanceof ServerError ? error.retryAfterMs : 0;
+      scheduleRetry(Math.max(getRetryDelayMs(retryCount), minimumMs));
+    }
+  }
+
+  async function runDueSyncs(): Promise<void> {
+    // The write that triggered the sync returns first.
+    await Promise.resolve();
+    const isInterrupted = () => isDue || isStopped;
+    while (isDue && !isStopped) {
+      isDue = false;
+      clearTimeout(retryTimeout);
+      await runSync(context, { pageSize, isInterrupted })
+        .then(handleSuccess)
+        .catch(handleFailure);
+    }
+    activeLoop = null;
+  }
+
+  function scheduleSync(): void {
+    isDue = true;
+    activeLoop ??= runDueSyncs();
+  }
+
+  function handleAppState(isForeground: boolean): void {
+    if (isForeground) {
+      resumeAfterReset(context);
+      scheduleSync();
+    } else {
+      signals.disconnect();
+    }
+  }
+
+  const subscriptions = [
+    services.appState.subscribe(handleAppState),
+    database.changes.subscribe(names => {
+      if (names.includes(SYNC_REQUEST)) {
+        // The credentials may have changed.
+        signals.disconnect();
+        scheduleSync();
+      } else if (!activeLoop && QUEUE_TABLE_NAMES.some(name => names.includes(name))) {
+        // A running sync looks for queued changes when it ends.
+        scheduleSync();
+      }
+    }),
+  ];
+  handleAppState(services.appState.isForeground());
+
+  return {
+    waitUntilIdle: async () => {
+      await activeLoop;
+    },
+    stop: () => {
+      isStopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      clearTimeout(retryTimeout);
+      signals.disconnect();
+    },
+  };
+}
