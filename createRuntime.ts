@@ -7,6 +7,8 @@ import { TIME_LISTENERS } from './operations/time/timeListeners';
 import { TRANSFER_LISTENERS } from './operations/transfer/transferListeners';
 import { openDatabase } from './storage/database/openDatabase';
 import { createStore } from './store/createStore';
+import { startSyncEngine } from './sync/startSyncEngine';
+import { SYNC_LISTENERS } from './sync/syncListeners';
 import type { Services } from './models/services/services';
 import type { Context } from './operations/context';
 import type { RunningListeners } from './operations/listeners';
@@ -18,6 +20,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const database = await openDatabase(services);
   const context = { database, services };
   const store = createStore(context);
+  const syncEngine = startSyncEngine(context);
   const listeners = startListeners(context, [
     // The user may have been in the system settings.
     { tableNames: [], run: () => database.changes.emit([PERMISSIONS]) },
@@ -26,6 +29,20 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     ...INVOICE_LISTENERS,
     ...EXPENSE_LISTENERS,
     ...TRANSFER_LISTENERS,
+    ...SYNC_LISTENERS,
   ]);
-  return { ...context, ...listeners, store };
+  return {
+    ...context,
+    store,
+    waitUntilIdle: async () => {
+      // A listener may write something to sync, and a pull may start listeners.
+      await listeners.waitUntilIdle();
+      await syncEngine.waitUntilIdle();
+      await listeners.waitUntilIdle();
+    },
+    stop: () => {
+      listeners.stop();
+      syncEngine.stop();
+    },
+  };
 }

@@ -5,12 +5,60 @@ export function getFieldClock(clocks: EnvelopeClocks, name: string): Clock {
   return clocks.fieldUpdatedAt[name] ?? clocks.updatedAt;
 }
 
+export function getClocks(envelope: EnvelopeClocks): EnvelopeClocks {
+  const { updatedAt, fieldUpdatedAt, deletedAt } = envelope;
+  return { updatedAt, fieldUpdatedAt, deletedAt };
+}
+
+/** Returns the clocks of the fields and of the deletion. */
+export function listClocks(clocks: EnvelopeClocks): Clock[] {
+  const { updatedAt, fieldUpdatedAt, deletedAt } = clocks;
+  return [
+    updatedAt,
+    ...Object.values(fieldUpdatedAt),
+    ...(deletedAt ? [deletedAt] : []),
+  ];
+}
+
+export function replaceClocks(
+  envelope: Envelope,
+  replacements: Map<Clock, Clock>,
+): Envelope {
+  const replace = (clock: Clock) => replacements.get(clock) ?? clock;
+  return {
+    ...envelope,
+    updatedAt: replace(envelope.updatedAt),
+    fieldUpdatedAt: Object.fromEntries(
+      Object.entries(envelope.fieldUpdatedAt).map(([name, clock]) => [
+        name,
+        replace(clock),
+      ]),
+    ),
+    deletedAt: envelope.deletedAt && replace(envelope.deletedAt),
+  };
+}
+
+export function isSameValue(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Equal clocks mean the same write, so values need no comparison. */
+export function isSameVersion(first: Envelope, second: Envelope): boolean {
+  const names = Object.keys(first.fields);
+  return (
+    first.deletedAt === second.deletedAt &&
+    names.length === Object.keys(second.fields).length &&
+    names.every(
+      name =>
+        Object.hasOwn(second.fields, name) &&
+        getFieldClock(first, name) === getFieldClock(second, name),
+    )
+  );
+}
+
 /** Returns the latest clock of any field or of the deletion. */
 export function getLatestClock(clocks: EnvelopeClocks): Clock {
-  return Object.values(clocks.fieldUpdatedAt).reduce(
-    getLaterClock,
-    getLaterClock(clocks.updatedAt, clocks.deletedAt ?? ''),
-  );
+  return listClocks(clocks).reduce(getLaterClock);
 }
 
 /** A deletion holds only while it is newer than every field. */

@@ -19,7 +19,7 @@ export function createFakeServices(options: FakeCoreOptions) {
     ...createFakeInvoiceServices(environment),
     ...createFakeExpenseServices(environment),
     ...createFakeMapServices(environment),
-    ...createFakeSyncServices(environment),
+    ...createFakeSyncServices(),
     ...createFakeSystemServices(environment),
     ...createFakeTransferServices(environment),
   } satisfies Services;

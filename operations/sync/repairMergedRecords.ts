@@ -1,3 +1,5 @@
+import { listBilledEntryIdsInReview } from '../../storage/sync/invoiceCollisions';
+import { repairDoubleBilling, repairInvoiceNumbers } from './repairInvoices';
 import { restoreDeletedParents } from './restoreDeletedParents';
 import type { Context } from '../context';
 
@@ -7,7 +9,14 @@ import type { Context } from '../context';
  */
 export function repairMergedRecords({ database }: Context): void {
   database.write(transaction => {
-    transaction.updateIndexes();
     restoreDeletedParents(transaction);
+    transaction.updateIndexes();
+    repairInvoiceNumbers(transaction);
+    repairDoubleBilling(transaction);
+    // A billed entry is locked, so it could never be confirmed. If its times
+    // changed, it is listed as a conflict instead.
+    for (const id of listBilledEntryIdsInReview(transaction)) {
+      transaction.update('timeEntries', id, { needsReview: false });
+    }
   });
 }

@@ -1,4 +1,4 @@
-import { getLatestClock, mergeEnvelopes } from '../../data/merge/envelopes';
+import { getClocks, getLatestClock, isDeleted, isSameVersion, mergeEnvelopes } from '../../data/merge/envelopes';
 import { readRecord } from '../../data/merge/readRecord';
 import { isKnownCollection } from '../../models/collections';
 import { findEnvelope, findRecord } from '../records';
@@ -12,9 +12,11 @@ import type { Envelope } from '../../models/envelope';
 const PUT_ENVELOPE =
   'insert or replace into "envelopes" (collection, id, envelope) values (?, ?, ?)';
 const QUEUE_RECORD = `insert into "outbox" (collection, id, queuedAt, baseClocks) values (?, ?, ?, ?)
-  on conflict do update set queuedAt = excluded.queuedAt`;
+  on conflict do update set queuedAt = excluded.queuedAt, rejectionCode = null`;
+const MARK_UNREADABLE =
+  'insert or ignore into "unreadableRecords" (collection, id) values (?, ?)';
 
-/** The only code that writes envelopes, collection tables and outbox rows. */
+/** The only code that writes envelopes and collection tables, and that queues an edit. */
 export function createEnvelopeWriter(
   reader: Reader,
   clockSource: ClockSource,
@@ -37,6 +39,9 @@ export function createEnvelopeWriter(
     } else {
       executeSql(`delete from "${collection}" where id = ?`, [id]);
     }
+    if (!after && !isDeleted(envelope)) {
+      executeSql(MARK_UNREADABLE, [collection, id]);
+    }
     changeLog.add(collection, id, { before, after });
   }
 
@@ -50,13 +55,7 @@ export function createEnvelopeWriter(
     executeSql(PUT_ENVELOPE, [collection, id, JSON.stringify(envelope)]);
     updateCollectionTable(envelope);
     if (isQueued) {
-      const baseClocks =
-        previous &&
-        JSON.stringify({
-          updatedAt: previous.updatedAt,
-          fieldUpdatedAt: previous.fieldUpdatedAt,
-          deletedAt: previous.deletedAt,
-        });
+      const baseClocks = previous && JSON.stringify(getClocks(previous));
       const queuedAt = clockSource.createClock();
       executeSql(QUEUE_RECORD, [collection, id, queuedAt, baseClocks]);
     }
@@ -64,6 +63,7 @@ export function createEnvelopeWriter(
 
   return {
     createClock: clockSource.createClock,
+    observeClock: clockSource.observe,
     putEnvelope: (envelope, { isQueued }) => {
       const stored = findEnvelope(reader, envelope.collection, envelope.id);
       storeEnvelope(envelope, stored, isQueued);
@@ -75,10 +75,7 @@ export function createEnvelopeWriter(
         return true;
       }
       const merged = mergeEnvelopes(stored, incoming);
-      // Merging `stored` with itself gives it the key order of `merged`.
-      const isChanged =
-        JSON.stringify(merged) !==
-        JSON.stringify(mergeEnvelopes(stored, stored));
+      const isChanged = !isSameVersion(merged, stored);
       if (isChanged) {
         storeEnvelope(merged, stored, isQueued);
       }

@@ -1,5 +1,5 @@
 import { createMinimumClock } from '../../data/merge/clocks';
-import { isDeleted } from '../../data/merge/envelopes';
+import { isDeleted, isSameValue } from '../../data/merge/envelopes';
 import { RECORD_SCHEMAS } from '../../models/collections';
 import { findEnvelope, findRecord } from '../records';
 import type { EnvelopeWriter, Reader, RecordWriter } from './types';
@@ -50,7 +50,7 @@ export function createRecordWriter(
         ([name, value]) =>
           name !== 'id' &&
           name in fields &&
-          JSON.stringify(value) !== JSON.stringify(current?.[name]),
+          !isSameValue(value, current?.[name]),
       ),
     );
   }

@@ -47,6 +47,8 @@ export type RecordWriter = {
 
 export type EnvelopeWriter = {
   createClock: () => Clock;
+  /** Makes every later clock greater than `clock`. */
+  observeClock: (clock: Clock) => void;
   /** Merges into the stored envelope. Returns whether that changed. */
   mergeEnvelope: (
     envelope: Envelope,

@@ -6,6 +6,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 import { createRecordColumns } from './columns';
 import type { Envelope, EnvelopeClocks } from '../../models/envelope';
+import type { RejectionCode } from '../../models/sync';
 
 /** Every synced record, including tombstones and collections from newer versions. */
 export const envelopes = sqliteTable(
@@ -28,6 +29,8 @@ export const outbox = sqliteTable(
     queuedAt: text().notNull(),
     /** The record's clocks before its first queued change; `null` for a new record. */
     baseClocks: text({ mode: 'json' }).$type<EnvelopeClocks>(),
+    /** Set when the server rejects the record, and cleared by the next edit. */
+    rejectionCode: text().$type<RejectionCode>(),
   },
   table => [primaryKey({ columns: [table.collection, table.id] })],
 );

@@ -43,11 +43,12 @@ export const mediaTransfers = sqliteTable(
       .default('pending'),
   },
   table => [
-    primaryKey({ columns: [table.mediaId, table.collection, table.recordId] }),
+    primaryKey({ columns: [table.collection, table.recordId, table.mediaId] }),
+    index('mediaTransfersByMedia').on(table.mediaId),
   ],
 );
 
-/** Derived: live records of known collections that fail this version's schemas. */
+/** Records of known collections that failed their schema when stored. A row may be outdated. */
 export const unreadableRecords = sqliteTable(
   'unreadableRecords',
   { collection: text().notNull(), id: text().notNull() },

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { activeTimerSchema } from '../../models/activeTimer';
+import { mediaIdSchema } from '../../models/media';
+import { amountSchema, rateSchema } from '../../models/money';
+import { projectSchema } from '../../models/records/project';
+import { timeEntrySchema } from '../../models/records/timeEntry';
+import { tripSchema } from '../../models/records/trip';
+import { calendarDateSchema } from '../../models/time';
+import { sumBy } from '../../utils/arithmetic';
+import { toWallClock } from '../../utils/wallClock';
+import { formatCount, formatDuration } from '../format/text';
+import { formatMiles } from '../mileage/formatMiles';
+import { countMinutes } from '../pay/getPaidMinutes';
+import { summarizeTerms } from '../pay/labels';
+import { formatInstant } from './formatInstant';
+import type { Shift } from '../../models/records/timeEntry';
+import type { GetUtcOffset } from '../../models/time';
+import type { Formatter } from '../format/createFormatter';
+
+/** Labels that differ from the field's name in words. */
+const FIELD_LABELS: Record<string, string> = {
+  shift: 'Times',
+  terms: 'Pay terms',
+  draftContent: 'Lines',
+  sent: 'Sent version',
+  imageMediaId: 'Receipt',
+  roundingMinutes: 'Rounding',
+  defaultTermsDays: 'Days to pay',
+  startMinuteOfDay: 'Start',
+  geofence: 'Automatic clock-in',
+};
+
+/** `Per diem` for `hasPerDiem` */
+export function getFieldLabel(name: string): string {
+  const words = name
+    .replace(/^(is|has)(?=[A-Z])|(Media)?Id$|Minutes$/g, '')
+    .replace(/\B[A-Z]/g, letter => ` ${letter}`)
+    .toLowerCase();
+  return FIELD_LABELS[name] ?? words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+type Locale = { formatter: Formatter; getUtcOffset: GetUtcOffset };
+type FormatValue = (value: unknown, locale: Locale) => string | undefined;
+
+/** The result is `undefined` for a value of another shape. */
+function defineFormat<Value>(
+  schema: z.ZodType<Value>,
+  format: (value: Value, formatter: Formatter, locale: Locale) => string,
+): FormatValue {
+  return (value, locale) => {
+    const result = schema.safeParse(value);
+    return result.success
+      ? format(result.data, locale.formatter, locale)
+      : undefined;
+  };
+}
+
+function formatShift(shift: Shift, formatter: Formatter): string {
+  const start = formatInstant(formatter, shift.startMs, shift.startOffsetMinutes);
+  const end = toWallClock(shift.endMs, shift.endOffsetMinutes).minuteOfDay;
+  const breakMinutes = sumBy(shift.breaks, countMinutes);
+  const breakText =
+    breakMinutes > 0 ? `, ${formatDuration(breakMinutes)} break` : '';
+  return `${start} – ${formatter.formatTime(end)}${breakText}`;
+}
+
+const contentSchema = z.object({ total: amountSchema, lines: z.array(z.unknown()) });
+
+function formatContent(
+  { total, lines }: z.infer<typeof contentSchema>,
+  formatter: Formatter,
+): string {
+  return `${formatCount(lines.length, 'line')}, ${formatter.formatAmount(total)}`;
+}
+
+const formatMinutes = defineFormat(z.int(), minutes =>
+  minutes === 0 ? 'None' : formatDuration(minutes),
+);
+
+const FORMATS_BY_FIELD: Record<string, FormatValue> = {
+  amount: defineFormat(amountSchema, (amount, formatter) =>
+    formatter.formatAmount(amount),
+  ),
+  ratePerMile: defineFormat(rateSchema, (rate, formatter) =>
+    formatter.formatRate(rate),
+  ),
+  price: defineFormat(z.object({ amount: amountSchema }), (price, formatter) =>
+    formatter.formatAmount(price.amount),
+  ),
+  mileage: defineFormat(
+    tripSchema.shape.mileage,
+    ({ milesTenths, amount }, formatter) =>
+      `${formatMiles(formatter, milesTenths)}, ${formatter.formatAmount(amount)}`,
+  ),
+  shift: defineFormat(timeEntrySchema.shape.shift, formatShift),
+  terms: defineFormat(projectSchema.shape.terms, (terms, formatter) =>
+    terms.map(item => summarizeTerms(item, formatter)).join(', then '),
+  ),
+  draftContent: defineFormat(contentSchema, formatContent),
+  sent: defineFormat(z.object({ content: contentSchema }), (sent, formatter) =>
+    formatContent(sent.content, formatter),
+  ),
+  start: defineFormat(z.int(), (timeMs, formatter, { getUtcOffset }) =>
+    formatInstant(formatter, timeMs, getUtcOffset(timeMs)),
+  ),
+  breaks: defineFormat(
+    activeTimerSchema.shape.breaks,
+    (breaks, formatter, { getUtcOffset }) =>
+      breaks
+        .map(({ startMs }) => toWallClock(startMs, getUtcOffset(startMs)))
+        .map(({ minuteOfDay }) => formatter.formatTime(minuteOfDay))
+        .join(', ') || 'None',
+  ),
+  startMinuteOfDay: defineFormat(z.int(), (minuteOfDay, formatter) =>
+    formatter.formatTime(minuteOfDay),
+  ),
+  roundingMinutes: formatMinutes,
+  durationMinutes: formatMinutes,
+  breakMinutes: formatMinutes,
+};
+
+const FORMATS_BY_TYPE: FormatValue[] = [
+  defineFormat(z.literal([null, undefined, '']), () => 'None'),
+  defineFormat(z.boolean(), isOn => (isOn ? 'Yes' : 'No')),
+  defineFormat(calendarDateSchema, (date, formatter) =>
+    formatter.formatDate(date, 'full'),
+  ),
+  defineFormat(mediaIdSchema, () => 'An image'),
+  defineFormat(z.union([z.string(), z.number()]), value => String(value)),
+];
+
+/** Returns the value of field `name` in the user's words, whatever it holds. */
+export function formatFieldValue(
+  name: string,
+  value: unknown,
+  locale: Locale,
+): string {
+  return (
+    [FORMATS_BY_FIELD[name], ...FORMATS_BY_TYPE]
+      .map(format => format?.(value, locale))
+      .find(text => text !== undefined) ?? 'Custom settings'
+  );
+}

@@ -1,0 +1,118 @@
+import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
+import { deriveId } from '../../data/sync/deriveId';
+import { BILLABLE_COLLECTIONS } from '../../data/sync/getBillingFingerprint';
+import { findRecord, getRecord } from '../../storage/records';
+import { findRecordReference } from '../../storage/sync/findRecordReference';
+import {
+  listInvoicesSharingNumber,
+  listInvoicesSharingRecord,
+  listPaidVoidInvoiceIds,
+} from '../../storage/sync/invoiceCollisions';
+import { changedBilledRecords } from '../../storage/tables/syncTables';
+import { groupBy } from '../../utils/collections';
+import type {
+  ConflictInvoice,
+  RecordReference,
+  SyncConflict,
+} from '../../models/sync';
+import type { Reader } from '../../storage/database/types';
+import type { InvoiceKey } from '../../storage/sync/invoiceCollisions';
+import type { Context } from '../context';
+
+type Collision = Pick<SyncConflict, 'kind' | 'records'> & {
+  invoiceIds: string[];
+  /** A dismissed conflict returns when this changes. */
+  version: string;
+};
+
+/** Returns no reference for a record that has not arrived. */
+function listReferences(reader: Reader, recordId: string): RecordReference[] {
+  return BILLABLE_COLLECTIONS.flatMap(
+    collection => findRecordReference(reader, collection, recordId) ?? [],
+  );
+}
+
+function listSentIds(invoices: InvoiceKey[]): string[] {
+  return invoices
+    .filter(({ isSent, isVoid }) => isSent && !isVoid)
+    .map(({ id }) => id);
+}
+
+function listDuplicateNumbers(reader: Reader): Collision[] {
+  return listInvoicesSharingNumber(reader)
+    .map(listSentIds)
+    .filter(invoiceIds => invoiceIds.length > 1)
+    .map(invoiceIds => ({
+      kind: 'duplicateNumber',
+      invoiceIds,
+      records: [],
+      version: '',
+    }));
+}
+
+function listDoubleBillings(reader: Reader): Collision[] {
+  const billings = [...listInvoicesSharingRecord(reader)]
+    .map(([recordId, invoices]) => ({ recordId, ids: listSentIds(invoices) }))
+    .filter(({ ids }) => ids.length > 1);
+  return [...groupBy(billings, ({ ids }) => ids.join()).values()].map(rows => ({
+    kind: 'doubleBilling',
+    invoiceIds: rows[0]?.ids ?? [],
+    records: rows.flatMap(({ recordId }) => listReferences(reader, recordId)),
+    version: '',
+  }));
+}
+
+function listBilledRecordChanges(reader: Reader): Collision[] {
+  const changes = reader.orm
+    .select()
+    .from(changedBilledRecords)
+    .orderBy(changedBilledRecords.recordId)
+    .all();
+  return [...groupBy(changes, ({ invoiceId }) => invoiceId)]
+    .map<Collision>(([invoiceId, rows]) => ({
+      kind: 'billedRecordChanged',
+      invoiceIds: [invoiceId],
+      records: rows.flatMap(({ recordId }) => listReferences(reader, recordId)),
+      version: JSON.stringify(rows),
+    }))
+    .filter(({ records }) => records.length > 0);
+}
+
+function listPaidVoidInvoices(reader: Reader): Collision[] {
+  return listPaidVoidInvoiceIds(reader).map(id => ({
+    kind: 'paidVoidInvoice',
+    invoiceIds: [id],
+    records: [],
+    version: '',
+  }));
+}
+
+function getConflictInvoice(reader: Reader, id: string): ConflictInvoice {
+  const invoice = getRecord(reader, 'invoices', id);
+  const { clientId, total } = getInvoiceContent(invoice);
+  const client = invoice.sent?.client ?? findRecord(reader, 'clients', clientId);
+  return {
+    id,
+    number: invoice.number,
+    clientName: client?.name ?? '',
+    total,
+    isSent: invoice.sent !== null,
+  };
+}
+
+/** Conflicts derive from the records, so each ends as soon as its cause does. */
+export function listConflicts({ database }: Context): SyncConflict[] {
+  return [
+    ...listDoubleBillings(database),
+    ...listDuplicateNumbers(database),
+    ...listBilledRecordChanges(database),
+    ...listPaidVoidInvoices(database),
+  ]
+    .map(({ kind, invoiceIds, records, version }) => ({
+      id: deriveId(kind, ...invoiceIds, version),
+      kind,
+      invoices: invoiceIds.map(id => getConflictInvoice(database, id)),
+      records,
+    }))
+    .filter(({ id }) => !findRecord(database, 'dismissedConflicts', id));
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import ActionRow from '../../components/ActionRow';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useFormatter } from '../../context/useFormatter';
+import { useServices } from '../../context/useServices';
+import { describeConflict } from '../../data/sync/describeConflict';
+import { describeRecord } from '../../data/sync/describeRecord';
+import {
+  useDismissConflictMutation,
+  useRenumberInvoiceMutation,
+} from '../../store/syncApi';
+import { useAction } from '../shared/useAction';
+import type { SyncConflict } from '../../models/sync';
+
+const MAXIMUM_RECORD_COUNT = 5;
+
+type Props = { conflict: SyncConflict };
+
+export default function ConflictCard({ conflict }: Props) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const { dialogs } = useServices();
+  const { run } = useAction();
+  const [dismissConflict] = useDismissConflictMutation();
+  const [renumberInvoice] = useRenumberInvoiceMutation();
+  const { title, message, dismissLabel } = describeConflict(conflict);
+  const { invoices, records } = conflict;
+
+  const handleRenumber = async () => {
+    const invoiceId = await dialogs.choose({
+      title: 'Which invoice gets a new number?',
+      message: 'Send it again afterward, so that your client has the new one.',
+      actions: invoices.map(({ id, clientName, total }) => ({
+        value: id,
+        label: `${clientName}, ${formatter.formatAmount(total)}`,
+      })),
+    });
+    if (invoiceId) {
+      await run(() => renumberInvoice(invoiceId).unwrap(), {
+        onSuccess: () => navigation.navigate('InvoiceDetail', { invoiceId }),
+      });
+    }
+  };
+
+  const handleDismiss = async () => {
+    const isConfirmed = await dialogs.confirm({
+      title: `${dismissLabel}?`,
+      message: 'This warning goes away on all your devices.',
+      confirmLabel: 'Keep',
+    });
+    if (isConfirmed) {
+      await run(() => dismissConflict(conflict.id).unwrap());
+    }
+  };
+
+  return (
+    <Card>
+      <Row title={title} subtitle={message}>
+        {records.slice(0, MAXIMUM_RECORD_COUNT).map(record => (
+          <Text key={record.id} variant="secondary" color="warning">
+            {describeRecord(record, formatter)}
+            {record.isDeleted && ' (deleted)'}
+          </Text>
+        ))}
+        {records.length > MAXIMUM_RECORD_COUNT && (
+          <Text variant="secondary" color="warning">
+            And {records.length - MAXIMUM_RECORD_COUNT} more
+          </Text>
+        )}
+      </Row>
+      {invoices.map(({ id, number, clientName, total }) => (
+        <Row
+          key={id}
+          glyph={{ icon: 'file-text', color: 'purple', shape: 'square' }}
+          title={`Invoice ${number}`}
+          subtitle={clientName}
+          value={formatter.formatAmount(total)}
+          hasChevron
+          onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}
+        />
+      ))}
+      {conflict.kind === 'duplicateNumber' && (
+        <ActionRow label="Give one a new number" onPress={handleRenumber} />
+      )}
+      <ActionRow label={dismissLabel} onPress={handleDismiss} />
+    </Card>
+  );
+}

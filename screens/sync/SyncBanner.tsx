@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import Banner from '../../components/Banner';
+import { formatCount } from '../../data/format/text';
+import { describeSyncStatus, isFinalFailure } from '../../data/sync/syncStatus';
+import {
+  useGetSyncStatusQuery,
+  useListSyncConflictsQuery,
+  useRequestSyncMutation,
+} from '../../store/syncApi';
+
+/** Renders nothing unless sync needs the user's attention. */
+export default function SyncBanner() {
+  const navigation = useNavigation();
+  const { data: status } = useGetSyncStatusQuery();
+  const conflictCount = useListSyncConflictsQuery().data?.length ?? 0;
+  const [requestSync] = useRequestSyncMutation();
+
+  if (status?.phase === 'error') {
+    const isRetryable = status.failure && !isFinalFailure(status.failure);
+    return (
+      <Banner
+        tone="danger"
+        icon="cloud-off"
+        {...describeSyncStatus(status)}
+        action={
+          isRetryable
+            ? {
+                label: status.isRequested ? 'Trying…' : 'Retry',
+                onPress: requestSync,
+              }
+            : { label: 'View', onPress: () => navigation.navigate('Sync') }
+        }
+      />
+    );
+  }
+  if (status?.phase === 'paused') {
+    return <Banner tone="warning" icon="pause" {...describeSyncStatus(status)} />;
+  }
+  return conflictCount > 0 ? (
+    <Banner
+      tone="warning"
+      title={`${formatCount(conflictCount, 'invoice conflict')} to resolve.`}
+      message="Changes from two devices disagree."
+      action={{
+        label: 'Resolve',
+        onPress: () => navigation.navigate('SyncConflicts'),
+      }}
+    />
+  ) : null;
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import StepScreen from '../../components/StepScreen';
+import Text from '../../components/Text';
+import { useServices } from '../../context/useServices';
+import { useGetPairingCodeQuery } from '../../store/syncApi';
+import { radius, size, spacing } from '../../styles/metrics';
+import { qrCodeColors } from '../../styles/sync';
+import QueryView from '../shared/QueryView';
+import { useAction } from '../shared/useAction';
+
+const styles = StyleSheet.create({
+  qrCode: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: qrCodeColors.background,
+  },
+});
+
+export default function SyncCodeScreen() {
+  const navigation = useNavigation();
+  const { clipboard } = useServices();
+  const { run } = useAction();
+  const codeQuery = useGetPairingCodeQuery();
+
+  const handleCopy = (code: string) =>
+    run(() => clipboard.setText(code), { successMessage: 'Code copied' });
+
+  return (
+    <StepScreen
+      title="Pair another device"
+      message="On that device, open Settings, Sync, “I have a pairing code”, and scan this."
+      footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+    >
+      <QueryView query={codeQuery}>
+        {code => (
+          <>
+            <Card isPadded>
+              <View
+                accessible
+                role="img"
+                aria-label="Pairing QR code"
+                style={styles.qrCode}
+              >
+                <QRCode
+                  value={code}
+                  size={size.qrCode}
+                  color={qrCodeColors.modules}
+                  backgroundColor={qrCodeColors.background}
+                />
+              </View>
+              <Text variant="caption" color="muted" align="center" selectable>
+                {code}
+              </Text>
+              <Button
+                label="Copy code"
+                icon="copy"
+                variant="secondary"
+                isCompact
+                onPress={() => handleCopy(code)}
+              />
+            </Card>
+            <Banner
+              tone="warning"
+              icon="lock"
+              title="Treat it like a password."
+              message="Anyone with this code can read and change your records."
+            />
+          </>
+        )}
+      </QueryView>
+    </StepScreen>
+  );
+}
