@@ -1,4 +1,5 @@
 import type { components } from './api.generated';
+import type { Amount } from './money';
 
 export type ServerSchemas = components['schemas'];
 

@@ -39,7 +39,10 @@ function restampClocks(transaction: Transaction, limitMs: number): void {
 
   const lastClock = clocks
     .filter(clock => !isAhead(clock))
-    .reduce(getLaterClock, formatClock({ timeMs: 0, counter: 0, deviceId: '0' }));
+    .reduce(
+      getLaterClock,
+      formatClock({ timeMs: 0, counter: 0, deviceId: '0' }),
+    );
   updateDeviceState(transaction, { lastClock });
 
   const aheadClocks = [...new Set(clocks.filter(isAhead))].sort();

@@ -6,6 +6,11 @@ import type { Context } from '../operations/context';
 /** The name under which `database.changes` tells the engine to start over. */
 export const SYNC_REQUEST = 'syncRequest';
 
+/** Syncs now, without showing it. */
+export function refreshSync({ database }: Context): void {
+  database.changes.emit([SYNC_REQUEST]);
+}
+
 /** Syncs now, including whatever the server has rejected. */
 export function requestSync({ database }: Context): void {
   database.write(transaction => {

@@ -108,7 +108,10 @@ function saveFailure({ database }: Context, error: unknown): void {
  */
 export async function runSync(
   context: Context,
-  { pageSize = DEFAULT_PAGE_SIZE, isInterrupted = () => false }: SyncOptions = {},
+  {
+    pageSize = DEFAULT_PAGE_SIZE,
+    isInterrupted = () => false,
+  }: SyncOptions = {},
 ): Promise<void> {
   const { database, services } = context;
   const sessionId = findActiveSyncState(database)?.sessionId;

@@ -1,5 +1,6 @@
 import { toFailure } from '../data/errors/AppError';
 import { getRetryDelayMs } from '../data/sync/getRetryDelayMs';
+import { isFinalFailure } from '../data/sync/syncStatus';
 import { hasQueuedChanges } from '../storage/sync/hasQueuedChanges';
 import { countMediaTransfers } from '../storage/sync/mediaTransfers';
 import { createSignalListener } from './createSignalListener';
@@ -12,9 +13,6 @@ import type { Context } from '../operations/context';
 import type { RunningListeners } from '../operations/listeners';
 
 const QUEUE_TABLE_NAMES = ['outbox', 'activeTimer', 'stoppedTimers'];
-
-/** Retrying cannot resolve these. */
-const FINAL_ERROR_CODES = ['syncKeyDeleted', 'syncKeyMissing'];
 
 /**
  * Syncs at start, after each write, on each return to the foreground and on the
@@ -54,7 +52,6 @@ export function startSyncEngine(context: Context): RunningListeners {
       return;
     }
     pageSize = Math.min(pageSize * 2, DEFAULT_PAGE_SIZE);
-    isDue ||= hasQueuedChanges(database);
     // An upload sends no signal, so a file that is not there yet is polled for.
     const isFileAwaited = countMediaTransfers(database, 'unavailable') > 0;
     retryCount = isFileAwaited ? retryCount + 1 : 0;
@@ -67,7 +64,8 @@ export function startSyncEngine(context: Context): RunningListeners {
   }
 
   function handleFailure(error: unknown): void {
-    const { code } = toFailure(error);
+    const failure = toFailure(error);
+    const { code } = failure;
     if (code === 'unexpected') {
       services.logError(error);
     }
@@ -76,7 +74,7 @@ export function startSyncEngine(context: Context): RunningListeners {
     }
     signals.disconnect();
     retryCount += 1;
-    if (!FINAL_ERROR_CODES.includes(code)) {
+    if (!isFinalFailure(failure)) {
       const minimumMs = error instanceof ServerError ? error.retryAfterMs : 0;
       scheduleRetry(Math.max(getRetryDelayMs(retryCount), minimumMs));
     }
@@ -89,9 +87,15 @@ export function startSyncEngine(context: Context): RunningListeners {
     while (isDue && !isStopped) {
       isDue = false;
       clearTimeout(retryTimeout);
-      await runSync(context, { pageSize, isInterrupted })
-        .then(handleSuccess)
-        .catch(handleFailure);
+      try {
+        await runSync(context, { pageSize, isInterrupted });
+        await handleSuccess();
+        // No await follows, so no write can fall between this and the loop's end.
+        isDue ||=
+          findActiveSyncState(database) !== null && hasQueuedChanges(database);
+      } catch (error) {
+        handleFailure(error);
+      }
     }
     activeLoop = null;
   }
@@ -117,7 +121,10 @@ export function startSyncEngine(context: Context): RunningListeners {
         // The credentials may have changed.
         signals.disconnect();
         scheduleSync();
-      } else if (!activeLoop && QUEUE_TABLE_NAMES.some(name => names.includes(name))) {
+      } else if (
+        !activeLoop &&
+        QUEUE_TABLE_NAMES.some(name => names.includes(name))
+      ) {
         // A running sync looks for queued changes when it ends.
         scheduleSync();
       }

@@ -31,7 +31,9 @@ async function uploadFile(
       throw error;
     }
     const status = isInvalid ? 'invalid' : 'tooLarge';
-    database.write(transaction => setMediaStatus(transaction, [mediaId], status));
+    database.write(transaction =>
+      setMediaStatus(transaction, [mediaId], status),
+    );
   }
 }
 

@@ -43,9 +43,13 @@ type Locale = { formatter: Formatter; getUtcOffset: GetUtcOffset };
 type FormatValue = (value: unknown, locale: Locale) => string | undefined;
 
 /** The result is `undefined` for a value of another shape. */
-function defineFormat<Value>(
-  schema: z.ZodType<Value>,
-  format: (value: Value, formatter: Formatter, locale: Locale) => string,
+function defineFormat<Schema extends z.ZodType>(
+  schema: Schema,
+  format: (
+    value: z.output<Schema>,
+    formatter: Formatter,
+    locale: Locale,
+  ) => string,
 ): FormatValue {
   return (value, locale) => {
     const result = schema.safeParse(value);
@@ -56,7 +60,11 @@ function defineFormat<Value>(
 }
 
 function formatShift(shift: Shift, formatter: Formatter): string {
-  const start = formatInstant(formatter, shift.startMs, shift.startOffsetMinutes);
+  const start = formatInstant(
+    formatter,
+    shift.startMs,
+    shift.startOffsetMinutes,
+  );
   const end = toWallClock(shift.endMs, shift.endOffsetMinutes).minuteOfDay;
   const breakMinutes = sumBy(shift.breaks, countMinutes);
   const breakText =
@@ -64,7 +72,10 @@ function formatShift(shift: Shift, formatter: Formatter): string {
   return `${start} – ${formatter.formatTime(end)}${breakText}`;
 }
 
-const contentSchema = z.object({ total: amountSchema, lines: z.array(z.unknown()) });
+const contentSchema = z.object({
+  total: amountSchema,
+  lines: z.array(z.unknown()),
+});
 
 function formatContent(
   { total, lines }: z.infer<typeof contentSchema>,

@@ -20,7 +20,9 @@ export type SyncStatus = {
 
 /** Only turning sync off, or pairing again, resolves these. */
 export function isFinalFailure(failure: Failure | null): boolean {
-  return failure?.code === 'syncKeyDeleted' || failure?.code === 'syncKeyMissing';
+  return (
+    failure?.code === 'syncKeyDeleted' || failure?.code === 'syncKeyMissing'
+  );
 }
 
 function describeWaitingChanges(waitingCount: number): string {

@@ -90,7 +90,8 @@ function listPaidVoidInvoices(reader: Reader): Collision[] {
 function getConflictInvoice(reader: Reader, id: string): ConflictInvoice {
   const invoice = getRecord(reader, 'invoices', id);
   const { clientId, total } = getInvoiceContent(invoice);
-  const client = invoice.sent?.client ?? findRecord(reader, 'clients', clientId);
+  const client =
+    invoice.sent?.client ?? findRecord(reader, 'clients', clientId);
   return {
     id,
     number: invoice.number,

@@ -33,7 +33,10 @@ function toView(reader: Reader, edit: ReplacedEdit): ReplacedEditView {
   };
   // A setting that was never changed is not stored.
   const defaults = collection === 'settings' && settingsSchema.parse({ id });
-  const currentFields: Record<string, unknown> = { ...defaults, ...record.fields };
+  const currentFields: Record<string, unknown> = {
+    ...defaults,
+    ...record.fields,
+  };
   const comparisons = Object.entries(fields).map(([name, value]) => ({
     name,
     replacedValue: resolveValue(reader, name, value),
@@ -58,5 +61,8 @@ export function listReplacedEditViews(
 }
 
 export function countReplacedEdits({ database }: Context): number {
-  return database.orm.select({ count: count() }).from(replacedEdits).get()?.count ?? 0;
+  return (
+    database.orm.select({ count: count() }).from(replacedEdits).get()?.count ??
+    0
+  );
 }

@@ -28,7 +28,8 @@ export function repairInvoiceNumbers(transaction: Transaction): void {
   for (const { id, sentNumber } of listRenumberedSentInvoices(transaction)) {
     transaction.update('invoices', id, { number: sentNumber });
   }
-  const drafts = listInvoicesSharingNumber(transaction).flatMap(listYieldingDrafts);
+  const drafts =
+    listInvoicesSharingNumber(transaction).flatMap(listYieldingDrafts);
   for (const { id } of drafts) {
     const number = findReplacementNumber(transaction);
     transaction.update('invoices', id, { number });

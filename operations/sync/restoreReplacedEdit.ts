@@ -21,13 +21,19 @@ function applyEdit(context: Context, edit: ReplacedEdit): Fields {
     if (collection === TIMER_COLLECTION) {
       const timer = findActiveTimer(transaction);
       if (timer?.id !== recordId) {
-        throw new AppError('replacedTimerStopped', `timer ${recordId} has stopped`);
+        throw new AppError(
+          'replacedTimerStopped',
+          `timer ${recordId} has stopped`,
+        );
       }
       saveActiveTimer(transaction, { ...timer, ...fields });
       return timer;
     }
     if (!isKnownCollection(collection)) {
-      throw new AppError('recordNotFound', `collection ${collection} is unknown`);
+      throw new AppError(
+        'recordNotFound',
+        `collection ${collection} is unknown`,
+      );
     }
     // A deleted record can come back while billed; that only matches its invoice again.
     transaction.restore(collection, recordId);
@@ -46,7 +52,10 @@ function applyEdit(context: Context, edit: ReplacedEdit): Fields {
 }
 
 /** Returns what `undoReplacedEditRestore` needs. */
-export function restoreReplacedEdit(context: Context, id: string): ReplacedEdit {
+export function restoreReplacedEdit(
+  context: Context,
+  id: string,
+): ReplacedEdit {
   return context.database.write(transaction => {
     const edit = getRecord(transaction, 'replacedEdits', id);
     const before = applyEdit(context, edit);

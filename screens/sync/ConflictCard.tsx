@@ -78,7 +78,9 @@ export default function ConflictCard({ conflict }: Props) {
           subtitle={clientName}
           value={formatter.formatAmount(total)}
           hasChevron
-          onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}
+          onPress={() =>
+            navigation.navigate('InvoiceDetail', { invoiceId: id })
+          }
         />
       ))}
       {conflict.kind === 'duplicateNumber' && (

@@ -15,7 +15,10 @@ export default function PairingProgress() {
 
   if (status?.phase === 'synced') {
     return (
-      <Screen variant="plain" footer={<Button label="Done" onPress={handleDone} />}>
+      <Screen
+        variant="plain"
+        footer={<Button label="Done" onPress={handleDone} />}
+      >
         <CompletionState
           title="Your devices are paired"
           message="What you change on one now appears on the other."
@@ -27,7 +30,9 @@ export default function PairingProgress() {
     <StepScreen
       title="Getting your records"
       message="This continues while you use the app."
-      footer={<Button label="Continue" variant="secondary" onPress={handleDone} />}
+      footer={
+        <Button label="Continue" variant="secondary" onPress={handleDone} />
+      }
     >
       {status && status.phase !== 'off' && <SyncStatusCard status={status} />}
     </StepScreen>

@@ -49,7 +49,8 @@ export default function ReplacedEditRow({ edit }: Props) {
         <Stack gap="xxs">
           <Text variant="label">{title}</Text>
           <Text variant="secondary" color="muted">
-            Edited {formatInstant(formatter, editedAtMs, getUtcOffset(editedAtMs))}
+            Edited{' '}
+            {formatInstant(formatter, editedAtMs, getUtcOffset(editedAtMs))}
           </Text>
         </Stack>
         {comparisons.map(({ name, replacedValue, currentValue }) => (

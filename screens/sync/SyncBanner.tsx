@@ -34,7 +34,9 @@ export default function SyncBanner() {
     );
   }
   if (status?.phase === 'paused') {
-    return <Banner tone="warning" icon="pause" {...describeSyncStatus(status)} />;
+    return (
+      <Banner tone="warning" icon="pause" {...describeSyncStatus(status)} />
+    );
   }
   return conflictCount > 0 ? (
     <Banner

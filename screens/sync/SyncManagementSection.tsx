@@ -62,7 +62,9 @@ export default function SyncManagementSection({ status }: Props) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await run(() => turnOffSync().unwrap(), { successMessage: 'Sync is off' });
+      await run(() => turnOffSync().unwrap(), {
+        successMessage: 'Sync is off',
+      });
     }
   };
 

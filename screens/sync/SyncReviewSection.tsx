@@ -9,7 +9,9 @@ import {
 
 type Props = { isHiddenWhenEmpty?: boolean };
 
-export default function SyncReviewSection({ isHiddenWhenEmpty = false }: Props) {
+export default function SyncReviewSection({
+  isHiddenWhenEmpty = false,
+}: Props) {
   const navigation = useNavigation();
   const conflictCount = useListSyncConflictsQuery().data?.length ?? 0;
   const editCount = useCountReplacedEditsQuery().data ?? 0;

@@ -17,7 +17,11 @@ export default function SyncSetupScreen() {
       title="Where is your server?"
       message="Enter the address of the Straight Time server that you, or someone you trust, run."
       footer={
-        <Button label="Start syncing" isLoading={isSubmitting} onPress={submit} />
+        <Button
+          label="Start syncing"
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <Section footnote="Your records, receipts and invoices are copied there, and whoever runs it can read them. If another device already syncs, go back and use its pairing code instead.">

@@ -1,4 +1,10 @@
-import { getClocks, getLatestClock, isDeleted, isSameVersion, mergeEnvelopes } from '../../data/merge/envelopes';
+import {
+  getClocks,
+  getLatestClock,
+  isDeleted,
+  isSameVersion,
+  mergeEnvelopes,
+} from '../../data/merge/envelopes';
 import { readRecord } from '../../data/merge/readRecord';
 import { isKnownCollection } from '../../models/collections';
 import { findEnvelope, findRecord } from '../records';

@@ -19,6 +19,7 @@ CREATE TABLE `outbox` (
 	`id` text NOT NULL,
 	`queuedAt` text NOT NULL,
 	`baseClocks` text,
+	`rejectionCode` text,
 	PRIMARY KEY(`collection`, `id`)
 );
 --> statement-breakpoint
@@ -186,9 +187,29 @@ CREATE TABLE `entitlement` (
 	`isUnlocked` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `changedBilledRecords` (
+	`recordId` text NOT NULL,
+	`invoiceId` text NOT NULL,
+	`fingerprint` text,
+	PRIMARY KEY(`recordId`, `invoiceId`)
+);
+--> statement-breakpoint
 CREATE TABLE `dismissedConflicts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `mediaTransfers` (
+	`mediaId` text NOT NULL,
+	`collection` text NOT NULL,
+	`recordId` text NOT NULL,
+	`status` text DEFAULT 'pending' NOT NULL,
+	PRIMARY KEY(`collection`, `recordId`, `mediaId`)
+);
+--> statement-breakpoint
+CREATE INDEX `mediaTransfersByMedia` ON `mediaTransfers` (`mediaId`);--> statement-breakpoint
+CREATE TABLE `recoveredTimerNotices` (
+	`entryId` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `replacedEdits` (
@@ -198,6 +219,26 @@ CREATE TABLE `replacedEdits` (
 );
 --> statement-breakpoint
 CREATE INDEX `replacedEditsByTime` ON `replacedEdits` (`editedAtMs`);--> statement-breakpoint
+CREATE TABLE `syncState` (
+	`sessionId` text NOT NULL,
+	`cursor` text DEFAULT '0' NOT NULL,
+	`acknowledgement` text DEFAULT '0' NOT NULL,
+	`isFullSync` integer DEFAULT true NOT NULL,
+	`needsRepair` integer DEFAULT false NOT NULL,
+	`isRequested` integer DEFAULT false NOT NULL,
+	`transferredCount` integer DEFAULT 0 NOT NULL,
+	`remainingCount` integer DEFAULT 0 NOT NULL,
+	`deviceCount` integer DEFAULT 1 NOT NULL,
+	`lastSyncedAtMs` integer,
+	`failure` text
+);
+--> statement-breakpoint
+CREATE TABLE `unreadableRecords` (
+	`collection` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`collection`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `taxRecords` (
 	`taxYear` integer GENERATED ALWAYS AS (record ->> '$.taxYear') STORED NOT NULL,
 	`id` text PRIMARY KEY NOT NULL,
@@ -206,11 +247,13 @@ CREATE TABLE `taxRecords` (
 --> statement-breakpoint
 CREATE TABLE `activeTimer` (
 	`envelope` text NOT NULL,
-	`isQueued` integer NOT NULL
+	`isQueued` integer NOT NULL,
+	`baseClocks` text
 );
 --> statement-breakpoint
 CREATE TABLE `stoppedTimers` (
-	`id` text PRIMARY KEY NOT NULL
+	`id` text PRIMARY KEY NOT NULL,
+	`isQueued` integer DEFAULT true NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `recurrences` (

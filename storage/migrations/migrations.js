@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// f71881a8bfbf
+// 2ae4cdeab68e

@@ -8,6 +8,8 @@ const CHILD_REFERENCES = {
     ['flatItems', 'projectId'],
     ['expenses', 'projectId'],
     ['trips', 'projectId'],
+    ['recordingTrips', 'projectId'],
+    ['activeTimer', "envelope ->> '$.fields.projectId'"],
   ],
   clients: [
     ['projects', 'clientId'],

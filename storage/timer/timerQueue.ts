@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
+import { getClocks, isSameVersion } from '../../data/merge/envelopes';
 import { findEnvelope } from '../records';
 import { isOneOf } from '../sqlExpressions';
 import { activeTimer, stoppedTimers } from '../tables/timerTables';
+import type { Envelope } from '../../models/envelope';
 import type { Reader, Transaction } from '../database/types';
 
 /** The server's limit on `stoppedTimerIds`. */
@@ -16,6 +18,21 @@ export function findTimerRow({ orm }: Reader): TimerRow | null {
 export function putTimerRow({ orm }: Transaction, row: TimerRow): void {
   orm.delete(activeTimer).run();
   orm.insert(activeTimer).values(row).run();
+}
+
+/** Keeps the timer queued if it was edited while `sent` was in flight. */
+export function acknowledgeTimer(
+  transaction: Transaction,
+  sent: Envelope,
+): void {
+  const envelope = findTimerRow(transaction)?.envelope;
+  if (envelope) {
+    putTimerRow(transaction, {
+      envelope,
+      isQueued: !isSameVersion(envelope, sent),
+      baseClocks: getClocks(sent),
+    });
+  }
 }
 
 export function queueTimerStop({ orm }: Transaction, id: string): void {

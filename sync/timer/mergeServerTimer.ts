@@ -38,7 +38,8 @@ export function mergeServerTimer(
     }
     const row = findTimerRow(transaction);
     const isReadable = activeTimerSchema.safeParse({ ...fields, id }).success;
-    const isCurrent = row && !row.isQueued && isSameVersion(row.envelope, remote);
+    const isCurrent =
+      row && !row.isQueued && isSameVersion(row.envelope, remote);
     if (!isReadable || isCurrent || (row && row.envelope.id !== id)) {
       return;
     }

@@ -4,18 +4,22 @@ import {
   removeActiveTimer,
 } from '../../storage/timer/activeTimer';
 import {
+  acknowledgeTimer,
   acknowledgeTimerStops,
   findTimerRow,
+  hasTimerStopped,
   listQueuedTimerStops,
+  queueTimerStop,
 } from '../../storage/timer/timerQueue';
 import { hasServerCode } from '../server/ServerError';
 import { getSessionState } from '../session';
 import { recoverTimer } from './endTimer';
 import { mergeServerTimer } from './mergeServerTimer';
+import type { Envelope } from '../../models/envelope';
 import type { ServerSchemas } from '../../models/sync';
 import type { Session } from '../session';
 
-type TimerRequest = ServerSchemas['TimerRequest'];
+type TimerRequest = ServerSchemas['TimerRequest'] & { timer: Envelope | null };
 type TimerResponse = ServerSchemas['TimerResponse'];
 
 /** One transaction, so that a crash leaves either the timer or its entry. */
@@ -33,7 +37,10 @@ function applyResponse(
       if (submittedStatus === 'superseded') {
         recoverTimer(session, timer);
       } else if (submittedStatus === 'stopped') {
-        removeActiveTimer(transaction, timer.id);
+        // The timer stays until the next pull, which may bring its entry.
+        queueTimerStop(transaction, timer.id);
+      } else {
+        acknowledgeTimer(transaction, request.timer);
       }
     }
     if (serverTimer) {
@@ -52,6 +59,13 @@ export async function syncTimer(
 ): Promise<boolean> {
   const { database, server } = session;
   const { cursor, acknowledgement } = getSessionState(session);
+  database.write(transaction => {
+    // Another device stopped it and left no entry.
+    const timerId = findActiveTimer(transaction)?.id;
+    if (timerId && hasTimerStopped(transaction, timerId)) {
+      removeActiveTimer(transaction, timerId);
+    }
+  });
   if (pulledTimer) {
     mergeServerTimer(session, pulledTimer);
   }
