@@ -18,7 +18,7 @@ export async function notifyRecoveredTimers({
         id: `recoveredTimer:${entryId}`,
         title: 'Timer saved as an entry',
         body: `Another device clocked in first. Your time on ${project?.name ?? 'this project'} is saved and waiting for your review.`,
-        path: `projects/${entry.projectId}`,
+        path: `projects/${entry.projectId}/entries/${entryId}`,
       });
     }
     database.write(transaction =>
