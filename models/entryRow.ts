@@ -1,7 +1,7 @@
 import type { Amount } from './money';
 import type { PayLine } from './payLine';
 import type { TimeEntry } from './records/timeEntry';
-import type { DayType } from './records/workDay';
+import type { WorkDay } from './records/workDay';
 import type { DateRange } from './time';
 
 /** An entry with what a list derives for it. */
@@ -10,7 +10,7 @@ export type EntryRow = {
   lines: PayLine[];
   invoice: { id: string; number: number } | null;
   hasOverlap: boolean;
-  dayType: DayType | null;
+  workDay: WorkDay | null;
 };
 
 /** The totals of a project's whole week, whichever of its entries a page holds. */

@@ -11,6 +11,8 @@ const DATE_STYLES = {
   full: { year: 'numeric', month: 'short', day: 'numeric' },
   /** `Thu` */
   weekday: { weekday: 'short' },
+  /** `T` */
+  narrowWeekday: { weekday: 'narrow' },
   /** `Thursday` */
   longWeekday: { weekday: 'long' },
   /** `Jan` */

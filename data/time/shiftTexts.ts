@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR } from '../../utils/duration';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/duration';
 import { toWallClock } from '../../utils/wallClock';
 import { formatDuration } from '../format/text';
 import { countMinutes, getRoundedSpanMinutes } from '../pay/getPaidMinutes';
@@ -43,8 +43,12 @@ export function explainPaidTime(entry: TimeEntry): string | null {
     : null;
 }
 
+/** Whether the last minute worked is on a later date than the work date. */
 export function isOvernight(shift: Shift): boolean {
-  return toWallClock(shift.endMs, shift.endOffsetMinutes).date > shift.workDate;
+  return (
+    toWallClock(shift.endMs - MS_PER_MINUTE, shift.endOffsetMinutes).date >
+    shift.workDate
+  );
 }
 
 /** `UTC−8`, `UTC+5:30` */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import ActionRow from '../../components/ActionRow';
 import Card from '../../components/Card';
 import FieldError from '../../components/FieldError';
@@ -8,7 +9,6 @@ import Section from '../../components/Section';
 import { useFormatter } from '../../context/useFormatter';
 import { formatTemplateTimes } from '../../data/time/templates';
 import { useListTemplatesQuery } from '../../store/templatesApi';
-import type { Control } from 'react-hook-form';
 import type { RecurrenceValues } from '../../data/time/recurrenceForm';
 
 type Props = { control: Control<RecurrenceValues>; projectId: string };

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import Pill from '../../components/Pill';
 import RowFrame from '../../components/RowFrame';
 import Stack from '../../components/Stack';
@@ -6,7 +7,6 @@ import { useFormatter } from '../../context/useFormatter';
 import { useSettings } from '../../context/useSettings';
 import { useToday } from '../../context/useToday';
 import { getWeekday, getWeekRange, listDates } from '../../utils/calendarDate';
-import type { Control } from 'react-hook-form';
 import type { RecurrenceValues } from '../../data/time/recurrenceForm';
 
 type Props = { control: Control<RecurrenceValues> };
@@ -26,12 +26,18 @@ export default function WeekdaysField({ control }: Props) {
 
   return (
     <RowFrame error={fieldState.error?.message}>
-      <Stack direction="row" gap="xs" isWrapping isFlexible>
+      <Stack
+        direction="row"
+        gap="xxs"
+        justify="space-between"
+        isWrapping
+        isFlexible
+      >
         {dates.map(date => (
           <Pill
             key={date}
             variant="checkbox"
-            label={formatDate(date, 'weekday')}
+            label={formatDate(date, 'narrowWeekday')}
             accessibilityLabel={formatDate(date, 'longWeekday')}
             isSelected={field.value.includes(getWeekday(date))}
             onPress={() => toggleWeekday(getWeekday(date))}

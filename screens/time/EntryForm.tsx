@@ -20,6 +20,7 @@ import EntryOptions from './EntryOptions';
 import EntryPreviewCards from './EntryPreviewCards';
 import ShiftCard from './ShiftCard';
 import { useDeleteRecord } from './useDeleteRecord';
+import { useStoredValues } from './useStoredValues';
 import type { EntryBase, EntryValues } from '../../data/time/entryForm';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
@@ -31,13 +32,12 @@ type Props = {
 
 export default function EntryForm({ base, storedEntry, initialValues }: Props) {
   const { clock } = useServices();
-  const { control, formState, handleSubmit, setValues } = useForm({
+  const form = useForm({
     resolver: zodResolver(entryFormSchema),
     defaultValues: initialValues,
-    // A field that another device changes is updated unless it was edited here.
-    values: storedEntry && initialValues,
-    resetOptions: { keepDirtyValues: true },
   });
+  useStoredValues(form, storedEntry ? initialValues : null);
+  const { control, formState, handleSubmit, setValues } = form;
   // Without the notes, so that typing them does not price the entry again.
   const values = useWatch({
     control,

@@ -5,32 +5,21 @@ import Stack from '../../components/Stack';
 import SwipeableRow from '../../components/SwipeableRow';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import TierBar from '../../components/TierBar';
-import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../context/useFormatter';
 import { formatDuration } from '../../data/format/text';
 import { sumAmounts } from '../../data/money/arithmetic';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
-import { sumTierMinutes } from '../../data/pay/tiers';
+import { isPaidWork } from '../../data/pay/listBreakdownRows';
 import { formatShift } from '../../data/time/shiftTexts';
-import { PAY_TIERS } from '../../models/payLine';
-import { size, spacing } from '../../styles/metrics';
+import { size } from '../../styles/metrics';
+import EntrySummary from './EntrySummary';
 import { listEntryTags } from './listEntryTags';
 import type { EntryRow } from '../../models/entryRow';
 import type { Project } from '../../models/records/project';
 
 const styles = StyleSheet.create({
   date: { minWidth: size.dateColumn, alignItems: 'center' },
-  // A fixed minimum keeps the bars of a list on one scale.
-  figures: {
-    minWidth: size.amountColumn,
-    alignItems: 'flex-end',
-    gap: spacing.xxs,
-  },
 });
-
-/** The paid minutes that fill the bar. */
-const BAR_MINUTES = 840;
 
 type Props = {
   row: EntryRow;
@@ -48,14 +37,13 @@ export default function EntryListRow({
 }: Props) {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const isStacked = useIsLargeText();
   const { entry, lines, invoice } = row;
   const { workDate } = entry.shift;
   const times = formatShift(formatter, entry.shift);
   const duration = formatDuration(getPaidMinutes(entry));
-  const isPaid = lines.some(line => line.rate > 0 || line.kind === 'dayRate');
-  const amount = isPaid ? formatter.formatAmount(sumAmounts(lines)) : null;
-  const tierMinutes = sumTierMinutes(lines);
+  const amount = isPaidWork(lines)
+    ? formatter.formatAmount(sumAmounts(lines))
+    : null;
   const tags = listEntryTags(
     isInvoiceHidden ? { ...row, invoice: null } : row,
     project,
@@ -66,16 +54,6 @@ export default function EntryListRow({
     isDestructive: true,
     onPress: () => onDelete(entry.id),
   } as const;
-  const figures = (
-    <View style={!isStacked && styles.figures}>
-      <Text variant="label">{amount ?? duration}</Text>
-      {!!amount && (
-        <Text variant="caption" color="muted">
-          {duration}
-        </Text>
-      )}
-    </View>
-  );
 
   return (
     // The key closes an open swipe when the list reuses the cell.
@@ -100,16 +78,12 @@ export default function EntryListRow({
           <Text variant="cardTitle">{Number(workDate.slice(8))}</Text>
         </View>
         <Stack gap="sm" isFlexible>
-          <Text variant="rowTitle">{times}</Text>
-          {lines.length > 0 && (
-            <TierBar
-              total={BAR_MINUTES}
-              segments={PAY_TIERS.map(tier => ({
-                tier,
-                value: tierMinutes[tier],
-              }))}
-            />
-          )}
+          <EntrySummary
+            times={times}
+            duration={duration}
+            amount={amount}
+            lines={lines}
+          />
           {!!entry.notes && (
             <Text variant="secondary" color="muted" numberOfLines={1}>
               {entry.notes}
@@ -122,9 +96,7 @@ export default function EntryListRow({
               ))}
             </Stack>
           )}
-          {isStacked && figures}
         </Stack>
-        {!isStacked && figures}
       </RowFrame>
     </SwipeableRow>
   );

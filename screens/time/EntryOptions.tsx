@@ -1,10 +1,10 @@
+import type { Control } from 'react-hook-form';
 import Card from '../../components/Card';
 import Disclosure from '../../components/Disclosure';
 import SelectField from '../../components/form/SelectField';
 import SwitchField from '../../components/form/SwitchField';
 import { useListProjectsQuery } from '../../store/projectsApi';
 import { ROUNDING_OPTIONS } from '../settings/settingOptions';
-import type { Control } from 'react-hook-form';
 import type { EntryValues } from '../../data/time/entryForm';
 
 type Props = { control: Control<EntryValues>; values: EntryValues };

@@ -45,7 +45,7 @@ export default function EntryReviewScreen({
           rows.length === 0 ? (
             <CompletionState
               title="All reviewed"
-              message="Every entry counts toward your pay."
+              message="No entry is waiting for you."
               action={{ label: 'Done', onPress: () => navigation.goBack() }}
             />
           ) : (

@@ -19,7 +19,7 @@ const IMPORT_LABELS: Record<
 
 /** Most urgent first. */
 export function listEntryTags(
-  { entry, lines, invoice, hasOverlap, dayType }: EntryRow,
+  { entry, lines, invoice, hasOverlap, workDay }: EntryRow,
   project: Project | undefined,
 ): TagProps[] {
   const terms = project && getTermsOnDate(project.terms, entry.shift.workDate);
@@ -39,12 +39,19 @@ export function listEntryTags(
       label: LINE_LABELS.turnaround + multiplier,
       tone: 'accent',
     },
+    workDay?.isTurnaroundWaived && {
+      label: 'Turnaround waived',
+      tone: 'neutral',
+    },
     hasLine('mealPenalty') && {
       label: LINE_LABELS.mealPenalty,
       tone: 'accent',
     },
     terms?.dayTypePercents &&
-      dayType && { label: DAY_TYPE_LABELS[dayType], tone: 'accent' },
+      workDay?.dayType && {
+        label: DAY_TYPE_LABELS[workDay.dayType],
+        tone: 'accent',
+      },
     entry.hasPerDiem && { label: 'Per diem' },
     isOvernight(entry.shift) && {
       label: 'Overnight',

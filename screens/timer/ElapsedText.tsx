@@ -1,8 +1,8 @@
+import type { ComponentProps } from 'react';
 import Text from '../../components/Text';
 import { useClockTick } from '../../context/useClockTick';
 import { formatElapsed } from '../../data/timer/timerStatus';
 import { MS_PER_SECOND } from '../../utils/duration';
-import type { ComponentProps } from 'react';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & {
   /** The instant at which the text reads zero. */

@@ -28,6 +28,7 @@ import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BreaksCard from '../time/BreaksCard';
 import ContinuationRow from '../time/ContinuationRow';
+import { useStoredValues } from '../time/useStoredValues';
 import type { TimerValues } from '../../data/timer/timerForm';
 import type { ActiveTimer } from '../../models/activeTimer';
 
@@ -35,11 +36,13 @@ type Props = { timer: ActiveTimer };
 
 export default function TimerForm({ timer }: Props) {
   const { clock, dialogs } = useServices();
-  const { control, formState, handleSubmit, setValues } = useForm({
+  const storedValues = toTimerValues(timer, clock.getUtcOffset);
+  const form = useForm({
     resolver: zodResolver(timerFormSchema),
-    values: toTimerValues(timer, clock.getUtcOffset),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: storedValues,
   });
+  useStoredValues(form, storedValues);
+  const { control, formState, handleSubmit, setValues } = form;
   const values = useWatch({ control, compute: (all: TimerValues) => all });
   const [editTimer] = useEditTimerMutation();
   const [discardTimer] = useDiscardTimerMutation();

@@ -23,8 +23,14 @@ function describeClockOut(timer: ActiveTimer, entry: TimeEntry | null): string {
   if (!entry) {
     return 'Under a minute, so nothing was saved';
   }
-  const text = `Clocked out. Saved ${formatDuration(getPaidMinutes(entry))}`;
-  return findRunningBreak(timer) ? `${text}, up to your break` : text;
+  const text = findRunningBreak(timer) ? 'Clocked out on break' : 'Clocked out';
+  return `${text}. Saved ${formatDuration(getPaidMinutes(entry))}`;
+}
+
+function describeClockIn(previousEntry?: TimeEntry | null): string {
+  return previousEntry
+    ? `Switched projects. Saved ${formatDuration(getPaidMinutes(previousEntry))}`
+    : 'Clocked in';
 }
 
 export function useTimerActions(): TimerActions {
@@ -46,9 +52,8 @@ export function useTimerActions(): TimerActions {
         haptics.play('impact');
         if (previous?.entry?.needsReview) {
           askForEnd(previous.entry);
-        } else if (previous?.entry) {
-          const duration = formatDuration(getPaidMinutes(previous.entry));
-          showToast(`Switched projects. Saved ${duration} on the last one`);
+        } else {
+          showToast(describeClockIn(previous?.entry));
         }
       },
     });

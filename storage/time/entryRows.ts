@@ -11,6 +11,7 @@ import {
   sql,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+import type { SQL } from 'drizzle-orm';
 import { sumAmounts } from '../../data/money/arithmetic';
 import { MAXIMUM_SHIFT_MS } from '../../data/time/findShiftProblem';
 import { sumBy } from '../../utils/arithmetic';
@@ -22,7 +23,6 @@ import { billedRecords, invoices } from '../tables/invoiceTables';
 import { payLines, workDays } from '../tables/payTables';
 import { projects } from '../tables/projectTables';
 import { timeEntries } from '../tables/timeTables';
-import type { SQL } from 'drizzle-orm';
 import type { EntryRow, WeekEntryRow } from '../../models/entryRow';
 import type { Page } from '../../models/page';
 import type { Reader } from '../database/types';
@@ -92,11 +92,10 @@ function listEntryRows(
       .all()
       .map(({ entryId, ...invoice }) => [entryId, invoice]),
   );
-  return rows.map(({ workDay, ...row }) => ({
+  return rows.map(row => ({
     ...row,
     lines: linesByEntry.get(row.entry.id) ?? [],
     invoice: invoicesByEntry.get(row.entry.id) ?? null,
-    dayType: workDay?.dayType ?? null,
   }));
 }
 

@@ -39,4 +39,5 @@ test('waives the premium with one tap', async () => {
 
   const row = await screen.findByRole('button', { name: ROW_NAME });
   expect(within(row).getByText('$400.00')).toBeVisible();
+  expect(within(row).getByText('Turnaround waived')).toBeVisible();
 });

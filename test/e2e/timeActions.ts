@@ -1,5 +1,5 @@
-import { fillField, pressButton } from './actions';
 import type { Page } from 'playwright-core';
+import { fillField, pressButton } from './actions';
 
 type EntryTimes = { date: string; start: string; end: string };
 

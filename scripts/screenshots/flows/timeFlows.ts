@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import {
   fillField,
   pressButton,
@@ -5,7 +6,6 @@ import {
   waitForText,
 } from '../../../test/e2e/actions';
 import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
-import type { Page } from 'playwright-core';
 import type { Flow } from '../types';
 
 function advanceMinutes(page: Page, minutes: number): Promise<void> {

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+import { buildClient, buildProject } from '../../test/factories';
+import { fillField, pressButton, renderApp } from '../../test/renderApp';
+import { openProject } from '../../test/timeActions';
+import { buildTemplate } from '../../test/timeFactories';
+
+test('adds the entries of a backdated recurrence, as many as the form says', async () => {
+  await renderApp({
+    records: {
+      clients: [buildClient()],
+      projects: [buildProject()],
+      templates: [buildTemplate()],
+    },
+  });
+  await openProject();
+  await pressButton('Recurring');
+  await pressButton('New recurring entry');
+
+  await fillField('First day', '2027-01-11');
+  await screen.findByText(/^Saving adds 4 entries/);
+  await pressButton('Save');
+  await screen.findByText('Every weekday');
+  await pressButton('Back');
+
+  expect(await screen.findByText('30h · $1,500.00')).toBeVisible();
+});
