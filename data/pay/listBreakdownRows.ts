@@ -11,7 +11,7 @@ import type { Amount } from '../../models/money';
 import type { PayLine, PayTier } from '../../models/payLine';
 import type { NumberFormatter } from '../format/createNumberFormatter';
 
-export type BreakdownRow = {
+type BreakdownRow = {
   key: string;
   label: string;
   /** How the amount comes about, such as `8 h × $50`. */
@@ -25,6 +25,13 @@ const KIND_ORDER: PayLine['kind'][] = [
   ...payLineSchema.shape.kind.options,
 ];
 
+/** The kinds that cost one rate per work date. */
+const DAILY_KINDS: PayLine['kind'][] = ['dayRate', 'kitFee'];
+
+function countDates(lines: readonly PayLine[]): number {
+  return new Set(lines.map(line => line.workDate)).size;
+}
+
 /** `0.5 h` where two decimals are exact, otherwise `8h 07m`. */
 function formatHours(minutes: number, formatter: NumberFormatter): string {
   return minutes % 3 === 0
@@ -32,32 +39,46 @@ function formatHours(minutes: number, formatter: NumberFormatter): string {
     : formatDuration(minutes);
 }
 
-function describeLines(
-  first: PayLine,
+function describeTime(
+  { rate }: PayLine,
   lines: PayLine[],
   formatter: NumberFormatter,
 ): string {
-  const quantity = sumBy(lines, line => line.quantity);
-  if (first.unit === 'minute') {
-    const hours = formatHours(quantity, formatter);
-    // The lines of several entries are rounded one by one, so their sum can be a cent off the product.
-    const isProduct =
-      multiplyRate(first.rate, quantity, MINUTES_PER_HOUR) ===
-      sumAmounts(lines);
-    return isProduct
-      ? `${hours} × ${formatter.formatShortRate(first.rate)}`
-      : hours;
-  }
-  if (first.kind === 'mealPenalty') {
-    return formatCount(quantity, 'half hour');
-  }
-  const dayCount = new Set(lines.map(line => line.workDate)).size;
-  if (dayCount > 1) {
-    return formatCount(dayCount, 'day');
-  }
+  const minutes = sumBy(lines, line => line.quantity);
+  const hours = formatHours(minutes, formatter);
+  // Each entry's line is rounded by itself, so their sum can be a cent off the product.
+  return multiplyRate(rate, minutes, MINUTES_PER_HOUR) === sumAmounts(lines)
+    ? `${hours} × ${formatter.formatShortRate(rate)}`
+    : hours;
+}
+
+function describeOneDate(lines: PayLine[], formatter: NumberFormatter): string {
   const minutes = sumBy(lines, line => line.workedMinutes);
   const hours = minutes > 0 ? formatHours(minutes, formatter) : '';
-  return quantity === 0 ? `${hours}, paid with another entry` : hours;
+  return lines.every(line => line.quantity === 0)
+    ? `${hours}, paid with another entry`
+    : hours;
+}
+
+function describeLines(
+  first: PayLine,
+  lines: PayLine[],
+  isOneDate: boolean,
+  formatter: NumberFormatter,
+): string {
+  if (first.unit === 'minute') {
+    return describeTime(first, lines, formatter);
+  }
+  if (first.kind === 'mealPenalty') {
+    return formatCount(lines.length, 'half hour');
+  }
+  if (isOneDate) {
+    return describeOneDate(lines, formatter);
+  }
+  const days = formatCount(countDates(lines), 'day');
+  return DAILY_KINDS.includes(first.kind) && lines.length === countDates(lines)
+    ? `${days} × ${formatter.formatShortRate(first.rate)}`
+    : days;
 }
 
 /** False for flat and non-billable work, which has only hours. */
@@ -65,22 +86,32 @@ export function isPaidWork(lines: readonly PayLine[]): boolean {
   return lines.some(line => line.rate > 0 || line.kind === 'dayRate');
 }
 
-/** One row per kind of line, and per rate where hours are priced. */
+/** One row per kind of line, and per rate where the rate is shown. */
 export function listBreakdownRows(
   lines: readonly PayLine[],
   formatter: NumberFormatter,
 ): BreakdownRow[] {
+  const isOneDate = countDates(lines) === 1;
+  // Over several dates, hours that a day rate covers need no row of their own.
+  const shownLines = isOneDate ? lines : lines.filter(line => line.amount > 0);
+  const getKey = ({ kind, unit, rate }: PayLine): string =>
+    unit === 'minute' || (DAILY_KINDS.includes(kind) && !isOneDate)
+      ? `${kind}:${rate}`
+      : kind;
   const groups = groupBy(
-    sortBy(lines, line => KIND_ORDER.indexOf(line.kind)),
-    line => `${line.kind}:${line.unit === 'minute' ? line.rate : line.unit}`,
+    sortBy(shownLines, line => KIND_ORDER.indexOf(line.kind)),
+    getKey,
   );
-  return [...groups].flatMap(([key, group]) =>
-    group.slice(0, 1).map(first => ({
-      key,
-      label: LINE_LABELS[first.kind],
-      detail: describeLines(first, group, formatter),
-      tier: getLineTier(first.kind),
-      amount: sumAmounts(group),
-    })),
-  );
+  return [...groups].flatMap(([key, group]) => {
+    const [first] = group;
+    return first
+      ? {
+          key,
+          label: LINE_LABELS[first.kind],
+          detail: describeLines(first, group, isOneDate, formatter),
+          tier: getLineTier(first.kind),
+          amount: sumAmounts(group),
+        }
+      : [];
+  });
 }

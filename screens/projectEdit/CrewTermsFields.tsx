@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import Card from '../../components/Card';
 import Disclosure from '../../components/Disclosure';
 import NumberField from '../../components/form/NumberField';
@@ -10,19 +11,23 @@ import MealPenaltyFields from './MealPenaltyFields';
 import { useProjectFields } from './useProjectFields';
 import type { TermsValues } from '../../data/pay/forms/termsForm';
 
+const TYPED_FIELDS: (keyof TermsValues)[] = ['weeklyOvertimeHours','mealHours','mealAmounts','kitFee','dayTypePercents'];
+
 type Props = { values: TermsValues };
 
-/** Folded away until one of its terms is on. */
+/** Starts folded away unless one of its terms is on. */
 export default function CrewTermsFields({ values }: Props) {
   const { currencySymbol } = useFormatter();
   const { control } = useProjectFields();
+  const { errors } = useFormState({ control });
   const isHourly = values.pricing === 'hourly';
   const hasWeeklyOvertime = isHourly && values.hasWeeklyOvertime;
 
   return (
     <Disclosure
       label="More pay terms"
-      isForcedOpen={hasWeeklyOvertime || hasCrewTerms(values)}
+      isInitiallyOpen={hasWeeklyOvertime || hasCrewTerms(values)}
+isForcedOpen={TYPED_FIELDS.some(name => name in errors)}
     >
       <Card>
         {isHourly ? (

@@ -1,12 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
+import GeofenceFields from '../geofence/GeofenceFields';
 import ProjectPerDiemRow from '../perDiem/ProjectPerDiemRow';
 import { useProjectFields } from './useProjectFields';
 
 export default function PlaceFields() {
   const { control, setValues } = useProjectFields();
-  const perDiem = useWatch({ control, name: 'perDiem' });
+  const [perDiem, location, geofence] = useWatch({
+    control,
+    name: ['perDiem', 'location', 'geofence'],
+  });
 
   return (
     <Section title="Where you work">
@@ -15,7 +19,13 @@ export default function PlaceFields() {
           value={perDiem}
           onChange={value => setValues({ perDiem: value })}
         />
+        <GeofenceFields
+          location={location}
+          value={geofence}
+          onChange={value => setValues({ geofence: value })}
+        />
       </Card>
     </Section>
   );
 }
+

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
+import { showToast } from '../../components/showToast';
 import { useFormatter } from '../../context/useFormatter';
 import { parseTerms, toTermsValues } from '../../data/pay/forms/termsForm';
 import { applyTerms, areTermsEqual } from '../../data/pay/termsHistory';
@@ -52,7 +53,7 @@ export default function ProjectForm({ title, ...data }: Props) {
     });
   };
 
-  const handleSubmit = form.handleSubmit(submission => {
+  const handleValid = (submission: ProjectSubmission) => {
     const { fields, typedTerms } = submission;
     const latest = fields.terms.at(-1);
     // Read back through the form, which drops the values that it does not show.
@@ -64,6 +65,13 @@ export default function ProjectForm({ title, ...data }: Props) {
       setUndated(submission);
     } else {
       save(submission, [typedTerms]);
+    }
+  };
+
+  // A text field with an error scrolls into view by taking focus; the client row cannot.
+  const handleSubmit = form.handleSubmit(handleValid, ({ clientId }) => {
+    if (clientId) {
+      showToast('Choose a client for this project.');
     }
   });
 

@@ -16,11 +16,12 @@ import SampleDay from './SampleDay';
 import { useProjectFields } from './useProjectFields';
 import type { Option } from '../../components/types';
 import type { Preset } from '../../data/pay/forms/presets';
+import type { TermsValues } from '../../data/pay/forms/termsForm';
 
 const PRESETS: Option<Preset>[] = [
   { value: 'hourly', label: 'Hourly, no overtime' },
-  { value: 'hourlyWithOvertime', label: 'Hourly with overtime' },
   { value: 'dayRate', label: 'Day rate' },
+  { value: 'hourlyWithOvertime', label: 'Hourly with overtime' },
   { value: 'filmCrew', label: 'Film crew' },
   { value: 'flat', label: 'Flat rate' },
 ];
@@ -28,10 +29,8 @@ const PRESETS: Option<Preset>[] = [
 export default function TermsFields() {
   const formatter = useFormatter();
   const { defaultPayRules } = useSettings();
-  const { control, setValues, getValues } = useProjectFields();
-  // Subscribes to every field, but types each as optional.
-  useWatch({ control });
-  const values = getValues();
+  const { control, setValues } = useProjectFields();
+  const values = useWatch({ control, compute: (all: TermsValues) => all });
   const { pricing } = values;
   const preset = getPreset(values);
   const terms = parseTerms(values, formatter);
@@ -98,7 +97,8 @@ export default function TermsFields() {
         <>
           <SampleDay terms={terms} />
           <PayRuleFields isDayRate={pricing === 'dayRate'} />
-          <CrewTermsFields values={values} />
+          {/* Mounted anew, and so unfolded, when the crew preset is chosen. */}
+<CrewTermsFields key={String(preset === 'filmCrew')} values={values} />
         </>
       )}
     </Section>

@@ -4,16 +4,14 @@ import type { Control, FieldPath } from 'react-hook-form';
 
 type ProjectFields = {
   control: Control<ProjectValues>;
-  getValues: () => ProjectValues;
   /** Changes several fields as the user would, so that the form is dirty. */
   setValues: (values: Partial<ProjectValues>) => void;
 };
 
 export function useProjectFields(): ProjectFields {
-  const { control, getValues, setValue } = useFormContext<ProjectValues>();
+  const { control, setValue } = useFormContext<ProjectValues>();
   return {
     control,
-    getValues,
     setValues: values =>
       Object.entries(values).forEach(([name, value]) =>
         setValue(name as FieldPath<ProjectValues>, value, {

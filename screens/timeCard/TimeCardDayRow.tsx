@@ -1,5 +1,5 @@
+import { StyleSheet, View } from 'react-native';
 import Row from '../../components/Row';
-import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
@@ -7,8 +7,11 @@ import { formatDuration } from '../../data/format/text';
 import { sumAmounts } from '../../data/money/arithmetic';
 import { isPaidWork } from '../../data/pay/listBreakdownRows';
 import { formatClockInterval } from '../../data/time/shiftTexts';
+import { spacing } from '../../styles/metrics';
 import { sumBy } from '../../utils/arithmetic';
 import type { TimeCardDay } from '../../data/timeCard/listTimeCardDays';
+
+const styles = StyleSheet.create({tags: {flexDirection:'row', flexWrap:'wrap', gap: spacing.xs, paddingTop: spacing.xs}});
 
 type Props = { day: TimeCardDay };
 
@@ -28,17 +31,17 @@ export default function TimeCardDayRow({ day }: Props) {
       value={isPaid ? formatter.formatAmount(sumAmounts(day.lines)) : duration}
       valueCaption={isPaid ? duration : undefined}
     >
-      {meals.length > 0 && (
-        <Text variant="secondary" color="muted">
-          Meal {meals.join(', ')}
+      {meals.map(meal => (
+        <Text key={meal} variant="secondary" color="muted">
+          Meal {meal}
         </Text>
-      )}
+      ))}
       {day.remarks.length > 0 && (
-        <Stack direction="row" gap="xs" isWrapping>
+        <View style={styles.tags}>
           {day.remarks.map(remark => (
             <Tag key={remark} label={remark} tone="accent" />
           ))}
-        </Stack>
+        </View>
       )}
     </Row>
   );

@@ -1,0 +1,75 @@
+import { createGetUtcOffset } from '../../dev/fakes/core/createFakeClock';
+import { createTestContext } from '../../test/createTestContext';
+import { buildProject, buildTimeEntry } from '../../test/factories';
+import { createTimeCardDocument } from './createTimeCardDocument';
+import { loadTimeCard } from './loadTimeCard';
+import type { TimeCard } from '../../data/timeCard/timeCard';
+import type { TimeEntry } from '../../models/records/timeEntry';
+
+async function loadCard(timeEntries: TimeEntry[]): Promise<TimeCard | null> {
+  const context = await createTestContext({ projects: [buildProject()], timeEntries });
+  return loadTimeCard(context, { projectId: 'project' });
+}
+
+async function renderHtml(name: string, isPayShown: boolean): Promise<string> {
+  const context = await createTestContext({
+    projects: [buildProject({ name })],
+    timeEntries: [buildTimeEntry()],
+  });
+  return createTimeCardDocument(context, { projectId: 'project', isPayShown }).html;
+}
+
+test('opens on the latest week with work', async () => {
+  const card = await loadCard([buildTimeEntry({ date: '2026-12-30' })]);
+
+  expect(card?.week).toEqual({ from: '2026-12-28', to: '2027-01-03' });
+});
+
+test('shows the gap of a split shift as a meal', async () => {
+  const card = await loadCard([
+    buildTimeEntry({ start: '07:00', end: '12:00' }),
+    buildTimeEntry({ start: '13:00', end: '01:00' }),
+  ]);
+
+  expect(card?.days).toMatchObject([
+    {
+      callMinuteOfDay: 420,
+      meals: [{ startMinuteOfDay: 720, endMinuteOfDay: 780 }],
+      wrapMinuteOfDay: 60,
+    },
+  ]);
+});
+
+test('names a break that is too short for a meal', async () => {
+  const card = await loadCard([
+    buildTimeEntry({ breaks: [{ start: '12:00', end: '12:15' }] }),
+  ]);
+
+  expect(card?.days).toMatchObject([{ meals: [], remarks: ['15 min break'] }]);
+});
+
+test('shows the clock times of the place where the day was worked', async () => {
+  const card = await loadCard([
+    buildTimeEntry({ getUtcOffset: createGetUtcOffset('America/New_York') }),
+  ]);
+
+  expect(card?.days).toMatchObject([{ callMinuteOfDay: 540, wrapMinuteOfDay: 1020 }]);
+});
+
+test('leaves out non-billable entries and those that need review', async () => {
+  const card = await loadCard([
+    buildTimeEntry({ isBillable: false }),
+    buildTimeEntry({ date: '2027-01-05', needsReview: true }),
+  ]);
+
+  expect(card?.days).toEqual([]);
+});
+
+test('prints no amount when pay is hidden', async () => {
+  expect(await renderHtml('Pilot', false)).not.toContain('$');
+});
+
+test('prints a project name as text', async () => {
+  expect(await renderHtml('<b>Pilot</b>', true)).not.toContain('<b>');
+});
+
