@@ -5,6 +5,7 @@ import {
   pressControl,
   waitForText,
 } from '../../../test/e2e/actions';
+import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
 import type { Flow } from '../types';
 
@@ -20,6 +21,7 @@ export const flows: Flow[] = [
     name: 'time-timer',
     data: 'demo',
     run: async (page, capture) => {
+      await capture('banner', { isMainScreen: true });
       await pressButton(page, 'Northlight Pilot');
       await capture('running', { isMainScreen: true });
       await capture('history', { isTall: true });
@@ -49,9 +51,9 @@ export const flows: Flow[] = [
     data: 'demo',
     run: async (page, capture) => {
       await pressButton(page, 'Spring Gala Load-in');
-      await pressButton(page, /^Thu, /);
+      await page.getByRole('button', { name: /^Thu, / }).first().click();
       await capture('billed');
-      await page.getByRole('button', { name: /^(Close|Cancel)$/ }).click();
+      await pressButton(page, 'Close');
       await fillNewEntry(page, {
         date: '2027-01-09',
         start: '07:00',
@@ -96,6 +98,33 @@ export const flows: Flow[] = [
       await fillField(page, 'End', '18:00');
       await pressButton(page, 'Confirm entry');
       await capture('done');
+    },
+  },
+  {
+    name: 'time-crew',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await pressButton(page, 'Create project');
+      await fillField(page, 'Project name', 'The Long Way Round the Northern Lighthouses, Second Unit Days');
+      await fillField(page, 'Client name', 'Harbor Light Films');
+      await pressControl(page, 'Film crew');
+      await fillField(page, 'Rate per day', '1250000');
+      await pressButton(page, 'Create project');
+      await waitForText(page, 'No hours yet');
+      await capture('empty');
+      await fillNewEntry(page, { date: '2027-01-12', start: '22:00', end: '12:30' });
+      await pressControl(page, 'Per diem');
+      await saveEntry(page);
+      await fillNewEntry(page, { date: '2027-01-13', start: '11:00', end: '19:00' });
+      await saveEntry(page);
+      await pressButton(page, 'Clock In');
+      await advanceMinutes(page, 340);
+      await waitForText(page, /^Meal due in 20/);
+      await capture('meal-due', { isMainScreen: true, isTall: true });
+      await advanceMinutes(page, 45);
+      await pressButton(page, 'Back');
+      await capture('meal-late', { isMainScreen: true });
     },
   },
   {
