@@ -1,6 +1,6 @@
 import { sumBy } from '../../utils/arithmetic';
 import { sortBy } from '../../utils/collections';
-import { createTermMatcher, splitTerms, toSearchableText } from './receiptText';
+import { containsKeyword, splitTerms, toSearchableText } from './receiptText';
 import type { Row } from './groupIntoRows';
 import type { ExpenseCategory } from '../../models/records/expense';
 
@@ -39,7 +39,7 @@ const KEYWORDS: Record<ExpenseCategory, string> = {
     cleaners, laundry, cinema, theatre, admission, books, toys`,
 };
 
-/** Returns the category with the most keywords, or `null` for none or a tie. */
+/** Returns the category with the most keywords, the first listed on a tie, or `null` for none. */
 export function findCategory(
   rows: Row[],
   merchant: string | null,
@@ -48,10 +48,12 @@ export function findCategory(
   const fullText = toSearchableText(rows.map(row => row.text).join(' '));
   const scores = Object.entries(KEYWORDS).map(([category, keywords]) => ({
     category: category as ExpenseCategory,
-    score: sumBy(splitTerms(keywords).map(createTermMatcher), isMatch =>
-      isMatch(merchantText) ? MERCHANT_WEIGHT : Number(isMatch(fullText)),
+    score: sumBy(splitTerms(keywords).map(toSearchableText), keyword =>
+      containsKeyword(merchantText, keyword)
+        ? MERCHANT_WEIGHT
+        : Number(containsKeyword(fullText, keyword)),
     ),
   }));
-  const [best, second] = sortBy(scores, ({ score }) => -score);
-  return best && second && best.score > second.score ? best.category : null;
+  const [best] = sortBy(scores, ({ score }) => -score);
+  return best?.score ? best.category : null;
 }

@@ -1,6 +1,6 @@
 import { CHAINS } from './chains';
 import { hasAmount } from './readAmountRows';
-import { createTermMatcher, toLetters, toSearchableText } from './receiptText';
+import { containsName, toLetters, toSearchableText } from './receiptText';
 import type { Chain } from './chains';
 import type { Row } from './groupIntoRows';
 
@@ -12,7 +12,7 @@ const MINIMUM_NAME_LETTERS = 3;
 const MAXIMUM_NAME_WORDS = 6;
 
 const STREET_PATTERN =
-  /^\d+[a-z]?\b.*(\b|[a-z])(st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|way|hwy|highway|ln|lane|pkwy|plaza|broadway)\b|^\d{3,5} ?[a-z]{1,}[. ]+[a-z]/i;
+  /^\d+[a-z]?\b.*(\b|[a-z])(st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|way|hwy|highway|ln|lane|pkwy|plaza|broadway)\b|^\d{3,5} ?[a-z]+[. ]+[a-z]|^\d{4,5}[a-z]{6}/i;
 const CITY_PATTERN = /[a-z][,. ]+[a-z]{2}[,. ]*\d{5}\b|[A-Za-z], ?[A-Z]{2}$/i;
 const PHONE_PATTERN = /\(?\d{3}[). -]+\d{3}[. -]\d{4}/;
 
@@ -26,7 +26,7 @@ const DETAIL_PATTERN = /:|\.com|\d\/\d|(check|chk|table|guests?|order) ?\d/i;
 const BOILERPLATE_PATTERN =
   /^(welcome|sale|order|check|table|guest|date|time|store|ticket|tel|phone|duplicate|reprint|your|dinein|takeout|togo)(?![a-z]{4})|thank|receipt|invoice|customer|copy|server|cashier|survey|feedback|www|http|manager/;
 
-function isAddress({ text }: Row): boolean {
+function isAddress(text: string): boolean {
   return STREET_PATTERN.test(text) || CITY_PATTERN.test(text);
 }
 
@@ -45,7 +45,8 @@ function isName(row: Row): boolean {
     name.split(' ').length <= MAXIMUM_NAME_WORDS &&
     !DETAIL_PATTERN.test(name) &&
     !BOILERPLATE_PATTERN.test(letters) &&
-    !isAddress(row) &&
+    !isAddress(row.text) &&
+    !isAddress(name) &&
     !hasAmount(row)
   );
 }
@@ -54,7 +55,7 @@ function isName(row: Row): boolean {
 function listNameRows(rows: Row[]): Row[] {
   const header = rows.slice(0, HEADER_ROW_COUNT);
   const addressIndex = header.findIndex(
-    row => isAddress(row) || PHONE_PATTERN.test(row.text),
+    row => isAddress(row.text) || PHONE_PATTERN.test(row.text),
   );
   const endIndex = addressIndex < 0 ? NAME_ROW_COUNT : addressIndex + 1;
   const block = header.slice(
@@ -66,8 +67,16 @@ function listNameRows(rows: Row[]): Row[] {
     (block[index + 1]?.top ?? row.bottom) - row.bottom <
     3 * (row.bottom - row.top);
   const lastGapIndex = block.map(isNearNextRow).lastIndexOf(false);
-  const nearRows = block.slice(lastGapIndex + 1).filter(isName);
-  return nearRows.length > 0 ? nearRows : block.filter(isName);
+  const choices = [
+    block.slice(lastGapIndex + 1),
+    block,
+    header.slice(0, NAME_ROW_COUNT),
+  ];
+  return (
+    choices
+      .map(choice => choice.filter(isName))
+      .find(names => names.length > 0) ?? []
+  );
 }
 
 /** Capitalizes a name printed in capitals, keeping abbreviations such as BBQ. */
@@ -96,24 +105,24 @@ export function findPrintedName(rows: Row[]): string | null {
 
 /** Ignores items and addresses, where a chain's name is a product or a street. */
 export function findChain(rows: Row[]): Chain | null {
-  const matchers = CHAINS.map(chain => ({
-    chain,
-    isMatch: createTermMatcher(chain.name),
-  }));
   const texts = rows
     .filter(
-      ({ text }, index) =>
+      (row, index) =>
         index < NAME_ROW_COUNT ||
-        !/[:\d]/.test(extractName(text)) ||
-        /\.com/i.test(text),
+        !/[:\d]/.test(extractName(row.text)) ||
+        /\.com/i.test(row.text),
     )
-    .filter(row => !isAddress(row) && !hasAmount(row))
+    .filter(row => !isAddress(row.text) && !hasAmount(row))
     .map(row => row.text);
+  const names = CHAINS.map(chain => ({
+    chain,
+    term: toSearchableText(chain.name),
+  }));
   // A logo can break the name over two rows.
-  const chains = [...texts, texts.slice(0, 2).join(' ')]
-    .map(toSearchableText)
+  const [chain = null] = [...texts, texts.slice(0, 2).join(' ')]
+    .map(text => toSearchableText(extractName(text).replace(/^www\W/i, '')))
     .flatMap(
-      text => matchers.find(({ isMatch }) => isMatch(text))?.chain ?? [],
+      text => names.find(({ term }) => containsName(text, term))?.chain ?? [],
     );
-  return chains[0] ?? null;
+  return chain;
 }

@@ -80,15 +80,16 @@ function listRules(candidates: Candidate[]): ((c: Candidate) => boolean)[] {
 
 /** Returns the total in hundredths, negative for a refund. */
 export function findTotal(rows: Row[]): number | null {
-  const candidates = sortBy(
-    listCandidates(readAmountRows(rows)),
-    ({ cents }) => -cents,
-  );
+  const amountRows = readAmountRows(rows);
+  const candidates = sortBy(listCandidates(amountRows), ({ cents }) => -cents);
   const total = listRules(candidates)
     .map(rule => candidates.find(rule))
     .find(Boolean);
   if (!total) {
-    return null;
+    const isFree = amountRows.some(
+      row => row.label === 'total' && row.cents === 0,
+    );
+    return isFree ? 0 : null;
   }
   // A payment is often printed as a negative amount on an ordinary sale.
   const isRefund = total.isNegative && total.label !== 'payment';

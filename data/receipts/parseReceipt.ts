@@ -16,10 +16,11 @@ export function parseReceipt(
   const total = findTotal(rows);
   const chain = findChain(rows);
   const merchant = chain?.name ?? findPrintedName(rows);
+  const category = chain?.category ?? findCategory(rows, merchant);
   return {
     amount: total === null ? null : toAmount(total),
     date: findDate(rows, dateOptions),
     merchant,
-    category: chain?.category ?? findCategory(rows, merchant),
+    category: category ?? (total === null ? null : 'other'),
   };
 }

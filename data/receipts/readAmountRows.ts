@@ -24,7 +24,7 @@ const LABEL_PATTERNS = [
   ],
   [
     'payment',
-    /visa|master|amex|americanex|discover|debit|credit|card|paid|payment|amount|amt$|charge|^sale$|purchase/,
+    /visa|master|amex|americanex|discover|debit|credit|card|paid|payment|amount|amt$|charge|sale$|purchase/,
   ],
 ] as const;
 

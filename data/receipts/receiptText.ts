@@ -21,15 +21,25 @@ export function toSearchableText(text: string): SearchableText {
   return { letters: toLetters(text), words: ` ${words.join(' ')} ` };
 }
 
-/** Returns a test for `term`: anywhere if it is long, otherwise as a whole word or its plural. */
-export function createTermMatcher(
-  term: string,
-): (text: SearchableText) => boolean {
-  const { letters, words } = toSearchableText(term);
-  const pluralWords = `${words.trimEnd()}s `;
-  return letters.length >= MINIMUM_SUBSTRING_LENGTH
-    ? text => text.letters.includes(letters)
-    : text => text.words.includes(words) || text.words.includes(pluralWords);
+/** A long `keyword` can stand anywhere, and a short one as a whole word or its plural. */
+export function containsKeyword(
+  text: SearchableText,
+  keyword: SearchableText,
+): boolean {
+  return keyword.letters.length >= MINIMUM_SUBSTRING_LENGTH
+    ? text.letters.includes(keyword.letters)
+    : text.words.includes(keyword.words) ||
+        text.words.includes(`${keyword.words.trimEnd()}s `);
+}
+
+/** A long `name` can stand anywhere, and a short one must lead, unlike in "Smith & Sears". */
+export function containsName(
+  text: SearchableText,
+  name: SearchableText,
+): boolean {
+  return name.letters.length >= MINIMUM_SUBSTRING_LENGTH
+    ? text.letters.includes(name.letters)
+    : text.words.startsWith(name.words);
 }
 
 export function splitTerms(list: string): string[] {

@@ -1,0 +1,142 @@
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../../../test/e2e/actions';
+import {
+  driveSampleRoute,
+  openTrips,
+  scanReceipt,
+} from '../../../test/e2e/expenseActions';
+import { completeOnboarding } from '../../../test/e2e/onboardingActions';
+import type { Flow } from '../types';
+
+export const flows: Flow[] = [
+  {
+    name: 'expenses-receipts',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTab(page, 'Receipts');
+      await pressButton(page, 'Scan receipt');
+      await capture('camera', { isMainScreen: true });
+      await pressButton(page, 'Take photo');
+      await waitForText(page, 'Read from photo');
+      await capture('review', { isMainScreen: true });
+      await pressButton(page, 'View receipt photo');
+      await capture('photo');
+      await pressButton(page, 'Close');
+      await pressButton(page, 'Save expense');
+      await pressButton(page, 'Sunset Grill');
+      await pressButton(page, 'Refund and tax');
+      await capture('edit', { isTall: true });
+      await pressButton(page, 'Delete expense');
+      await capture('deleted');
+      await pressButton(page, 'Type it in');
+      await fillField(page, 'Amount', '18.40');
+      await pressButton(page, 'Save expense');
+      await capture('typed');
+    },
+  },
+  {
+    name: 'expenses-billed',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTab(page, 'Receipts');
+      await pressButton(page, 'Lot 9 Parking');
+      await capture('expense');
+      await pressButton(page, /^(Close|Cancel)$/);
+      await pressControl(page, 'Trips');
+      await pressButton(page, 'Beach location');
+      await capture('trip');
+    },
+  },
+  {
+    name: 'expenses-trips',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTrips(page);
+      await capture('list', { isMainScreen: true });
+      await pressButton(page, 'Start trip');
+      await capture('start');
+      await pressButton(page, 'Start recording');
+      await capture('waiting');
+      await driveSampleRoute(page);
+      await capture('recording', { isMainScreen: true });
+      await pressButton(page, 'Back');
+      await pressControl(page, 'Receipts');
+      await capture('tab', { isMainScreen: true });
+      await pressButton(page, 'End trip');
+      await capture('ended', { isTall: true });
+      await pressButton(page, 'Close');
+      await pressControl(page, 'Trips');
+      await pressButton(page, 'Type it in');
+      await fillField(page, 'Distance', '100');
+      await capture('manual', { isMainScreen: true });
+    },
+  },
+  {
+    name: 'expenses-rates',
+    data: 'demo',
+    run: async (page, capture) => {
+      await openTab(page, 'Settings');
+      await pressButton(page, 'Mileage rates');
+      await capture('mileage');
+      await pressButton(page, 'From Jan 1, 2027');
+      await fillField(page, 'Rate per mile', '0.70');
+      await capture('mileage-edit');
+      await pressButton(page, 'Save rate');
+      await capture('reprice');
+      await pressButton(page, 'Reprice');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Per diem rates');
+      await fillField(page, 'ZIP code', '10001');
+      await pressButton(page, 'Refresh rates');
+      await capture('per-diem');
+    },
+  },
+  {
+    name: 'expenses-per-diem',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Northlight Pilot');
+      await pressButton(page, 'Edit');
+      await pressButton(page, 'Per diem');
+      await capture('one-area');
+      await fillField(page, 'ZIP code where you work', '01054');
+      await capture('several-areas');
+      await fillField(page, 'ZIP code where you work', '96813');
+      await pressButton(page, 'Use this rate');
+      await capture('no-rate');
+    },
+  },
+  {
+    name: 'expenses-states',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await openTab(page, 'Receipts');
+      await capture('no-receipts');
+      await page.evaluate(() =>
+        window.preview.services.receiptReader.setFailing(true),
+      );
+      await scanReceipt(page);
+      await capture('unread');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Discard');
+      await page.evaluate(() => {
+        const { permissions } = window.preview.services;
+        permissions.setStatus('camera', 'denied');
+        permissions.setStatus('location', 'denied');
+      });
+      await pressButton(page, 'Scan receipt');
+      await capture('camera-denied');
+      await pressButton(page, 'Cancel');
+      await openTrips(page);
+      await capture('no-trips');
+      await pressButton(page, 'Start trip');
+      await capture('location-denied');
+    },
+  },
+];
