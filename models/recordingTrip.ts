@@ -11,8 +11,8 @@ export type Odometer = {
   routeMeters: number;
   /** The last point of the route. */
   vertex: GpsPoint | null;
-  /** The last point that was confirmed by its successor. */
-  confirmed: GpsPoint | null;
+  /** The latest points from `vertex` on that their successors have confirmed. */
+  trail: GpsPoint[];
   /** The newest point, which its successor may still show to be an outlier. */
   candidate: GpsPoint | null;
   /** The part of the route that bridges a loss of signal in a straight line. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/arithmetic';
 import { MS_PER_SECOND } from '../../utils/duration';
 import { getDistanceMeters } from '../../utils/geodesy';
 import type { GpsPoint, Odometer } from '../../models/recordingTrip';
@@ -8,13 +9,17 @@ const MAXIMUM_METERS_PER_SECOND = 60;
 const MINIMUM_STEP_METERS = 50;
 /** A step is this many times its ends' summed accuracy, so jitter never makes one. */
 const STEP_ACCURACY_FACTOR = 3;
+/** In multiples of a corner's accuracy: the length of each leg, and what they add to the step. */
+const LEG_ACCURACY_FACTOR = 4;
+const DETOUR_ACCURACY_FACTOR = 1.5;
+const TRAIL_LENGTH = 12;
 /** A longer interval between points is a loss of signal. */
 const GAP_SECONDS = 30;
 
 export const INITIAL_ODOMETER: Odometer = {
   routeMeters: 0,
   vertex: null,
-  confirmed: null,
+  trail: [],
   candidate: null,
   gapMeters: 0,
 };
@@ -42,7 +47,7 @@ function isReachable(from: GpsPoint, to: GpsPoint): boolean {
 
 /** An outlier is a sudden detour: far from its neighbors, which are close to each other. */
 function isOutlier(
-  previous: GpsPoint | null,
+  previous: GpsPoint | undefined,
   point: GpsPoint,
   next: GpsPoint,
 ): boolean {
@@ -58,32 +63,48 @@ function isOutlier(
   );
 }
 
+/** The straight distance, or the distance by way of a corner that stands out from the jitter. */
+function measureStep(from: GpsPoint, trail: GpsPoint[], to: GpsPoint): number {
+  const straightMeters = getDistanceMeters(from, to);
+  const cornerDistances = trail.flatMap(corner => {
+    const legs = [from, to].map(end => getDistanceMeters(end, corner));
+    const meters = sumBy(legs, leg => leg);
+    const isCorner =
+      Math.min(...legs) > LEG_ACCURACY_FACTOR * corner.accuracyMeters &&
+      meters - straightMeters > DETOUR_ACCURACY_FACTOR * corner.accuracyMeters;
+    return isCorner ? meters : [];
+  });
+  return Math.max(straightMeters, ...cornerDistances);
+}
+
 function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
-  const { vertex, confirmed } = odometer;
-  if (!vertex || !confirmed) {
-    return { ...odometer, vertex: point, confirmed: point };
+  const { vertex, trail } = odometer;
+  const previous = trail.at(-1);
+  if (!vertex || !previous) {
+    return { ...odometer, vertex: point, trail: [point] };
   }
-  const meters = getDistanceMeters(vertex, point);
-  if (meters < getStepMeters(vertex, point)) {
-    return { ...odometer, confirmed: point };
+  if (getDistanceMeters(vertex, point) < getStepMeters(vertex, point)) {
+    return { ...odometer, trail: [...trail, point].slice(-TRAIL_LENGTH) };
   }
-  const isGap = getSeconds(confirmed, point) > GAP_SECONDS;
+  const isGap = getSeconds(previous, point) > GAP_SECONDS;
   return {
     ...odometer,
-    routeMeters: odometer.routeMeters + meters,
+    routeMeters: odometer.routeMeters + measureStep(vertex, trail, point),
     gapMeters:
-      odometer.gapMeters + (isGap ? getDistanceMeters(confirmed, point) : 0),
+      odometer.gapMeters + (isGap ? getDistanceMeters(previous, point) : 0),
     vertex: point,
-    confirmed: point,
+    trail: [point],
   };
 }
 
 /** Ignores a point that is inaccurate, out of order or an impossible jump. */
 export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
-  const { confirmed, candidate } = odometer;
+  const { candidate } = odometer;
+  const confirmed = odometer.trail.at(-1);
+  const latest = candidate ?? confirmed;
   if (
     !isAccurate(point) ||
-    (candidate && point.timeMs <= candidate.timeMs) ||
+    (latest && point.timeMs <= latest.timeMs) ||
     (confirmed && !isReachable(confirmed, point))
   ) {
     return odometer;
@@ -91,23 +112,23 @@ export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
   if (!candidate || isOutlier(confirmed, candidate, point)) {
     return { ...odometer, candidate: point };
   }
-  const advanced = confirmPoint(odometer, candidate);
   return {
-    ...advanced,
+    ...confirmPoint(odometer, candidate),
     candidate: isReachable(candidate, point) ? point : null,
   };
 }
 
 /** Includes the unfinished last step, unless the vehicle has never moved. */
 export function getOdometerMeters(odometer: Odometer): number {
-  const { routeMeters, vertex, confirmed } = odometer.candidate
+  const { routeMeters, vertex, trail } = odometer.candidate
     ? confirmPoint(odometer, odometer.candidate)
     : odometer;
-  return routeMeters > 0 && vertex && confirmed
-    ? routeMeters + getDistanceMeters(vertex, confirmed)
+  const last = trail.at(-1);
+  return routeMeters > 0 && vertex && last
+    ? routeMeters + getDistanceMeters(vertex, last)
     : routeMeters;
 }
 
-export function hasPosition({ candidate, confirmed }: Odometer): boolean {
-  return candidate !== null || confirmed !== null;
+export function hasPosition({ candidate, vertex }: Odometer): boolean {
+  return candidate !== null || vertex !== null;
 }

@@ -50,7 +50,10 @@ export function createPerDiemFormSchema(
         form.agreedAmount !== null ||
         areas.length === 0 ||
         findChosenArea(areas, form.areaId) !== undefined,
-      { path: ['areaId'], message: 'Choose the area where you work.' },
+      {
+        path: ['areaId'],
+        message: 'This ZIP code has several rates. Choose one.',
+      },
     )
     .transform(form => ({
       ...form,

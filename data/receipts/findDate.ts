@@ -24,7 +24,7 @@ const NUMERIC_PATTERNS = [
 ];
 const YEAR_FIRST_PATTERN = /(?<![\d-])(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?!-)/;
 const MONTH_FIRST_PATTERN = new RegExp(
-  String.raw`${MONTH}[ .,-]*(\d\d?)(?:st|nd|rd|th)?[ .,'"-]*${YEAR}`,
+  String.raw`${MONTH}[ .,-]*(?!20\d\d\b)(\d\d?)(?:st|nd|rd|th)?[ .,'"-]*${YEAR}`,
 );
 const DAY_FIRST_PATTERN = new RegExp(
   String.raw`(?<![\d:])(\d\d?)[ /-]?${MONTH}[ .,'/-]*${YEAR}(?!:)`,

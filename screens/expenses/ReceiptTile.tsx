@@ -45,7 +45,13 @@ export default function ReceiptTile({
       style={styles.tile}
       onPress={() => onPress()}
     >
-      {!!uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {!!uri && (
+        <Image
+          source={{ uri }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {(!imageMediaId || uri === null) && (
         <>
           <Icon

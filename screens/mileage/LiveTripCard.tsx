@@ -5,6 +5,7 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
+import { useTheme } from '../../context/useTheme';
 import { formatMiles } from '../../data/mileage/formatMiles';
 import { hasPosition } from '../../data/mileage/odometer';
 import { useGetPermissionStatusQuery } from '../../store/coreApi';
@@ -37,6 +38,7 @@ export default function LiveTripCard({
   children,
 }: Props): ReactElement {
   const formatter = useFormatter();
+  const { colors } = useTheme();
   const { currentData: project } = useFindProjectQuery(
     trip.projectId ?? skipToken,
   );
@@ -46,7 +48,11 @@ export default function LiveTripCard({
   return (
     <HeroCard>
       <Stack direction="row" gap="sm">
-        <Icon name="navigation" size={iconSize.small} />
+        <Icon
+          name="navigation"
+          size={iconSize.small}
+          color={colors.onPrimary}
+        />
         <Stack isFlexible>
           <Text variant="label" numberOfLines={2}>
             {project ? `Trip to ${project.name}` : trip.purpose || 'Trip'}
@@ -56,7 +62,7 @@ export default function LiveTripCard({
       </Stack>
       <Stack direction="row" justify="space-between" isWrapping>
         <Stack gap="none">
-          <Text variant={isLarge ? 'timer' : 'amount'} isTabular isFitted>
+          <Text variant={isLarge ? 'timer' : 'amount'} isFitted>
             {formatMiles(formatter, trip.mileage.milesTenths)}
           </Text>
           <Text variant="secondary">

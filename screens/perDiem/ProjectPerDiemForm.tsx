@@ -71,10 +71,7 @@ export default function ProjectPerDiemForm({
         </Card>
       )}
       {areas.length > 1 && !chosenArea && !formState.errors.areaId && (
-        <Banner
-          tone="info"
-          title="This ZIP code has several rates. Choose yours."
-        />
+        <Banner tone="info" title="Choose the area where you work" />
       )}
       {areas.length > 1 && (
         <FieldError message={formState.errors.areaId?.message} />
@@ -93,7 +90,7 @@ export default function ProjectPerDiemForm({
           label="Agreed daily amount"
           description={hasGsaRates ? 'Used instead of the GSA rate' : undefined}
           prefix={formatter.currencySymbol}
-          placeholder="None"
+          placeholder="–"
         />
         <SwitchField
           control={control}

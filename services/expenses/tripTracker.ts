@@ -11,7 +11,7 @@ const UNKNOWN_ACCURACY = -1;
 const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.Highest,
   activityType: Location.ActivityType.AutomotiveNavigation,
-  timeInterval: 2000,
+  timeInterval: 1000,
   distanceInterval: 15,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,

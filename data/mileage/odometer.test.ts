@@ -1,0 +1,121 @@
+import {
+  generateDrive,
+  SAMPLE_DRIVE,
+} from '../../dev/fakes/expenses/generateDrive';
+import { buildRoute } from './buildRoute';
+import {
+  advanceOdometer,
+  getOdometerMeters,
+  INITIAL_ODOMETER,
+} from './odometer';
+import type { Leg } from '../../dev/fakes/expenses/generateDrive';
+import type { GpsPoint } from '../../models/recordingTrip';
+
+const SEEDS = [7919, 104_729, 1_299_709, 15_485_863, 179_424_673];
+const PARKED: Leg[] = [
+  { seconds: 1800, metersPerSecond: 0, headingDegrees: 0 },
+];
+/** 2,000 m. */
+const STRAIGHT: Leg[] = [
+  { seconds: 100, metersPerSecond: 20, headingDegrees: 0 },
+];
+
+function measure(points: GpsPoint[]): number {
+  return getOdometerMeters(points.reduce(advanceOdometer, INITIAL_ODOMETER));
+}
+
+function getErrorPercent(points: GpsPoint[], expectedMeters: number): number {
+  return Math.abs(measure(points) / expectedMeters - 1) * 100;
+}
+
+/** Moves the points at `indexes` east. */
+function displace(
+  points: GpsPoint[],
+  indexes: number[],
+  degrees: number,
+): GpsPoint[] {
+  return points.map((point, index) =>
+    indexes.includes(index)
+      ? { ...point, longitude: point.longitude + degrees }
+      : point,
+  );
+}
+
+describe.each([4, 8, 20])('with an accuracy of %d m', accuracyMeters => {
+  const options = { startMs: 0, accuracyMeters, intervalSeconds: 1 };
+
+  test.each(SEEDS)(
+    'measures a 29.6 km drive with jitter, a stop and a tunnel within 2%% (seed %d)',
+    seed => {
+      const points = generateDrive(SAMPLE_DRIVE, { ...options, seed });
+
+      expect(getErrorPercent(points, 29_600)).toBeLessThan(2);
+    },
+  );
+
+  test.each(SEEDS)('measures thirty minutes parked as zero (seed %d)', seed => {
+    expect(measure(generateDrive(PARKED, { ...options, seed }))).toBe(0);
+  });
+});
+
+test('measures a city drive with a turn every 400 m within 2%', () => {
+  const blocks = Array.from({ length: 20 }, (_, index) => ({
+    seconds: 40,
+    metersPerSecond: 10,
+    headingDegrees: index % 2 === 0 ? 0 : 90,
+  }));
+
+  expect(
+    getErrorPercent(
+      generateDrive(blocks, { startMs: 0, accuracyMeters: 5 }),
+      8000,
+    ),
+  ).toBeLessThan(2);
+});
+
+test.each([
+  [50, 1960],
+  [51, 0],
+  [-1, 0],
+])('with every accuracy at %d m, measures %d m', (accuracyMeters, expected) => {
+  const points = generateDrive(STRAIGHT, { startMs: 0, accuracyMeters: 0 }).map(
+    point => ({ ...point, accuracyMeters }),
+  );
+
+  expect(measure(points)).toBeCloseTo(expected, 0);
+});
+
+test.each<[string, number[], number]>([
+  ['a jump of 9 km', [20], 0.1],
+  ['a jump that lasts three points', [20, 21, 22], 0.1],
+  ['a jump in the first point', [0], 0.1],
+  ['a jump in the last point', [49], 0.1],
+  ['a spike of 140 m', [20], 0.0015],
+])('drops %s', (_name, indexes, degrees) => {
+  const points = generateDrive(STRAIGHT, { startMs: 0, accuracyMeters: 0 });
+
+  expect(
+    getErrorPercent(displace(points, indexes, degrees), 1940),
+  ).toBeLessThan(2);
+});
+
+test('ignores points that are delivered twice', () => {
+  const points = generateDrive(STRAIGHT, { startMs: 0 });
+
+  expect(measure([...points, ...points])).toBe(measure(points));
+});
+
+test('reports the length of a tunnel as a gap', () => {
+  const points = generateDrive(SAMPLE_DRIVE, { startMs: 0, accuracyMeters: 0 });
+
+  const { gapMeters } = points.reduce(advanceOdometer, INITIAL_ODOMETER);
+
+  expect(gapMeters).toBeCloseTo(2050, -2);
+});
+
+test('thins a route to at most 200 points', () => {
+  const route = buildRoute(generateDrive(SAMPLE_DRIVE, { startMs: 0 }));
+
+  expect(route.length).toBeGreaterThan(100);
+  expect(route.length).toBeLessThanOrEqual(200);
+});
