@@ -1,0 +1,140 @@
+import { strFromU8 } from 'fflate';
+
+import { createDamageError, parseEntry } from '../../data/backup/backupErrors';
+import {
+  MANIFEST_PATH,
+  RECORDS_PATH,
+  assertWithinLimits,
+  parseManifest,
+} from '../../data/backup/manifest';
+import { matchManifest } from '../../data/backup/matchManifest';
+import { computeCrc32 } from '../../data/backup/zipHeaders';
+import { AppError } from '../../data/errors/AppError';
+import { envelopeSchema } from '../../models/envelope';
+import { sumBy } from '../../utils/arithmetic';
+import { mapInChunks, scaleProgress } from '../../utils/progress';
+import { assertFreeSpace } from './assertFreeSpace';
+import { extractZipEntry, listZipEntries } from './readZip';
+
+import type { Manifest } from '../../data/backup/manifest';
+import type { ListedEntry } from '../../data/backup/matchManifest';
+import type { ZipEntry } from '../../data/backup/zipHeaders';
+import type { Envelope } from '../../models/envelope';
+import type { FileReader, Files } from '../../models/services/files';
+import type { OnProgress } from '../../utils/progress';
+import type { Context } from '../context';
+
+/** The share of the progress bar that parsing the records takes. */
+const RECORDS_SHARE = 0.4;
+
+export type Backup = {
+  createdAtMs: number;
+  envelopes: Envelope[];
+  mediaCount: number;
+};
+
+type ReadOptions = {
+  onProgress?: OnProgress;
+  /** Receives each verified media file that this device lacks, and may move it. */
+  onNewMedia?: (mediaId: string, uri: string) => Promise<void>;
+};
+
+/** Each entry is extracted to `scratchUri` in turn, so no entry path is ever written to. */
+type Archive = { files: Files; reader: FileReader; scratchUri: string };
+
+async function extractEntry(archive: Archive, entry: ZipEntry): Promise<void> {
+  const writer = archive.files.openWriter(archive.scratchUri);
+  try {
+    await extractZipEntry(archive.reader, entry, writer);
+  } finally {
+    writer.close();
+  }
+}
+
+async function extractVerifiedEntry(
+  archive: Archive,
+  entry: ListedEntry,
+): Promise<void> {
+  await extractEntry(archive, entry);
+  const sha256 = await archive.files.computeSha256(archive.scratchUri);
+  if (sha256 !== entry.sha256) {
+    throw createDamageError(
+      `SHA-256 of ${entry.path} must be ${entry.sha256}; received ${sha256}`,
+    );
+  }
+}
+
+async function readManifest(
+  archive: Archive,
+  entries: ZipEntry[],
+): Promise<Manifest> {
+  const entry = entries.find(({ path }) => path === MANIFEST_PATH);
+  if (!entry) {
+    throw new AppError('notABackup', `the archive has no ${MANIFEST_PATH}`);
+  }
+  await extractEntry(archive, entry);
+  const bytes = await archive.files.readBytes(archive.scratchUri);
+  if (computeCrc32(bytes) !== entry.crc32) {
+    throw createDamageError(`CRC-32 of ${MANIFEST_PATH} does not match`);
+  }
+  return parseManifest(strFromU8(bytes));
+}
+
+function parseEnvelope(line: string): Envelope {
+  return parseEntry(RECORDS_PATH, () => envelopeSchema.parse(JSON.parse(line)));
+}
+
+async function readArchive(
+  archive: Archive,
+  entries: ZipEntry[],
+  { onProgress, onNewMedia }: ReadOptions,
+): Promise<Backup> {
+  const { files, scratchUri } = archive;
+  assertWithinLimits(entries);
+  const manifest = await readManifest(archive, entries);
+  const { records, media } = matchManifest(manifest, entries);
+  const storedIds = new Set(files.listNames('media'));
+  const newMedia = media.filter(({ mediaId }) => !storedIds.has(mediaId));
+  assertFreeSpace(
+    files,
+    sumBy([records, ...newMedia], entry => entry.sizeBytes),
+  );
+
+  await extractVerifiedEntry(archive, records);
+  const envelopes = await mapInChunks(
+    (await files.readText(scratchUri)).split('\n').filter(Boolean),
+    parseEnvelope,
+    scaleProgress(onProgress, 0, RECORDS_SHARE),
+  );
+  const onMediaProgress = scaleProgress(onProgress, RECORDS_SHARE, 1);
+  for (const [index, entry] of media.entries()) {
+    await extractVerifiedEntry(archive, entry);
+    if (!storedIds.has(entry.mediaId)) {
+      await onNewMedia?.(entry.mediaId, scratchUri);
+    }
+    onMediaProgress((index + 1) / media.length);
+  }
+  const { createdAtMs } = manifest;
+  return { createdAtMs, envelopes, mediaCount: media.length };
+}
+
+/** Reads the backup at `uri` and verifies every file in it. */
+export async function readBackup(
+  { services: { files, createId } }: Context,
+  uri: string,
+  options: ReadOptions,
+): Promise<Backup> {
+  const archiveBytes = files.getSizeBytes(uri);
+  if (archiveBytes === null) {
+    throw new AppError('fileMissing', `uri ${uri} does not exist`);
+  }
+  const scratchUri = files.getUri('cache', `${createId()}.tmp`);
+  const reader = files.openReader(uri);
+  try {
+    const entries = await listZipEntries(reader, archiveBytes);
+    return await readArchive({ files, reader, scratchUri }, entries, options);
+  } finally {
+    reader.close();
+    files.remove(scratchUri);
+  }
+}

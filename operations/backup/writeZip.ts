@@ -1,0 +1,70 @@
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+
+import { sumBy } from '../../utils/arithmetic';
+
+import type { Files } from '../../models/services/files';
+import type { OnProgress } from '../../utils/progress';
+
+const CHUNK_BYTES = 512 * 1024;
+
+export type ZipSource = {
+  path: string;
+  uri: string;
+  sizeBytes: number;
+  isCompressed: boolean;
+};
+
+/** Streams `sources` into a zip file at `uri`, holding one chunk in memory. */
+export async function writeZip(
+  files: Files,
+  uri: string,
+  sources: ZipSource[],
+  onProgress: OnProgress,
+): Promise<void> {
+  const totalBytes = sumBy(sources, source => source.sizeBytes);
+  let completedBytes = 0;
+  const pendingChunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    pendingChunks.push(chunk);
+  });
+  const writer = files.openWriter(uri);
+
+  async function flushChunks(): Promise<void> {
+    for (const chunk of pendingChunks.splice(0)) {
+      await writer.append(chunk);
+    }
+  }
+
+  async function addSource(source: ZipSource): Promise<void> {
+    const entry = source.isCompressed
+      ? new ZipDeflate(source.path, { level: 1 })
+      : new ZipPassThrough(source.path);
+    zip.add(entry);
+    const reader = files.openReader(source.uri);
+    try {
+      for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
+        const chunk = await reader.read(offset, CHUNK_BYTES);
+        entry.push(chunk);
+        await flushChunks();
+        completedBytes += chunk.length;
+        onProgress(completedBytes / totalBytes);
+      }
+      entry.push(new Uint8Array(), true);
+    } finally {
+      reader.close();
+    }
+  }
+
+  try {
+    for (const source of sources) {
+      await addSource(source);
+    }
+    zip.end();
+    await flushChunks();
+  } finally {
+    writer.close();
+  }
+}
