@@ -45,4 +45,22 @@ export const TRANSFER_ERROR_TEXTS = {
   importEmpty: 'This file has column names but no entries.',
   importBilled:
     'Some of these entries are on invoice {invoiceNumber}. Void or delete that invoice to undo the import.',
+  importRowNoDate: 'It has no date.',
+  importRowDate: '“{value}” can’t be read as a date.',
+  importRowTime: '“{value}” can’t be read as a time.',
+  importRowDuration: '“{value}” can’t be read as hours. Write 1:30 or 1.5.',
+  importRowNoHours: 'It has no hours, and they can’t be worked out from its times.',
+  importRowMismatch: 'Its duration, {value}, doesn’t match its start and end.',
+  importRowEndBeforeStart: 'It ends before it starts.',
+  importRowTooLong: 'It’s longer than 24 hours. Split it into days.',
+  importRowAmount: '“{value}” isn’t an amount of zero or more.',
+  importRowAmbiguousAmount:
+    '“{value}” could be thousands or decimals. Write it with two decimals.',
+  importRowAmountWithoutHours:
+    'It has an amount, {value}, but no hours. Add it as a flat item.',
+  importRowFlag: '“{value}” should be Yes or No.',
+  importRowText: '“{value}” is too long.',
+  importRowExtraCells:
+    'It has more cells than there are columns. A comma may be missing its quotation marks.',
+  importRowNeedsReview: 'It was still waiting for review when it was exported.',
 };

@@ -1,0 +1,116 @@
+import { sumBy } from '../../utils/arithmetic';
+import { groupBy, sortBy } from '../../utils/collections';
+import { toAmount } from '../money/arithmetic';
+
+import type { ProjectMatch } from './createProjectMatcher';
+import type {
+  ImportBilling,
+  ImportSource,
+  ImportedRow,
+  Refusal,
+} from './types';
+import type { Amount } from '../../models/money';
+import type { Shift } from '../../models/records/timeEntry';
+import type { CalendarDate } from '../../models/time';
+
+export type PlannedEntry = {
+  id: string;
+  row: ImportedRow;
+  project: ProjectMatch;
+  shift: Shift;
+};
+
+export type ImportPlan = {
+  source: ImportSource;
+  /** The entries to add, in start order. */
+  entries: PlannedEntry[];
+  duplicateCount: number;
+  emptyCount: number;
+  personCount: number;
+  refusals: Refusal[];
+};
+
+export type ImportTotals = {
+  entryCount: number;
+  workedMinutes: number;
+  amount: Amount;
+};
+
+/** The billable entries of one date that the file does, or does not, mark as invoiced. */
+type BillableDay = ImportTotals & { workDate: CalendarDate; isInvoiced: boolean };
+
+export type ImportSummary = Omit<ImportPlan, 'entries'> & {
+  totals: ImportTotals;
+  /** `null` when nothing is added. */
+  range: { from: CalendarDate; to: CalendarDate } | null;
+  billableDays: BillableDay[];
+  unpricedCount: number;
+  untimedCount: number;
+  projects: (ImportTotals & ProjectMatch & { isNew: boolean })[];
+};
+
+export function isBilledBefore(
+  { workDate, isInvoiced }: Pick<ImportedRow, 'workDate' | 'isInvoiced'>,
+  { billedThrough }: Pick<ImportBilling, 'billedThrough'>,
+): boolean {
+  return isInvoiced || (billedThrough !== null && workDate <= billedThrough);
+}
+
+export function sumTotals(items: ImportTotals[]): ImportTotals {
+  return {
+    entryCount: sumBy(items, item => item.entryCount),
+    workedMinutes: sumBy(items, item => item.workedMinutes),
+    amount: toAmount(sumBy(items, item => item.amount)),
+  };
+}
+
+function sumEntries(entries: PlannedEntry[]): ImportTotals {
+  return {
+    entryCount: entries.length,
+    workedMinutes: sumBy(entries, ({ row }) => row.workedMinutes),
+    amount: toAmount(sumBy(entries, ({ row }) => row.amount ?? 0)),
+  };
+}
+
+/** Sums the entries of each key, and keeps the first as an example of its group. */
+function sumGroups(
+  entries: PlannedEntry[],
+  getKey: (entry: PlannedEntry) => string,
+): { first: PlannedEntry; totals: ImportTotals }[] {
+  return [...groupBy(entries, getKey).values()].flatMap(group =>
+    group.slice(0, 1).map(first => ({ first, totals: sumEntries(group) })),
+  );
+}
+
+export function summarizePlan(
+  { entries, ...counts }: ImportPlan,
+  storedProjectIds: Set<string>,
+): ImportSummary {
+  const dates = [...new Set(entries.map(({ row }) => row.workDate))].sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  const billableEntries = entries.filter(({ row }) => row.isBillable);
+  const projects = sumGroups(entries, ({ project }) => project.id).map(
+    ({ first: { project }, totals }) => ({
+      ...project,
+      ...totals,
+      isNew: !storedProjectIds.has(project.id),
+    }),
+  );
+  return {
+    ...counts,
+    totals: sumEntries(entries),
+    range: from && to ? { from, to } : null,
+    billableDays: sumGroups(
+      billableEntries,
+      ({ row }) => `${row.workDate} ${row.isInvoiced}`,
+    ).map(({ first: { row }, totals }) => ({
+      ...totals,
+      workDate: row.workDate,
+      isInvoiced: row.isInvoiced,
+    })),
+    unpricedCount: billableEntries.filter(({ row }) => row.amount === null)
+      .length,
+    untimedCount: entries.filter(({ row }) => row.startMs === null).length,
+    projects: sortBy(projects, project => -project.workedMinutes),
+  };
+}

@@ -1,0 +1,110 @@
+import { AppError } from '../../data/errors/AppError';
+import { createDuplicateDetector } from '../../data/imports/createDuplicateDetector';
+import { createProjectMatcher } from '../../data/imports/createProjectMatcher';
+import { createRowReader } from '../../data/imports/createRowReader';
+import { createShiftPlacer } from '../../data/imports/createShiftPlacer';
+import { summarizePlan } from '../../data/imports/importPlan';
+import { MAXIMUM_FILE_BYTES, parseTable } from '../../data/imports/parseTable';
+import { listRecords } from '../../storage/records';
+import { getSettings } from '../../storage/settings';
+import { sortBy } from '../../utils/collections';
+import { mapInChunks, scaleProgress } from '../../utils/progress';
+
+import type { ImportPlan, ImportSummary } from '../../data/imports/importPlan';
+import type {
+  ImportAnswers,
+  ImportQuestion,
+} from '../../data/imports/types';
+import type { Files } from '../../models/services/files';
+import type { OnProgress } from '../../utils/progress';
+import type { Context } from '../context';
+
+export type ImportRequest = {
+  uri: string;
+  answers: ImportAnswers;
+  onProgress?: OnProgress;
+};
+
+async function readFileText(files: Files, uri: string): Promise<string> {
+  const sizeBytes = files.getSizeBytes(uri);
+  if (sizeBytes === null) {
+    throw new AppError('fileMissing', `uri ${uri} does not exist`);
+  }
+  if (sizeBytes > MAXIMUM_FILE_BYTES) {
+    throw new AppError(
+      'importTooLarge',
+      `file must have at most ${MAXIMUM_FILE_BYTES} bytes; received ${sizeBytes}`,
+    );
+  }
+  const bytes = await files.readBytes(uri);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new AppError('importNotText', String(error));
+  }
+}
+
+/** Reads the file and decides what to add. Changes nothing. */
+export async function planImport(
+  { database, services }: Context,
+  { uri, answers, onProgress }: ImportRequest,
+): Promise<ImportPlan | ImportQuestion> {
+  const { getUtcOffset } = services.clock;
+  const table = parseTable(await readFileText(services.files, uri));
+  const { currency } = getSettings(database);
+  const readRow = createRowReader(table, answers, { currency, getUtcOffset });
+  if (typeof readRow !== 'function') {
+    return readRow;
+  }
+  const results = await mapInChunks(
+    table.rows,
+    readRow,
+    scaleProgress(onProgress, 0, 0.5),
+  );
+  const readRows = results.filter(result => 'workDate' in result);
+  const rows = sortBy(
+    readRows.filter(({ workedMinutes }) => workedMinutes > 0),
+    ({ startMs, workDate }) => startMs ?? Date.parse(workDate),
+  );
+
+  const matchProject = createProjectMatcher(
+    table.source,
+    listRecords(database, 'clients'),
+    listRecords(database, 'projects'),
+  );
+  const detectDuplicate = createDuplicateDetector(
+    listRecords(database, 'timeEntries'),
+    getUtcOffset,
+  );
+  const placeShift = createShiftPlacer(rows, getUtcOffset);
+  const planned = await mapInChunks(
+    rows,
+    row => {
+      const project = matchProject(row);
+      const shift = placeShift(row);
+      return { row, project, shift, ...detectDuplicate(row, project) };
+    },
+    scaleProgress(onProgress, 0.5, 1),
+  );
+  const entries = planned.filter(({ isDuplicate }) => !isDuplicate);
+  const persons = table.rows.flatMap(({ cells }) => cells.person ?? []);
+  return {
+    source: table.source,
+    entries,
+    duplicateCount: rows.length - entries.length,
+    emptyCount: readRows.length - rows.length,
+    personCount: new Set(persons).size,
+    refusals: results.filter(result => 'cause' in result),
+  };
+}
+
+export async function previewImport(
+  context: Context,
+  request: ImportRequest,
+): Promise<ImportSummary | ImportQuestion> {
+  const plan = await planImport(context, request);
+  const projects = listRecords(context.database, 'projects');
+  return 'kind' in plan
+    ? plan
+    : summarizePlan(plan, new Set(projects.map(({ id }) => id)));
+}

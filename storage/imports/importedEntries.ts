@@ -1,0 +1,71 @@
+import { count, desc, eq, isNotNull, max, min } from 'drizzle-orm';
+
+import { expenses, trips } from '../tables/expenseTables';
+import { billedRecords, invoices } from '../tables/invoiceTables';
+import { flatItems } from '../tables/projectTables';
+import { templates, timeEntries } from '../tables/timeTables';
+
+import type { CalendarDate } from '../../models/time';
+import type { Reader } from '../database/types';
+
+export type PastImport = {
+  importId: string;
+  entryCount: number;
+  from: CalendarDate;
+  to: CalendarDate;
+};
+
+/** The imports that still have entries, newest first. */
+export function listPastImports({ orm }: Reader): PastImport[] {
+  return orm
+    .select({
+      importId: timeEntries.importId,
+      entryCount: count(),
+      from: min(timeEntries.workDate),
+      to: max(timeEntries.workDate),
+    })
+    .from(timeEntries)
+    .where(isNotNull(timeEntries.importId))
+    .groupBy(timeEntries.importId)
+    .orderBy(desc(timeEntries.importId))
+    .all() as PastImport[];
+}
+
+export function listImportedEntries(
+  { orm }: Reader,
+  importId: string,
+): { id: string; projectId: string }[] {
+  return orm
+    .select({ id: timeEntries.id, projectId: timeEntries.projectId })
+    .from(timeEntries)
+    .where(eq(timeEntries.importId, importId))
+    .all();
+}
+
+/** Returns the number of an invoice that bills an entry of the import. */
+export function findImportInvoiceNumber(
+  { orm }: Reader,
+  importId: string,
+): number | null {
+  const row = orm
+    .select({ number: invoices.number })
+    .from(billedRecords)
+    .innerJoin(timeEntries, eq(timeEntries.id, billedRecords.recordId))
+    .innerJoin(invoices, eq(invoices.id, billedRecords.invoiceId))
+    .where(eq(timeEntries.importId, importId))
+    .limit(1)
+    .get();
+  return row?.number ?? null;
+}
+
+export function isProjectInUse({ orm }: Reader, projectId: string): boolean {
+  return [timeEntries, templates, flatItems, expenses, trips].some(
+    table =>
+      orm
+        .select({ id: table.id })
+        .from(table)
+        .where(eq(table.projectId, projectId))
+        .limit(1)
+        .get() !== undefined,
+  );
+}
