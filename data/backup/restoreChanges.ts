@@ -9,7 +9,7 @@ export type RestoreMode = 'merge' | 'replace';
 
 type ChangeKind = 'added' | 'changed' | 'removed';
 export type RecordChange = { collection: string; kind: ChangeKind };
-export type ChangeCounts = { label: string } & Record<ChangeKind, number>;
+export type ChangeCounts = { collection: string; label: string } & Record<ChangeKind, number>;
 
 /** The collections that a preview lists, in order. The others are bookkeeping. */
 const COLLECTION_LABELS: Partial<Record<Collection, string>> = {
@@ -67,6 +67,7 @@ export function countChanges(changes: (RecordChange | null)[]): ChangeCounts[] {
         byCollection.get(collection)?.filter(change => change?.kind === kind)
           .length ?? 0;
       return {
+        collection,
         label,
         added: countKind('added'),
         changed: countKind('changed'),

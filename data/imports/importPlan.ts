@@ -44,6 +44,7 @@ export type ImportSummary = Omit<ImportPlan, 'entries'> & {
   /** `null` when nothing is added. */
   range: { from: CalendarDate; to: CalendarDate } | null;
   billableDays: BillableDay[];
+  nonBillable: ImportTotals;
   unpricedCount: number;
   untimedCount: number;
   projects: (ImportTotals & ProjectMatch & { isNew: boolean })[];
@@ -56,11 +57,22 @@ export function isBilledBefore(
   return isInvoiced || (billedThrough !== null && workDate <= billedThrough);
 }
 
-export function sumTotals(items: ImportTotals[]): ImportTotals {
+function sumTotals(items: ImportTotals[]): ImportTotals {
   return {
     entryCount: sumBy(items, item => item.entryCount),
     workedMinutes: sumBy(items, item => item.workedMinutes),
     amount: toAmount(sumBy(items, item => item.amount)),
+  };
+}
+
+export function splitByBilling(
+  { billableDays }: ImportSummary,
+  billing: Pick<ImportBilling, 'billedThrough'>,
+): Record<'billed' | 'unbilled', ImportTotals> {
+  const groups = groupBy(billableDays, day => isBilledBefore(day, billing));
+  return {
+    billed: sumTotals(groups.get(true) ?? []),
+    unbilled: sumTotals(groups.get(false) ?? []),
   };
 }
 
@@ -108,6 +120,7 @@ export function summarizePlan(
       workDate: row.workDate,
       isInvoiced: row.isInvoiced,
     })),
+    nonBillable: sumEntries(entries.filter(({ row }) => !row.isBillable)),
     unpricedCount: billableEntries.filter(({ row }) => row.amount === null)
       .length,
     untimedCount: entries.filter(({ row }) => row.startMs === null).length,

@@ -1,8 +1,14 @@
+import type { DateRange } from '../time';
+
 export type TransferRoutes = {
   Backup: undefined;
-  /** `safetyBackupName` opens a copy in the backups directory instead of the file picker. */
-  Restore: { safetyBackupName?: string } | undefined;
+  Restore: undefined;
   Export: undefined;
+  XeroExport: {
+    range: DateRange;
+    clientId: string | null;
+    projectId: string | null;
+  };
   Import: undefined;
   Unlock: undefined;
 };

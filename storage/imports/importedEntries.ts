@@ -1,19 +1,13 @@
-import { count, desc, eq, isNotNull, max, min } from 'drizzle-orm';
+import { count, desc, eq, isNotNull } from 'drizzle-orm';
 
 import { expenses, trips } from '../tables/expenseTables';
 import { billedRecords, invoices } from '../tables/invoiceTables';
 import { flatItems } from '../tables/projectTables';
 import { templates, timeEntries } from '../tables/timeTables';
 
-import type { CalendarDate } from '../../models/time';
 import type { Reader } from '../database/types';
 
-export type PastImport = {
-  importId: string;
-  entryCount: number;
-  from: CalendarDate;
-  to: CalendarDate;
-};
+export type PastImport = { importId: string; entryCount: number };
 
 /** The imports that still have entries, newest first. */
 export function listPastImports({ orm }: Reader): PastImport[] {
@@ -21,8 +15,6 @@ export function listPastImports({ orm }: Reader): PastImport[] {
     .select({
       importId: timeEntries.importId,
       entryCount: count(),
-      from: min(timeEntries.workDate),
-      to: max(timeEntries.workDate),
     })
     .from(timeEntries)
     .where(isNotNull(timeEntries.importId))

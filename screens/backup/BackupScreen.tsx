@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import HeroCard from '../../components/HeroCard';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import {
+  useCreateBackupMutation,
+  useListSafetyBackupsQuery,
+} from '../../store/transferApi';
+import FailureStep from '../transfer/FailureStep';
+import ProgressStep from '../transfer/ProgressStep';
+import { useSteps } from '../transfer/useSteps';
+import { useTransferTexts } from '../transfer/useTransferTexts';
+import BackupDoneStep from './BackupDoneStep';
+import { useLastBackup } from './useLastBackup';
+
+import type { CreatedBackup } from '../../store/transferApi';
+
+export default function BackupScreen() {
+  const navigation = useNavigation();
+  const { formatInstant, formatCount } = useTransferTexts();
+  const lastBackup = useLastBackup();
+  const safetyCount = useListSafetyBackupsQuery().data?.length ?? 0;
+  const [createBackup] = useCreateBackupMutation();
+  const { step, reset, runTask } = useSteps<{
+    name: 'done';
+    backup: CreatedBackup;
+  }>();
+
+  const handleCreate = () => {
+    reset();
+    runTask(
+      {
+        title: 'Making your backup',
+        message: 'Keep the app open. Next you’ll choose where to save it.',
+        errorTitle: 'Couldn’t make the backup',
+      },
+      async onProgress => ({
+        name: 'done',
+        backup: await createBackup({ onProgress }).unwrap(),
+      }),
+    );
+  };
+
+  if (step?.name === 'working') {
+    return <ProgressStep {...step} />;
+  }
+  if (step?.name === 'failed') {
+    const action = { label: 'Try again', onPress: handleCreate };
+    return <FailureStep {...step} action={action} />;
+  }
+  if (step?.name === 'done') {
+    return <BackupDoneStep backup={step.backup} onDone={reset} />;
+  }
+  return (
+    <Screen variant="pushed" title="Backup and restore">
+      <HeroCard>
+        <Stack gap="xs">
+          <Text variant="secondary">Last backup on this device</Text>
+          <Text variant="amount">
+            {lastBackup === null ? 'None yet' : (lastBackup?.ageText ?? ' ')}
+          </Text>
+          <Text variant="secondary">
+            {lastBackup
+              ? formatInstant(lastBackup.timeMs)
+              : 'One file keeps your records safe if this device is lost.'}
+          </Text>
+        </Stack>
+        <Button label="Back up now" icon="share" onPress={handleCreate} />
+      </HeroCard>
+      <Card>
+        <Row
+          glyph={{ icon: 'rotate-ccw', color: 'purple', shape: 'square' }}
+          title="Restore from a backup"
+          subtitle={
+            safetyCount > 0
+              ? `Or from ${formatCount(safetyCount, 'safety copy', 'safety copies')} on this device`
+              : 'See what would change first'
+          }
+          hasChevron
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </Card>
+      <Section
+        title="What’s in the file"
+        footnote="A backup isn’t encrypted, so keep it somewhere private. It never holds your sync key, or a shift or trip that’s still running."
+      >
+        <Card>
+          <Row
+            glyph={{ icon: 'clock', color: 'blue' }}
+            title="Every record"
+            subtitle="Projects, hours, invoices, expenses and tax"
+          />
+          <Row
+            glyph={{ icon: 'image', color: 'green' }}
+            title="Receipts and PDFs"
+            subtitle="Each photo and each invoice you sent"
+          />
+          <Row
+            glyph={{ icon: 'sliders', color: 'orange' }}
+            title="Settings and logo"
+            subtitle="Your business profile and pay rules"
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { useToday } from '../../context/useToday';
+import { countExportedRecords } from '../../data/exports/exportFormats';
+import { ALL_DATES, getExportRange } from '../../data/exports/exportPeriods';
+import { useCountExportRecordsQuery } from '../../store/transferApi';
+import QueryView from '../shared/QueryView';
+import FormatRow from './FormatRow';
+import { FORMAT_SECTIONS } from './formatSections';
+import ScopeCard from './ScopeCard';
+
+import type { ScopeChoice } from './ScopeCard';
+import type { ExportCounts } from '../../data/exports/types';
+
+const EVERYTHING: ScopeChoice = {
+  period: 'all',
+  range: ALL_DATES,
+  clientId: null,
+  projectId: null,
+};
+
+export default function ExportScreen() {
+  const today = useToday();
+  const [choice, setChoice] = useState<ScopeChoice>({
+    ...EVERYTHING,
+    period: 'thisYear',
+    range: getExportRange('thisYear', today),
+  });
+  const { period, ...scope } = choice;
+  const query = useCountExportRecordsQuery(scope);
+  const isEverything = period === 'all' && !scope.clientId && !scope.projectId;
+
+  const emptyState = isEverything ? (
+    <EmptyState
+      icon="share"
+      title="Nothing to export yet"
+      message="Once you’ve logged hours, expenses or invoices, you can export them here."
+    />
+  ) : (
+    <EmptyState
+      icon="calendar"
+      tone="neutral"
+      title="Nothing in this selection"
+      message="Choose another period, client or project."
+      action={{ label: 'Show everything', onPress: () => setChoice(EVERYTHING) }}
+    />
+  );
+
+  const renderFormats = (counts: ExportCounts) =>
+    FORMAT_SECTIONS.map(({ title, footnote, color, options }) => (
+      <Section key={title} title={title} footnote={footnote}>
+        <Card>
+          {options.map(option => (
+            <FormatRow
+              key={option.format}
+              option={option}
+              color={color}
+              scope={scope}
+              recordCount={countExportedRecords(option.format, counts)}
+            />
+          ))}
+        </Card>
+      </Section>
+    ));
+
+  return (
+    <Screen variant="pushed" title="Export">
+      <ScopeCard value={choice} onChange={setChoice} />
+      <QueryView query={query}>
+        {counts =>
+          Object.values(counts).some(Boolean)
+            ? renderFormats(counts)
+            : emptyState
+        }
+      </QueryView>
+    </Screen>
+  );
+}

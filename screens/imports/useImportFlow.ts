@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { splitByBilling } from '../../data/imports/importPlan';
+import {
+  usePreviewImportMutation,
+  useRunImportMutation,
+} from '../../store/transferApi';
+import { useSteps } from '../transfer/useSteps';
+
+import type { ImportSummary } from '../../data/imports/importPlan';
+import type {
+  ImportAnswers,
+  ImportBilling,
+  ImportQuestion,
+} from '../../data/imports/types';
+import type { CalendarDate, DateRange } from '../../models/time';
+import type { ImportResult } from '../../store/transferApi';
+
+type Request = { uri: string; answers: ImportAnswers };
+type Preview = { request: Request; summary: ImportSummary };
+
+type Step =
+  | { name: 'question'; request: Request; question: ImportQuestion }
+  | { name: 'billed'; preview: Preview; range: DateRange }
+  | { name: 'paid' | 'summary'; preview: Preview }
+  | { name: 'done'; result: ImportResult };
+
+export function useImportFlow() {
+  const { runTask, push, ...steps } = useSteps<Step>();
+  const [billing, setBilling] = useState<ImportBilling>({
+    billedThrough: null,
+    isPaid: false,
+  });
+  const [previewImport] = usePreviewImportMutation();
+  const [runImport] = useRunImportMutation();
+
+  const readFile = (request: Request) =>
+    runTask(
+      {
+        title: 'Reading the file',
+        message: 'Nothing is added until you confirm.',
+        errorTitle: 'Can’t import this file',
+      },
+      async onProgress => {
+        const result = await previewImport({ ...request, onProgress }).unwrap();
+        if ('kind' in result) {
+          return { name: 'question', request, question: result };
+        }
+        const { range, billableDays } = result;
+        const preview = { request, summary: result };
+        setBilling({ billedThrough: range?.to ?? null, isPaid: false });
+        return range && billableDays.length > 0
+          ? { name: 'billed', preview, range }
+          : { name: 'summary', preview };
+      },
+    );
+
+  const answerBilled = (preview: Preview, billedThrough: CalendarDate | null) => {
+    const { billed } = splitByBilling(preview.summary, { billedThrough });
+    setBilling({ billedThrough, isPaid: false });
+    push({ name: billed.amount > 0 ? 'paid' : 'summary', preview });
+  };
+
+  const answerPaid = (preview: Preview, isPaid: boolean) => {
+    setBilling({ ...billing, isPaid });
+    push({ name: 'summary', preview });
+  };
+
+  const commitImport = ({ request }: Preview) =>
+    runTask(
+      {
+        title: 'Importing',
+        message: 'Keep the app open until this finishes.',
+        finalMessage: 'Saving your entries…',
+        errorTitle: 'Couldn’t import',
+      },
+      async onProgress => ({
+        name: 'done',
+        result: await runImport({ ...request, billing, onProgress }).unwrap(),
+      }),
+    );
+
+  return { ...steps, billing, readFile, answerBilled, answerPaid, commitImport };
+}
