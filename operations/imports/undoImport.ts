@@ -3,11 +3,10 @@ import { isImportedId } from '../../data/imports/importIds';
 import { hasClientRecords } from '../../storage/clients';
 import {
   findImportInvoiceNumber,
-  isProjectInUse,
   listImportedEntries,
 } from '../../storage/imports/importedEntries';
+import { getProjectUsage } from '../../storage/pay/getProjectUsage';
 import { findRecord } from '../../storage/records';
-import { findActiveTimer } from '../../storage/timer/activeTimer';
 import { yieldToEventLoop } from '../../utils/progress';
 
 import type { Transaction } from '../../storage/database/types';
@@ -19,8 +18,7 @@ function removeUnusedProject(transaction: Transaction, id: string): void {
   if (
     !project ||
     !isImportedId(id) ||
-    isProjectInUse(transaction, id) ||
-    findActiveTimer(transaction)?.projectId === id
+    getProjectUsage(transaction, id).hasRecords
   ) {
     return;
   }

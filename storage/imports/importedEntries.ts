@@ -1,9 +1,7 @@
 import { count, desc, eq, isNotNull } from 'drizzle-orm';
 
-import { expenses, trips } from '../tables/expenseTables';
 import { billedRecords, invoices } from '../tables/invoiceTables';
-import { flatItems } from '../tables/projectTables';
-import { templates, timeEntries } from '../tables/timeTables';
+import { timeEntries } from '../tables/timeTables';
 
 import type { Reader } from '../database/types';
 
@@ -48,16 +46,4 @@ export function findImportInvoiceNumber(
     .limit(1)
     .get();
   return row?.number ?? null;
-}
-
-export function isProjectInUse({ orm }: Reader, projectId: string): boolean {
-  return [timeEntries, templates, flatItems, expenses, trips].some(
-    table =>
-      orm
-        .select({ id: table.id })
-        .from(table)
-        .where(eq(table.projectId, projectId))
-        .limit(1)
-        .get() !== undefined,
-  );
 }
