@@ -5,7 +5,7 @@ import { unescapeFormula } from '../exports/csv';
 import { matchColumns } from './columns';
 
 import type { Columns } from './columns';
-import type { ImportTable, TableRow } from './types';
+import type { ImportField, ImportTable, TableRow } from './types';
 
 export const MAXIMUM_FILE_BYTES = 25_000_000;
 const MAXIMUM_ROW_COUNT = 100_000;
@@ -15,14 +15,28 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 30;
 const MAXIMUM_HEADER_LENGTH = 2000;
 const TOTAL_LABEL = /^(grand |sub)?totals?\b|^sum\b/i;
+const TEXT_FIELDS: ImportField[] = ['client', 'project', 'task', 'notes'];
+const EXPANDED_DIGIT_COUNT = 6;
 
 type Header = Columns & { lineIndex: number; delimiter: string };
+
+/** Turns full-width characters and no-break spaces into their ASCII forms. */
+function normalizeSymbols(text: string): string {
+  return /^[\t -~]*$/.test(text) ? text : text.normalize('NFKC');
+}
+
+/** Also expands a spreadsheet's scientific notation, such as `1.25E+02`. */
+function normalizeValue(text: string): string {
+  return /^\d(\.\d+)?E[+-]\d\d?$/i.test(text)
+    ? Number(text).toFixed(EXPANDED_DIGIT_COUNT)
+    : normalizeSymbols(text);
+}
 
 function findHeader(lines: string[]): Header {
   for (const [lineIndex, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = Papa.parse<string[]>(
-        line.slice(0, MAXIMUM_HEADER_LENGTH),
+        normalizeSymbols(line.slice(0, MAXIMUM_HEADER_LENGTH)),
         { delimiter },
       ).data;
       const columns = matchColumns(cells);
@@ -43,8 +57,9 @@ function readCells(values: string[], header: Header): TableRow['cells'] {
     const text = values[index]?.trim() ?? '';
     // Toggl writes a hyphen for an empty value.
     if (text !== '' && text !== '-') {
+      const value = TEXT_FIELDS.includes(field) ? text : normalizeValue(text);
       cells[field] =
-        header.source === 'straightTime' ? unescapeFormula(text) : text;
+        header.source === 'straightTime' ? unescapeFormula(value) : value;
     }
   }
   return cells;
