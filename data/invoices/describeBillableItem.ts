@@ -11,9 +11,7 @@ function joinParts(parts: (string | false)[]): string {
 export function describeBillableItem(
   formatter: Formatter,
   item: BillableItem,
-  isProjectShown: boolean,
 ): { label: string; description: string } {
-  const projectName = isProjectShown && item.projectName;
   if (item.kind === 'entry') {
     const { start, end } = formatShiftTimes(formatter, item.shift);
     return {
@@ -24,7 +22,6 @@ export function describeBillableItem(
       description: joinParts([
         item.hasOverlap && 'Overlaps',
         `${start} – ${end}`,
-        projectName,
       ]),
     };
   }
@@ -35,7 +32,6 @@ export function describeBillableItem(
     description: joinParts([
       formatLineDetail(formatter, line),
       line.receiptMediaId !== null && 'with receipt',
-      projectName,
     ]),
   };
 }

@@ -5,7 +5,6 @@ import {
 } from '../../data/invoices/createLines';
 import { sumAmounts } from '../../data/money/arithmetic';
 import { loadBillables } from '../../storage/invoices/billables';
-import { findOverlappingEntryIds } from '../../storage/invoices/findOverlappingEntryIds';
 import { sumBy } from '../../utils/arithmetic';
 import type { BillableItem, InvoiceScope } from '../../models/invoiceDraft';
 import type { InvoiceLine } from '../../models/records/invoiceContent';
@@ -19,10 +18,6 @@ export function listBillableItems(
   const { projects, entries, flatItems, expenses, trips } = loadBillables(
     database,
     scope,
-  );
-  const overlappingIds = findOverlappingEntryIds(
-    database,
-    entries.map(entry => entry.id),
   );
   const getProjectName = (projectId: string | null): string =>
     projects.find(project => project.id === projectId)?.name ?? '';
@@ -40,14 +35,14 @@ export function listBillableItems(
   });
 
   return [
-    ...entries.map(({ id, projectId, shift, payLines }) => ({
+    ...entries.map(({ id, projectId, shift, payLines, hasOverlap }) => ({
       kind: 'entry' as const,
       id,
       date: shift.workDate,
       shift,
       amount: sumAmounts(payLines),
       workedMinutes: sumBy(payLines, line => line.workedMinutes),
-      hasOverlap: overlappingIds.has(id),
+      hasOverlap,
       projectName: getProjectName(projectId),
     })),
     ...flatItems.map(item =>

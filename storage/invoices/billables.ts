@@ -9,6 +9,7 @@ import { billedRecords } from '../tables/invoiceTables';
 import { payLines } from '../tables/payTables';
 import { flatItems, projects } from '../tables/projectTables';
 import { timeEntries } from '../tables/timeTables';
+import { hasOverlap } from '../time/entryRows';
 import type { InvoiceScope } from '../../models/invoiceDraft';
 import type { PayLine } from '../../models/payLine';
 import type { Expense } from '../../models/records/expense';
@@ -20,7 +21,7 @@ import type { Trip } from '../../models/records/trip';
 import type { Reader } from '../database/types';
 import type { SQL } from 'drizzle-orm';
 
-export type BillableEntry = TimeEntry & { payLines: PayLine[] };
+type BillableEntry = TimeEntry & { payLines: PayLine[]; hasOverlap: boolean };
 
 /** Each list of records is in date order. */
 export type Billables = {
@@ -124,7 +125,7 @@ function listEntries(source: Source): BillableEntry[] {
     isNull(timeEntries.importId),
   );
   return source.reader.orm
-    .select({ record: timeEntries.record })
+    .select({ record: timeEntries.record, isOverlapping: hasOverlap(source.reader) })
     .from(timeEntries)
     .where(
       and(
@@ -138,8 +139,9 @@ function listEntries(source: Source): BillableEntry[] {
     .orderBy(timeEntries.workDate, timeEntries.startMs, timeEntries.id)
     .all()
     .filter(({ record }) => record.isBillable)
-    .map(({ record }) => ({
+    .map(({ record, isOverlapping }) => ({
       ...record,
+      hasOverlap: isOverlapping,
       payLines: linesByEntry.get(record.id) ?? priceExemptEntry(record, false),
     }));
 }

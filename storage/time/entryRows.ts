@@ -28,7 +28,7 @@ import type { Page } from '../../models/page';
 import type { Reader } from '../database/types';
 
 /** No entry is longer than 24 hours, which bounds the scan of the start index. */
-function hasOverlap({ orm }: Reader): SQL<boolean> {
+export function hasOverlap({ orm }: Reader): SQL<boolean> {
   const other = alias(timeEntries, 'other');
   return exists(
     orm

@@ -1,6 +1,6 @@
-import { groupBy } from '../../../utils/collections';
 import { renderTable } from '../../print/renderTable';
 import { formatLineDetail, formatQuantity } from '../formatLine';
+import { groupLinesByProject } from '../groupLinesByProject';
 import type { InvoicePrintContext, PageReferences } from './types';
 import type { InvoiceLine } from '../../../models/records/invoiceContent';
 import type { PrintBlock } from '../../print/paginateBlocks';
@@ -44,14 +44,8 @@ export function renderLineTable(
   context: InvoicePrintContext,
   references: PageReferences,
 ): PrintBlock[] {
-  const { lines, projects } = context.snapshot.content;
   const isCompact = context.snapshot.layout === 'compact';
-  const createRow = (line: InvoiceLine): TableRow =>
-    createLineRow(context, references, line);
-  const createHeading = (projectId: string | null): TableRow => ({
-    kind: 'heading',
-    cells: [projects.find(({ id }) => id === projectId)?.name ?? 'Other'],
-  });
+  const groups = groupLinesByProject(context.snapshot.content);
 
   return renderTable({
     width: context.width,
@@ -61,14 +55,9 @@ export function renderLineTable(
       ...(isCompact ? [DETAIL_COLUMN] : []),
       ...FIGURE_COLUMNS,
     ],
-    rows:
-      projects.length > 1
-        ? [...groupBy(lines, line => line.projectId)].flatMap(
-            ([projectId, projectLines]) => [
-              createHeading(projectId),
-              ...projectLines.map(createRow),
-            ],
-          )
-        : lines.map(createRow),
+    rows: groups.flatMap(({ title, lines }) => [
+      ...(title === null ? [] : [{ kind: 'heading' as const, cells: [title] }]),
+      ...lines.map(line => createLineRow(context, references, line)),
+    ]),
   });
 }

@@ -13,7 +13,7 @@ const GAP = 24;
 
 const LAYOUTS = {
   classic: {
-    datesWidth: 150,
+    datesWidth: 170,
     padding: 16,
     label: 'label',
     name: 'name',

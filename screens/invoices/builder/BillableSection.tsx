@@ -14,14 +14,12 @@ const ROW_COUNT_STEP = 50;
 type Props = {
   title: string;
   items: SelectableItem[];
-  isProjectShown: boolean;
   onToggle: (ids: string[]) => void;
 };
 
 export default function BillableSection({
   title,
   items,
-  isProjectShown,
   onToggle,
 }: Props) {
   const formatter = useFormatter();
@@ -49,7 +47,7 @@ export default function BillableSection({
           <OptionRow
             key={item.id}
             variant="checkbox"
-            {...describeBillableItem(formatter, item, isProjectShown)}
+            {...describeBillableItem(formatter, item)}
             value={formatter.formatAmount(item.amount)}
             isSelected={item.isSelected}
             onPress={() => onToggle([item.id])}

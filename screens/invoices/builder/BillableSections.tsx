@@ -1,9 +1,17 @@
+import { StyleSheet } from 'react-native';
 import Banner from '../../../components/Banner';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
 import { formatCount } from '../../../data/format/text';
+import { spacing } from '../../../styles/metrics';
 import { groupBy } from '../../../utils/collections';
 import ReviewBanner from '../../time/ReviewBanner';
 import BillableSection from './BillableSection';
 import type { SelectableItem } from '../../../data/invoices/forms/selection';
+
+const styles = StyleSheet.create({
+  project: { paddingTop: spacing.md, paddingHorizontal: spacing.xs },
+});
 
 const SECTION_TITLES: Record<SelectableItem['kind'], string> = {
   entry: 'Time',
@@ -31,8 +39,7 @@ export default function BillableSections({
   const overlapCount = items.filter(
     item => item.kind === 'entry' && item.isSelected && item.hasOverlap,
   ).length;
-  const hasSeveralProjects =
-    new Set(items.map(item => item.projectName)).size > 1;
+  const itemsByProject = groupBy(items, item => item.projectName);
 
   return (
     <>
@@ -58,14 +65,22 @@ export default function BillableSections({
           message="Choose another project, or add a line of your own below."
         />
       )}
-      {[...groupBy(items, item => item.kind)].map(([kind, kindItems]) => (
-        <BillableSection
-          key={kind}
-          title={SECTION_TITLES[kind]}
-          items={kindItems}
-          isProjectShown={hasSeveralProjects}
-          onToggle={onToggle}
-        />
+      {[...itemsByProject].map(([projectName, projectItems]) => (
+        <Stack key={projectName} gap="xs">
+          {itemsByProject.size > 1 && (
+            <Text role="heading" variant="cardTitle" style={styles.project}>
+              {projectName}
+            </Text>
+          )}
+          {[...groupBy(projectItems, it => it.kind)].map(([kind, kindItems]) => (
+            <BillableSection
+              key={kind}
+              title={SECTION_TITLES[kind]}
+              items={kindItems}
+              onToggle={onToggle}
+            />
+          ))}
+        </Stack>
       ))}
     </>
   );

@@ -5,7 +5,7 @@ import { isAwaitingPayment } from '../../../data/invoices/invoiceStatus';
 import BalanceCard from './BalanceCard';
 import DetailSection from './DetailSection';
 import DocumentTiles from './DocumentTiles';
-import LineSection from './LineSection';
+import LineSections from './LineSections';
 import PaymentSection from './PaymentSection';
 import PaymentSheet from './PaymentSheet';
 import ReminderSection from './ReminderSection';
@@ -42,7 +42,7 @@ export default function InvoiceOverview({ detail }: Props) {
           onOpen={payment => setSheet({ payment })}
         />
       )}
-      <LineSection content={snapshot.content} />
+      <LineSections content={snapshot.content} />
       <DetailSection detail={detail} />
       {(state.status === 'draft' || isAwaitingPayment(state.status)) && (
         <ReminderSection invoice={invoice} />

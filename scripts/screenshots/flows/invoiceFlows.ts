@@ -74,7 +74,9 @@ export const flows: Flow[] = [
           [],
         );
         services.mail.setBehavior('cancel');
-        services.links.open(`straighttime://invoices/${rows[0]?.[0]}/reminder`);
+        // In a browser, the navigator follows the address instead of links.
+ window.history.pushState(null, '', `/invoices/${rows[0]?.[0]}/reminder`);
+ window.dispatchEvent(new PopStateEvent('popstate'));
       });
       await capture('reminder');
     },

@@ -1,0 +1,110 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { listRecords } from '../../storage/records';
+import {
+  buildClient,
+  buildProject,
+  buildTimeEntry,
+} from '../../test/factories';
+import {
+  buildDraftInvoice,
+  buildPayment,
+  buildSentInvoice,
+} from '../../test/invoiceFactories';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
+import type { TestRecords } from '../../test/createTestContext';
+import type { TestRuntime } from '../../test/renderApp';
+
+async function openInvoices(records: TestRecords): Promise<TestRuntime> {
+  const runtime = await renderApp({
+    records: {
+      clients: [buildClient()],
+      projects: [buildProject()],
+      ...records,
+    },
+  });
+  await openTab('Invoices');
+  return runtime;
+}
+
+test('bills the selected work with a discount and sales tax, and sends it', async () => {
+  const { database } = await openInvoices({
+    timeEntries: ['04', '05', '06', '07', '08', '09'].map(day =>
+      buildTimeEntry({ date: `2027-01-${day}` }),
+    ),
+  });
+  await pressButton('New invoice');
+  await pressButton('Harbor Light Films');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Jan 9/ }));
+  await pressButton('Discount and sales tax');
+  await fillField('Discount', '10');
+  await fillField('Sales tax', '8.25');
+  await screen.findAllByText('$1,948.50');
+
+  await pressButton('Preview');
+  await pressButton('Send');
+  if (Platform.OS === 'android') {
+    await pressButton('Yes, it’s sent');
+  }
+
+  await screen.findByRole('button', { name: 'Record payment' });
+  expect(listRecords(database, 'invoices')).toMatchObject([
+    { sent: { content: { total: 1948_50 } } },
+  ]);
+});
+
+test('warns about overlapping entries', async () => {
+  await openInvoices({
+    timeEntries: [
+      buildTimeEntry({ start: '09:00', end: '12:00' }),
+      buildTimeEntry({ start: '11:00', end: '13:00' }),
+    ],
+  });
+
+  await pressButton('New invoice');
+  await pressButton('Harbor Light Films');
+
+  expect(await screen.findByText('2 entries overlap another')).toBeOnTheScreen();
+});
+
+test('offers the share sheet when there is no mail account', async () => {
+  const { services } = await openInvoices({ invoices: [buildDraftInvoice()] });
+  services.mail.setBehavior('noAccount');
+  await pressButton('Invoice 1, Harbor Light Films');
+  await pressButton('Preview and send');
+
+  await pressButton('Send');
+  await pressButton('Share PDF');
+
+  await screen.findByText('Did you send the invoice?');
+  expect(services.receivedFiles).toMatchObject([{ name: 'Invoice-1.pdf' }]);
+});
+
+test('says beside the reminders that notifications are off', async () => {
+  await openInvoices({ invoices: [buildSentInvoice()] });
+
+  await pressButton('Invoice 1, Harbor Light Films');
+
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('a tapped reminder opens one mail with the balance', async () => {
+  const { services } = await openInvoices({
+    invoices: [buildSentInvoice()],
+    payments: [buildPayment()],
+  });
+
+  await act(() =>
+    services.links.open('straighttime://invoices/invoice/reminder'),
+  );
+
+  await screen.findByText(/^Reminder sent|^Did you send the reminder/);
+  expect(services.mail.listComposed()).toMatchObject([
+    { body: expect.stringContaining('The balance is $600.00') },
+  ]);
+});
