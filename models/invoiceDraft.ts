@@ -38,6 +38,7 @@ export type InvoiceDraft = InvoiceSelection &
 /** A record as the builder lists it. */
 export type BillableItem = {
   id: string;
+  projectId: string;
   projectName: string;
   date: CalendarDate;
   amount: Amount;

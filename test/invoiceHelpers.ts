@@ -53,7 +53,10 @@ export function editDraft(
   saveInvoiceDraft(context, { ...draft, ...fields });
 }
 
-export function getContent(context: Context, invoiceId: string): InvoiceContent {
+export function getContent(
+  context: Context,
+  invoiceId: string,
+): InvoiceContent {
   return getInvoiceDetail(context, invoiceId).snapshot.content;
 }
 

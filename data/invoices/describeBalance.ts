@@ -6,15 +6,14 @@ export function describeBalance(
   { formatAmount, formatDate }: Formatter,
   { snapshot, state, payments }: InvoiceDetail,
 ): string {
-  const { dueDate, issueDate, total } = snapshot.content;
+  const { dueDate, issueDate } = snapshot.content;
   const dueText = `${state.overdueDayCount > 0 ? 'Was due' : 'Due'} ${formatDate(dueDate, 'full')}`;
   switch (state.status) {
     case 'draft':
       return 'Not sent yet';
     case 'sent':
-      return dueText;
     case 'partial':
-      return `${dueText} · ${formatAmount(state.paid)} of ${formatAmount(total)} paid`;
+      return dueText;
     case 'paid':
       return state.overpayment > 0
         ? `Overpaid by ${formatAmount(state.overpayment)}`

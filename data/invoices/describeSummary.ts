@@ -9,6 +9,8 @@ import type { Amount } from '../../models/money';
 import type { CalendarDate } from '../../models/time';
 import type { Formatter } from '../format/createFormatter';
 
+const MAXIMUM_PROGRESS_LENGTH = 20;
+
 const STATUS_TONES = {
   draft: 'neutral',
   sent: 'info',
@@ -17,7 +19,7 @@ const STATUS_TONES = {
   void: 'neutral',
 } as const;
 
-export type StatusTag = {
+type StatusTag = {
   label: string;
   tone: (typeof STATUS_TONES)[keyof typeof STATUS_TONES] | 'danger' | 'accent';
 };
@@ -37,20 +39,32 @@ export function getHeadlineAmount(state: InvoiceState, total: Amount): Amount {
   return isAwaitingPayment(state.status) ? state.balance : total;
 }
 
-/** `due Feb 10`, `$400 of $1,000 paid`, `paid Jan 8` */
-export function describeProgress(
-  { formatDate, formatShortRate }: Formatter,
-  invoice: InvoiceSummary,
+/** Leaves the total out where it would make the row wrap. */
+function describePartialPayment(
+  { formatShortRate }: Formatter,
+  { paid, total }: InvoiceSummary,
 ): string {
   const formatShortAmount = (amount: Amount): string =>
     formatShortRate(convertAmountToRate(amount));
+  const text = `${formatShortAmount(paid)} of ${formatShortAmount(total)} paid`;
+  return text.length <= MAXIMUM_PROGRESS_LENGTH
+    ? text
+    : `${formatShortAmount(paid)} paid`;
+}
+
+/** `due Feb 10`, `$400 of $1,000 paid`, `paid Jan 8` */
+export function describeProgress(
+  formatter: Formatter,
+  invoice: InvoiceSummary,
+): string {
+  const { formatDate } = formatter;
   switch (invoice.status) {
     case 'draft':
       return 'not sent yet';
     case 'sent':
       return `due ${formatDate(invoice.dueDate, 'monthDay')}`;
     case 'partial':
-      return `${formatShortAmount(invoice.paid)} of ${formatShortAmount(invoice.total)} paid`;
+      return describePartialPayment(formatter, invoice);
     case 'paid':
       return `paid ${formatDate(invoice.lastPaymentDate ?? invoice.issueDate, 'monthDay')}`;
     case 'void':

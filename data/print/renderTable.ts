@@ -26,7 +26,7 @@ const DENSITIES: Record<'regular' | 'compact', DensityStyle> = {
   },
   compact: {
     padding: 5,
-    columnGap: 12,
+    columnGap: 16,
     styles: {
       header: 'smallLabel',
       text: 'small',

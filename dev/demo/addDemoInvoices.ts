@@ -1,4 +1,4 @@
-import { scaleAmount } from '../../data/money/arithmetic';
+import { scaleAmount, toRate } from '../../data/money/arithmetic';
 import { getInvoiceDetail } from '../../operations/invoices/getInvoiceDetail';
 import { listBillableItems } from '../../operations/invoices/listBillableItems';
 import { freezeInvoice } from '../../operations/invoices/markInvoiceSent';
@@ -19,16 +19,22 @@ const UNBILLED_DAY_COUNT = 14;
 const PERIOD_DAY_COUNT = 28;
 const SENDING_MINUTE_OF_DAY = 600;
 
-type Outcome = 'draft' | 'sent' | 'partial' | 'paid' | 'reissued';
+type Outcome = 'sent' | 'partial' | 'paid' | 'reissued';
 
-/** The latest invoices, newest first. All earlier ones are paid. */
+/** The latest sent invoices, newest first. All earlier ones are paid. */
 const RECENT_OUTCOMES: Outcome[] = [
-  'draft',
   'sent',
   'partial',
   'partial',
+  'paid',
   'reissued',
 ];
+
+const DRAFT_LINE = {
+  description: 'Site survey and rigging plan',
+  quantityHundredths: 100,
+  rate: toRate(350_0000),
+};
 
 /** One draft for each project and period, oldest first. */
 function listDrafts(context: Context, today: CalendarDate): InvoiceDraft[] {
@@ -70,10 +76,6 @@ function addInvoice(
   draft: InvoiceDraft,
   outcome: Outcome,
 ): void {
-  if (outcome === 'draft') {
-    saveInvoiceDraft(context, draft);
-    return;
-  }
   if (outcome === 'reissued') {
     const invoiceId = sendOnIssueDate(context, { ...draft, termsDays: 0 });
     voidInvoice(context, invoiceId);
@@ -104,6 +106,10 @@ export function addDemoInvoices(context: Context): void {
       const outcome = RECENT_OUTCOMES[drafts.length - 1 - index] ?? 'paid';
       addInvoice(context, draft, outcome);
       transaction.updateIndexes();
+    });
+    saveInvoiceDraft(context, {
+      ...createInvoiceDraft(context, { clientId: 'summit' }),
+      customLines: [DRAFT_LINE],
     });
   });
 }

@@ -98,7 +98,10 @@ function runStep(context: Context, step: Step): void {
       .map(item => item.id);
 
   if (step.action === 'bill' || !target) {
-    billRecords(context, { recordIds: selectIds(null), customLines: [FREE_LINE] });
+    billRecords(context, {
+      recordIds: selectIds(null),
+      customLines: [FREE_LINE],
+    });
   } else if (step.action === 'edit') {
     editDraft(context, target.id, { recordIds: selectIds(target.id) });
   } else {

@@ -19,8 +19,12 @@ export function listBillableItems(
     database,
     scope,
   );
-  const getProjectName = (projectId: string | null): string =>
-    projects.find(project => project.id === projectId)?.name ?? '';
+  const describeProject = (
+    id: string | null,
+  ): Pick<BillableItem, 'projectId' | 'projectName'> => ({
+    projectId: id ?? '',
+    projectName: projects.find(project => project.id === id)?.name ?? '',
+  });
   const createItem = (
     kind: 'flatItem' | 'expense' | 'trip',
     { id, date }: { id: string; date: string },
@@ -31,7 +35,7 @@ export function listBillableItems(
     date,
     line,
     amount: line.amount,
-    projectName: getProjectName(line.projectId),
+    ...describeProject(line.projectId),
   });
 
   return [
@@ -43,7 +47,7 @@ export function listBillableItems(
       amount: sumAmounts(payLines),
       workedMinutes: sumBy(payLines, line => line.workedMinutes),
       hasOverlap,
-      projectName: getProjectName(projectId),
+      ...describeProject(projectId),
     })),
     ...flatItems.map(item =>
       createItem('flatItem', item, createFlatItemLine(item)),

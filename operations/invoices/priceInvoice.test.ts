@@ -35,7 +35,9 @@ function buildAdjustment(
 ): Partial<InvoiceDraft> {
   const fallbackAmount = fallbackCents ? toAmount(fallbackCents) : null;
   return {
-    perDiemAdjustments: [{ projectId: 'project', dayAdjustment, fallbackAmount }],
+    perDiemAdjustments: [
+      { projectId: 'project', dayAdjustment, fallbackAmount },
+    ],
   };
 }
 

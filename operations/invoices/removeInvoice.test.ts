@@ -41,7 +41,11 @@ describe.each([
 describe('undoing a deletion', () => {
   async function createDeletedInvoice(): Promise<[Context, Invoice]> {
     const context = await createBillingContext({ timeEntries: [ENTRY] });
-    const invoice = getRecord(context.database, 'invoices', billRecords(context));
+    const invoice = getRecord(
+      context.database,
+      'invoices',
+      billRecords(context),
+    );
     deleteInvoice(context, invoice.id);
     return [context, invoice];
   }

@@ -96,7 +96,10 @@ describe('lines', () => {
       { description: 'Prep', quantityHundredths: 150, rate: toRate(33_3300) },
     ];
 
-    const { lines } = getContent(context, billRecords(context, { customLines }));
+    const { lines } = getContent(
+      context,
+      billRecords(context, { customLines }),
+    );
 
     expect(lines.map(line => line.kind)).toEqual([
       'custom',

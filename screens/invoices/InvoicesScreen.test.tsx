@@ -69,7 +69,9 @@ test('warns about overlapping entries', async () => {
   await pressButton('New invoice');
   await pressButton('Harbor Light Films');
 
-  expect(await screen.findByText('2 entries overlap another')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('2 entries overlap another'),
+  ).toBeOnTheScreen();
 });
 
 test('offers the share sheet when there is no mail account', async () => {

@@ -14,7 +14,7 @@ import {
 import { sortBy } from '../../utils/collections';
 import { useAction } from '../shared/useAction';
 
-const OFFERED_DAYS = [0, 1, 3, 7, 14, 21, 30, 45, 60];
+const OFFERED_DAYS = [0, 1, 3, 7, 14, 21, 30, 60];
 
 type Props = { value: number[]; onChange: (days: number[]) => void };
 

@@ -125,7 +125,10 @@ function listEntries(source: Source): BillableEntry[] {
     isNull(timeEntries.importId),
   );
   return source.reader.orm
-    .select({ record: timeEntries.record, isOverlapping: hasOverlap(source.reader) })
+    .select({
+      record: timeEntries.record,
+      isOverlapping: hasOverlap(source.reader),
+    })
     .from(timeEntries)
     .where(
       and(

@@ -19,7 +19,12 @@ async function createDatabase(): Promise<Reader> {
     invoices: [
       buildSentInvoice({ id: 'overdue', number: 1, content: PAST_DUE }),
       buildSentInvoice({ id: 'paid', number: 2, content: PAST_DUE }),
-      buildSentInvoice({ id: 'void', number: 3, content: PAST_DUE, isVoid: true }),
+      buildSentInvoice({
+        id: 'void',
+        number: 3,
+        content: PAST_DUE,
+        isVoid: true,
+      }),
       buildSentInvoice({
         id: 'sent',
         number: 4,
@@ -33,7 +38,11 @@ async function createDatabase(): Promise<Reader> {
     ],
     payments: [
       buildPayment({ id: 'first', invoiceId: 'overdue' }),
-      buildPayment({ id: 'second', invoiceId: 'paid', amount: toAmount(1200_00) }),
+      buildPayment({
+        id: 'second',
+        invoiceId: 'paid',
+        amount: toAmount(1200_00),
+      }),
     ],
   });
   return database;

@@ -76,7 +76,10 @@ function render(
   const figures = { isSent: true, isVoid: false, paid: sumAmounts(payments) };
   return renderInvoiceDocument({
     snapshot,
-    state: computeInvoiceState({ ...snapshot.content, ...figures }, '2027-01-14'),
+    state: computeInvoiceState(
+      { ...snapshot.content, ...figures },
+      '2027-01-14',
+    ),
     payments,
     formatter: testFormatter,
     images: new Map([['image.png', IMAGE_URI]]),
@@ -88,7 +91,9 @@ function countOccurrences(text: string, part: string): number {
 }
 
 /** Lists the text that Chromium lays out beyond its cell, or into the footer. */
-async function listOverflowingTexts(document: PrintDocument): Promise<string[]> {
+async function listOverflowingTexts(
+  document: PrintDocument,
+): Promise<string[]> {
   const page = await openDocument(browser, document);
   const texts = await page.locator('.row p').evaluateAll(lines =>
     lines
@@ -166,7 +171,13 @@ for (const layout of INVOICE_LAYOUTS) {
         paperSize: 'a4',
         color: 'green',
         logoMediaId: 'image.png',
-        business: { name, address: manyLines, email: name, phone: '', taxId: name },
+        business: {
+          name,
+          address: manyLines,
+          email: name,
+          phone: '',
+          taxId: name,
+        },
         client: { name, address: 'W'.repeat(2000), email: '' },
         paymentInstructions: '東京 '.repeat(600),
         content: buildContent(2, {
@@ -202,6 +213,22 @@ for (const layout of INVOICE_LAYOUTS) {
     });
   });
 }
+
+test('names the page of each receipt', async () => {
+  const receiptLine = buildInvoiceLine({
+    kind: 'expense',
+    description: 'Lot 9 Parking',
+    receiptMediaId: 'image.png',
+  });
+  const document = render({
+    content: buildContent(1, { lines: [receiptLine] }),
+  });
+
+  const pages = await printToPdf(browser, document, 'receipt');
+
+  assert.match(pages[0] ?? '', /receipt on page 3/);
+  assert.match(pages[2] ?? '', /Receipts\s+Lot 9 Parking/);
+});
 
 test('prints markup and other scripts as typed', async () => {
   const client = { name: '<b>A&B</b>', address: 'Łódź 東京 שלום ₹', email: '' };

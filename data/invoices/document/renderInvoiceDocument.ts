@@ -20,7 +20,7 @@ import type { PrintDocument } from '../../../models/print';
 import type { InvoiceSnapshot } from '../../../models/records/invoice';
 import type { PrintBlock, PrintPage } from '../../print/paginateBlocks';
 
-const SECTION_GAPS = { classic: 36, compact: 16 };
+const SECTION_GAPS = { classic: 36, compact: 22 };
 
 /** `Invoice 1042 Focus Pull LLC`, which also names the file. */
 export function getInvoiceTitle({ number, business }: InvoiceSnapshot): string {

@@ -7,7 +7,8 @@ import type { PrintBlock } from '../../print/paginateBlocks';
 import type { TableColumn, TableRow } from '../../print/renderTable';
 
 const DESCRIPTION_COLUMN = { title: 'Description', isFlexible: true };
-const DETAIL_COLUMN = { title: 'Details', isFlexible: true };
+/** The untitled column keeps a long description apart from its details. */
+const DETAIL_COLUMNS = [{ title: '' }, { title: 'Details', isFlexible: true }];
 const FIGURE_COLUMNS: TableColumn[] = [
   { title: 'Quantity', align: 'right' },
   { title: 'Rate', align: 'right' },
@@ -30,7 +31,7 @@ function createLineRow(
   return {
     cells: [
       ...(snapshot.layout === 'compact'
-        ? [title, { text: '', detail }]
+        ? [title, '', { text: '', detail }]
         : [{ ...title, detail }]),
       formatQuantity(formatter, line),
       formatter.formatRate(line.rate),
@@ -52,7 +53,7 @@ export function renderLineTable(
     density: isCompact ? 'compact' : 'regular',
     columns: [
       DESCRIPTION_COLUMN,
-      ...(isCompact ? [DETAIL_COLUMN] : []),
+      ...(isCompact ? DETAIL_COLUMNS : []),
       ...FIGURE_COLUMNS,
     ],
     rows: groups.flatMap(({ title, lines }) => [

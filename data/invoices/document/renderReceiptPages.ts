@@ -30,7 +30,10 @@ function renderReceiptPage(
         paragraphs: [
           { text: line.description, style: 'strong' },
           {
-            text: `${formatLineDetail(formatter, line)} · ${formatter.formatAmount(line.amount)}`,
+            text: [
+              formatLineDetail(formatter, line),
+              formatter.formatAmount(line.amount),
+            ].join(' · '),
             style: 'detail',
           },
         ],

@@ -55,6 +55,14 @@ function createEntryRow(
   };
 }
 
+/** `entries` are in date order. */
+function formatPeriod(formatter: Formatter, entries: TimeSheetEntry[]): string {
+  const dates = [...entries.slice(0, 1), ...entries.slice(-1)].map(
+    ({ shift }) => formatter.formatDate(shift.workDate, 'full'),
+  );
+  return [...new Set(dates)].join(' – ');
+}
+
 /** One table for each project. Returns no blocks for an invoice without entries. */
 export function renderTimeSheet({
   snapshot: { content, layout },
@@ -73,7 +81,11 @@ export function renderTimeSheet({
     }
     const totalCells = listHourCells(entries.flatMap(listLines));
     return [
-      ...renderSectionTitle(width, 'Time sheet', name),
+      ...renderSectionTitle(
+        width,
+        'Time sheet',
+        `${name} · ${formatPeriod(formatter, entries)}`,
+      ),
       ...renderTable({
         width,
         density: layout === 'compact' ? 'compact' : 'regular',

@@ -17,11 +17,7 @@ type Props = {
   onToggle: (ids: string[]) => void;
 };
 
-export default function BillableSection({
-  title,
-  items,
-  onToggle,
-}: Props) {
+export default function BillableSection({ title, items, onToggle }: Props) {
   const formatter = useFormatter();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const selectedItems = items.filter(item => item.isSelected);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Banner from '../../../components/Banner';
 import Stack from '../../../components/Stack';
@@ -36,19 +37,29 @@ export default function BillableSections({
   hiddenCount,
   onToggle,
 }: Props) {
-  const overlapCount = items.filter(
+  const navigation = useNavigation();
+  const overlappingItems = items.filter(
     item => item.kind === 'entry' && item.isSelected && item.hasOverlap,
-  ).length;
-  const itemsByProject = groupBy(items, item => item.projectName);
+  );
+  const [firstOverlap] = overlappingItems;
+  const itemsByProject = groupBy(items, item => item.projectId);
 
   return (
     <>
       <ReviewBanner {...(projectId ? { projectId } : { clientId })} />
-      {overlapCount > 0 && (
+      {firstOverlap && (
         <Banner
           tone="warning"
-          title={`${formatCount(overlapCount, 'entry overlaps', 'entries overlap')} another`}
+          title={`${formatCount(overlappingItems.length, 'entry overlaps', 'entries overlap')} another`}
           message="Check that you aren’t billing the same time twice."
+          action={{
+            label: 'Open',
+            onPress: () =>
+              navigation.navigate('EntryEdit', {
+                projectId: firstOverlap.projectId,
+                entryId: firstOverlap.id,
+              }),
+          }}
         />
       )}
       {hiddenCount > 0 && (
@@ -65,21 +76,23 @@ export default function BillableSections({
           message="Choose another project, or add a line of your own below."
         />
       )}
-      {[...itemsByProject].map(([projectName, projectItems]) => (
-        <Stack key={projectName} gap="xs">
+      {[...itemsByProject].map(([id, projectItems]) => (
+        <Stack key={id} gap="xs">
           {itemsByProject.size > 1 && (
             <Text role="heading" variant="cardTitle" style={styles.project}>
-              {projectName}
+              {projectItems[0]?.projectName}
             </Text>
           )}
-          {[...groupBy(projectItems, it => it.kind)].map(([kind, kindItems]) => (
-            <BillableSection
-              key={kind}
-              title={SECTION_TITLES[kind]}
-              items={kindItems}
-              onToggle={onToggle}
-            />
-          ))}
+          {[...groupBy(projectItems, it => it.kind)].map(
+            ([kind, kindItems]) => (
+              <BillableSection
+                key={kind}
+                title={SECTION_TITLES[kind]}
+                items={kindItems}
+                onToggle={onToggle}
+              />
+            ),
+          )}
         </Stack>
       ))}
     </>

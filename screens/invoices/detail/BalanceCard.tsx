@@ -41,9 +41,15 @@ export default function BalanceCard({ detail, onRecordPayment }: Props) {
         <Text variant="secondary">{describeBalance(formatter, detail)}</Text>
       </Stack>
       {state.status === 'partial' && (
-        <TierBar
-          segments={[{ tier: 'regular', value: state.paid, capacity: total }]}
-        />
+        <Stack gap="sm">
+          <TierBar
+            segments={[{ tier: 'regular', value: state.paid, capacity: total }]}
+          />
+          <Text variant="secondary">
+            {formatter.formatAmount(state.paid)} of{' '}
+            {formatter.formatAmount(total)} paid
+          </Text>
+        </Stack>
       )}
       {state.status === 'draft' && (
         <Button

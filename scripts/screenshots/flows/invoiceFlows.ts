@@ -32,7 +32,12 @@ export const flows: Flow[] = [
       await pressButton(page, 'Save payment');
       await capture('overpaid');
       await pressButton(page, 'Back');
-      await capture('no-overdue');
+      await capture('nothing-overdue');
+      await pressButton(page, 'Search');
+      await pressControl(page, 'All');
+      await fillField(page, 'Search invoices', 'gala');
+      await capture('search');
+      await pressButton(page, 'Close search');
       await openFirstInvoice(page, 'Draft');
       await capture('draft');
       await pressButton(page, 'Back');
@@ -75,8 +80,12 @@ export const flows: Flow[] = [
         );
         services.mail.setBehavior('cancel');
         // In a browser, the navigator follows the address instead of links.
- window.history.pushState(null, '', `/invoices/${rows[0]?.[0]}/reminder`);
- window.dispatchEvent(new PopStateEvent('popstate'));
+        window.history.pushState(
+          null,
+          '',
+          `/invoices/${rows[0]?.[0]}/reminder`,
+        );
+        window.dispatchEvent(new PopStateEvent('popstate'));
       });
       await capture('reminder');
     },
@@ -95,7 +104,7 @@ export const flows: Flow[] = [
       await pressButton(page, 'Add a logo');
       await (await chooser).setFiles('assets/icon.png');
       await pressControl(page, 'Compact');
-      await pressControl(page, 'Green');
+      await pressControl(page, /green/i);
       await capture('design-compact');
       await pressButton(page, 'Back');
       await pressButton(page, 'Reminders and tax');
