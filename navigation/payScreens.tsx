@@ -14,4 +14,3 @@ export const payScreens = (
     <Stack.Screen name="TimeCardPreview" component={TimeCardPreviewScreen} />
   </>
 );
-

@@ -21,4 +21,3 @@ export const {
     deleteProject: build.mutation(defineMutation(deleteProject)),
   }),
 });
-

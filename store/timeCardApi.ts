@@ -17,4 +17,3 @@ export const {
     shareTimeCard: build.mutation(defineMutation(shareTimeCard)),
   }),
 });
-

@@ -3,4 +3,3 @@ export const PAY_ERROR_TEXTS = {
     'This project has records, so it can be archived but not deleted.',
   projectTimerRunning: 'Clock out before you archive this project.',
 };
-

@@ -21,20 +21,23 @@ test('shows decimal hours only where they are exact', () => {
 test('shows no product that differs from the amount', () => {
   const terms = buildTerms({ hourlyRate: toRate(40_2500) });
 
-  expect(listDetails(priceEntries([morning, noon], { terms }))).toEqual(['1 h']);
+  expect(listDetails(priceEntries([morning, noon], { terms }))).toEqual([
+    '1 h',
+  ]);
 });
 
 test('says that another entry carries the day rate', () => {
   const lines = priceEntries([morning, noon], { terms: buildDayRateTerms() });
 
-  expect(listDetails(lines.slice(1))).toEqual(['0.5 h, paid with another entry']);
+  expect(listDetails(lines.slice(1))).toEqual([
+    '0.5 h, paid with another entry',
+  ]);
 });
 
 test('counts a day rate once per date', () => {
   const entries = [morning, noon, buildTimeEntry({ date: '2027-01-05' })];
 
-  expect(listDetails(priceEntries(entries, { terms: buildDayRateTerms() }))).toEqual([
-    '2 days × $500',
-  ]);
+  expect(
+    listDetails(priceEntries(entries, { terms: buildDayRateTerms() })),
+  ).toEqual(['2 days × $500']);
 });
-

@@ -3,7 +3,10 @@ import { toRate } from '../money/arithmetic';
 import { applyTerms, findFirstChangedDate, removeTerms } from './termsHistory';
 import type { PayTerms } from '../../models/records/payTerms';
 
-function buildRate(dollars: number, effectiveFrom: string | null = null): PayTerms {
+function buildRate(
+  dollars: number,
+  effectiveFrom: string | null = null,
+): PayTerms {
   return buildTerms({ hourlyRate: toRate(dollars * 1_0000), effectiveFrom });
 }
 
@@ -33,7 +36,9 @@ test('replaces the whole history without a date', () => {
 });
 
 test('records no change that repeats the terms before it', () => {
-  expect(applyTerms(history, buildRate(50), '2027-01-10')).toEqual([buildRate(50)]);
+  expect(applyTerms(history, buildRate(50), '2027-01-10')).toEqual([
+    buildRate(50),
+  ]);
 });
 
 test('gives the dates of removed first terms to the next ones', () => {
@@ -44,6 +49,7 @@ test('gives the dates of removed first terms to the next ones', () => {
 });
 
 test('finds the date of a removed change as the first changed date', () => {
-  expect(findFirstChangedDate(history, removeTerms(history, 2))).toBe('2027-02-01');
+  expect(findFirstChangedDate(history, removeTerms(history, 2))).toBe(
+    '2027-02-01',
+  );
 });
-

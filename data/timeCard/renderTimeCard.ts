@@ -3,13 +3,9 @@ import { sumAmounts } from '../money/arithmetic';
 import { summarizeTerms } from '../pay/labels';
 import { isPaidWork, listBreakdownRows } from '../pay/listBreakdownRows';
 import { getPageGeometry } from '../print/geometry';
-import {
-  createSpacer,
-  keepWithNext,
-  paginateBlocks,
-} from '../print/paginateBlocks';
+import { createSpacer, paginateBlocks } from '../print/paginateBlocks';
 import { renderDocument } from '../print/renderDocument';
-import { renderRow } from '../print/renderRow';
+import { joinBlocks, renderLines, renderRow } from '../print/renderRow';
 import { renderTable } from '../print/renderTable';
 import { renderDaysTable } from './renderDaysTable';
 import type { TimeCard } from './timeCard';
@@ -18,10 +14,11 @@ import type { PaperSize, PrintDocument } from '../../models/print';
 import type { Settings } from '../../models/records/settings';
 import type { Formatter } from '../format/createFormatter';
 import type { PrintBlock } from '../print/paginateBlocks';
+import type { Cell } from '../print/renderRow';
 
 const SECTION_GAP = 32;
 const COLUMN_GAP = 24;
-const SIGNATURE_HEIGHT = 36;
+const SIGNATURE_HEIGHT = 48;
 
 type TimeCardOptions = {
   isPayShown: boolean;
@@ -59,7 +56,7 @@ function renderPayTable(
     density: 'compact',
     columns: [
       { title: 'Pay', isFlexible: true },
-      { title: '', align: 'right' },
+      { title: 'Quantity', isFlexible: true },
       { title: 'Amount', align: 'right' },
     ],
     rows: [
@@ -71,15 +68,24 @@ function renderPayTable(
   });
 }
 
-function renderSignatureLine(label: string, width: number): PrintBlock[] {
-  const space = { width, graphic: { html: '', height: SIGNATURE_HEIGHT } };
-  return [
-    ...keepWithNext(renderRow([space], { rule: 'thin' })),
-    ...renderRow([
-      { width: width * 0.75, paragraphs: [{ text: label, style: 'label' }] },
-      { width: width * 0.25, paragraphs: [{ text: 'Date', style: 'label' }] },
+function renderSignatures(width: number): PrintBlock[] {
+  const line = {
+    html: `<div style="height:${SIGNATURE_HEIGHT}px;border-bottom:1px solid var(--text)"></div>`,
+    height: SIGNATURE_HEIGHT,
+  };
+  const columnWidth = (width - COLUMN_GAP) / 2;
+  const createCell = (text: string): Cell => ({
+    width: columnWidth,
+    graphic: joinBlocks([
+      line,
+      ...renderLines([{ text, style: 'label' }], columnWidth),
     ]),
-  ];
+  });
+  return renderRow([
+    createCell('Signature and date'),
+    { width: COLUMN_GAP },
+    createCell('Approved by'),
+  ]);
 }
 
 export function renderTimeCard(
@@ -123,8 +129,7 @@ export function renderTimeCard(
     ...renderDaysTable(card.days, { width, hasPay, formatter }),
     createSpacer(SECTION_GAP),
     ...(hasPay ? renderPayTable(lines, width, formatter) : []),
-    ...keepWithNext(renderSignatureLine('Signature', width)),
-    ...renderSignatureLine('Approved by', width),
+    ...renderSignatures(width),
   ];
   return renderDocument({
     title: `Time card ${card.week.from} ${card.projectName}`,

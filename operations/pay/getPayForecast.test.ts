@@ -78,7 +78,10 @@ test.each([
   ['a meal', '12:30', '13:00', '18:30'],
   ['a meal that is still running', '12:40', '12:40', '18:40'],
 ])('gives the meal deadline after %s', async (_, breakEnd, end, deadline) => {
-  const entry = buildTimeEntry({ end, breaks: [{ start: '12:00', end: breakEnd }] });
+  const entry = buildTimeEntry({
+    end,
+    breaks: [{ start: '12:00', end: breakEnd }],
+  });
 
   const forecast = await loadForecast(entry, mealTerms);
 
@@ -98,4 +101,3 @@ test('gives the earliest call after the minimum rest', async () => {
 
   expect(forecast.earliestCallMs).toBe(getTimeMs('09:00', '2027-01-05'));
 });
-

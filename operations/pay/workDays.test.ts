@@ -16,7 +16,10 @@ const day = { projectId: 'project', workDate: '2027-01-14' };
 
 function createContext(timeEntries: TimeEntry[]): Promise<TestContext> {
   const terms = [buildTerms({ dayTypePercents: DAY_TYPE_PERCENTS })];
-  return createTestContext({ projects: [buildProject({ terms })], timeEntries });
+  return createTestContext({
+    projects: [buildProject({ terms })],
+    timeEntries,
+  });
 }
 
 test.each([
@@ -41,7 +44,9 @@ test('still reports the short rest of an unsaved entry once it is waived', async
 
   saveWorkDay(context, { ...day, isTurnaroundWaived: true });
 
-  expect(getWorkDayOptions(context, { ...day, entry })?.shortRestMinutes).toBe(480);
+  expect(getWorkDayOptions(context, { ...day, entry })?.shortRestMinutes).toBe(
+    480,
+  );
 });
 
 test('locks the choices of a date that is fully billed', async () => {
@@ -58,14 +63,17 @@ test('locks the choices of a date that is fully billed', async () => {
 test.each([
   ['resets', [], null],
   ['keeps', [buildTimeEntry({ date: '2027-01-14' })], 'travel'],
-])('%s a day type, depending on whether the date has an entry', async (_, entries, expected) => {
-  const context = await createContext(entries);
-  saveWorkDay(context, { ...day, dayType: 'travel' });
+])(
+  '%s a day type, depending on whether the date has an entry',
+  async (_, entries, expected) => {
+    const context = await createContext(entries);
+    saveWorkDay(context, { ...day, dayType: 'travel' });
 
-  resetUnusedWorkDay(context, day);
+    resetUnusedWorkDay(context, day);
 
-  expect(getWorkDay(context.database, day).dayType).toBe(expected);
-});
+    expect(getWorkDay(context.database, day).dayType).toBe(expected);
+  },
+);
 
 test('gives the earliest call after today’s last entry', async () => {
   const context = await createContext([buildTimeEntry({ date: '2027-01-14' })]);
@@ -80,4 +88,3 @@ test('gives no earliest call once the rest is over', async () => {
 
   expect(findEarliestCall(context, 'project')).toBeNull();
 });
-

@@ -28,7 +28,9 @@ test('creates no client when the project cannot be saved', async () => {
   const context = await createTestContext();
   const fields = { ...withNewClient, terms: [] };
 
-  expect(() => saveProject(context, { fields, newClientName: 'Alder' })).toThrow();
+  expect(() =>
+    saveProject(context, { fields, newClientName: 'Alder' }),
+  ).toThrow();
   expect(listRecords(context.database, 'clients')).toEqual([]);
 });
 
@@ -45,10 +47,12 @@ test.each([
   ['an entry', { timeEntries: [buildTimeEntry()] }],
   ['an expense', { expenses: [buildExpense()] }],
 ])('refuses to delete a project with %s', async (_, records) => {
-  const context = await createTestContext({ projects: [buildProject()], ...records });
+  const context = await createTestContext({
+    projects: [buildProject()],
+    ...records,
+  });
 
   expect(() => deleteProject(context, 'project')).toThrow(
     expect.objectContaining({ code: 'projectHasRecords' }),
   );
 });
-

@@ -7,7 +7,10 @@ import type { TimeCard } from '../../data/timeCard/timeCard';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
 async function loadCard(timeEntries: TimeEntry[]): Promise<TimeCard | null> {
-  const context = await createTestContext({ projects: [buildProject()], timeEntries });
+  const context = await createTestContext({
+    projects: [buildProject()],
+    timeEntries,
+  });
   return loadTimeCard(context, { projectId: 'project' });
 }
 
@@ -16,7 +19,8 @@ async function renderHtml(name: string, isPayShown: boolean): Promise<string> {
     projects: [buildProject({ name })],
     timeEntries: [buildTimeEntry()],
   });
-  return createTimeCardDocument(context, { projectId: 'project', isPayShown }).html;
+  return createTimeCardDocument(context, { projectId: 'project', isPayShown })
+    .html;
 }
 
 test('opens on the latest week with work', async () => {
@@ -53,7 +57,9 @@ test('shows the clock times of the place where the day was worked', async () => 
     buildTimeEntry({ getUtcOffset: createGetUtcOffset('America/New_York') }),
   ]);
 
-  expect(card?.days).toMatchObject([{ callMinuteOfDay: 540, wrapMinuteOfDay: 1020 }]);
+  expect(card?.days).toMatchObject([
+    { callMinuteOfDay: 540, wrapMinuteOfDay: 1020 },
+  ]);
 });
 
 test('leaves out non-billable entries and those that need review', async () => {
@@ -72,4 +78,3 @@ test('prints no amount when pay is hidden', async () => {
 test('prints a project name as text', async () => {
   expect(await renderHtml('<b>Pilot</b>', true)).not.toContain('<b>');
 });
-

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import AmountRow from '../../components/AmountRow';
 import Card from '../../components/Card';
 import Stack from '../../components/Stack';
@@ -14,7 +15,6 @@ import { sumTierMinutes } from '../../data/pay/tiers';
 import { PAY_TIERS } from '../../models/payLine';
 import { sumBy } from '../../utils/arithmetic';
 import type { PayLine } from '../../models/payLine';
-import type { ReactNode } from 'react';
 
 type Props = {
   lines: readonly PayLine[];

@@ -11,7 +11,13 @@ import MealPenaltyFields from './MealPenaltyFields';
 import { useProjectFields } from './useProjectFields';
 import type { TermsValues } from '../../data/pay/forms/termsForm';
 
-const TYPED_FIELDS: (keyof TermsValues)[] = ['weeklyOvertimeHours','mealHours','mealAmounts','kitFee','dayTypePercents'];
+const TYPED_FIELDS: (keyof TermsValues)[] = [
+  'weeklyOvertimeHours',
+  'mealHours',
+  'mealAmounts',
+  'kitFee',
+  'dayTypePercents',
+];
 
 type Props = { values: TermsValues };
 
@@ -27,7 +33,7 @@ export default function CrewTermsFields({ values }: Props) {
     <Disclosure
       label="More pay terms"
       isInitiallyOpen={hasWeeklyOvertime || hasCrewTerms(values)}
-isForcedOpen={TYPED_FIELDS.some(name => name in errors)}
+      isForcedOpen={TYPED_FIELDS.some(name => name in errors)}
     >
       <Card>
         {isHourly ? (

@@ -54,7 +54,9 @@ test('creates a project with its client and opens it', async () => {
 
   await pressButton('Create project');
 
-  expect(await screen.findByRole('button', { name: 'New invoice' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'New invoice' }),
+  ).toBeOnTheScreen();
   expect(listRecords(database, 'projects')).toMatchObject([
     {
       name: 'Coffee Spot',
@@ -82,7 +84,9 @@ test('unfolds a crew term that cannot be read', async () => {
 
   await pressButton('Save project');
 
-  expect(await screen.findByText('Enter a number like 12.5.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Enter a number like 12.5.'),
+  ).toBeOnTheScreen();
 });
 
 test('asks from when a new rate applies', async () => {

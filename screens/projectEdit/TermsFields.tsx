@@ -98,7 +98,10 @@ export default function TermsFields() {
           <SampleDay terms={terms} />
           <PayRuleFields isDayRate={pricing === 'dayRate'} />
           {/* Mounted anew, and so unfolded, when the crew preset is chosen. */}
-<CrewTermsFields key={String(preset === 'filmCrew')} values={values} />
+          <CrewTermsFields
+            key={String(preset === 'filmCrew')}
+            values={values}
+          />
         </>
       )}
     </Section>

@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
-import type { ProjectValues } from '../../data/projects/projectForm';
 import type { Control, FieldPath } from 'react-hook-form';
+import type { ProjectValues } from '../../data/projects/projectForm';
 
 type ProjectFields = {
   control: Control<ProjectValues>;

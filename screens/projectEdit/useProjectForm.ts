@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../context/useFormatter';
 import { useSettings } from '../../context/useSettings';
 import {
@@ -16,7 +17,6 @@ import type {
   ProjectValues,
 } from '../../data/projects/projectForm';
 import type { ProjectEditData } from '../../store/projectEditApi';
-import type { UseFormReturn } from 'react-hook-form';
 
 type ProjectFormState = {
   form: UseFormReturn<ProjectValues, unknown, ProjectSubmission>;

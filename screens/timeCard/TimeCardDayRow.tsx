@@ -11,7 +11,14 @@ import { spacing } from '../../styles/metrics';
 import { sumBy } from '../../utils/arithmetic';
 import type { TimeCardDay } from '../../data/timeCard/listTimeCardDays';
 
-const styles = StyleSheet.create({tags: {flexDirection:'row', flexWrap:'wrap', gap: spacing.xs, paddingTop: spacing.xs}});
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+});
 
 type Props = { day: TimeCardDay };
 

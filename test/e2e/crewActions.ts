@@ -1,6 +1,6 @@
+import type { Page } from 'playwright-core';
 import { fillField, pressButton, pressControl } from './actions';
 import { fillNewEntry, saveEntry } from './timeActions';
-import type { Page } from 'playwright-core';
 
 type ShootDay = {
   date: string;
@@ -26,7 +26,12 @@ const SHOOT_DAYS: ShootDay[] = [
   { date: '2027-01-05', start: '07:00', end: '17:30', meals: ['13:00'] },
   // The meal is 70 minutes late.
   { date: '2027-01-06', start: '07:00', end: '17:30', meals: ['14:10'] },
-  { date: '2027-01-07', start: '09:00', end: '23:00', meals: ['15:00', '21:00'] },
+  {
+    date: '2027-01-07',
+    start: '09:00',
+    end: '23:00',
+    meals: ['15:00', '21:00'],
+  },
   // A forced call, after 8 hours of rest.
   { date: '2027-01-08', start: '07:00', end: '17:30', meals: ['13:00'] },
   {
@@ -74,4 +79,3 @@ export async function openTimeCard(page: Page): Promise<void> {
   await pressButton(page, 'More');
   await pressButton(page, 'Time card');
 }
-

@@ -7,41 +7,50 @@ import { completeOnboarding } from './onboardingActions';
 import { readPrintedPdfText } from './printToPdf';
 import { startPreviewBrowser } from './startPreviewBrowser';
 import type { PreviewBrowser } from './startPreviewBrowser';
-import type { Page } from 'playwright-core';
 
 let preview: PreviewBrowser;
-let page: Page;
+let timeCardText: string;
+let invoiceText: string;
 
+/** Ignores spaces, because pdftotext drops narrow ones. */
 function assertHasLines(text: string, expectedLines: string[]): void {
-  const missingLines = expectedLines.filter(line => !text.includes(line));
+  const missingLines = expectedLines.filter(
+    line => !text.replaceAll(' ', '').includes(line.replaceAll(' ', '')),
+  );
   assert.deepEqual(missingLines, [], text);
 }
 
 before(async () => {
   preview = await startPreviewBrowser();
-  page = await preview.openApp({ data: 'fresh' });
+  const page = await preview.openApp({ data: 'fresh' });
   await completeOnboarding(page);
   await pressButton(page, 'Create project');
   await fillCrewProject(page);
   await fillField(page, 'Client name', 'Harbor Light Films');
   await pressButton(page, 'Create project');
   await enterSixDayShoot(page);
+
+  await openTimeCard(page);
+  await pressButton(page, 'Add');
+  await fillField(page, 'Name', 'Focus Pull LLC');
+  await pressButton(page, 'Save profile');
+  await waitForText(page, '$4,120.50');
+  await pressButton(page, 'Share PDF');
+  timeCardText = await readPrintedPdfText(
+    preview.browser,
+    page,
+    'crew-time-card',
+  );
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New invoice');
+  invoiceText = await sendInvoiceAsPdf(preview.browser, page, 'crew-invoice');
 });
 
 after(() => preview.close());
 
-test('the time card of a six-day shoot has its times, tiers and penalties', async () => {
-  await openTimeCard(page);
-  await pressButton(page, 'Add');
-  await fillField(page, 'Business name', 'Focus Pull LLC');
-  await pressButton(page, /^Save/);
-  await waitForText(page, '$4,120.50');
-  await pressButton(page, 'Share PDF');
-
-  const text = await readPrintedPdfText(preview.browser, page, 'crew-time-card');
-  await pressButton(page, 'Back');
-
-  assertHasLines(text, [
+test('the time card of a six-day shoot has its times, tiers and penalties', () => {
+  assertHasLines(timeCardText, [
     'Focus Pull LLC',
     'Mon, Jan 4 9:00 AM – – 2:00 PM 5:00 – – 5:00 $275.00',
     'Travel day',
@@ -54,12 +63,8 @@ test('the time card of a six-day shoot has its times, tiers and penalties', asyn
   ]);
 });
 
-test('the invoice of a six-day shoot has a line for each premium, penalty and fee', async () => {
-  await pressButton(page, 'New invoice');
-
-  const text = await sendInvoiceAsPdf(preview.browser, page, 'crew-invoice');
-
-  assertHasLines(text, [
+test('the invoice of a six-day shoot has a line for each premium, penalty and fee', () => {
+  assertHasLines(invoiceText, [
     'Day rate, 10 hours 4 days $550.00 $2,200.00',
     'Day rate, 10 hours (Travel day, 50%) 1 day $275.00 $275.00',
     'Day rate, 10 hours (Sixth day, 150%) 1 day $825.00 $825.00',
@@ -74,4 +79,3 @@ test('the invoice of a six-day shoot has a line for each premium, penalty and fe
     '$4,120.50',
   ]);
 });
-

@@ -1,5 +1,5 @@
-import type { NumberFormatter } from '../../format/createNumberFormatter';
 import type { z } from 'zod';
+import type { NumberFormatter } from '../../format/createNumberFormatter';
 
 /** Parses `text` with `field`. An error goes to the form field at `path`, and gives `null`. */
 type ReadField = <Output>(

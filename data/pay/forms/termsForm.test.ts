@@ -32,7 +32,10 @@ test('a new project has the default rules and no crew term', () => {
 });
 
 test('reads a rate in the locale of the device', () => {
-  const formatter = createFormatter({ ...TEST_LOCALE, languageTag: 'de-DE' }, 'EUR');
+  const formatter = createFormatter(
+    { ...TEST_LOCALE, languageTag: 'de-DE' },
+    'EUR',
+  );
   const typed = {
     ...createNewTermsValues(defaultPayRules, formatter),
     hourlyRate: '87,50',
@@ -75,7 +78,10 @@ test('opening and saving terms changes no pay', () => {
   ];
   fc.assert(
     fc.property(termsArbitrary, terms => {
-      const saved = parseTerms(toTermsValues(terms, testFormatter), testFormatter);
+      const saved = parseTerms(
+        toTermsValues(terms, testFormatter),
+        testFormatter,
+      );
 
       expect(saved && getTotal(entries, { terms: saved })).toBe(
         getTotal(entries, { terms }),
@@ -86,18 +92,27 @@ test('opening and saving terms changes no pay', () => {
 });
 
 describe('presets', () => {
-  test.each<Preset>(['hourly', 'hourlyWithOvertime', 'dayRate', 'filmCrew', 'flat'])(
-    '%s is shown as selected once it is chosen',
-    preset => {
-      expect(getPreset(applyPreset(preset, applyPreset('filmCrew')))).toBe(preset);
-    },
-  );
+  test.each<Preset>([
+    'hourly',
+    'hourlyWithOvertime',
+    'dayRate',
+    'filmCrew',
+    'flat',
+  ])('%s is shown as selected once it is chosen', preset => {
+    expect(getPreset(applyPreset(preset, applyPreset('filmCrew')))).toBe(
+      preset,
+    );
+  });
 
   test('the film crew preset turns on the usual crew terms', () => {
     expect(parseTerms(applyPreset('filmCrew'), testFormatter)).toEqual(
       buildDayRateTerms({
         dayRateIncludesOvertime: true,
-        turnaround: { minimumMinutes: 600, multiplierPercent: 150, mode: 'shortfall' },
+        turnaround: {
+          minimumMinutes: 600,
+          multiplierPercent: 150,
+          mode: 'shortfall',
+        },
         mealPenalty: MEAL_PENALTY,
         dayTypePercents: DAY_TYPE_PERCENTS,
       }),
@@ -116,4 +131,3 @@ describe('presets', () => {
     );
   });
 });
-

@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import {
   fillField,
   pressButton,
@@ -10,7 +11,6 @@ import {
 } from '../../../test/e2e/crewActions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import type { Flow } from '../types';
-import type { Page } from 'playwright-core';
 
 function scrollToText(page: Page, text: string): Promise<void> {
   return page
