@@ -4,11 +4,13 @@ import { createRuntime } from '../createRuntime';
 import { registerTasks } from '../tasks/registerTasks';
 import { memoizeAsync } from '../utils/memoizeAsync';
 import { addDemoData } from './demo/addDemoData';
+import { turnOnDemoSync } from './demo/turnOnDemoSync';
 import DialogHost from './fakes/ui/DialogHost';
 import { createPreviewServices } from './preview/createPreviewServices';
 
 // `?data=fresh` and `?data=demo` reset the simulated device, `now` sets its
-// clock, and `fault=migration` makes the database fail to open.
+// clock, `sync=demo` syncs it through the development server, and
+// `fault=migration` makes the database fail to open.
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   window.history.replaceState(null, '', '/');
@@ -24,6 +26,9 @@ async function startPreview(): Promise<void> {
     const runtime = await createRuntime(services);
     if (parameters.get('data') === 'demo') {
       await addDemoData(runtime);
+    }
+    if (parameters.get('sync') === 'demo') {
+      await turnOnDemoSync(runtime);
     }
     await saveSnapshot();
     runtime.database.changes.subscribe(() => {

@@ -6,10 +6,13 @@ import { sumColumn } from './sqlExpressions';
 import { payLines } from './tables/payTables';
 import { clients, flatItems, projects } from './tables/projectTables';
 import type { Reader } from './database/types';
+import type { Amount } from '../models/money';
 import type { ProjectSummary } from '../models/projectSummary';
 
-/** Every project, by name, with the time and flat items that no invoice bills. */
-export function listProjectSummaries(reader: Reader): ProjectSummary[] {
+/** The time and flat items that no invoice bills; up to two rows per project. */
+export function listUnbilledAmounts(
+  reader: Reader,
+): { projectId: string; amount: Amount }[] {
   const { orm } = reader;
   const unbilledTime = orm
     .select({
@@ -29,11 +32,16 @@ export function listProjectSummaries(reader: Reader): ProjectSummary[] {
     .where(isNotBilled(reader, flatItems.id))
     .groupBy(flatItems.projectId)
     .all();
+  return [...unbilledTime, ...unbilledItems];
+}
+
+/** Every project, by name. */
+export function listProjectSummaries(reader: Reader): ProjectSummary[] {
   const unbilledByProject = groupBy(
-    [...unbilledTime, ...unbilledItems],
+    listUnbilledAmounts(reader),
     row => row.projectId,
   );
-  const rows = orm
+  const rows = reader.orm
     .select({ project: projects.record, clientName: clients.name })
     .from(projects)
     .leftJoin(clients, eq(clients.id, projects.clientId))

@@ -20,6 +20,11 @@ export function toRate(rateUnits: number): Rate {
   return rateUnits as Rate;
 }
 
+/** Never returns negative zero, which Intl prints with a sign. */
+export function negateAmount(amount: Amount): Amount {
+  return toAmount(0 - amount);
+}
+
 export function convertAmountToRate(amount: Amount): Rate {
   return toRate(amount * RATE_UNITS_PER_MINOR_UNIT);
 }

@@ -11,5 +11,5 @@ export async function addDemoData(context: Context): Promise<void> {
   await addDemoTime(context);
   await addDemoExpenses(context);
   addDemoInvoices(context);
-  await addDemoTaxRecords(context);
+  addDemoTaxRecords(context);
 }

@@ -18,7 +18,7 @@ export function createFakeServices(options: FakeCoreOptions) {
     ...createFakeUiServices(),
     ...createFakeInvoiceServices(environment),
     ...createFakeExpenseServices(environment),
-    ...createFakeMapServices(environment),
+    ...createFakeMapServices(),
     ...createFakeSyncServices(),
     ...createFakeSystemServices(environment),
     ...createFakeTransferServices(environment),

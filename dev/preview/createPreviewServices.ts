@@ -2,6 +2,7 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { http } from '../../services/core/http';
+import { openSocket } from '../../services/sync/openSocket';
 import { createDeviceMemory } from '../fakes/core/createFakeCoreServices';
 import { createSqlJsExecutor } from '../fakes/core/createSqlJsExecutor';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -36,20 +37,23 @@ export async function createPreviewServices(options: {
   const connection = new sqlite.Database(snapshot?.databaseBytes);
   const memory = snapshot?.memory ?? createDeviceMemory();
   return {
-    services: createFakeServices({
-      executeSql: createSqlJsExecutor(connection),
-      http,
-      locale: getBrowserLocale(),
-      platform: 'ios',
-      logError: console.error,
-      clock: {
-        timeMs: options.timeMs,
-        timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-        isRunning: true,
-      },
-      memory,
-      host: browserHost,
-    }),
+    services: {
+      ...createFakeServices({
+        executeSql: createSqlJsExecutor(connection),
+        http,
+        locale: getBrowserLocale(),
+        platform: 'ios',
+        logError: console.error,
+        clock: {
+          timeMs: options.timeMs,
+          timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+          isRunning: true,
+        },
+        memory,
+        host: browserHost,
+      }),
+      openSocket,
+    },
     saveSnapshot: () =>
       set(SNAPSHOT_KEY, { databaseBytes: connection.export(), memory }),
   };

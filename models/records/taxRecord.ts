@@ -2,9 +2,15 @@ import { z } from 'zod';
 import { amountSchema } from '../money';
 import { calendarDateSchema } from '../time';
 
+export const TAX_RECORD_TYPES = [
+  'quarterlyPayment',
+  'depreciation',
+  'form1099',
+] as const;
+
 export const taxRecordSchema = z.object({
   id: z.string(),
-  type: z.enum(['quarterlyPayment', 'depreciation', 'form1099']),
+  type: z.enum(TAX_RECORD_TYPES),
   taxYear: z.int(),
   amount: amountSchema,
   quarter: z.int().min(1).max(4).nullable(),

@@ -10,6 +10,7 @@ import { useSumWorkedMinutesQuery } from '../../store/projectsApi';
 import { sumBy } from '../../utils/arithmetic';
 import { getWeekRange } from '../../utils/calendarDate';
 import { MS_PER_MINUTE } from '../../utils/duration';
+import RecordingTripBanner from '../mileage/RecordingTripBanner';
 import ReviewBanner from '../time/ReviewBanner';
 import TimerBanner from '../timer/TimerBanner';
 import type { ProjectSummary } from '../../models/projectSummary';
@@ -32,6 +33,7 @@ export default function ProjectsHeader({ projects }: Props) {
   return (
     <>
       <TimerBanner />
+      <RecordingTripBanner />
       <ReviewBanner />
       <Columns gap="md">
         <StatTile

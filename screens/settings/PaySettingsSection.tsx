@@ -6,6 +6,7 @@ import SelectRow from '../../components/SelectRow';
 import { useSettings } from '../../context/useSettings';
 import { formatDuration } from '../../data/format/text';
 import { useHasStoredAmountsQuery } from '../../store/projectsApi';
+import MileageRatesRow from '../mileage/MileageRatesRow';
 import PerDiemRatesRow from '../perDiem/PerDiemRatesRow';
 import {
   CURRENCY_OPTIONS,
@@ -56,6 +57,7 @@ export default function PaySettingsSection() {
           value={settings.weekStartDay}
           onChange={weekStartDay => updateSettings({ weekStartDay })}
         />
+        <MileageRatesRow />
         <PerDiemRatesRow />
         {isCurrencyFixed ? (
           <Row

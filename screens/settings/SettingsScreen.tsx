@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import BackupRow from '../backup/BackupRow';
+import ExportRow from '../exports/ExportRow';
+import ImportRow from '../imports/ImportRow';
 import InvoiceSettingsSection from '../invoices/settings/InvoiceSettingsSection';
+import UnlockRow from '../purchase/UnlockRow';
+import SyncBanner from '../sync/SyncBanner';
+import SyncRow from '../sync/SyncRow';
 import PaySettingsSection from './PaySettingsSection';
 import SettingsLinkRow from './SettingsLinkRow';
 
@@ -11,6 +17,7 @@ export default function SettingsScreen() {
 
   return (
     <Screen variant="tab" title="Settings">
+      <SyncBanner />
       <InvoiceSettingsSection />
       <PaySettingsSection />
       <Section title="Projects">
@@ -29,6 +36,14 @@ export default function SettingsScreen() {
           />
         </Card>
       </Section>
+      <Section title="Your data">
+        <Card>
+          <SyncRow />
+          <BackupRow />
+          <ExportRow />
+          <ImportRow />
+        </Card>
+      </Section>
       <Section title="This device">
         <Card>
           <SettingsLinkRow
@@ -43,6 +58,7 @@ export default function SettingsScreen() {
             title="Privacy"
             onPress={() => navigation.navigate('Privacy')}
           />
+          <UnlockRow />
         </Card>
       </Section>
     </Screen>

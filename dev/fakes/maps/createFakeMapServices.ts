@@ -1,5 +1,12 @@
-import type { FakeEnvironment } from '../core/createFakeCoreServices';
+import FakeMapView from './FakeMapView';
+import type { MapServices } from '../../../models/services/mapServices';
 
-export function createFakeMapServices(_environment: FakeEnvironment) {
-  return {};
+export function createFakeMapServices(): MapServices {
+  return {
+    MapView: FakeMapView,
+    getCurrentLocation: async () => ({
+      latitude: 34.0928,
+      longitude: -118.3287,
+    }),
+  };
 }

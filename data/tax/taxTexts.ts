@@ -1,0 +1,133 @@
+import { countDaysBetween } from '../../utils/calendarDate';
+import { formatCount } from '../format/text';
+import { negateAmount } from '../money/arithmetic';
+import { MINIMUM_PROJECTION_DAYS } from './estimateTax';
+import type { TaxRules } from './computeTax';
+import type { TaxEstimate } from './estimateTax';
+import type { Amount } from '../../models/money';
+import type { CalendarDate } from '../../models/time';
+import type { Formatter } from '../format/createFormatter';
+
+const DUE_SOON_DAYS = 30;
+
+export type TaxLine = {
+  label: string;
+  detail?: string;
+  amount: Amount;
+  isTotal?: boolean;
+};
+
+function omitZeros(lines: TaxLine[]): TaxLine[] {
+  return lines.filter(line => line.amount !== 0);
+}
+
+export function listProfitLines({
+  profit,
+  yearProfit,
+}: TaxEstimate): TaxLine[] {
+  return [
+    { label: 'Payments received', amount: profit.payments },
+    ...omitZeros([
+      { label: 'Imported paid work', amount: profit.importedIncome },
+      {
+        label: '1099s',
+        detail: 'beyond payments',
+        amount: profit.extra1099Income,
+      },
+      { label: 'Sales tax collected', amount: negateAmount(profit.salesTax) },
+      { label: 'Expenses', amount: negateAmount(profit.expenses) },
+      {
+        label: 'Meals',
+        detail: 'at 50%',
+        amount: negateAmount(profit.mealDeduction),
+      },
+      { label: 'Mileage', amount: negateAmount(profit.mileage) },
+      { label: 'Depreciation', amount: negateAmount(profit.depreciation) },
+    ]),
+    {
+      label: yearProfit.basis === 'actual' ? 'Net profit' : 'Net profit so far',
+      amount: profit.netProfit,
+      isTotal: true,
+    },
+  ];
+}
+
+function describeYearProfit({ yearProfit }: TaxEstimate): TaxLine {
+  const { basis, amount, dayCount, elapsedDayCount } = yearProfit;
+  const divisor = Math.max(elapsedDayCount, MINIMUM_PROJECTION_DAYS);
+  const texts = {
+    actual: { label: 'Net profit' },
+    expected: { label: 'Expected profit', detail: 'your figure' },
+    projected: {
+      label: 'Projected profit',
+      detail: `× ${dayCount} ÷ ${divisor} days`,
+    },
+  };
+  return { ...texts[basis], amount };
+}
+
+export function listTaxLines(
+  estimate: TaxEstimate,
+  rules: TaxRules,
+  formatter: Formatter,
+): TaxLine[] {
+  const { tax } = estimate;
+  const isUsd = rules.currency === 'USD';
+  return [
+    describeYearProfit(estimate),
+    ...omitZeros([
+      {
+        label: 'Self-employment tax',
+        detail: '15.3% of 92.35%',
+        amount: tax.selfEmployment,
+      },
+      {
+        label: 'Above the wage base',
+        detail: '12.4%',
+        amount: negateAmount(tax.wageBaseRelief),
+      },
+      {
+        label: 'Additional Medicare',
+        detail: '0.9%',
+        amount: tax.additionalMedicare,
+      },
+    ]),
+    {
+      label: 'Income tax',
+      detail: `${formatter.formatNumber(rules.incomeTaxBasisPoints, 2)}%`,
+      amount: tax.income,
+    },
+    {
+      label: isUsd ? 'Federal tax' : 'Tax',
+      amount: tax.federal,
+      isTotal: true,
+    },
+    { label: 'Paid so far', amount: negateAmount(estimate.paid) },
+    { label: 'Left to pay', amount: estimate.balance, isTotal: true },
+  ];
+}
+
+export function describeNextPayment(
+  { dueDates: [dueDate] }: TaxEstimate,
+  formatter: Formatter,
+): string {
+  if (dueDate) {
+    return `Pay by ${formatter.formatDate(dueDate, 'monthDay')}`;
+  }
+  return formatter.currency === 'USD' ? 'Due with your return' : 'Left to pay';
+}
+
+/** Returns `null` unless a payment is due soon. */
+export function describeDeadline(
+  { dueDates: [dueDate], nextPayment }: TaxEstimate,
+  today: CalendarDate,
+): string | null {
+  const dayCount = dueDate ? countDaysBetween(today, dueDate) : Infinity;
+  if (nextPayment === 0 || dayCount > DUE_SOON_DAYS) {
+    return null;
+  }
+  return (
+    ['Due today', 'Due tomorrow'][dayCount] ??
+    `Due in ${formatCount(dayCount, 'day')}`
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Modal } from 'react-native';
+import Row from '../../components/Row';
+import { formatCoordinates } from '../../data/map/coordinates';
+import LocationPicker from './LocationPicker';
+import type { Coordinates } from '../../models/coordinates';
+
+type Props = {
+  value: Coordinates | null;
+  onChange: (value: Coordinates | null) => void;
+};
+
+export default function ProjectLocationRow({ value, onChange }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const handleClose = () => setIsOpen(false);
+
+  return (
+    <>
+      <Row
+        title="Location"
+        subtitle={value ? formatCoordinates(value) : undefined}
+        detail={value ? undefined : 'None'}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      {/* Not a Sheet, whose drag gesture would compete with panning the map. */}
+      <Modal
+        visible={isOpen}
+        animationType="slide"
+        presentationStyle="pageSheet"
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={handleClose}
+      >
+        <LocationPicker
+          location={value}
+          onSubmit={location => {
+            handleClose();
+            onChange(location);
+          }}
+          onCancel={handleClose}
+        />
+      </Modal>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import { useListProjectPinsQuery } from '../../store/financesApi';
+import QueryView from '../shared/QueryView';
+import ProjectMap from './ProjectMap';
+
+export default function ProjectMapScreen() {
+  const query = useListProjectPinsQuery();
+
+  return (
+    <Screen variant="pushed" title="Where you’ve worked" body="list">
+      <QueryView query={query}>
+        {projects =>
+          projects.length === 0 ? (
+            <EmptyState
+              icon="map"
+              title="Nothing to map yet"
+              message="Give a project a location and log some time, and it gets a pin here."
+            />
+          ) : (
+            <ProjectMap projects={projects} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Columns from '../../components/Columns';
+import StatTile from '../../components/StatTile';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import { useFormatter } from '../../context/useFormatter';
+import { useToday } from '../../context/useToday';
+import { getLeadingTaxYear } from '../../data/tax/dueDates';
+import { describeDeadline, describeNextPayment } from '../../data/tax/taxTexts';
+import { useGetTaxEstimateQuery } from '../../store/taxApi';
+import QueryView from '../shared/QueryView';
+
+export default function TaxCard() {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { currency, formatAmount } = formatter;
+  const taxYear = getLeadingTaxYear(today, currency);
+  const query = useGetTaxEstimateQuery({ taxYear, today });
+  const openEstimate = () => navigation.navigate('TaxEstimate', { taxYear });
+  const openRecords = () => navigation.navigate('TaxRecords', { taxYear });
+
+  return (
+    <QueryView query={query}>
+      {estimate => {
+        const deadline = describeDeadline(estimate, today);
+        const { amount, tax } = estimate.unpaidWork;
+        return (
+          <Card
+            title={currency === 'USD' ? 'Quarterly tax' : 'Tax to set aside'}
+            trailing={!!deadline && <Tag label={deadline} tone="warning" />}
+          >
+            <Columns>
+              <StatTile
+                label={describeNextPayment(estimate, formatter)}
+                value={formatAmount(estimate.nextPayment)}
+                onPress={openEstimate}
+              />
+              <StatTile
+                label={`Paid for ${taxYear}`}
+                value={formatAmount(estimate.paid)}
+                onPress={openRecords}
+              />
+            </Columns>
+            {amount > 0 && (
+              <Text variant="secondary" color="muted">
+                {`${formatAmount(amount)} of work isn’t paid yet. Set aside ${formatAmount(tax)} of it for tax.`}
+              </Text>
+            )}
+            <Columns>
+              <Button
+                variant="plain"
+                isCompact
+                label="See the math"
+                onPress={openEstimate}
+              />
+              <Button
+                variant="plain"
+                isCompact
+                label="Tax records"
+                onPress={openRecords}
+              />
+            </Columns>
+          </Card>
+        );
+      }}
+    </QueryView>
+  );
+}

@@ -1,0 +1,21 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useFindTaxRecordQuery } from '../../store/taxApi';
+import QueryView from '../shared/QueryView';
+import TaxRecordForm from './TaxRecordForm';
+import type { ScreenProps } from '../../models/routes/routes';
+
+export default function TaxRecordEditScreen({
+  route,
+}: ScreenProps<'TaxRecordEdit'>) {
+  const { taxRecordId, taxYear, type } = route.params;
+  const query = useFindTaxRecordQuery(taxRecordId ?? skipToken);
+
+  if (!taxRecordId) {
+    return <TaxRecordForm record={{ taxYear, type }} />;
+  }
+  return (
+    <QueryView query={query} screen={{ variant: 'modal', title: 'Tax record' }}>
+      {record => <TaxRecordForm record={record} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,21 @@
+import type { TaxRecord } from '../../models/records/taxRecord';
+
+type TypeTexts = { sectionTitle: string; name: string; hint: string };
+
+export const TAX_RECORD_TEXTS: Record<TaxRecord['type'], TypeTexts> = {
+  quarterlyPayment: {
+    sectionTitle: 'Quarterly payments',
+    name: 'tax payment',
+    hint: 'What you’ve paid toward the year lowers the next payment.',
+  },
+  depreciation: {
+    sectionTitle: 'Depreciation',
+    name: 'depreciation',
+    hint: 'The year’s share of equipment you write off over time. Mark its receipt as not deductible.',
+  },
+  form1099: {
+    sectionTitle: '1099s',
+    name: '1099',
+    hint: 'Link a 1099 to its client, so that the same income isn’t counted twice.',
+  },
+};

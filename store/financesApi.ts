@@ -1,0 +1,40 @@
+import { getEarnings } from '../operations/finances/getEarnings';
+import { listProjectPins } from '../operations/finances/listProjectPins';
+import { locateDevice } from '../operations/finances/locateDevice';
+import { listProfitRecords } from '../storage/finances/profitRecords';
+import { getProfits } from '../storage/finances/projectProfits';
+import { api } from './api';
+import {
+  defineMutation,
+  definePagedQuery,
+  defineQuery,
+} from './defineEndpoints';
+import type { DateRange } from '../models/time';
+
+export type { Earnings } from '../operations/finances/getEarnings';
+export type { ProjectPin } from '../operations/finances/listProjectPins';
+
+export const {
+  useGetEarningsQuery,
+  useGetProfitsQuery,
+  useListProfitRecordsInfiniteQuery,
+  useListProjectPinsQuery,
+  useLocateDeviceMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getEarnings: build.query(defineQuery(getEarnings)),
+    getProfits: build.query(
+      defineQuery(({ database }, range: DateRange) =>
+        getProfits(database, range),
+      ),
+    ),
+    listProfitRecords: build.infiniteQuery(
+      definePagedQuery(
+        ({ database }, scope: DateRange & { projectId: string }, page) =>
+          listProfitRecords(database, scope, page),
+      ),
+    ),
+    locateDevice: build.mutation(defineMutation(locateDevice)),
+    listProjectPins: build.query(defineQuery(listProjectPins)),
+  }),
+});
