@@ -14,7 +14,7 @@ export type EntryRow = {
 };
 
 /** The totals of a project's whole week, whichever of its entries a page holds. */
-export type WeekTotals = {
+type WeekTotals = {
   range: DateRange;
   workedMinutes: number;
   amount: Amount;

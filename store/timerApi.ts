@@ -7,7 +7,7 @@ import {
   editTimer,
 } from '../operations/timer/editTimer';
 import { getTimerStatus } from '../operations/timer/getTimerStatus';
-import { resumeTimer } from '../operations/timer/resumeTimer';
+import { resumeTimer, undoSwitch } from '../operations/timer/resumeTimer';
 import { findActiveTimer } from '../storage/timer/activeTimer';
 import { api } from './api';
 import { defineMutation, defineQuery } from './defineEndpoints';
@@ -23,6 +23,7 @@ export const {
   useContinuePreviousShiftMutation,
   useDiscardTimerMutation,
   useResumeTimerMutation,
+  useUndoSwitchMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     getActiveTimer: build.query(
@@ -39,5 +40,6 @@ export const {
     ),
     discardTimer: build.mutation(defineMutation(discardTimer)),
     resumeTimer: build.mutation(defineMutation(resumeTimer)),
+    undoSwitch: build.mutation(defineMutation(undoSwitch)),
   }),
 });

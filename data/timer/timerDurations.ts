@@ -6,7 +6,7 @@ export function findRunningBreak(timer: ActiveTimer): TimerBreak | null {
 }
 
 /** Counts only the parts of the breaks between the start and `nowMs`. */
-export function getTimerBreakMs(timer: ActiveTimer, nowMs: number): number {
+function getTimerBreakMs(timer: ActiveTimer, nowMs: number): number {
   return sumBy(timer.breaks, ({ startMs, endMs }) =>
     Math.max(
       0,

@@ -9,6 +9,7 @@ import { createClockContext, lockApp, setClock } from '../../test/timeContext';
 import { parseTestTime } from '../../test/timeFactories';
 import { clockIn } from './clockIn';
 import { discardTimer } from './discardTimer';
+import { undoSwitch } from './resumeTimer';
 import type { TestContext } from '../../test/createTestContext';
 
 let context: TestContext;
@@ -90,6 +91,20 @@ test.each<[string, () => void]>([
     expect(findActiveTimer(context.database)).toEqual(timer);
   },
 );
+
+test('runs the first timer on, with no entry, when a switch is undone', () => {
+  const previous = clockIn(context, { projectId: 'project' }).timer;
+  setClock(context, '09:00');
+  const { timer } = clockIn(context, { projectId: 'other' });
+
+  undoSwitch(context, { timerId: timer.id, previous });
+
+  expect(findActiveTimer(context.database)).toMatchObject({
+    projectId: 'project',
+    start: parseTestTime('07:00'),
+  });
+  expect(listRecords(context.database, 'timeEntries')).toEqual([]);
+});
 
 test('discards a timer without an entry', () => {
   const { timer } = clockIn(context, { projectId: 'project' });

@@ -4,6 +4,7 @@ import {
   findActiveTimer,
   saveActiveTimer,
 } from '../../storage/timer/activeTimer';
+import { discardTimer } from './discardTimer';
 import { assertNotPaused } from './timerGuards';
 import type { ActiveTimer } from '../../models/activeTimer';
 import type { Context } from '../context';
@@ -32,5 +33,16 @@ export function resumeTimer(
       id: services.createId(),
       deviceId: database.deviceId,
     });
+  });
+}
+
+/** Undoes a switch of projects: discards the timer `timerId` and resumes the one that it stopped. */
+export function undoSwitch(
+  context: Context,
+  { timerId, previous }: { timerId: string; previous: ActiveTimer },
+): void {
+  context.database.write(() => {
+    discardTimer(context, timerId);
+    resumeTimer(context, previous);
   });
 }

@@ -55,13 +55,14 @@ export default function TimerCard({ status }: Props) {
           <TimerStartButton shift={entry.shift} />
           <TimerTag status={status} />
         </Stack>
-        <Stack gap="xxs" align="center">
+        <Stack gap="xs" align="center">
           <WorkedTimeText timer={timer} variant="timer" align="center" />
           {!!paySoFar && (
             <Text variant="cardTitle" align="center">
               {paySoFar}
             </Text>
           )}
+          <MealCountdown status={status} />
         </Stack>
         {runningBreak ? (
           <Stack direction="row" justify="center" gap="sm">
@@ -88,7 +89,6 @@ export default function TimerCard({ status }: Props) {
             </Stack>
           )
         )}
-        <MealCountdown status={status} />
         <Columns weights={[2, 3]}>
           <Button
             label={runningBreak ? 'Resume' : 'Break'}

@@ -8,6 +8,7 @@ import {
   useClockInMutation,
   useClockOutMutation,
   useResumeTimerMutation,
+  useUndoSwitchMutation,
 } from '../../store/timerApi';
 import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import { useAction } from '../shared/useAction';
@@ -27,10 +28,10 @@ function describeClockOut(timer: ActiveTimer, entry: TimeEntry | null): string {
   return `${text}. Saved ${formatDuration(getPaidMinutes(entry))}`;
 }
 
-function describeClockIn(previousEntry?: TimeEntry | null): string {
+function describeSwitch(previousEntry: TimeEntry | null): string {
   return previousEntry
     ? `Switched projects. Saved ${formatDuration(getPaidMinutes(previousEntry))}`
-    : 'Clocked in';
+    : 'Switched projects';
 }
 
 export function useTimerActions(): TimerActions {
@@ -41,6 +42,13 @@ export function useTimerActions(): TimerActions {
   const [clockIn] = useClockInMutation();
   const [clockOut] = useClockOutMutation();
   const [resumeTimer] = useResumeTimerMutation();
+  const [undoSwitch] = useUndoSwitchMutation();
+
+  const offerUndo = (message: string, undo: () => Promise<unknown>) =>
+    showToast(message, {
+      label: 'Undo',
+      onPress: () => run(undo, { errorTitle: 'Couldn’t undo that' }),
+    });
 
   const askForEnd = ({ id, projectId }: TimeEntry) =>
     navigation.navigate('EntryEdit', { projectId, entryId: id });
@@ -48,19 +56,21 @@ export function useTimerActions(): TimerActions {
   const startTimer = (projectId: string) =>
     run(() => clockIn({ projectId }).unwrap(), {
       errorTitle: 'Couldn’t clock in',
-      onSuccess: ({ previous }) => {
+      onSuccess: ({ timer, previous }) => {
         haptics.play('impact');
         if (previous?.entry?.needsReview) {
           askForEnd(previous.entry);
+        } else if (previous) {
+          offerUndo(describeSwitch(previous.entry), () =>
+            undoSwitch({
+              timerId: timer.id,
+              previous: previous.timer,
+            }).unwrap(),
+          );
         } else {
-          showToast(describeClockIn(previous?.entry));
+          showToast('Clocked in');
         }
       },
-    });
-
-  const undoClockOut = (timer: ActiveTimer) =>
-    run(() => resumeTimer(timer).unwrap(), {
-      errorTitle: 'Couldn’t undo that',
     });
 
   const handleClockOut = () =>
@@ -71,10 +81,9 @@ export function useTimerActions(): TimerActions {
         if (stopped?.entry?.needsReview) {
           askForEnd(stopped.entry);
         } else if (stopped) {
-          showToast(describeClockOut(stopped.timer, stopped.entry), {
-            label: 'Undo',
-            onPress: () => undoClockOut(stopped.timer),
-          });
+          offerUndo(describeClockOut(stopped.timer, stopped.entry), () =>
+            resumeTimer(stopped.timer).unwrap(),
+          );
         }
       },
     });

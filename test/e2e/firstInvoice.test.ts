@@ -1,11 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Page } from 'playwright-core';
-import { fillField, pressButton, pressControl, waitForText } from './actions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  waitForText,
+} from './actions';
 import { sendInvoiceAsPdf } from './invoiceActions';
 import { completeOnboarding } from './onboardingActions';
 import { startPreviewBrowser } from './startPreviewBrowser';
 import { fillNewEntry, saveEntry } from './timeActions';
+
+async function saveBusinessName(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Business profile');
+  await fillField(page, 'Name', 'Focus Pull LLC');
+  await pressButton(page, 'Save profile');
+  await openTab(page, 'Projects');
+}
 
 async function createDayRateProject(page: Page): Promise<void> {
   await pressButton(page, 'Create project');
@@ -56,6 +70,7 @@ test('goes from a fresh install to the PDF of a day-rate week', async context =>
   const page = await preview.openApp({ data: 'fresh' });
 
   await completeOnboarding(page);
+  await saveBusinessName(page);
   await createDayRateProject(page);
   await logWeek(page);
   await pressButton(page, 'New invoice');
@@ -66,7 +81,9 @@ test('goes from a fresh install to the PDF of a day-rate week', async context =>
   );
 
   // Whether pdftotext keeps the space in `3 h` depends on the font.
-  const lines = pdfText.split('\n').map(line => line.trim().replace(/(\d) h /, '$1h '));
+  const lines = pdfText
+    .split('\n')
+    .map(line => line.trim().replace(/(\d) h /, '$1h '));
   assert.deepEqual(
     lines.filter(line => /\$\S+ \$\S+$|^Total /.test(line)),
     [
@@ -77,5 +94,6 @@ test('goes from a fresh install to the PDF of a day-rate week', async context =>
       'Total $2,697.50',
     ],
   );
+  assert.match(pdfText, /Focus Pull LLC[^]*Harbor Light Films/);
   assert.ok(lines.includes('All hours 28:00 3:00 1:00 32:00'), pdfText);
 });

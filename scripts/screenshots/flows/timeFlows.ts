@@ -51,7 +51,10 @@ export const flows: Flow[] = [
     data: 'demo',
     run: async (page, capture) => {
       await pressButton(page, 'Spring Gala Load-in');
-      await page.getByRole('button', { name: /^Thu, / }).first().click();
+      await page
+        .getByRole('button', { name: /^Thu, / })
+        .first()
+        .click();
       await capture('billed');
       await pressButton(page, 'Close');
       await fillNewEntry(page, {
@@ -106,17 +109,29 @@ export const flows: Flow[] = [
     run: async (page, capture) => {
       await completeOnboarding(page);
       await pressButton(page, 'Create project');
-      await fillField(page, 'Project name', 'The Long Way Round the Northern Lighthouses, Second Unit Days');
+      await fillField(
+        page,
+        'Project name',
+        'The Long Way Round the Northern Lighthouses, Second Unit Days',
+      );
       await fillField(page, 'Client name', 'Harbor Light Films');
       await pressControl(page, 'Film crew');
       await fillField(page, 'Rate per day', '1250000');
       await pressButton(page, 'Create project');
       await waitForText(page, 'No hours yet');
       await capture('empty');
-      await fillNewEntry(page, { date: '2027-01-12', start: '22:00', end: '12:30' });
+      await fillNewEntry(page, {
+        date: '2027-01-12',
+        start: '22:00',
+        end: '12:30',
+      });
       await pressControl(page, 'Per diem');
       await saveEntry(page);
-      await fillNewEntry(page, { date: '2027-01-13', start: '11:00', end: '19:00' });
+      await fillNewEntry(page, {
+        date: '2027-01-13',
+        start: '11:00',
+        end: '19:00',
+      });
       await saveEntry(page);
       await pressButton(page, 'Clock In');
       await advanceMinutes(page, 340);
