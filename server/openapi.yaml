@@ -313,11 +313,13 @@ paths:
         name: collection
         schema:
           type: string
+          pattern: ^[A-Za-z][A-Za-z0-9_]{0,63}$
         required: true
       - in: path
         name: id
         schema:
           type: string
+          pattern: ^[A-Za-z0-9:_-]{1,128}$
         required: true
       tags:
       - sync

@@ -22,5 +22,7 @@ application = ProtocolTypeRouter(
     }
 )
 
-# The modules loaded above live forever. Each large push would make the collector scan them again.
+# A large push allocates many short-lived objects. With the defaults, the garbage collector would
+# scan them, and the modules loaded above, many times per request.
 gc.freeze()
+gc.set_threshold(50_000)

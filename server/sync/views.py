@@ -1,12 +1,13 @@
 import orjson
 from django.http import HttpResponse
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.compression import build_json_response
 from core.json_codec import encode_json
+from core.patterns import COLLECTION_PATTERN, RECORD_ID_PATTERN
 from core.serializers import ErrorSerializer, validate_data
 from core.server_time import get_server_time
 from keys.authentication import get_request_key
@@ -78,6 +79,10 @@ class PullView(APIView):
 class RecordView(APIView):
     @extend_schema(
         operation_id="getRecord",
+        parameters=[
+            OpenApiParameter("collection", location="path", pattern=f"^{COLLECTION_PATTERN}$"),
+            OpenApiParameter("id", location="path", pattern=f"^{RECORD_ID_PATTERN}$"),
+        ],
         responses={200: SyncRecordSerializer, "default": ErrorSerializer},
     )
     def get(self, request: Request, **path: str) -> HttpResponse:

@@ -8,7 +8,7 @@ from testing.processes import Server
 
 
 def test_generated_requests_get_documented_responses_and_no_500(
-    server: Server, tmp_path: Path
+    server: Server, live_environment: dict[str, str], tmp_path: Path
 ) -> None:
     command = [
         *(sys.executable, "-m", "schemathesis.cli", "run", str(SERVER_DIRECTORY / "openapi.yaml")),
@@ -23,7 +23,9 @@ def test_generated_requests_get_documented_responses_and_no_500(
         "--suppress-health-check=all",
     ]
 
-    result = subprocess.run(command, cwd=tmp_path, capture_output=True, text=True)
+    result = subprocess.run(
+        command, cwd=tmp_path, env=live_environment, capture_output=True, text=True
+    )
 
     assert result.returncode == 0, result.stdout + result.stderr
     assert "Tested: 11" in result.stdout

@@ -82,6 +82,8 @@ def build_environment(*, database_url: str, directory: Path, **variables: str) -
     """Returns the environment of a production server without TLS."""
     return {
         **os.environ,
+        # Without cached bytecode, each new process would spend seconds compiling Django.
+        "PYTHONDONTWRITEBYTECODE": "",
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "DATABASE_URL": database_url,
         "SECRET_KEY": secrets.token_urlsafe(50),

@@ -1,5 +1,6 @@
 import hashlib
 from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
 
 import httpx
 import pytest
@@ -8,6 +9,7 @@ from pytest_django import Settings
 
 from keys.models import SyncKey
 from testing.device import Device
+from testing.processes import WAIT_TIMEOUT_SECONDS
 from testing.transport import get_error
 
 KEY = "k" * 32
@@ -57,7 +59,11 @@ def test_concurrent_registrations_stay_within_the_limit(
 ) -> None:
     settings.MAX_KEY_COUNT = 2
 
+    barrier = Barrier(6)
+
     def register_key(index: int) -> int:
+        connection.ensure_connection()
+        barrier.wait(WAIT_TIMEOUT_SECONDS)
         status = http.post("/keys", json={"key": f"{KEY}{index}"}).status_code
         connection.close()
         return status
