@@ -104,14 +104,14 @@ test('merged records and their files reach the other device', async () => {
 
 test('a backup holds no sync key, server address or local table', async () => {
   const { phone } = await createPairedDevices();
-  const { key, serverAddress } = await loadCredentials(phone);
+  const { key, address } = await loadCredentials(phone);
 
   const entries = unzipSync(await createBackupBytes(phone));
 
   const text = Object.values(entries).map(bytes => strFromU8(bytes)).join('');
   expect(Object.keys(entries)).toEqual(['manifest.json', 'records.jsonl']);
   expect(text).not.toContain(key);
-  expect(text).not.toContain(serverAddress);
+  expect(text).not.toContain(address);
 });
 
 test('a file imported on both devices gives one set of entries', async () => {
