@@ -58,7 +58,10 @@ test('a replace on one device becomes the state of both', async () => {
   await syncDevices(phone, tablet, phone);
 
   for (const device of [phone, tablet]) {
-    expect(listNotes(device)).toEqual(['deleted: original', 'edited: original']);
+    expect(listNotes(device)).toEqual([
+      'deleted: original',
+      'edited: original',
+    ]);
     expect(getSettings(device.database).roundingMinutes).toBe(0);
   }
 });
@@ -108,7 +111,9 @@ test('a backup holds no sync key, server address or local table', async () => {
 
   const entries = unzipSync(await createBackupBytes(phone));
 
-  const text = Object.values(entries).map(bytes => strFromU8(bytes)).join('');
+  const text = Object.values(entries)
+    .map(bytes => strFromU8(bytes))
+    .join('');
   expect(Object.keys(entries)).toEqual(['manifest.json', 'records.jsonl']);
   expect(text).not.toContain(key);
   expect(text).not.toContain(address);

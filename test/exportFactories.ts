@@ -31,12 +31,36 @@ const CREW_INVOICE = buildSentInvoice({
     salesTaxThousandths: 8250,
     lines: (
       [
-        { kind: 'regular', unit: 'hour', quantity: 1200, rate: 90, amount: 1800 },
+        {
+          kind: 'regular',
+          unit: 'hour',
+          quantity: 1200,
+          rate: 90,
+          amount: 1800,
+        },
         { kind: 'overtime', unit: 'hour', quantity: 40, rate: 135, amount: 90 },
-        { kind: 'turnaround', unit: 'item', quantity: 100, rate: 52, amount: 52 },
-        { kind: 'mealPenalty', unit: 'item', quantity: 100, rate: 33, amount: 33 },
+        {
+          kind: 'turnaround',
+          unit: 'item',
+          quantity: 100,
+          rate: 52,
+          amount: 52,
+        },
+        {
+          kind: 'mealPenalty',
+          unit: 'item',
+          quantity: 100,
+          rate: 33,
+          amount: 33,
+        },
         { kind: 'kitFee', unit: 'day', quantity: 100, rate: 25, amount: 25 },
-        { kind: 'expense', unit: 'item', quantity: 100, rate: 48.2, amount: 48.2 },
+        {
+          kind: 'expense',
+          unit: 'item',
+          quantity: 100,
+          rate: 48.2,
+          amount: 48.2,
+        },
       ] as const
     ).map(line => ({
       ...buildInvoiceLine(),
@@ -78,12 +102,22 @@ export function createBooksContext(): Promise<TestContext> {
         date: '2026-11-02',
         start: '22:00',
         end: '01:00',
-        imported: { importId: '1:toggl', amount: toAmount(300_00), status: 'paid' },
+        imported: {
+          importId: '1:toggl',
+          amount: toAmount(300_00),
+          status: 'paid',
+        },
       }),
     ],
     expenses: [
       buildExpense(),
-      buildExpense({ id: 'refund', projectId: null, date: '2027-01-06', amount: toAmount(-5_00), merchant: '@Refund\n^' }),
+      buildExpense({
+        id: 'refund',
+        projectId: null,
+        date: '2027-01-06',
+        amount: toAmount(-5_00),
+        merchant: '@Refund\n^',
+      }),
     ],
     trips: [buildTrip()],
     invoices: [
@@ -98,8 +132,18 @@ export function createBooksContext(): Promise<TestContext> {
     ],
     payments: [
       buildPayment({ invoiceId: 'crew' }),
-      buildPayment({ id: 'first', invoiceId: 'old', date: '2026-12-28', amount: toAmount(250_00) }),
-      buildPayment({ id: 'last', invoiceId: 'old', date: '2027-01-09', amount: toAmount(800_00) }),
+      buildPayment({
+        id: 'first',
+        invoiceId: 'old',
+        date: '2026-12-28',
+        amount: toAmount(250_00),
+      }),
+      buildPayment({
+        id: 'last',
+        invoiceId: 'old',
+        date: '2027-01-09',
+        amount: toAmount(800_00),
+      }),
     ],
   });
 }

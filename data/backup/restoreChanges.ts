@@ -9,7 +9,10 @@ export type RestoreMode = 'merge' | 'replace';
 
 type ChangeKind = 'added' | 'changed' | 'removed';
 export type RecordChange = { collection: string; kind: ChangeKind };
-export type ChangeCounts = { collection: string; label: string } & Record<ChangeKind, number>;
+export type ChangeCounts = { collection: string; label: string } & Record<
+  ChangeKind,
+  number
+>;
 
 /** The collections that a preview lists, in order. The others are bookkeeping. */
 const COLLECTION_LABELS: Partial<Record<Collection, string>> = {

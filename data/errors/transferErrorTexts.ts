@@ -49,7 +49,8 @@ export const TRANSFER_ERROR_TEXTS = {
   importRowDate: '“{value}” can’t be read as a date.',
   importRowTime: '“{value}” can’t be read as a time.',
   importRowDuration: '“{value}” can’t be read as hours. Write 1:30 or 1.5.',
-  importRowNoHours: 'It has no hours, and they can’t be worked out from its times.',
+  importRowNoHours:
+    'It has no hours, and they can’t be worked out from its times.',
   importRowMismatch: 'Its duration, {value}, doesn’t match its start and end.',
   importRowEndBeforeStart: 'It ends before it starts.',
   importRowTooLong: 'It’s longer than 24 hours. Split it into days.',

@@ -85,7 +85,11 @@ function postOpeningBalances(data: ExportData): Transaction {
   };
 }
 
-function postTransfer(debit: string, credit: string, amount: number): Posting[] {
+function postTransfer(
+  debit: string,
+  credit: string,
+  amount: number,
+): Posting[] {
   return [
     [debit, amount],
     [credit, -amount],

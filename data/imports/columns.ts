@@ -83,7 +83,8 @@ export function matchColumns(headers: string[]): Columns | null {
       name,
     });
   }
-  const moneyHeader = headers[indexes.get('amount') ?? indexes.get('rate') ?? -1];
+  const moneyHeader =
+    headers[indexes.get('amount') ?? indexes.get('rate') ?? -1];
   return {
     source:
       SOURCE_HEADERS.find(([, sourceNames]) =>

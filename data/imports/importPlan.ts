@@ -37,7 +37,10 @@ export type ImportTotals = {
 };
 
 /** The billable entries of one date that the file does, or does not, mark as invoiced. */
-type BillableDay = ImportTotals & { workDate: CalendarDate; isInvoiced: boolean };
+type BillableDay = ImportTotals & {
+  workDate: CalendarDate;
+  isInvoiced: boolean;
+};
 
 export type ImportSummary = Omit<ImportPlan, 'entries'> & {
   totals: ImportTotals;

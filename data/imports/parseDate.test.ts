@@ -1,8 +1,19 @@
 import { detectDateOrder, parseDate } from './parseDate';
 
 test.each([
-  '2024-03-04', '2024/3/4', '2024.03.04', '20240304', '03/04/2024', '3/4/24', '3-4-24',
-  'Mar 4, 2024', 'March 4th, 2024', '4-Mar-24', '4 March 2024', 'Monday, March 4, 2024', '45355',
+  '2024-03-04',
+  '2024/3/4',
+  '2024.03.04',
+  '20240304',
+  '03/04/2024',
+  '3/4/24',
+  '3-4-24',
+  'Mar 4, 2024',
+  'March 4th, 2024',
+  '4-Mar-24',
+  '4 March 2024',
+  'Monday, March 4, 2024',
+  '45355',
 ])('reads %s as March 4, 2024', text => {
   expect(parseDate(text, 'monthFirst')).toBe('2024-03-04');
 });
@@ -14,12 +25,18 @@ test.each(['04/03/2024', '4.3.24', '4. 3. 2024'])(
   },
 );
 
-test.each(['2023-02-29', '2024-13-01', '3/4', '3/4/024', '1/1/1900', 'Mar 2024', 'soon', ''])(
-  'refuses "%s"',
-  text => {
-    expect(parseDate(text, 'monthFirst')).toBeNull();
-  },
-);
+test.each([
+  '2023-02-29',
+  '2024-13-01',
+  '3/4',
+  '3/4/024',
+  '1/1/1900',
+  'Mar 2024',
+  'soon',
+  '',
+])('refuses "%s"', text => {
+  expect(parseDate(text, 'monthFirst')).toBeNull();
+});
 
 test.each([
   [['03/04/2024', '03/13/2024'], 'monthFirst'],

@@ -6,7 +6,9 @@ import type { CalendarDate } from '../../models/time';
 const DATE_ORDERS: DateOrder[] = ['monthFirst', 'dayFirst', 'yearFirst'];
 const FIRST_YEAR = 1990;
 const LAST_YEAR = 2089;
-const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
+  ' ',
+);
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 /** Day 0 of the serial numbers that spreadsheets store dates as. */
 const SERIAL_EPOCH = '1899-12-30';

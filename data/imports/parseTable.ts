@@ -76,7 +76,9 @@ function isEntryRow(
     return false;
   }
   const isTotal = TOTAL_LABEL.test(firstText) && !/\d/.test(startDate);
-  return !isTotal && values.some((value, index) => value !== headerValues[index]);
+  return (
+    !isTotal && values.some((value, index) => value !== headerValues[index])
+  );
 }
 
 export function parseTable(fileText: string): ImportTable {

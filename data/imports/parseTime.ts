@@ -53,7 +53,9 @@ export function parseTimeOfDay(text: string): number | null {
     Number,
   );
   const meridiem = /[ap]/i.exec(text)?.[0].toLowerCase();
-  const hourOfDay = meridiem ? (hours % 12) + (meridiem === 'p' ? 12 : 0) : hours;
+  const hourOfDay = meridiem
+    ? (hours % 12) + (meridiem === 'p' ? 12 : 0)
+    : hours;
   const secondOfDay =
     hourOfDay * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE + seconds;
   const isValid =

@@ -91,7 +91,10 @@ function readWorkedSeconds(
     if (spanSeconds === null || (breaksText && breaks.length === 0)) {
       throw createRowError('importRowNoHours');
     }
-    const breakMinutes = sumBy(breaks, item => item.endMinute - item.startMinute);
+    const breakMinutes = sumBy(
+      breaks,
+      item => item.endMinute - item.startMinute,
+    );
     return spanSeconds - breakMinutes * SECONDS_PER_MINUTE;
   }
   const seconds = parseDuration(duration);
@@ -139,10 +142,15 @@ export function readRowTimes(
   }
 
   const timeMs = getTimeMs(date, time, options);
-  const spanSeconds = readSpanSeconds(cells, { ...time, date, timeMs }, options);
+  const spanSeconds = readSpanSeconds(
+    cells,
+    { ...time, date, timeMs },
+    options,
+  );
   const breaks = parseBreaks(cells.breaks ?? '', time.secondOfDay);
   return checkWorkedSeconds({
-    workDate: workDate ?? toWallClock(timeMs, options.getUtcOffset(timeMs)).date,
+    workDate:
+      workDate ?? toWallClock(timeMs, options.getUtcOffset(timeMs)).date,
     startMs: timeMs,
     workedSeconds: readWorkedSeconds(cells, spanSeconds, breaks, options),
     breaks,

@@ -54,7 +54,9 @@ function declareLastSize(bytes: Uint8Array, sizeBytes: number): Uint8Array {
 }
 
 function flipByte(bytes: Uint8Array, index: number): Uint8Array {
-  return bytes.map((byte, byteIndex) => (byteIndex === index ? 255 - byte : byte));
+  return bytes.map((byte, byteIndex) =>
+    byteIndex === index ? 255 - byte : byte,
+  );
 }
 
 const INVALID_FILES: [string, (bytes: Uint8Array) => Uint8Array, string][] = [
@@ -74,7 +76,8 @@ const INVALID_FILES: [string, (bytes: Uint8Array) => Uint8Array, string][] = [
   ],
   [
     'a newer format',
-    bytes => editManifest(bytes, json => json.replace('"version":1', '"version":2')),
+    bytes =>
+      editManifest(bytes, json => json.replace('"version":1', '"version":2')),
     'backupTooNew',
   ],
   [
@@ -181,7 +184,9 @@ test('names both versions when the format is newer', async () => {
   );
 
   expect(
-    await restoreBytes(await createTarget(), bytes, 'merge').catch(getErrorText),
+    await restoreBytes(await createTarget(), bytes, 'merge').catch(
+      getErrorText,
+    ),
   ).toBe(
     'This backup uses format version 7, and this app reads up to version 1. Update Straight Time, then try again.',
   );
@@ -209,7 +214,8 @@ test('refuses each flipped byte with a cause, unless the content is unaffected',
   for (const index of bytes.keys()) {
     outcomes.add(
       await readBytes(flipByte(bytes, index)).then(
-        backup => (JSON.stringify(backup) === expectedJson ? 'same' : 'misread'),
+        backup =>
+          JSON.stringify(backup) === expectedJson ? 'same' : 'misread',
         error => toFailure(error).code,
       ),
     );

@@ -53,7 +53,8 @@ const daysArbitrary = fc.array(
   }),
   { maxLength: 6 },
 );
-type Days = typeof daysArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Days =
+  typeof daysArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function createSource(days: Days): Promise<TestContext> {
   const source = await createTestContext({

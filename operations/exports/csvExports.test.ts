@@ -40,7 +40,11 @@ function createInvoicesContext(invoiceCount: number, lineCount: number) {
   return createTestContext({
     clients: [buildClient()],
     invoices: Array.from({ length: invoiceCount }, (_, index) =>
-      buildSentInvoice({ id: `id${index}`, number: index + 1, content: { lines } }),
+      buildSentInvoice({
+        id: `id${index}`,
+        number: index + 1,
+        content: { lines },
+      }),
     ),
   });
 }
@@ -109,7 +113,12 @@ describe('spreadsheet files', () => {
   test('list each invoice with its status and what is owed', async () => {
     expect(await exportRows('invoices')).toMatchObject([
       { Invoice: '6', Status: 'Paid', Paid: '1050.00', Balance: '0.00' },
-      { Invoice: '7', Status: 'Partial', 'Kit fee': '25.00', Balance: '1596.70' },
+      {
+        Invoice: '7',
+        Status: 'Partial',
+        'Kit fee': '25.00',
+        Balance: '1596.70',
+      },
       { Invoice: '8', Status: 'Void', Balance: '0.00' },
       { Invoice: '9', Status: 'Draft', Balance: '0.00' },
     ]);
@@ -118,13 +127,30 @@ describe('spreadsheet files', () => {
   test('write a flat item in a currency with no minor unit', async () => {
     const context = await createTestContext();
     saveSettings(context, { currency: 'JPY' });
-    const price = { quantityHundredths: 150, unitRate: toRate(3333_00), amount: toAmount(5000) };
+    const price = {
+      quantityHundredths: 150,
+      unitRate: toRate(3333_00),
+      amount: toAmount(5000),
+    };
     saveRecords(context.database, {
-      flatItems: [{ id: 'item', projectId: 'absent', date: '2027-01-04', description: 'Edit', price }],
+      flatItems: [
+        {
+          id: 'item',
+          projectId: 'absent',
+          date: '2027-01-04',
+          description: 'Edit',
+          price,
+        },
+      ],
     });
 
     expect(parseCsv(await exportText(context, 'flat-items'))).toMatchObject([
-      { Quantity: '1.5', 'Unit price': '3333', Amount: '5000', Currency: 'JPY' },
+      {
+        Quantity: '1.5',
+        'Unit price': '3333',
+        Amount: '5000',
+        Currency: 'JPY',
+      },
     ]);
   });
 });
@@ -146,9 +172,9 @@ describe('scope', () => {
   });
 
   test('keeps only the payments of invoices with a line for the project', async () => {
-    expect(await exportRows('payments', { projectId: 'project' })).toMatchObject(
-      [{ Invoice: '7', Amount: '400.00' }],
-    );
+    expect(
+      await exportRows('payments', { projectId: 'project' }),
+    ).toMatchObject([{ Invoice: '7', Amount: '400.00' }]);
   });
 });
 
@@ -156,7 +182,9 @@ describe('QuickBooks', () => {
   test('has the invoice header, and only sent invoices', async () => {
     const context = await createBooksContext();
 
-    const text = await exportText(context, 'quickbooks-invoices', { clientId: 'alder' });
+    const text = await exportText(context, 'quickbooks-invoices', {
+      clientId: 'alder',
+    });
 
     expect(text.split('\r\n')).toEqual([
       '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,Service Date',
@@ -166,10 +194,17 @@ describe('QuickBooks', () => {
   });
 
   test('has a row for each line, in which quantity times rate is exact', async () => {
-    const rows = await exportRows('quickbooks-invoices', { clientId: 'client' });
+    const rows = await exportRows('quickbooks-invoices', {
+      clientId: 'client',
+    });
 
     expect(
-      rows.map(row => [row.ItemDescription, row.ItemQuantity, row.ItemRate, row['*ItemAmount']]),
+      rows.map(row => [
+        row.ItemDescription,
+        row.ItemQuantity,
+        row.ItemRate,
+        row['*ItemAmount'],
+      ]),
     ).toEqual([
       ['regular', '20', '90.00', '1800.00'],
       ['overtime - 0:40 x 135.00', '1', '90.00', '90.00'],
@@ -185,13 +220,17 @@ describe('QuickBooks', () => {
   test('splits after 100 invoices', async () => {
     const context = await createInvoicesContext(101, 1);
 
-    expect(await countPartRows(context, 'quickbooks-invoices')).toEqual([100, 1]);
+    expect(await countPartRows(context, 'quickbooks-invoices')).toEqual([
+      100, 1,
+    ]);
   });
 
   test('splits between invoices to stay within 1,000 rows', async () => {
     const context = await createInvoicesContext(3, 400);
 
-    expect(await countPartRows(context, 'quickbooks-invoices')).toEqual([800, 400]);
+    expect(await countPartRows(context, 'quickbooks-invoices')).toEqual([
+      800, 400,
+    ]);
   });
 
   test('refuses an invoice that no file can hold', async () => {
@@ -201,15 +240,27 @@ describe('QuickBooks', () => {
   });
 
   test('writes money out of the bank as negative', async () => {
-    expect(await exportRows('quickbooks-bank', { clientId: 'client' })).toEqual([
-      { Date: '01/05/2027', Description: 'Lot 9 Parking - Northlight Pilot', Amount: '-48.20' },
-      { Date: '01/12/2027', Description: 'Harbor Light Films - Payment of invoice 7', Amount: '400.00' },
-    ]);
+    expect(await exportRows('quickbooks-bank', { clientId: 'client' })).toEqual(
+      [
+        {
+          Date: '01/05/2027',
+          Description: 'Lot 9 Parking - Northlight Pilot',
+          Amount: '-48.20',
+        },
+        {
+          Date: '01/12/2027',
+          Description: 'Harbor Light Films - Payment of invoice 7',
+          Amount: '400.00',
+        },
+      ],
+    );
   });
 
   test('splits bank transactions into files of 1,000 rows with the header', async () => {
     const context = await createTestContext({
-      expenses: Array.from({ length: 1000 }, (_, index) => buildExpense({ id: `id${index}` })),
+      expenses: Array.from({ length: 1000 }, (_, index) =>
+        buildExpense({ id: `id${index}` }),
+      ),
     });
 
     expect(await countPartRows(context, 'quickbooks-bank')).toEqual([999, 1]);
@@ -221,19 +272,34 @@ describe('Xero', () => {
     const [row = {}] = await exportRows('xero-invoices');
 
     expect(Object.keys(row).filter(header => header.startsWith('*'))).toEqual([
-      '*ContactName', '*InvoiceNumber', '*InvoiceDate', '*DueDate', '*Description',
-      '*Quantity', '*UnitAmount', '*AccountCode', '*TaxType',
+      '*ContactName',
+      '*InvoiceNumber',
+      '*InvoiceDate',
+      '*DueDate',
+      '*Description',
+      '*Quantity',
+      '*UnitAmount',
+      '*AccountCode',
+      '*TaxType',
     ]);
     expect(Object.keys(row)).toHaveLength(29);
   });
 
   test('shares the $148.50 of sales tax among the taxable lines', async () => {
     const context = await createBooksContext();
-    await saveXeroOptions(context, { accountCode: '400', untaxedType: 'None', taxedType: 'Sales' });
+    await saveXeroOptions(context, {
+      accountCode: '400',
+      untaxedType: 'None',
+      taxedType: 'Sales',
+    });
 
-    const rows = parseCsv(await exportText(context, 'xero-invoices', { clientId: 'client' }));
+    const rows = parseCsv(
+      await exportText(context, 'xero-invoices', { clientId: 'client' }),
+    );
 
-    expect(rows.map(row => [row['*AccountCode'], row['*TaxType'], row.TaxAmount])).toEqual([
+    expect(
+      rows.map(row => [row['*AccountCode'], row['*TaxType'], row.TaxAmount]),
+    ).toEqual([
       ['400', 'Sales', '148.50'],
       ['400', 'Sales', '7.43'],
       ['400', 'Sales', '4.29'],

@@ -30,7 +30,11 @@ function runReader(command: string, options: string[], input: string): string {
 }
 
 function readBalances(journal: string): Record<string, string | undefined> {
-  const csv = runReader('hledger', ['-f', '-', 'balance', '-O', 'csv'], journal);
+  const csv = runReader(
+    'hledger',
+    ['-f', '-', 'balance', '-O', 'csv'],
+    journal,
+  );
   return Object.fromEntries(
     parseCsv(csv).map(({ account, balance }) => [account, balance]),
   );

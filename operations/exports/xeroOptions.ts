@@ -13,7 +13,9 @@ export async function loadXeroOptions({
   services,
 }: Context): Promise<XeroOptions> {
   const json = await services.deviceStorage.getItem(XERO_OPTIONS);
-  return json ? xeroOptionsSchema.parse(JSON.parse(json)) : DEFAULT_XERO_OPTIONS;
+  return json
+    ? xeroOptionsSchema.parse(JSON.parse(json))
+    : DEFAULT_XERO_OPTIONS;
 }
 
 export async function saveXeroOptions(

@@ -92,7 +92,15 @@ Site;Audit;7/27/22;10:23 AM;7/27/22;1:53 PM;3,5;40,25`;
   test('reads its own export with the same hours, amounts and text', async () => {
     const pickColumns = (text: string) =>
       parseCsv(text).map(row =>
-        ['Work date', 'Project', 'Start time', 'Breaks', 'Hours', 'Amount', 'Notes'].map(name => row[name]),
+        [
+          'Work date',
+          'Project',
+          'Start time',
+          'Breaks',
+          'Hours',
+          'Amount',
+          'Notes',
+        ].map(name => row[name]),
       );
     const text = await exportText(await createBooksContext(), 'entries');
     const target = await createTestContext();
@@ -107,7 +115,10 @@ Site;Audit;7/27/22;10:23 AM;7/27/22;1:53 PM;3,5;40,25`;
   test('adds nothing when its own export returns to the same device', async () => {
     const context = await createBooksContext();
 
-    const summary = await previewText(context, await exportText(context, 'entries'));
+    const summary = await previewText(
+      context,
+      await exportText(context, 'entries'),
+    );
 
     expect(summary).toMatchObject({ duplicateCount: 3, range: null });
   });
@@ -118,8 +129,14 @@ describe('files as people save them', () => {
     ['a byte order mark', text => `\ufeff${text}`],
     ['CRLF line ends', text => text.replaceAll('\n', '\r\n')],
     ['tabs', text => text.replaceAll(',', '\t')],
-    ['semicolons and decimal commas', text => text.replaceAll(',', ';').replaceAll('.', ',')],
-    ['uppercase headers', text => text.replace(/.*/, header => header.toUpperCase())],
+    [
+      'semicolons and decimal commas',
+      text => text.replaceAll(',', ';').replaceAll('.', ','),
+    ],
+    [
+      'uppercase headers',
+      text => text.replace(/.*/, header => header.toUpperCase()),
+    ],
     ['full-width brackets', text => text.replace('(USD)', '（USD）')],
     ['a title above the header', text => `Detailed report, March\n\n${text}`],
     ['empty rows', text => text.replaceAll('\n', '\n\n,,,,,,,,,,\n')],
@@ -134,18 +151,43 @@ describe('files as people save them', () => {
   });
 
   test.each<[string, string | Uint8Array, string]>([
-    ['another encoding', strToU8(TOGGL.replace('Acme', 'Café'), true), 'CSV UTF-8'],
-    ['a summary report', 'Project,Duration\nSite,12:00:00\n', 'detailed report'],
+    [
+      'another encoding',
+      strToU8(TOGGL.replace('Acme', 'Café'), true),
+      'CSV UTF-8',
+    ],
+    [
+      'a summary report',
+      'Project,Duration\nSite,12:00:00\n',
+      'detailed report',
+    ],
     ['only a header', 'Date,Hours\n', 'no entries'],
-    ['a repeated column', 'Date,Hours,Hours\n2024-03-04,1,2\n', '“Hours” appears twice'],
-    ['an unclosed quote', TOGGL.replace('Design', '"Design'), 'Row 2 has a quotation mark'],
+    [
+      'a repeated column',
+      'Date,Hours,Hours\n2024-03-04,1,2\n',
+      '“Hours” appears twice',
+    ],
+    [
+      'an unclosed quote',
+      TOGGL.replace('Design', '"Design'),
+      'Row 2 has a quotation mark',
+    ],
     ['over 25 MB', new Uint8Array(25_000_001), 'limit of 25 MB'],
-    ['over 100,000 rows', `Date,Hours\n${'2024-03-04,1\n'.repeat(100_001)}`, '100,000 rows'],
-  ])('refuses a file with %s and names the cause', async (_name, content, cause) => {
-    expect(
-      await previewText(await createTestContext(), content).catch(getErrorText),
-    ).toContain(cause);
-  });
+    [
+      'over 100,000 rows',
+      `Date,Hours\n${'2024-03-04,1\n'.repeat(100_001)}`,
+      '100,000 rows',
+    ],
+  ])(
+    'refuses a file with %s and names the cause',
+    async (_name, content, cause) => {
+      expect(
+        await previewText(await createTestContext(), content).catch(
+          getErrorText,
+        ),
+      ).toContain(cause);
+    },
+  );
 });
 
 describe('rows', () => {
@@ -153,17 +195,26 @@ describe('rows', () => {
 
   test.each([
     [',9:00,10:00,1:00,Yes,5', 'It has no date.'],
-    ['2024-02-30,9:00,10:00,1:00,Yes,5', '“2024-02-30” can’t be read as a date.'],
+    [
+      '2024-02-30,9:00,10:00,1:00,Yes,5',
+      '“2024-02-30” can’t be read as a date.',
+    ],
     ['2024-03-04,noon,10:00,1:00,Yes,5', '“noon” can’t be read as a time.'],
     ['2024-03-04,9:00,,,Yes,5', 'It has no hours'],
     ['2024-03-04,9:00,17:00,0.33,Yes,5', 'doesn’t match its start and end'],
     ['2024-03-04,,,24:01,Yes,5', 'longer than 24 hours'],
     ['2024-03-04,9:00,10:00,1:00,Maybe,5', '“Maybe” should be Yes or No.'],
     ['2024-03-04,9:00,10:00,1:00,Yes,"1,234"', 'thousands or decimals'],
-    ['2024-03-04,9:00,10:00,1:00,Yes,5,50', 'more cells than there are columns'],
+    [
+      '2024-03-04,9:00,10:00,1:00,Yes,5,50',
+      'more cells than there are columns',
+    ],
     ['2024-03-04,9:00,9:00,0:00,Yes,5', 'but no hours'],
   ])('refuses %s with its row and cause', async (row, cause) => {
-    const summary = await previewText(await createTestContext(), `Title\n${HEADER}\n\n${row}`);
+    const summary = await previewText(
+      await createTestContext(),
+      `Title\n${HEADER}\n\n${row}`,
+    );
 
     expect(summary.refusals).toEqual([
       { rowNumber: 4, cause: expect.stringContaining(cause) },
@@ -191,9 +242,9 @@ describe('rows', () => {
   });
 
   test('counts elapsed time across a clock change when the file has no duration', async () => {
-    expect(await importAndDescribe(`${HEADER}\n2024-11-02,22:00,6:00,,Yes,`)).toEqual(
-      ['No client/No project 2024-11-02 22:00-6:00 540 min 0'],
-    );
+    expect(
+      await importAndDescribe(`${HEADER}\n2024-11-02,22:00,6:00,,Yes,`),
+    ).toEqual(['No client/No project 2024-11-02 22:00-6:00 540 min 0']);
   });
 });
 
@@ -213,11 +264,16 @@ describe('amounts in another currency', () => {
   test.each([
     ['keep', 1334_50],
     ['omit', 0],
-  ] as const)('with the answer %s sum to %i', async (foreignAmounts, amount) => {
-    const context = await createTestContext();
+  ] as const)(
+    'with the answer %s sum to %i',
+    async (foreignAmounts, amount) => {
+      const context = await createTestContext();
 
-    const { totals } = await previewText(context, EURO_TEXT, { foreignAmounts });
+      const { totals } = await previewText(context, EURO_TEXT, {
+        foreignAmounts,
+      });
 
-    expect(totals).toEqual({ entryCount: 2, workedMinutes: 210, amount });
-  });
+      expect(totals).toEqual({ entryCount: 2, workedMinutes: 210, amount });
+    },
+  );
 });

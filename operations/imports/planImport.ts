@@ -11,10 +11,7 @@ import { sortBy } from '../../utils/collections';
 import { mapInChunks, scaleProgress } from '../../utils/progress';
 
 import type { ImportPlan, ImportSummary } from '../../data/imports/importPlan';
-import type {
-  ImportAnswers,
-  ImportQuestion,
-} from '../../data/imports/types';
+import type { ImportAnswers, ImportQuestion } from '../../data/imports/types';
 import type { Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';

@@ -1,7 +1,11 @@
 import { openDatabase } from '../../storage/database/openDatabase';
 import { listRecords } from '../../storage/records';
 import { createTestContext, saveRecords } from '../../test/createTestContext';
-import { buildClient, buildProject, buildTimeEntry } from '../../test/factories';
+import {
+  buildClient,
+  buildProject,
+  buildTimeEntry,
+} from '../../test/factories';
 import { buildDraftInvoice } from '../../test/invoiceFactories';
 import { listStoredLines } from '../../test/payFactories';
 import {
@@ -27,9 +31,10 @@ const HISTORY = `${HEADER}
 `;
 
 function listStatuses({ database }: TestContext): (string | undefined)[] {
-  return sortBy(listRecords(database, 'timeEntries'), ({ shift }) => shift.startMs).map(
-    ({ imported }) => imported?.status,
-  );
+  return sortBy(
+    listRecords(database, 'timeEntries'),
+    ({ shift }) => shift.startMs,
+  ).map(({ imported }) => imported?.status);
 }
 
 function countRecords({ database }: TestContext): number[] {
@@ -55,13 +60,16 @@ test('keeps hours and amounts, with no rounding, overtime or premium', async () 
 test.each([
   [{ billedThrough: '2024-03-04', isPaid: true }, ['paid', 'unbilled', 'paid']],
   [{ billedThrough: null, isPaid: false }, ['unbilled', 'unbilled', 'billed']],
-])('marks history by %j and by the Invoiced column', async (billing, statuses) => {
-  const context = await createTestContext();
+])(
+  'marks history by %j and by the Invoiced column',
+  async (billing, statuses) => {
+    const context = await createTestContext();
 
-  await importText(context, HISTORY, billing);
+    await importText(context, HISTORY, billing);
 
-  expect(listStatuses(context)).toEqual(statuses);
-});
+    expect(listStatuses(context)).toEqual(statuses);
+  },
+);
 
 test('gives a new project the latest rate in the file', async () => {
   const context = await createTestContext();
@@ -98,7 +106,10 @@ test('adds only the new rows of a longer export', async () => {
   const context = await createTestContext();
   await importText(context, HISTORY);
 
-  const summary = await previewText(context, `${HISTORY}2024-03-07,Acme,Site,4,No,60`);
+  const summary = await previewText(
+    context,
+    `${HISTORY}2024-03-07,Acme,Site,4,No,60`,
+  );
 
   expect(summary).toMatchObject({
     duplicateCount: 3,
@@ -152,7 +163,10 @@ test('imports 20,000 rows once, with progress, and nothing the second time', asy
     const date = addDays('2019-01-01', Math.floor(index / 10));
     return `Client ${index % 5},Project ${index % 20},${date},${8 + (index % 10)}:00,0:45:00,37.50`;
   });
-  const text = ['Client,Project,Start date,Start time,Duration,Amount', ...rows].join('\n');
+  const text = [
+    'Client,Project,Start date,Start time,Duration,Amount',
+    ...rows,
+  ].join('\n');
   const context = await createTestContext();
   const fractions: number[] = [];
 
@@ -166,7 +180,9 @@ test('imports 20,000 rows once, with progress, and nothing the second time', asy
 
   expect(second.entryCount).toBe(0);
   expect(countRecords(context)).toEqual([5, 20, 20_000]);
-  expect(sumBy(listStoredLines(context.database), line => line.amount)).toBe(750_000_00);
+  expect(sumBy(listStoredLines(context.database), line => line.amount)).toBe(
+    750_000_00,
+  );
   expect([fractions.length, fractions.at(-1)]).toEqual([80, 1]);
 });
 
@@ -208,8 +224,12 @@ describe('undo', () => {
 
   test('is refused while an invoice bills one of the entries', async () => {
     const context = await createTestContext();
-    const { importId } = await importText(context, HISTORY, { billedThrough: null });
-    const recordIds = listRecords(context.database, 'timeEntries').map(({ id }) => id);
+    const { importId } = await importText(context, HISTORY, {
+      billedThrough: null,
+    });
+    const recordIds = listRecords(context.database, 'timeEntries').map(
+      ({ id }) => id,
+    );
     saveRecords(context.database, {
       invoices: [buildDraftInvoice({ number: 12, content: { recordIds } })],
     });

@@ -10,7 +10,9 @@ import type { TestContext } from '../../test/createTestContext';
 
 const FREE_MINUTES = 30 * MINUTES_PER_DAY;
 
-async function createUnpaidContext(elapsedMinutes: number): Promise<TestContext> {
+async function createUnpaidContext(
+  elapsedMinutes: number,
+): Promise<TestContext> {
   const context = await createTestContext();
   context.services.purchases?.setState({ isUnlockedOnDevice: false });
   saveSettings(context, { isOnboarded: true });

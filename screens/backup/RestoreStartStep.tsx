@@ -12,7 +12,11 @@ export default function RestoreStartStep({ onChooseFile, onRestore }: Props) {
       title="Restore from a backup"
       message="Choose the .zip file that Straight Time made, on this device or another."
       footer={
-        <Button label="Choose backup file" icon="folder" onPress={onChooseFile} />
+        <Button
+          label="Choose backup file"
+          icon="folder"
+          onPress={onChooseFile}
+        />
       }
     >
       <Card>

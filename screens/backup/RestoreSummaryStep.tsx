@@ -19,10 +19,15 @@ type Props = {
   onConfirm: () => void;
 };
 
-export default function RestoreSummaryStep({ preview, mode, onConfirm }: Props) {
+export default function RestoreSummaryStep({
+  preview,
+  mode,
+  onConfirm,
+}: Props) {
   const { dialogs } = useServices();
   const { formatInstant, formatCount } = useTransferTexts();
-  const { isInstallEmpty, isSyncEnabled, unreadableCount, mediaCount } = preview;
+  const { isInstallEmpty, isSyncEnabled, unreadableCount, mediaCount } =
+    preview;
   const changes = preview.changes[mode];
   const lostCount = sumBy(changes, ({ changed, removed }) => changed + removed);
   const devices = isSyncEnabled ? 'on every synced device' : 'on this device';

@@ -46,7 +46,10 @@ export default function ExportScreen() {
       tone="neutral"
       title="Nothing in this selection"
       message="Choose another period, client or project."
-      action={{ label: 'Show everything', onPress: () => setChoice(EVERYTHING) }}
+      action={{
+        label: 'Show everything',
+        onPress: () => setChoice(EVERYTHING),
+      }}
     />
   );
 

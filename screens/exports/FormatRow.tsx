@@ -18,7 +18,12 @@ type Props = {
   recordCount: number;
 };
 
-export default function FormatRow({ option, color, scope, recordCount }: Props) {
+export default function FormatRow({
+  option,
+  color,
+  scope,
+  recordCount,
+}: Props) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { formatCount } = useTransferTexts();

@@ -90,7 +90,9 @@ export default function ScopeCard({ value, onChange }: Props) {
         label="Project"
         options={listOptions(
           'All projects',
-          projects.filter(project => !clientId || project.clientId === clientId),
+          projects.filter(
+            project => !clientId || project.clientId === clientId,
+          ),
         )}
         value={projectId}
         onChange={id => onChange({ ...value, projectId: id })}

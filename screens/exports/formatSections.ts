@@ -23,12 +23,42 @@ export const FORMAT_SECTIONS: FormatSection[] = [
     footnote: 'Overtime, premiums, penalties and fees each have a column.',
     color: 'green',
     options: [
-      { format: 'entries', title: 'Time entries', icon: 'clock', noun: ['entry', 'entries'] },
-      { format: 'flat-items', title: 'Flat items', icon: 'tag', noun: ['item'] },
-      { format: 'expenses', title: 'Expenses', icon: 'camera', noun: ['expense'] },
-      { format: 'mileage', title: 'Mileage log', icon: 'navigation', noun: ['trip'] },
-      { format: 'invoices', title: 'Invoices', icon: 'file-text', noun: ['invoice'] },
-      { format: 'payments', title: 'Payments', icon: 'credit-card', noun: ['payment'] },
+      {
+        format: 'entries',
+        title: 'Time entries',
+        icon: 'clock',
+        noun: ['entry', 'entries'],
+      },
+      {
+        format: 'flat-items',
+        title: 'Flat items',
+        icon: 'tag',
+        noun: ['item'],
+      },
+      {
+        format: 'expenses',
+        title: 'Expenses',
+        icon: 'camera',
+        noun: ['expense'],
+      },
+      {
+        format: 'mileage',
+        title: 'Mileage log',
+        icon: 'navigation',
+        noun: ['trip'],
+      },
+      {
+        format: 'invoices',
+        title: 'Invoices',
+        icon: 'file-text',
+        noun: ['invoice'],
+      },
+      {
+        format: 'payments',
+        title: 'Payments',
+        icon: 'credit-card',
+        noun: ['payment'],
+      },
     ],
   },
   {
@@ -37,11 +67,36 @@ export const FORMAT_SECTIONS: FormatSection[] = [
       'Drafts and void invoices are left out. An export too long for one import comes as a zip of parts.',
     color: 'blue',
     options: [
-      { format: 'quickbooks-invoices', title: 'QuickBooks invoices', icon: 'file-text', noun: ['invoice'] },
-      { format: 'quickbooks-bank', title: 'QuickBooks bank CSV', icon: 'repeat', noun: ['record'] },
-      { format: 'xero-invoices', title: 'Xero invoices', icon: 'file-text', noun: ['invoice'] },
-      { format: 'transactions', title: 'Quicken (QIF)', icon: 'repeat', noun: ['record'] },
-      { format: 'ledger', title: 'Ledger (hledger)', icon: 'book', noun: ['record'] },
+      {
+        format: 'quickbooks-invoices',
+        title: 'QuickBooks invoices',
+        icon: 'file-text',
+        noun: ['invoice'],
+      },
+      {
+        format: 'quickbooks-bank',
+        title: 'QuickBooks bank CSV',
+        icon: 'repeat',
+        noun: ['record'],
+      },
+      {
+        format: 'xero-invoices',
+        title: 'Xero invoices',
+        icon: 'file-text',
+        noun: ['invoice'],
+      },
+      {
+        format: 'transactions',
+        title: 'Quicken (QIF)',
+        icon: 'repeat',
+        noun: ['record'],
+      },
+      {
+        format: 'ledger',
+        title: 'Ledger (hledger)',
+        icon: 'book',
+        noun: ['record'],
+      },
     ],
   },
   {
@@ -49,7 +104,12 @@ export const FORMAT_SECTIONS: FormatSection[] = [
     footnote: 'One event for each time entry.',
     color: 'pink',
     options: [
-      { format: 'calendar', title: 'Calendar (.ics)', icon: 'calendar', noun: ['event'] },
+      {
+        format: 'calendar',
+        title: 'Calendar (.ics)',
+        icon: 'calendar',
+        noun: ['event'],
+      },
     ],
   },
 ];

@@ -11,7 +11,10 @@ import type { CalendarDate, DateRange } from '../../models/time';
 
 type Extent = 'all' | 'part' | 'none';
 
-function getExtent(billedThrough: CalendarDate | null, range: DateRange): Extent {
+function getExtent(
+  billedThrough: CalendarDate | null,
+  range: DateRange,
+): Extent {
   if (billedThrough === null) {
     return 'none';
   }
@@ -62,7 +65,9 @@ export default function BilledStep({
       ]}
       value={extent}
       onChange={setExtent}
-      onContinue={() => onContinue({ all: range.to, part: date, none: null }[extent])}
+      onContinue={() =>
+        onContinue({ all: range.to, part: date, none: null }[extent])
+      }
     >
       {extent === 'part' && (
         <Card>

@@ -55,7 +55,10 @@ export function useImportFlow() {
       },
     );
 
-  const answerBilled = (preview: Preview, billedThrough: CalendarDate | null) => {
+  const answerBilled = (
+    preview: Preview,
+    billedThrough: CalendarDate | null,
+  ) => {
     const { billed } = splitByBilling(preview.summary, { billedThrough });
     setBilling({ billedThrough, isPaid: false });
     push({ name: billed.amount > 0 ? 'paid' : 'summary', preview });
@@ -80,5 +83,12 @@ export function useImportFlow() {
       }),
     );
 
-  return { ...steps, billing, readFile, answerBilled, answerPaid, commitImport };
+  return {
+    ...steps,
+    billing,
+    readFile,
+    answerBilled,
+    answerPaid,
+    commitImport,
+  };
 }

@@ -30,6 +30,10 @@ test('says why a purchase failed and keeps the offer open', async () => {
 
   await pressButton('Unlock Straight Time');
 
-  expect(await screen.findByText(/couldn’t complete the purchase/)).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeEnabled();
+  expect(
+    await screen.findByText(/couldn’t complete the purchase/),
+  ).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: 'Restore purchase' }),
+  ).toBeEnabled();
 });

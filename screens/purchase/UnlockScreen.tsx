@@ -61,7 +61,9 @@ export default function UnlockScreen({ navigation }: ScreenProps<'Unlock'>) {
           <Screen {...SCREEN}>
             <CompletionState
               title={
-                outcome === 'restored' ? 'Purchase restored' : 'Unlocked for good'
+                outcome === 'restored'
+                  ? 'Purchase restored'
+                  : 'Unlocked for good'
               }
               message="Thank you. Straight Time is yours, with nothing more to pay."
               action={doneAction}

@@ -28,7 +28,8 @@ const NOTICES: Partial<Record<Outcome, Notice>> = {
 
 export function useUnlockActions() {
   const [buyUnlock, { isLoading: isBuying }] = useBuyUnlockMutation();
-  const [restoreUnlock, { isLoading: isRestoring }] = useRestoreUnlockMutation();
+  const [restoreUnlock, { isLoading: isRestoring }] =
+    useRestoreUnlockMutation();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [failure, setFailure] = useState<Notice | null>(null);
 
@@ -51,7 +52,8 @@ export function useUnlockActions() {
     notice: failure ?? (outcome && NOTICES[outcome]),
     isBuying,
     isRestoring,
-    buy: () => runRequest(buyUnlock().unwrap(), 'The purchase didn’t go through'),
+    buy: () =>
+      runRequest(buyUnlock().unwrap(), 'The purchase didn’t go through'),
     restore: () =>
       runRequest(restoreUnlock().unwrap(), 'Couldn’t restore your purchase'),
   };

@@ -73,7 +73,9 @@ export function countExportRecords(
       .from(table)
       .where(and(...conditions))
       .get()?.rowCount ?? 0;
-  const countDated = (table: typeof expenses | typeof trips | typeof flatItems) =>
+  const countDated = (
+    table: typeof expenses | typeof trips | typeof flatItems,
+  ) =>
     countRows(table, isWorkInScope(reader, scope, table.projectId, table.date));
   const entryCondition = isWorkInScope(
     reader,

@@ -12,7 +12,9 @@ export async function chooseFile(
 ): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
-  await (await chooser).setFiles({
+  await (
+    await chooser
+  ).setFiles({
     name: 'document',
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),

@@ -76,7 +76,7 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await page.evaluate(() => {
         // Never settles, so the backup stays in progress.
-        window.preview.services.files.move = Promise.race.bind(Promise<void>, []);
+        window.preview.services.files.move = () => Promise.race([]);
       });
       await pressButton(page, 'Back up now');
       await capture('progress');
