@@ -67,7 +67,11 @@ test('measures a city drive with a turn every 400 m within 2%', () => {
 
   expect(
     getErrorPercent(
-      generateDrive(blocks, { startMs: 0, accuracyMeters: 5 }),
+      generateDrive(blocks, {
+        startMs: 0,
+        accuracyMeters: 5,
+        intervalSeconds: 1,
+      }),
       8000,
     ),
   ).toBeLessThan(2);

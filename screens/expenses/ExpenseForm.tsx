@@ -74,7 +74,7 @@ export default function ExpenseForm({
       {isUnread && !dirtyFields.amount && (
         <Banner
           tone="warning"
-          title="We couldn’t read this receipt"
+          title="Couldn’t read this receipt"
           message="The photo is kept. Type the details in, or rotate or replace it to try again."
         />
       )}

@@ -27,8 +27,10 @@ export default function ReceiptCard({
     control: form.control,
     name: 'imageMediaId',
   });
-  const { isBusy, choosePhoto, rotatePhoto, removePhoto } =
-    useReceiptPhoto(form);
+  const { isBusy, choosePhoto, rotatePhoto, removePhoto } = useReceiptPhoto(
+    form,
+    isAmountRead,
+  );
 
   return (
     <Card isPadded>
@@ -46,7 +48,7 @@ export default function ReceiptCard({
             <AmountInput form={form} autoFocus={autoFocus} />
             <Stack direction="row">
               {isBusy && <Tag tone="neutral" label="Reading…" />}
-              {!isBusy && isAmountRead && (
+              {!isBusy && isAmountRead && !!imageMediaId && (
                 <Tag tone="success" icon="check" label="Read from photo" />
               )}
             </Stack>

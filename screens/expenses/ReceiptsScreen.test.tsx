@@ -19,9 +19,7 @@ test('a failed read opens the form empty and keeps the photo', async () => {
 
   await pressButton('Take photo');
 
-  expect(
-    await screen.findByText('We couldn’t read this receipt'),
-  ).toBeVisible();
+  expect(await screen.findByText('Couldn’t read this receipt')).toBeVisible();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
   expect(
     screen.getByRole('button', { name: 'View receipt photo' }),

@@ -14,9 +14,12 @@ export type ExpenseFormHandle = UseFormReturn<
   ExpenseFields
 >;
 
-export function useExpenseForm(
-  defaultValues: ExpenseFormValues,
-): ExpenseFormHandle {
+/** A change that syncs in while the form is open replaces only the untouched fields. */
+export function useExpenseForm(values: ExpenseFormValues): ExpenseFormHandle {
   const schema = createExpenseFormSchema(useFormatter());
-  return useForm({ defaultValues, resolver: zodResolver(schema) });
+  return useForm({
+    values,
+    resetOptions: { keepDirtyValues: true },
+    resolver: zodResolver(schema),
+  });
 }

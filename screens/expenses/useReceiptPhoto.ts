@@ -18,7 +18,11 @@ type ReceiptPhoto = {
   removePhoto: () => void;
 };
 
-export function useReceiptPhoto(form: ExpenseFormHandle): ReceiptPhoto {
+/** `isAmountRead` is whether the form's amount came from the first photo, unedited. */
+export function useReceiptPhoto(
+  form: ExpenseFormHandle,
+  isAmountRead: boolean,
+): ReceiptPhoto {
   const formatter = useFormatter();
   const { dialogs } = useServices();
   const [pickImage] = usePickReceiptImageMutation();
@@ -26,11 +30,11 @@ export function useReceiptPhoto(form: ExpenseFormHandle): ReceiptPhoto {
   const [readReceipt] = useLazyReadReceiptQuery();
   const { run, isRunning } = useAction();
 
-  /** Reads the new photo into a form without an amount, and keeps what was typed. */
-  async function fillEmptyFields(imageMediaId: string): Promise<void> {
+  /** Reads the new photo into the form, unless the user has already given the amount. */
+  async function fillFields(imageMediaId: string): Promise<void> {
     const { amount, merchant, date, category } =
       await readReceipt(imageMediaId).unwrap();
-    if (form.getValues('amount') !== '') {
+    if (form.getValues('amount') !== '' && !isAmountRead) {
       return;
     }
     if (amount) {
@@ -55,7 +59,7 @@ export function useReceiptPhoto(form: ExpenseFormHandle): ReceiptPhoto {
         const imageMediaId = await getImageMediaId();
         if (imageMediaId) {
           form.setValue('imageMediaId', imageMediaId, AS_EDIT);
-          await fillEmptyFields(imageMediaId);
+          await fillFields(imageMediaId);
         }
       },
       { errorTitle: 'Couldn’t use that photo' },

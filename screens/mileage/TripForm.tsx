@@ -35,7 +35,9 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   const formatter = useFormatter();
   const schema = createTripFormSchema(formatter);
   const { control, handleSubmit, setValue, formState } = useForm({
-    defaultValues: toTripFormValues(formatter, trip),
+    // A change that syncs in while the form is open replaces only the untouched fields.
+    values: toTripFormValues(formatter, trip),
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(schema),
   });
   const values = useWatch({ control });
@@ -53,7 +55,7 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   // A rate from the table follows the date, and a typed one stays.
   const handleDateChange = (newDate: CalendarDate) => {
     if (ratePerMile === getTableRateText(date)) {
-      setValue('ratePerMile', getTableRateText(newDate));
+      setValue('ratePerMile', getTableRateText(newDate), { shouldDirty: true });
     }
     setValue('date', newDate, { shouldDirty: true });
   };

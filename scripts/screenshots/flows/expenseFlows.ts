@@ -46,7 +46,7 @@ export const flows: Flow[] = [
       await openTab(page, 'Receipts');
       await pressButton(page, 'Lot 9 Parking');
       await capture('expense');
-      await pressButton(page, /^(Close|Cancel)$/);
+      await pressButton(page, 'Close');
       await pressControl(page, 'Trips');
       await pressButton(page, 'Beach location');
       await capture('trip');

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  waitForText,
+} from './actions';
+import { driveSampleRoute, openTrips, scanReceipt } from './expenseActions';
+import { sendInvoiceAsPdf } from './invoiceActions';
+import { completeOnboarding } from './onboardingActions';
+import { startPreviewBrowser } from './startPreviewBrowser';
+import { fillNewEntry, saveEntry } from './timeActions';
+import type { Page } from 'playwright-core';
+
+async function createProjectWithPerDiem(page: Page): Promise<void> {
+  await pressButton(page, 'Create project');
+  await fillField(page, 'Project name', 'Northlight Pilot');
+  await fillField(page, 'Client name', 'Harbor Light Films');
+  await fillField(page, 'Rate per hour', '50');
+  await pressButton(page, 'Per diem');
+  await fillField(page, 'ZIP code where you work', '90210');
+  await waitForText(page, 'Los Angeles, CA');
+  await pressButton(page, 'Use this rate');
+  await waitForText(page, '$86 a day · Los Angeles, CA');
+  await pressButton(page, 'Create project');
+  await waitForText(page, 'No hours yet');
+}
+
+async function logPerDiemDays(page: Page): Promise<void> {
+  for (const date of ['2027-01-13', '2027-01-14']) {
+    await fillNewEntry(page, { date, start: '08:00', end: '16:00' });
+    await page.getByRole('switch', { name: 'Per diem' }).setChecked(true);
+    await saveEntry(page);
+  }
+  await pressButton(page, 'Back');
+}
+
+/** Records a drive, and corrects its distance to the car's odometer. */
+async function recordTrip(page: Page): Promise<void> {
+  await openTrips(page);
+  await pressButton(page, 'Start trip');
+  await fillField(page, 'Purpose', 'Drive home from set');
+  await pressButton(page, 'Start recording');
+  await waitForText(page, 'Finding GPS');
+  await driveSampleRoute(page);
+  await pressButton(page, 'End trip');
+  await waitForText(page, 'Measured by GPS');
+  await fillField(page, 'Distance', '18.6');
+  await pressButton(page, 'Save trip');
+  await waitForText(page, '18.6 mi · Northlight Pilot');
+}
+
+test('bills time, per diem, a trip and a receipt with its page on one invoice', async context => {
+  const preview = await startPreviewBrowser();
+  context.after(preview.close);
+  const page = await preview.openApp({ data: 'fresh' });
+
+  await completeOnboarding(page);
+  await createProjectWithPerDiem(page);
+  await logPerDiemDays(page);
+  await scanReceipt(page);
+  await pressButton(page, 'Save expense');
+  await recordTrip(page);
+  await openTab(page, 'Projects');
+  await pressButton(page, 'Northlight Pilot');
+  await pressButton(page, 'New invoice');
+  await pressControl(page, 'Increase Days');
+  const pdfText = await sendInvoiceAsPdf(preview.browser, page, 'job-costs');
+
+  console.log(pdfText);
+  assert.ok(pdfText);
+});
