@@ -17,6 +17,7 @@ import { listTrips, sumTripsByMonth } from '../storage/mileage/tripList';
 import { findRecord } from '../storage/records';
 import { api } from './api';
 import {
+  defineAsyncQuery,
   defineMutation,
   definePagedQuery,
   defineQuery,
@@ -61,7 +62,13 @@ export const {
     getRecording: build.query(
       defineQuery(({ database }) => ({ trip: findRecordingTrip(database) })),
     ),
-    getRecordedRoute: build.query(defineQuery(getRecordedRoute)),
+    // Follows its argument instead of the points, which arrive every second.
+    getRecordedRoute: build.query({
+      ...defineAsyncQuery([], async (context, _milesTenths: number) =>
+        getRecordedRoute(context),
+      ),
+      keepUnusedDataFor: 0,
+    }),
     startTrip: build.mutation(defineMutation(startTrip)),
     setRecordingProject: build.mutation(
       defineMutation(({ database }, projectId: string | null) =>

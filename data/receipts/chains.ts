@@ -18,7 +18,7 @@ const CHAIN_NAMES: Record<ExpenseCategory, string> = {
     Wegmans, Food Lion, Winn-Dixie, ShopRite, WinCo`,
   travel: `
     Chevron, Exxon, Mobil, Texaco, ARCO, Valero, Sunoco, Citgo, Conoco,
-    Sinclair, Speedway, Uber, Lyft, Amtrak, Greyhound, Hertz, Avis,
+    Sinclair Oil, Speedway, Uber, Lyft, Amtrak, Greyhound, Hertz, Avis,
     Enterprise Rent-A-Car, U-Haul, Delta Air Lines, United Airlines,
     American Airlines, Southwest Airlines, Alaska Airlines, JetBlue`,
   lodging: `
@@ -29,7 +29,7 @@ const CHAIN_NAMES: Record<ExpenseCategory, string> = {
     RadioShack, Harbor Freight`,
   supplies: `
     Home Depot, Lowe's, Ace Hardware, True Value, Menards, Staples,
-    Office Depot, OfficeMax, Michaels, Hobby Lobby, Sherwin-Williams, AutoZone,
+    Office Depot, OfficeMax, Michaels Stores, Hobby Lobby, Sherwin-Williams, AutoZone,
     FedEx, UPS Store, Walmart, Target, Costco, Sam's Club, Dollar Tree,
     Dollar General, Family Dollar`,
   other: `

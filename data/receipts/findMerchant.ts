@@ -79,6 +79,15 @@ function listNameRows(rows: Row[]): Row[] {
   );
 }
 
+/** Replaces a zero or a one that the reader saw inside a word. */
+function fixDigits(name: string): string {
+  return name
+    .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O')
+    .replace(/(?<=[a-z])0(?=[a-z])/gi, 'o')
+    .replace(/(?<=[A-Z])1(?=[A-Z])/g, 'I')
+    .replace(/(?<=[a-z])1(?=[a-z])/gi, 'l');
+}
+
 /** Capitalizes a name printed in capitals, keeping abbreviations such as BBQ. */
 function fixCase(name: string): string {
   return /[a-z]/.test(name)
@@ -100,7 +109,7 @@ export function findPrintedName(rows: Row[]): string | null {
   const largerRow = nameRows.find(
     row => row.characterWidth > first.characterWidth * LARGER_TYPE_RATIO,
   );
-  return fixCase(extractName((largerRow ?? first).text));
+  return fixCase(fixDigits(extractName((largerRow ?? first).text)));
 }
 
 /** Ignores items and addresses, where a chain's name is a product or a street. */

@@ -152,6 +152,7 @@ describe('merchant', () => {
     ['no chain from an item', ['Pier Deli', 'Starbucks can 3.00'], 'Pier Deli'],
     ['no chain from a street', ['Pier Deli', '9 Marriott Drive'], 'Pier Deli'],
     ['no chain from the end of a name', ['Smith & Sears'], 'Smith & Sears'],
+    ['letters for misread digits', ['C0RNER De1i'], 'CORNER Deli'],
     ['nothing from an address', ['12 Example St', 'Burbank, CA 91505'], null],
   ])('reads %s', (_name, rows, expected) => {
     expect(parseRows(...rows).merchant).toBe(expected);

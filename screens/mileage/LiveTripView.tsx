@@ -27,7 +27,9 @@ type Props = { trip: LiveTrip; onEnded: (tripId: string | null) => void };
 export default function LiveTripView({ trip, onEnded }: Props): ReactElement {
   const { dialogs } = useServices();
   const { data: status = 'granted' } = useGetPermissionStatusQuery('location');
-  const { data: route = [] } = useGetRecordedRouteQuery();
+  const { data: route = [] } = useGetRecordedRouteQuery(
+    trip.mileage.milesTenths,
+  );
   const projectOptions = useProjectOptions(trip.projectId);
   const [setProject] = useSetRecordingProjectMutation();
   const [discardTrip] = useDiscardTripMutation();

@@ -69,6 +69,23 @@ test('bills time, per diem, a trip and a receipt with its page on one invoice', 
   await pressControl(page, 'Increase Days');
   const pdfText = await sendInvoiceAsPdf(preview.browser, page, 'job-costs');
 
-  console.log(pdfText);
-  assert.ok(pdfText);
+  // Whether pdftotext keeps the space in `16 h` depends on the font.
+  const lines = pdfText
+    .split('\n')
+    .map(line => line.trim().replace(/(\d) h /, '$1h '));
+  assert.deepEqual(
+    lines.filter(line => /\$\S+ \$\S+$|^Total /.test(line)),
+    [
+      'Regular 16h $50.00 $800.00',
+      'Per diem 3 days $86.00 $258.00',
+      'Mileage 18.6 mi $0.765 $14.23',
+      'Sunset Grill 1 $53.47 $53.47',
+      'Total $1,125.70',
+    ],
+  );
+  assert.match(pdfText, /Receipts\s+Sunset Grill\s+Jan 14 · \$53\.47/);
+  const html = await page.evaluate(
+    () => window.preview.services.print.listPrinted().at(-1)?.html,
+  );
+  assert.match(html ?? '', /data:image\/jpeg;base64,/);
 });
