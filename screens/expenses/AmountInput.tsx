@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import FieldError from '../../components/FieldError';
 import Input from '../../components/Input';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { size } from '../../styles/metrics';
-import type { ReactElement } from 'react';
 import type { ExpenseFormHandle } from './useExpenseForm';
 
 const MAXIMUM_LENGTH = 14;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -9,7 +10,6 @@ import { EXPENSE_CATEGORY_LABELS } from '../../data/expenses/categories';
 import BilledBanner from '../shared/BilledBanner';
 import ProjectNameRow from './ProjectNameRow';
 import ReceiptTile from './ReceiptTile';
-import type { ReactElement } from 'react';
 import type { Expense } from '../../models/records/expense';
 
 type Props = { expense: Expense; invoice: { id: string; number: number } };

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
 import Card from '../../components/Card';
 import SelectField from '../../components/form/SelectField';
 import SwitchField from '../../components/form/SwitchField';
 import { useProjectOptions } from './useProjectOptions';
-import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
 
 type BillingValues = { projectId: string | null; isReimbursable: boolean };
 

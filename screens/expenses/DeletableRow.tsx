@@ -1,5 +1,5 @@
-import SwipeableRow from '../../components/SwipeableRow';
 import type { ReactNode } from 'react';
+import SwipeableRow from '../../components/SwipeableRow';
 
 type Props = { isBilled: boolean; onDelete: () => void; children: ReactNode };
 

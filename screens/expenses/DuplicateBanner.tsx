@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import { useFormatter } from '../../context/useFormatter';
 import { createAmountField } from '../../data/forms/fieldSchemas';
 import { useFindDuplicateExpenseQuery } from '../../store/expensesApi';
-import type { ReactElement } from 'react';
 import type { ExpenseFormHandle } from './useExpenseForm';
 
 type Props = { form: ExpenseFormHandle };

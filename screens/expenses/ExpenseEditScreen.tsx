@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
 import { useFormatter } from '../../context/useFormatter';
 import { toExpenseFormValues } from '../../data/expenses/expenseForm';
 import { useFindExpenseQuery } from '../../store/expensesApi';
@@ -6,7 +7,6 @@ import QueryView from '../shared/QueryView';
 import BilledExpense from './BilledExpense';
 import ExpenseForm from './ExpenseForm';
 import NewExpense from './NewExpense';
-import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function ExpenseEditScreen({

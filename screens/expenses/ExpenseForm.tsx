@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import ActionRow from '../../components/ActionRow';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -18,7 +19,6 @@ import DuplicateBanner from './DuplicateBanner';
 import ReceiptCard from './ReceiptCard';
 import { useDeleteCost } from './useDeleteCost';
 import { useExpenseForm } from './useExpenseForm';
-import type { ReactElement } from 'react';
 import type { ExpenseFormValues } from '../../data/expenses/expenseForm';
 import type { ReceiptFields } from '../../models/receipt';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import { useFormatter } from '../../context/useFormatter';
@@ -13,7 +14,6 @@ import { CATEGORY_GLYPHS } from './categoryGlyphs';
 import DeletableRow from './DeletableRow';
 import MonthList from './MonthList';
 import { useDeleteCost } from './useDeleteCost';
-import type { ReactElement } from 'react';
 import type { ListProps } from './MonthList';
 import type { ExpenseListItem } from '../../models/costList';
 

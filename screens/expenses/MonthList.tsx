@@ -1,3 +1,4 @@
+import type { ReactElement, ReactNode } from 'react';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import { useFormatter } from '../../context/useFormatter';
@@ -5,7 +6,6 @@ import { useToday } from '../../context/useToday';
 import { formatMonthTitle } from '../../data/expenses/costListText';
 import { groupBy } from '../../utils/collections';
 import QueryView from '../shared/QueryView';
-import type { ReactElement, ReactNode } from 'react';
 import type { CalendarDate } from '../../models/time';
 
 export type ListProps = { searchText: string; header: ReactNode };

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { ActivityIndicator } from 'react-native';
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
@@ -14,7 +15,6 @@ import {
 } from '../../store/expensesApi';
 import QueryView from '../shared/QueryView';
 import ExpenseForm from './ExpenseForm';
-import type { ReactElement } from 'react';
 
 type Props = { projectId?: string; imageMediaId?: string };
 

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
 import Row from '../../components/Row';
 import { useFindProjectQuery } from '../../store/projectsApi';
-import type { ReactElement } from 'react';
 
 type Props = { projectId: string | null };
 

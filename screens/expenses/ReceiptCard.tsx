@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Stack from '../../components/Stack';
@@ -7,7 +8,6 @@ import Tag from '../../components/Tag';
 import AmountInput from './AmountInput';
 import ReceiptTile from './ReceiptTile';
 import { useReceiptPhoto } from './useReceiptPhoto';
-import type { ReactElement } from 'react';
 import type { ExpenseFormHandle } from './useExpenseForm';
 
 type Props = {

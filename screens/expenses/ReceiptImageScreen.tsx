@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useServices } from '../../context/useServices';
 import { useGetMediaDataUriQuery } from '../../store/coreApi';
 import { spacing } from '../../styles/metrics';
 import { useAction } from '../shared/useAction';
-import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../models/routes/routes';
 
 const MAXIMUM_ZOOM = 4;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import EmptyState from '../../components/EmptyState';
@@ -14,7 +15,6 @@ import {
 } from '../../store/expensesApi';
 import { useAction } from '../shared/useAction';
 import Viewfinder from './Viewfinder';
-import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function ReceiptScanScreen({

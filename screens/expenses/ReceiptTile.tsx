@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { Image, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -8,7 +9,6 @@ import { useTheme } from '../../context/useTheme';
 import { useGetMediaDataUriQuery } from '../../store/coreApi';
 import { expenseSize } from '../../styles/expenses';
 import { iconSize, radius, size, spacing } from '../../styles/metrics';
-import type { ReactElement } from 'react';
 
 const useStyles = createUseStyles(({ colors }) => ({
   tile: {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import Screen from '../../components/Screen';
@@ -8,7 +9,6 @@ import { useGetRecordingQuery } from '../../store/mileageApi';
 import RecordingTripBanner from '../mileage/RecordingTripBanner';
 import TripList from '../mileage/TripList';
 import ExpenseList from './ExpenseList';
-import type { ReactElement } from 'react';
 
 const LIST_OPTIONS = [
   { value: 'receipts', label: 'Receipts' },

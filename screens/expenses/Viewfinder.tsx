@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 import IconButton from '../../components/IconButton';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
@@ -10,7 +11,6 @@ import { useServices } from '../../context/useServices';
 import { useTheme } from '../../context/useTheme';
 import { expenseSize } from '../../styles/expenses';
 import { radius, size, spacing } from '../../styles/metrics';
-import type { ReactElement } from 'react';
 import type { ReceiptCameraHandle } from '../../models/services/expenseServices';
 
 const useStyles = createUseStyles(({ colors }) => ({

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../context/useFormatter';
 import { createExpenseFormSchema } from '../../data/expenses/expenseForm';
-import type { UseFormReturn } from 'react-hook-form';
 import type {
   ExpenseFields,
   ExpenseFormValues,

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -6,7 +7,6 @@ import ProjectNameRow from '../expenses/ProjectNameRow';
 import BilledBanner from '../shared/BilledBanner';
 import MileageSummary from './MileageSummary';
 import RouteDrawing from './RouteDrawing';
-import type { ReactElement } from 'react';
 import type { Trip } from '../../models/records/trip';
 
 type Props = { trip: Trip; invoice: { id: string; number: number } };

@@ -1,7 +1,7 @@
+import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import { useFormatter } from '../../context/useFormatter';
 import { formatMiles } from '../../data/mileage/formatMiles';
-import type { ReactElement } from 'react';
 
 /** A shorter gap is too small to change the distance. */
 const MINIMUM_GAP_TENTHS = 5;

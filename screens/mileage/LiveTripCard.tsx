@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement, ReactNode } from 'react';
 import HeroCard from '../../components/HeroCard';
 import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
@@ -12,7 +13,6 @@ import { useGetPermissionStatusQuery } from '../../store/coreApi';
 import { useFindProjectQuery } from '../../store/projectsApi';
 import { iconSize } from '../../styles/metrics';
 import { useElapsedText } from './useElapsedText';
-import type { ReactElement, ReactNode } from 'react';
 import type { TagProps } from '../../components/Tag';
 import type { LiveTrip } from '../../models/recordingTrip';
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import ActionRow from '../../components/ActionRow';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -19,7 +20,6 @@ import LiveTripCard from './LiveTripCard';
 import LocationNotice from './LocationNotice';
 import RouteDrawing from './RouteDrawing';
 import { useEndTrip } from './useEndTrip';
-import type { ReactElement } from 'react';
 import type { LiveTrip } from '../../models/recordingTrip';
 
 type Props = { trip: LiveTrip; onEnded: (tripId: string | null) => void };

@@ -1,7 +1,7 @@
+import type { ReactElement } from 'react';
 import PermissionNotice from '../../components/PermissionNotice';
 import { useServices } from '../../context/useServices';
 import { useRequestPermissionMutation } from '../../store/coreApi';
-import type { ReactElement } from 'react';
 import type { PermissionStatus } from '../../models/services/coreServices';
 
 type Props = { status: PermissionStatus; message: string };

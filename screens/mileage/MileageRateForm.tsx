@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DateField from '../../components/form/DateField';
@@ -8,7 +9,6 @@ import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { createRateFormSchema } from '../../data/mileage/tripForm';
 import { useRateTableActions } from './useRateTableActions';
-import type { ReactElement } from 'react';
 import type { MileageRate } from '../../models/records/mileageRate';
 
 type Props = {

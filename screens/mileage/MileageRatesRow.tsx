@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { findMileageRate } from '../../data/mileage/findMileageRate';
 import { useListMileageRatesQuery } from '../../store/mileageApi';
 import SettingsLinkRow from '../settings/SettingsLinkRow';
-import type { ReactElement } from 'react';
 
 export default function MileageRatesRow(): ReactElement {
   const navigation = useNavigation();

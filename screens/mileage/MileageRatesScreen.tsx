@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -13,7 +14,6 @@ import { useListMileageRatesQuery } from '../../store/mileageApi';
 import { getYear } from '../../utils/calendarDate';
 import QueryView from '../shared/QueryView';
 import MileageRateForm from './MileageRateForm';
-import type { ReactElement } from 'react';
 import type { MileageRate } from '../../models/records/mileageRate';
 
 export default function MileageRatesScreen(): ReactElement {

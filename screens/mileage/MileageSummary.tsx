@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { formatMiles } from '../../data/mileage/formatMiles';
 import { ZERO_AMOUNT } from '../../data/money/arithmetic';
-import type { ReactElement } from 'react';
 import type { Trip } from '../../models/records/trip';
 
 /** `mileage` is absent while the form cannot be priced. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import { useGetRecordingQuery } from '../../store/mileageApi';
 import LiveTripCard from './LiveTripCard';
 import { useEndTrip } from './useEndTrip';
-import type { ReactElement } from 'react';
 
 /** Renders nothing unless this device is recording a trip. */
 export default function RecordingTripBanner(): ReactElement | null {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
+import type { ReactElement } from 'react';
 import { createUseStyles } from '../../context/createUseStyles';
 import { useTheme } from '../../context/useTheme';
 import { projectRoute } from '../../data/mileage/projectRoute';
 import { expenseSize } from '../../styles/expenses';
 import { radius, size, spacing } from '../../styles/metrics';
-import type { ReactElement } from 'react';
 import type { Route } from '../../models/records/trip';
 
 const { routeGridStep, routeGridDot, routeLine, routeMarker } = expenseSize;

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
 import { useToday } from '../../context/useToday';
 import { createManualTrip } from '../../data/mileage/tripForm';
 import { useFindWorkedProjectQuery } from '../../store/expensesApi';
@@ -9,7 +10,6 @@ import {
 import QueryView from '../shared/QueryView';
 import BilledTrip from './BilledTrip';
 import TripForm from './TripForm';
-import type { ReactElement } from 'react';
 import type { MileageRate } from '../../models/records/mileageRate';
 import type { ScreenProps } from '../../models/routes/routes';
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -23,7 +24,6 @@ import { describeRate } from './describeRate';
 import GapBanner from './GapBanner';
 import MileageSummary from './MileageSummary';
 import RouteDrawing from './RouteDrawing';
-import type { ReactElement } from 'react';
 import type { MileageRate } from '../../models/records/mileageRate';
 import type { TripDraft } from '../../models/records/trip';
 import type { CalendarDate } from '../../models/time';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import { useFormatter } from '../../context/useFormatter';
@@ -12,7 +13,6 @@ import {
 import DeletableRow from '../expenses/DeletableRow';
 import MonthList from '../expenses/MonthList';
 import { useDeleteCost } from '../expenses/useDeleteCost';
-import type { ReactElement } from 'react';
 import type { TripListItem } from '../../models/costList';
 import type { ListProps } from '../expenses/MonthList';
 

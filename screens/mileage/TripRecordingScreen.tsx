@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import { useToday } from '../../context/useToday';
 import { useFindWorkedProjectQuery } from '../../store/expensesApi';
 import { useGetRecordingQuery } from '../../store/mileageApi';
 import QueryView from '../shared/QueryView';
 import LiveTripView from './LiveTripView';
 import TripStartForm from './TripStartForm';
-import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../models/routes/routes';
 
 const SCREEN = { variant: 'pushed', title: 'Trip' } as const;

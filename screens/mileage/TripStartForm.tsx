@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -25,7 +26,6 @@ import {
 import { useProjectOptions } from '../expenses/useProjectOptions';
 import { useAction } from '../shared/useAction';
 import LocationNotice from './LocationNotice';
-import type { ReactElement } from 'react';
 
 type Props = {
   defaultProjectId: string | null;

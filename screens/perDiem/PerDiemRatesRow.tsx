@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useSettings } from '../../context/useSettings';
 import SettingsLinkRow from '../settings/SettingsLinkRow';
-import type { ReactElement } from 'react';
 
 export default function PerDiemRatesRow(): ReactElement | null {
   const navigation = useNavigation();

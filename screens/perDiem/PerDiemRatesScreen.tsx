@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -13,7 +14,6 @@ import {
 } from '../../store/perDiemApi';
 import QueryView from '../shared/QueryView';
 import ZipLookupSection from './ZipLookupSection';
-import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function PerDiemRatesScreen({

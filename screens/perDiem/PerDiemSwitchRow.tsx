@@ -1,7 +1,7 @@
+import type { ReactElement } from 'react';
 import SwitchRow from '../../components/SwitchRow';
 import { useFindProjectQuery } from '../../store/projectsApi';
 import { useDailyRateText } from './useDailyRateText';
-import type { ReactElement } from 'react';
 import type { CalendarDate } from '../../models/time';
 
 type Props = {

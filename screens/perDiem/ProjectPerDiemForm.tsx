@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -18,7 +19,6 @@ import {
 import { ZIP_LENGTH } from '../../data/perDiem/findPerDiemAreas';
 import { describeArea } from './describeArea';
 import { useZipLookup } from './useZipLookup';
-import type { ReactElement } from 'react';
 import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
 
 type Props = {

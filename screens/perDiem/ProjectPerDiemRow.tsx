@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import type { ReactElement } from 'react';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { useToday } from '../../context/useToday';
 import ProjectPerDiemForm from './ProjectPerDiemForm';
 import { useDailyRateText } from './useDailyRateText';
-import type { ReactElement } from 'react';
 import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
 
 type Props = {

@@ -1,4 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import TextField from '../../components/form/TextField';
 import Row from '../../components/Row';
@@ -7,7 +8,6 @@ import { useFormatter } from '../../context/useFormatter';
 import { ZIP_LENGTH } from '../../data/perDiem/findPerDiemAreas';
 import { describeArea } from './describeArea';
 import { useZipLookup } from './useZipLookup';
-import type { ReactElement } from 'react';
 
 export default function ZipLookupSection(): ReactElement {
   const formatter = useFormatter();

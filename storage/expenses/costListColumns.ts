@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { billedRecords, invoices } from '../tables/invoiceTables';
-import { projects } from '../tables/projectTables';
 import type { SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { billedRecords, invoices } from '../tables/invoiceTables';
+import { projects } from '../tables/projectTables';
 
 // Shared by the expense and trip lists, which both left-join `projects`.
 

@@ -1,8 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { isNotBilled } from '../invoices/billedRecords';
 import { trips } from '../tables/expenseTables';
 import type { Trip } from '../../models/records/trip';
 import type { Reader } from '../database/types';
-import { sql } from 'drizzle-orm';
 
 export type TripPrice = Pick<Trip, 'id' | 'date' | 'mileage'>;
 

@@ -1,9 +1,9 @@
+import type { Page } from 'playwright-core';
 import {
   generateDrive,
   SAMPLE_DRIVE,
 } from '../../dev/fakes/expenses/generateDrive';
 import { openTab, pressButton, pressControl, waitForText } from './actions';
-import type { Page } from 'playwright-core';
 
 /** Opens the review form of the stand-in camera's receipt. */
 export async function scanReceipt(page: Page): Promise<void> {

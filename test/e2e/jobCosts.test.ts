@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { Page } from 'playwright-core';
 import {
   fillField,
   openTab,
@@ -12,7 +13,6 @@ import { sendInvoiceAsPdf } from './invoiceActions';
 import { completeOnboarding } from './onboardingActions';
 import { startPreviewBrowser } from './startPreviewBrowser';
 import { fillNewEntry, saveEntry } from './timeActions';
-import type { Page } from 'playwright-core';
 
 async function createProjectWithPerDiem(page: Page): Promise<void> {
   await pressButton(page, 'Create project');
