@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: size.headerSide, flexDirection: 'row' },
   trailing: { justifyContent: 'flex-end' },
+  wideSide: { flexBasis: size.wideHeaderSide },
   textButton: {
     minHeight: size.touchTarget,
     justifyContent: 'center',
@@ -70,10 +71,14 @@ export default function StackHeader({
 }: StackHeaderProps) {
   const navigation = use(NavigationContext);
   const handleBack = onBack ?? (() => navigation?.goBack());
+  const sideStyle = [
+    styles.side,
+    actions.length > 0 && textAction && styles.wideSide,
+  ];
 
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {variant === 'modal' ? (
           <TextButton
             label={cancelLabel}
@@ -100,7 +105,7 @@ export default function StackHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>
+      <View style={[sideStyle, styles.trailing]}>
         {actions.map(({ label, icon, onPress }) => (
           <IconButton
             key={label}

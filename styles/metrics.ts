@@ -34,6 +34,8 @@ export const size = {
   button: 52,
   header: 52,
   headerSide: 76,
+  /** Fits an icon beside a text action. */
+  wideHeaderSide: 100,
   row: 54,
   tagPadding: 3,
   pill: 34,

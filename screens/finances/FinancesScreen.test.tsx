@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { toAmount } from '../../data/money/arithmetic';
+import {
+  buildClient,
+  buildProject,
+  buildTimeEntry,
+} from '../../test/factories';
+import { buildPayment, buildSentInvoice } from '../../test/invoiceFactories';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
+
+const work = {
+  clients: [buildClient()],
+  projects: [buildProject({ location: { latitude: 34, longitude: -118 } })],
+  timeEntries: [buildTimeEntry({ date: '2027-01-04' })],
+};
+
+test('shows the figures of a tapped bar', async () => {
+  await renderApp({ records: work });
+  await openTab('Finances');
+
+  await pressButton('Jan 4: $400.00');
+
+  expect(await screen.findByText('Earned, Jan 4')).toBeOnTheScreen();
+});
+
+test('lowers the next tax payment when one is recorded', async () => {
+  const amount = toAmount(80_000_00);
+  await renderApp({
+    records: {
+      invoices: [buildSentInvoice({ content: { total: amount } })],
+      payments: [buildPayment({ amount, date: '2026-06-01' })],
+    },
+  });
+  await openTab('Finances');
+  await pressButton('See the math');
+
+  await pressButton('Record a payment');
+  await fillField('Amount', '15,000');
+  await pressButton('Save tax payment');
+
+  expect(await screen.findAllByText('$5,903.64')).not.toHaveLength(0);
+});
+
+test('lists the projects in a build without maps', async () => {
+  await renderApp({
+    records: work,
+    setUp: ({ services }) => Object.assign(services, { MapView: null }),
+  });
+  await openTab('Finances');
+
+  await pressButton('Project map');
+
+  expect(await screen.findByText('With a location')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Map')).toBeNull();
+});
