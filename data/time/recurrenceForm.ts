@@ -93,7 +93,8 @@ export function explainSchedule(
     nextDate
       ? `The next entry is added on ${formatDate(nextDate, 'weekdayMonthDay')}.`
       : 'No later entries will be added.',
-    schedule.lastGenerated && 'Entries already added don’t change.',
+    schedule.lastGenerated &&
+      'Entries already added stay as they are, even if you delete this.',
   ]
     .filter(Boolean)
     .join(' ');

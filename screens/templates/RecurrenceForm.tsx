@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DateField from '../../components/form/DateField';
@@ -17,10 +16,13 @@ import {
   toRecurrenceValues,
   toSchedule,
 } from '../../data/time/recurrenceForm';
-import { useSaveRecurrenceMutation } from '../../store/templatesApi';
+import {
+  useDeleteRecurrenceMutation,
+  useSaveRecurrenceMutation,
+} from '../../store/templatesApi';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { useDeleteRecord } from '../time/useDeleteRecord';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import TemplateField from './TemplateField';
 import WeekdaysField from './WeekdaysField';
 import type { RecurrenceValues } from '../../data/time/recurrenceForm';
@@ -51,7 +53,7 @@ export default function RecurrenceForm({
   });
   const values = useWatch({ control, compute: (all: RecurrenceValues) => all });
   const [saveRecurrence] = useSaveRecurrenceMutation();
-  const deleteRecurrence = useDeleteRecord('recurrences');
+  const [deleteRecurrence] = useDeleteRecurrenceMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
 
@@ -104,14 +106,12 @@ export default function RecurrenceForm({
         </Card>
       </Section>
       {recurrence && (
-        <Card>
-          <ActionRow
-            label="Stop repeating"
-            icon="trash-2"
-            isDestructive
-            onPress={() => deleteRecurrence(recurrence.id, () => leave())}
-          />
-        </Card>
+        <DeleteRecordCard
+          name="recurring entry"
+          recordKey={{ collection: 'recurrences', id: recurrence.id }}
+          deleteRecord={deleteRecurrence}
+          onDeleted={() => leave()}
+        />
       )}
     </Screen>
   );

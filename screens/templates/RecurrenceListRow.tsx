@@ -7,7 +7,8 @@ import { useSettings } from '../../context/useSettings';
 import { useToday } from '../../context/useToday';
 import { findNextDate, formatSchedule } from '../../data/time/recurrences';
 import { formatTemplateTimes } from '../../data/time/templates';
-import { useDeleteRecord } from '../time/useDeleteRecord';
+import { useDeleteRecurrenceMutation } from '../../store/templatesApi';
+import { useRecordDeletion } from '../shared/useRecordDeletion';
 import type { Recurrence } from '../../models/records/recurrence';
 import type { Template } from '../../models/records/template';
 
@@ -17,7 +18,8 @@ export default function RecurrenceListRow({ recurrence, template }: Props) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { weekStartDay } = useSettings();
-  const deleteRecurrence = useDeleteRecord('recurrences');
+  const [deleteRecurrence] = useDeleteRecurrenceMutation();
+  const runDeletion = useRecordDeletion();
   const nextDate = findNextDate(recurrence, useToday());
 
   return (
@@ -27,7 +29,12 @@ export default function RecurrenceListRow({ recurrence, template }: Props) {
           label: 'Delete',
           icon: 'trash-2',
           isDestructive: true,
-          onPress: () => deleteRecurrence(recurrence.id),
+          onPress: () =>
+            runDeletion({
+              name: 'recurring entry',
+              recordKey: { collection: 'recurrences', id: recurrence.id },
+              deleteRecord: deleteRecurrence,
+            }),
         },
       ]}
     >

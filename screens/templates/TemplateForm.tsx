@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TextField from '../../components/form/TextField';
@@ -13,11 +12,14 @@ import { formatDuration } from '../../data/format/text';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { findShiftProblem } from '../../data/time/findShiftProblem';
 import { templateFormSchema, toUtcShift } from '../../data/time/templates';
-import { useSaveTemplateMutation } from '../../store/templatesApi';
+import {
+  useDeleteTemplateMutation,
+  useSaveTemplateMutation,
+} from '../../store/templatesApi';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BreaksCard from '../time/BreaksCard';
-import { useDeleteRecord } from '../time/useDeleteRecord';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import type { TemplateValues } from '../../data/time/templates';
 
 type Props = {
@@ -37,7 +39,7 @@ export default function TemplateForm({
   });
   const values = useWatch({ control, compute: (all: TemplateValues) => all });
   const [saveTemplate] = useSaveTemplateMutation();
-  const deleteTemplate = useDeleteRecord('templates');
+  const [deleteTemplate] = useDeleteTemplateMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
 
@@ -104,14 +106,12 @@ export default function TemplateForm({
         />
       </Section>
       {!!templateId && (
-        <Card>
-          <ActionRow
-            label="Delete template"
-            icon="trash-2"
-            isDestructive
-            onPress={() => deleteTemplate(templateId, () => leave())}
-          />
-        </Card>
+        <DeleteRecordCard
+          name="template"
+          recordKey={{ collection: 'templates', id: templateId }}
+          deleteRecord={deleteTemplate}
+          onDeleted={() => leave()}
+        />
       )}
     </Screen>
   );

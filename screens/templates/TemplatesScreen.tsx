@@ -7,10 +7,13 @@ import Section from '../../components/Section';
 import SwipeableRow from '../../components/SwipeableRow';
 import { useFormatter } from '../../context/useFormatter';
 import { formatTemplateTimes } from '../../data/time/templates';
-import { useListTemplatesQuery } from '../../store/templatesApi';
+import {
+  useDeleteTemplateMutation,
+  useListTemplatesQuery,
+} from '../../store/templatesApi';
 import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import QueryView from '../shared/QueryView';
-import { useDeleteRecord } from '../time/useDeleteRecord';
+import { useRecordDeletion } from '../shared/useRecordDeletion';
 import type { Template } from '../../models/records/template';
 import type { ScreenProps } from '../../models/routes/routes';
 
@@ -21,7 +24,8 @@ export default function TemplatesScreen({
   const { projectId } = route.params;
   const formatter = useFormatter();
   const requireUnlock = useRequireUnlock();
-  const deleteTemplate = useDeleteRecord('templates');
+  const [deleteTemplate] = useDeleteTemplateMutation();
+  const runDeletion = useRecordDeletion();
   const query = useListTemplatesQuery(projectId);
   const createAction = {
     label: 'New template',
@@ -43,7 +47,12 @@ export default function TemplatesScreen({
             label: 'Delete',
             icon: 'trash-2',
             isDestructive: true,
-            onPress: () => deleteTemplate(template.id),
+            onPress: () =>
+              runDeletion({
+                name: 'template',
+                recordKey: { collection: 'templates', id: template.id },
+                deleteRecord: deleteTemplate,
+              }),
           },
         ]}
       >

@@ -19,7 +19,7 @@ import EntryActionsCard from './EntryActionsCard';
 import EntryOptions from './EntryOptions';
 import EntryPreviewCards from './EntryPreviewCards';
 import ShiftCard from './ShiftCard';
-import { useDeleteRecord } from './useDeleteRecord';
+import { useEntryDeletion } from './useEntryDeletion';
 import { useStoredValues } from './useStoredValues';
 import type { EntryBase, EntryValues } from '../../data/time/entryForm';
 import type { TimeEntry } from '../../models/records/timeEntry';
@@ -44,7 +44,7 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
     compute: (all: EntryValues) => ({ ...all, notes: '' }),
   });
   const [saveTimeEntry] = useSaveTimeEntryMutation();
-  const deleteEntry = useDeleteRecord('timeEntries');
+  const deleteEntry = useEntryDeletion();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
 

@@ -8,14 +8,14 @@ import { useListProjectsQuery } from '../../store/projectsApi';
 import { groupBy } from '../../utils/collections';
 import QueryView from '../shared/QueryView';
 import EntryListRow from './EntryListRow';
-import { useDeleteRecord } from './useDeleteRecord';
+import { useEntryDeletion } from './useEntryDeletion';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function EntryReviewScreen({
   navigation,
 }: ScreenProps<'EntryReview'>) {
   const { formatDate } = useFormatter();
-  const deleteEntry = useDeleteRecord('timeEntries');
+  const deleteEntry = useEntryDeletion();
   const query = useListReviewEntriesInfiniteQuery();
   const { data: projects } = useListProjectsQuery();
   const rows = query.data?.pages.flat() ?? [];

@@ -14,7 +14,7 @@ import EntryListRow from './EntryListRow';
 import ProjectActions from './ProjectActions';
 import ProjectMenuSheet from './ProjectMenuSheet';
 import ReviewBanner from './ReviewBanner';
-import { useDeleteRecord } from './useDeleteRecord';
+import { useEntryDeletion } from './useEntryDeletion';
 import type { WeekItem } from '../../data/time/groupEntriesByWeek';
 import type { Project } from '../../models/records/project';
 
@@ -29,7 +29,7 @@ export default function ProjectDetail({ project }: Props) {
   const formatter = useFormatter();
   const today = useToday();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const deleteEntry = useDeleteRecord('timeEntries');
+  const deleteEntry = useEntryDeletion();
   const projectId = project.id;
   const query = useListProjectEntriesInfiniteQuery(projectId);
   const sections = useMemo(
