@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { useToday } from '../../context/useToday';
 import { useFindInvoiceDetailQuery } from '../../store/invoicesApi';
 import QueryView from '../shared/QueryView';
-import type { ReactNode } from 'react';
 import type { InvoiceDetail } from '../../models/invoiceSummary';
 
 type Props = {

@@ -1,4 +1,5 @@
 import { and, eq, isNull, notExists, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { priceExemptEntry } from '../../data/pay/priceExemptEntry';
 import { groupBy, sortByName } from '../../utils/collections';
 import { listPayLinesWithoutInvoice } from '../pay/listPayLinesWithoutInvoice';
@@ -19,7 +20,6 @@ import type { Project } from '../../models/records/project';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { Trip } from '../../models/records/trip';
 import type { Reader } from '../database/types';
-import type { SQL } from 'drizzle-orm';
 
 type BillableEntry = TimeEntry & { payLines: PayLine[]; hasOverlap: boolean };
 

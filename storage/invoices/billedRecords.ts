@@ -1,9 +1,9 @@
 import { eq, notExists } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { AppError } from '../../data/errors/AppError';
 import { billedRecords, invoices } from '../tables/invoiceTables';
 import type { Reader } from '../database/types';
-import type { SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 export type BillingInvoice = { id: string; number: number };
 

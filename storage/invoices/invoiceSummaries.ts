@@ -1,4 +1,5 @@
 import { and, asc, count, desc, eq, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { MAXIMUM_NAME_LENGTH } from '../../data/forms/fieldSchemas';
 import { computeInvoiceState } from '../../data/invoices/invoiceStatus';
 import { invoices, payments } from '../tables/invoiceTables';
@@ -12,7 +13,6 @@ import type { Page } from '../../models/page';
 import type { ProjectColor } from '../../models/records/project';
 import type { CalendarDate } from '../../models/time';
 import type { Reader } from '../database/types';
-import type { SQL } from 'drizzle-orm';
 
 // These expressions filter and sum by the rule of `computeInvoiceState`.
 // Columns are qualified by hand where drizzle would leave their table out.

@@ -1,6 +1,6 @@
+import type { Browser, Page } from 'playwright-core';
 import { pressButton, waitForText } from './actions';
 import { readPrintedPdfText } from './printToPdf';
-import type { Browser, Page } from 'playwright-core';
 
 /** From the invoice builder, previews and sends. Returns the text of the attached PDF. */
 export async function sendInvoiceAsPdf(

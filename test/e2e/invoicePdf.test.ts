@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
+import type { Browser } from 'playwright-core';
 import { renderInvoiceDocument } from '../../data/invoices/document/renderInvoiceDocument';
 import { computeInvoiceState } from '../../data/invoices/invoiceStatus';
 import { createLine } from '../../data/pay/createLine';
@@ -21,7 +22,6 @@ import type { PrintDocument } from '../../models/print';
 import type { InvoiceSnapshot } from '../../models/records/invoice';
 import type { InvoiceContent } from '../../models/records/invoiceContent';
 import type { Payment } from '../../models/records/payment';
-import type { Browser } from 'playwright-core';
 
 const IMAGE_URI = `data:image/png;base64,${readFileSync('assets/icon.png', 'base64')}`;
 
@@ -109,7 +109,7 @@ async function listOverflowingTexts(
   return texts;
 }
 
-for (const layout of INVOICE_LAYOUTS) {
+INVOICE_LAYOUTS.forEach(layout => {
   describe(`the ${layout} layout`, () => {
     test('prints 3 lines and a payment on one page, before the time sheet', async () => {
       const payment = buildPayment({ amount: toAmount(100_00) });
@@ -212,7 +212,7 @@ for (const layout of INVOICE_LAYOUTS) {
       });
     });
   });
-}
+});
 
 test('names the page of each receipt', async () => {
   const receiptLine = buildInvoiceLine({

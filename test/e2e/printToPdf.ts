@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Browser, Page } from 'playwright-core';
 import { applyPrintTheme } from '../../styles/print';
 import type { PrintDocument } from '../../models/print';
 import type { PrintFont } from '../../styles/print';
-import type { Browser, Page } from 'playwright-core';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots/pdf');
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../../context/useFormatter';
 import { useSettings } from '../../../context/useSettings';
 import { useToday } from '../../../context/useToday';
@@ -18,7 +19,6 @@ import {
   useListBillableItemsQuery,
   useQuoteInvoiceQuery,
 } from '../../../store/invoicesApi';
-import type { Control, UseFormReturn } from 'react-hook-form';
 import type {
   BuilderFormResult,
   BuilderFormValues,

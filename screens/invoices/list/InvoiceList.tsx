@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import FilterPills from '../../../components/FilterPills';
@@ -8,7 +9,6 @@ import { groupSummaries } from '../../../data/invoices/describeSummary';
 import { useListInvoicesInfiniteQuery } from '../../../store/invoicesApi';
 import QueryView from '../../shared/QueryView';
 import InvoiceRow from './InvoiceRow';
-import type { ReactNode } from 'react';
 import type { Option } from '../../../components/types';
 import type { InvoiceFilter } from '../../../models/invoiceSummary';
 

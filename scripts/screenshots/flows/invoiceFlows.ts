@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import {
   fillField,
   openTab,
@@ -6,7 +7,6 @@ import {
 } from '../../../test/e2e/actions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import type { Flow } from '../types';
-import type { Page } from 'playwright-core';
 
 async function openFirstInvoice(page: Page, filter: string): Promise<void> {
   await pressControl(page, filter);
