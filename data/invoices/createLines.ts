@@ -1,4 +1,6 @@
-import { convertAmountToRate } from '../money/arithmetic';
+import { scaleHalfUp } from '../../utils/arithmetic';
+import { MINUTES_PER_HOUR } from '../../utils/duration';
+import { convertAmountToRate, toRate } from '../money/arithmetic';
 import { getPerDiemTitle } from '../perDiem/getPerDiemTitle';
 import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
 import type { CustomLine } from '../../models/invoiceDraft';
@@ -10,6 +12,8 @@ import type { InvoiceLine } from '../../models/records/invoiceContent';
 import type { Trip } from '../../models/records/trip';
 
 const HUNDREDTHS_PER_TENTH = 10;
+
+type Figures = Pick<InvoiceLine, 'unit' | 'quantity' | 'rate'>;
 
 type LineFields = Pick<InvoiceLine, 'kind' | 'description' | 'amount'> &
   Partial<InvoiceLine>;
@@ -36,22 +40,42 @@ export function createLine(fields: LineFields): InvoiceLine {
   return priceLine(line) === line.amount ? line : { ...line, ...singleItem };
 }
 
+/** Imported work has only hours and an amount, so its hourly rate is derived. */
+function getImportedFigures({ workedMinutes, amount }: PayLine): Figures {
+  const rate = scaleHalfUp(
+    convertAmountToRate(amount),
+    MINUTES_PER_HOUR,
+    Math.max(workedMinutes, 1),
+  );
+  return { unit: 'hour', quantity: workedMinutes, rate: toRate(rate) };
+}
+
+function getFigures(payLine: PayLine): Figures {
+  const { kind, unit, quantity, rate } = payLine;
+  if (kind === 'imported') {
+    return getImportedFigures(payLine);
+  }
+  if (unit === 'minute') {
+    return { unit: 'hour', quantity, rate };
+  }
+  return {
+    unit: kind === 'dayRate' || kind === 'kitFee' ? 'day' : 'item',
+    quantity: quantity * HUNDREDTHS_PER_UNIT,
+    rate,
+  };
+}
+
 export function createTimeLine(
   payLine: PayLine,
   description: string,
 ): InvoiceLine {
-  const { kind, quantity } = payLine;
-  const itemUnit = kind === 'dayRate' || kind === 'kitFee' ? 'day' : 'item';
   return createLine({
-    kind,
+    kind: payLine.kind,
     projectId: payLine.projectId,
     recordIds: [payLine.entryId],
     description,
     dates: [payLine.workDate],
-    ...(payLine.unit === 'minute'
-      ? { unit: 'hour', quantity }
-      : { unit: itemUnit, quantity: quantity * HUNDREDTHS_PER_UNIT }),
-    rate: payLine.rate,
+    ...getFigures(payLine),
     amount: payLine.amount,
   });
 }

@@ -108,6 +108,21 @@ describe('lines', () => {
     ]);
   });
 
+  test('prints imported work as hours at the rate that its amount implies', async () => {
+    const imported = {
+      importId: 'import',
+      amount: toAmount(340_00),
+      status: 'unbilled',
+    } as const;
+    const context = await createBillingContext({
+      timeEntries: [buildTimeEntry({ source: 'import', imported })],
+    });
+
+    expect(listLineTexts(context, billRecords(context))).toEqual([
+      'Hours worked: 8 h × $42.50 = $340.00',
+    ]);
+  });
+
   test('credits a refund', async () => {
     const context = await createBillingContext({
       timeEntries: [MORNING],

@@ -24,6 +24,10 @@ export function createPayLineDescriber(
       ]),
   );
   return ({ kind, projectId, workDate }) => {
+    if (kind === 'imported') {
+      // Where the hours were logged means nothing to a client.
+      return 'Hours worked';
+    }
     const project = projects.find(({ id }) => id === projectId);
     const dayType = dayTypes.get(projectId + workDate) ?? null;
     return project

@@ -23,7 +23,13 @@ import type {
   BuilderFormResult,
   BuilderFormValues,
 } from '../../../data/invoices/forms/builderFormSchema';
-import type { InvoiceDraft } from '../../../models/invoiceDraft';
+import type { SelectableItem } from '../../../data/invoices/forms/selection';
+import type { TotalsContent } from '../../../data/invoices/labels';
+import type {
+  BillableItem,
+  InvoiceDraft,
+  ProjectPerDiemPrice,
+} from '../../../models/invoiceDraft';
 import type { Project } from '../../../models/records/project';
 
 export type BuilderControl = Control<
@@ -37,8 +43,27 @@ export type BuilderFormMethods = UseFormReturn<
   BuilderFormResult
 >;
 
+type Builder = {
+  form: BuilderFormMethods;
+  values: BuilderFormValues;
+  itemsQuery: {
+    data?: BillableItem[];
+    currentData?: BillableItem[];
+    error?: unknown;
+    refetch: () => unknown;
+  };
+  /** The items within the chosen dates. */
+  items: SelectableItem[];
+  recordIds: string[];
+  perDiemPrices: ProjectPerDiemPrice[];
+  totals: TotalsContent;
+};
+
 /** The builder's form, with what it currently selects and costs. */
-export function useBuilderForm(draft: InvoiceDraft, projects: Project[]) {
+export function useBuilderForm(
+  draft: InvoiceDraft,
+  projects: Project[],
+): Builder {
   const formatter = useFormatter();
   const { weekStartDay } = useSettings();
   const today = useToday();
