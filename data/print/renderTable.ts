@@ -43,8 +43,7 @@ export type TableColumn = {
   isFlexible?: boolean;
 };
 
-export type TableCell =
-  string | { text: string; detail?: string; isStrong?: boolean };
+type TableCell = string | { text: string; detail?: string; isStrong?: boolean };
 
 export type TableRow = {
   cells: TableCell[];

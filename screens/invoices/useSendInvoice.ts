@@ -59,7 +59,7 @@ export function useSendInvoice(
     }
   }
 
-  const runSending = (send: () => Promise<boolean>): Promise<boolean> =>
+  const runSending = (send: () => Promise<boolean>): void => {
     run(send, {
       errorTitle: 'Couldn’t send the invoice',
       onSuccess: isSent => {
@@ -70,6 +70,7 @@ export function useSendInvoice(
         }
       },
     });
+  };
 
   return {
     email: () => runSending(sendByMail),

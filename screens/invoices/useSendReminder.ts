@@ -42,7 +42,7 @@ export function useSendReminder(
     return outcome === 'unknown' ? confirmSent() : outcome === 'sent';
   }
 
-  const sendReminder = (): Promise<boolean> =>
+  const sendReminder = (): void => {
     run(sendByMail, {
       errorTitle: 'Couldn’t send the reminder',
       onSuccess: isSent => {
@@ -52,6 +52,7 @@ export function useSendReminder(
         }
       },
     });
+  };
 
   return { sendReminder, isRunning };
 }

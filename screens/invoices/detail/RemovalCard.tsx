@@ -23,7 +23,7 @@ export default function RemovalCard({ detail }: Props) {
   const { invoice, payments } = detail;
   const hasPayments = payments.length > 0;
 
-  const handleVoid = async (): Promise<void> => {
+  const confirmAndVoid = async (): Promise<void> => {
     const isConfirmed = await dialogs.confirm({
       title: `Void invoice ${invoice.number}?`,
       message:
@@ -38,7 +38,7 @@ export default function RemovalCard({ detail }: Props) {
     }
   };
 
-  const handleDelete = async (): Promise<void> => {
+  const confirmAndDelete = async (): Promise<void> => {
     const isConfirmed =
       invoice.sent === null ||
       (await dialogs.confirm({
@@ -72,7 +72,9 @@ export default function RemovalCard({ detail }: Props) {
             icon="slash"
             isDestructive
             isDisabled={hasPayments}
-            onPress={handleVoid}
+            onPress={() => {
+              confirmAndVoid();
+            }}
           />
         )}
         <ActionRow
@@ -80,7 +82,9 @@ export default function RemovalCard({ detail }: Props) {
           icon="trash-2"
           isDestructive
           isDisabled={hasPayments}
-          onPress={handleDelete}
+          onPress={() => {
+            confirmAndDelete();
+          }}
         />
       </Card>
     </Section>
