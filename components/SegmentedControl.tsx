@@ -23,7 +23,6 @@ const useStyles = createUseStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.segmentThumb },

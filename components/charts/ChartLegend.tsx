@@ -5,7 +5,7 @@ import Text from '../Text';
 
 const styles = StyleSheet.create({
   dot: { width: size.dot, height: size.dot, borderRadius: radius.round },
-  item: { flexBasis: '45%', flexGrow: 1 },
+  item: { minWidth: '45%', maxWidth: '100%' },
 });
 
 type Props = { items: { label: string; value: string; color: string }[] };

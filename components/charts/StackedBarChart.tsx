@@ -71,15 +71,15 @@ export default function StackedBarChart({
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
         {width > 0 && (
-          <View aria-hidden>
+          <View aria-hidden style={{ marginLeft: (slotWidth - barWidth) / 2 }}>
             <BarChart
               stackData={stackData}
-              width={width}
+              width={width - (slotWidth - barWidth) / 2}
               height={size.chartHeight}
               maxValue={maximum}
               barWidth={barWidth}
               spacing={slotWidth - barWidth}
-              initialSpacing={(slotWidth - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               yAxisLabelWidth={0}
               yAxisExtraHeight={0}

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import ActionRow from '../../components/ActionRow';
 import AmountRow from '../../components/AmountRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -15,12 +14,12 @@ import {
   getFlatItemFormValues,
 } from '../../data/flatItems/flatItemForm';
 import { ZERO_AMOUNT } from '../../data/money/arithmetic';
-import { useRestoreRecordMutation } from '../../store/coreApi';
 import {
   useDeleteFlatItemMutation,
   useSaveFlatItemMutation,
 } from '../../store/flatItemsApi';
 import BilledBanner from '../shared/BilledBanner';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import type { FlatItem } from '../../models/records/flatItem';
@@ -43,7 +42,6 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
   const amount = schema.shape.price.safeParse(typedPrice).data?.amount;
   const [saveFlatItem] = useSaveFlatItemMutation();
   const [deleteFlatItem] = useDeleteFlatItemMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
   const isLocked = invoice !== null;
@@ -54,13 +52,6 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
       onSuccess: () => leave(),
     }),
   );
-
-  const handleDelete = (id: string) =>
-    run(() => deleteFlatItem(id).unwrap(), {
-      successMessage: 'Item deleted',
-      undo: () => restoreRecord({ collection: 'flatItems', id }).unwrap(),
-      onSuccess: () => leave(),
-    });
 
   return (
     <Screen
@@ -102,14 +93,12 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
         />
       </Card>
       {item && !isLocked && (
-        <Card>
-          <ActionRow
-            label="Delete item"
-            icon="trash-2"
-            isDestructive
-            onPress={() => handleDelete(item.id)}
-          />
-        </Card>
+        <DeleteRecordCard
+          name="item"
+          recordKey={{ collection: 'flatItems', id: item.id }}
+          deleteRecord={deleteFlatItem}
+          onDeleted={() => leave()}
+        />
       )}
     </Screen>
   );

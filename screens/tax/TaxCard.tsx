@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
+import Stack from '../../components/Stack';
 import StatTile from '../../components/StatTile';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
@@ -49,20 +50,18 @@ export default function TaxCard() {
                 {`${formatAmount(amount)} of work isn’t paid yet. Set aside ${formatAmount(tax)} of it for tax.`}
               </Text>
             )}
-            <Columns>
+            <Stack direction="row" justify="space-around" gap="none" isWrapping>
               <Button
                 variant="plain"
-                isCompact
                 label="See the math"
                 onPress={openEstimate}
               />
               <Button
                 variant="plain"
-                isCompact
                 label="Tax records"
                 onPress={openRecords}
               />
-            </Columns>
+            </Stack>
           </Card>
         );
       }}
