@@ -1,5 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
+import type { Unzipped } from 'fflate';
 import { createBackup } from '../operations/backup/createBackup';
 import { restoreBackup } from '../operations/backup/restoreBackup';
 import { shareExport } from '../operations/exports/shareExport';
@@ -23,7 +24,6 @@ import type { ImportAnswers, ImportBilling } from '../data/imports/types';
 import type { HostFile } from '../dev/fakes/core/createFakeCoreServices';
 import type { AppDirectory } from '../models/services/files';
 import type { ImportResult } from '../operations/imports/runImport';
-import type { Unzipped } from 'fflate';
 
 const PICKED_URI = 'file:///picked/document';
 const DIRECTORIES: AppDirectory[] = ['media', 'backups', 'downloads', 'cache'];

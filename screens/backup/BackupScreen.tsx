@@ -33,12 +33,12 @@ export default function BackupScreen() {
   }>();
 
   const handleCreate = () => {
-    reset();
     runTask(
       {
         title: 'Making your backup',
         message: 'Keep the app open. Next you’ll choose where to save it.',
         errorTitle: 'Couldn’t make the backup',
+        isRetryable: true,
       },
       async onProgress => ({
         name: 'done',
@@ -51,8 +51,7 @@ export default function BackupScreen() {
     return <ProgressStep {...step} />;
   }
   if (step?.name === 'failed') {
-    const action = { label: 'Try again', onPress: handleCreate };
-    return <FailureStep {...step} action={action} />;
+    return <FailureStep {...step} />;
   }
   if (step?.name === 'done') {
     return <BackupDoneStep backup={step.backup} onDone={reset} />;
@@ -68,7 +67,7 @@ export default function BackupScreen() {
           <Text variant="secondary">
             {lastBackup
               ? formatInstant(lastBackup.timeMs)
-              : 'One file keeps your records safe if this device is lost.'}
+              : 'Keep a copy in case you lose this device.'}
           </Text>
         </Stack>
         <Button label="Back up now" icon="share" onPress={handleCreate} />
@@ -94,7 +93,7 @@ export default function BackupScreen() {
           <Row
             glyph={{ icon: 'clock', color: 'blue' }}
             title="Every record"
-            subtitle="Projects, hours, invoices, expenses and tax"
+            subtitle="Hours, invoices, expenses and tax"
           />
           <Row
             glyph={{ icon: 'image', color: 'green' }}

@@ -29,7 +29,7 @@ const DONE_MESSAGES = {
 };
 
 export default function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
-  const { step, push, goBack, reset, runTask } = useSteps<Step>();
+  const { step, push, reset, runTask } = useSteps<Step>();
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [previewRestore] = usePreviewRestoreMutation();
   const [restoreBackup] = useRestoreBackupMutation();
@@ -59,6 +59,7 @@ export default function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
         message: 'Keep the app open until this finishes.',
         finalMessage: 'Saving your records…',
         errorTitle: 'Couldn’t restore',
+        isRetryable: true,
       },
       async onProgress => {
         await restoreBackup({ uri, mode, onProgress }).unwrap();
@@ -74,13 +75,7 @@ export default function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
     case 'working':
       return <ProgressStep {...step} />;
     case 'failed':
-      return (
-        <FailureStep
-          {...step}
-          action={{ label: 'Choose another file', onPress: chooseFile }}
-          secondaryAction={{ label: 'Go back', onPress: goBack }}
-        />
-      );
+      return <FailureStep {...step} onChooseFile={chooseFile} />;
     case 'mode':
       return (
         <RestoreModeStep

@@ -4,6 +4,8 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import StepScreen from '../../components/StepScreen';
 import { useServices } from '../../context/useServices';
+import { ERROR_TEXTS } from '../../data/errors/errorTexts';
+import { useGetActiveTimerQuery } from '../../store/timerApi';
 import { sumBy } from '../../utils/arithmetic';
 import { useTransferTexts } from '../transfer/useTransferTexts';
 import ChangeRow from './ChangeRow';
@@ -28,6 +30,8 @@ export default function RestoreSummaryStep({
   const { formatInstant, formatCount } = useTransferTexts();
   const { isInstallEmpty, isSyncEnabled, unreadableCount, mediaCount } =
     preview;
+  const { data: timer } = useGetActiveTimerQuery();
+  const isBlockedByTimer = mode === 'replace' && Boolean(timer);
   const changes = preview.changes[mode];
   const lostCount = sumBy(changes, ({ changed, removed }) => changed + removed);
   const devices = isSyncEnabled ? 'on every synced device' : 'on this device';
@@ -55,10 +59,18 @@ export default function RestoreSummaryStep({
         <Button
           label={isInstallEmpty ? 'Restore backup' : BUTTON_LABELS[mode]}
           variant={mode === 'replace' ? 'destructive' : 'primary'}
+          isDisabled={isBlockedByTimer}
           onPress={handleConfirm}
         />
       }
     >
+      {isBlockedByTimer && (
+        <Banner
+          tone="warning"
+          title="Can’t replace yet"
+          message={ERROR_TEXTS.restoreWhileClockedIn}
+        />
+      )}
       {mode === 'replace' && (lostCount > 0 || isSyncEnabled) && (
         <Banner
           tone="danger"

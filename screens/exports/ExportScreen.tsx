@@ -4,9 +4,8 @@ import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import { useToday } from '../../context/useToday';
 import { countExportedRecords } from '../../data/exports/exportFormats';
-import { ALL_DATES, getExportRange } from '../../data/exports/exportPeriods';
+import { ALL_DATES } from '../../data/exports/exportPeriods';
 import { useCountExportRecordsQuery } from '../../store/transferApi';
 import QueryView from '../shared/QueryView';
 import FormatRow from './FormatRow';
@@ -24,12 +23,7 @@ const EVERYTHING: ScopeChoice = {
 };
 
 export default function ExportScreen() {
-  const today = useToday();
-  const [choice, setChoice] = useState<ScopeChoice>({
-    ...EVERYTHING,
-    period: 'thisYear',
-    range: getExportRange('thisYear', today),
-  });
+  const [choice, setChoice] = useState(EVERYTHING);
   const { period, ...scope } = choice;
   const query = useCountExportRecordsQuery(scope);
   const isEverything = period === 'all' && !scope.clientId && !scope.projectId;

@@ -40,7 +40,7 @@ export default function ScopeCard({ value, onChange }: Props) {
 
   const handlePeriodChange = (next: ScopeChoice['period']) => {
     const customRange =
-      range === ALL_DATES ? getExportRange('thisYear', today) : range;
+      period === 'all' ? getExportRange('thisYear', today) : range;
     onChange({
       ...value,
       period: next,

@@ -20,7 +20,7 @@ type FormatSection = {
 export const FORMAT_SECTIONS: FormatSection[] = [
   {
     title: 'Spreadsheets (CSV)',
-    footnote: 'Overtime, premiums, penalties and fees each have a column.',
+    footnote: 'Each tier, premium and fee has its own column.',
     color: 'green',
     options: [
       {

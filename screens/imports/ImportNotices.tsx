@@ -15,7 +15,7 @@ export default function ImportNotices({ summary }: Props) {
         <Banner
           tone="danger"
           title={`${formatCount(refusals.length, 'row')} can’t be imported`}
-          message="Each is listed below. Fix them in the file and import it again: the rest won’t be added twice."
+          message="See why below. You can fix the file and import it again: nothing is added twice."
         />
       )}
       {unpricedCount > 0 && (

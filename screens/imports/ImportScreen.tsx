@@ -28,13 +28,7 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     case 'working':
       return <ProgressStep {...step} />;
     case 'failed':
-      return (
-        <FailureStep
-          {...step}
-          action={{ label: 'Choose another file', onPress: chooseFile }}
-          secondaryAction={{ label: 'Go back', onPress: flow.goBack }}
-        />
-      );
+      return <FailureStep {...step} onChooseFile={chooseFile} />;
     case 'question':
       return (
         <QuestionStep

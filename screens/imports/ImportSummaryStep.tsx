@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import Row from '../../components/Row';
@@ -10,8 +11,6 @@ import { SOURCE_LABELS } from '../../data/imports/columns';
 import { useTransferTexts } from '../transfer/useTransferTexts';
 import ImportNotices from './ImportNotices';
 import ImportTotalsCard from './ImportTotalsCard';
-
-import type { ComponentProps } from 'react';
 
 import type { ImportSummary } from '../../data/imports/importPlan';
 import type { ImportBilling } from '../../data/imports/types';

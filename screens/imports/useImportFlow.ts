@@ -48,7 +48,10 @@ export function useImportFlow() {
         }
         const { range, billableDays } = result;
         const preview = { request, summary: result };
-        setBilling({ billedThrough: range?.to ?? null, isPaid: false });
+        // The app's own export says of each entry whether it was billed.
+        const isOwnExport = result.source === 'straightTime';
+        const billedThrough = range && !isOwnExport ? range.to : null;
+        setBilling({ billedThrough, isPaid: false });
         return range && billableDays.length > 0
           ? { name: 'billed', preview, range }
           : { name: 'summary', preview };
@@ -76,6 +79,7 @@ export function useImportFlow() {
         message: 'Keep the app open until this finishes.',
         finalMessage: 'Saving your entries…',
         errorTitle: 'Couldn’t import',
+        isRetryable: true,
       },
       async onProgress => ({
         name: 'done',

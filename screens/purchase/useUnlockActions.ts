@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
+import type { ComponentProps } from 'react';
 import { getErrorText } from '../../data/errors/getErrorText';
 import {
   useBuyUnlockMutation,
   useRestoreUnlockMutation,
 } from '../../store/purchaseApi';
-
-import type { ComponentProps } from 'react';
 
 import type Banner from '../../components/Banner';
 

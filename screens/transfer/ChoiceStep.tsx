@@ -1,9 +1,8 @@
+import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import OptionRow from '../../components/OptionRow';
 import StepScreen from '../../components/StepScreen';
-
-import type { ReactNode } from 'react';
 
 type Props<Value> = {
   title: string;

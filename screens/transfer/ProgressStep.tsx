@@ -31,7 +31,7 @@ export default function ProgressStep({
           {message}
         </Text>
         <ProgressBar fraction={percent / 100} accessibilityLabel={title} />
-        <Text variant="secondary" color="muted" align="center" isTabular>
+        <Text variant="secondary" color="muted" align="center">
           {isFinalStage ? finalMessage : `${percent}%`}
         </Text>
       </Stack>

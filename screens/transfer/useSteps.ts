@@ -12,17 +12,16 @@ export type Work = {
 
 type CommonStep =
   | ({ name: 'working'; percent: number } & Work)
-  | { name: 'failed'; title: string; error: unknown };
+  | { name: 'failed'; title: string; error: unknown; onRetry?: () => void };
 
 type Steps<Step> = {
   /** `undefined` on the flow's first screen. */
   step: Step | CommonStep | undefined;
   push: (step: Step) => void;
-  goBack: () => void;
   reset: () => void;
   /** Shows progress, and then the step that `task` returns or its error. */
   runTask: (
-    work: Work & { errorTitle: string },
+    options: Work & { errorTitle: string; isRetryable?: boolean },
     task: (onProgress: OnProgress) => Promise<Step>,
   ) => Promise<void>;
 };
@@ -55,10 +54,8 @@ export function useSteps<Step extends { name: string }>(): Steps<Step> {
     }
   });
 
-  const runTask: Steps<Step>['runTask'] = async (
-    { errorTitle, ...texts },
-    task,
-  ) => {
+  const runTask: Steps<Step>['runTask'] = async (options, task) => {
+    const { errorTitle, isRetryable, ...texts } = options;
     if (isWorkingRef.current) {
       return;
     }
@@ -75,11 +72,16 @@ export function useSteps<Step extends { name: string }>(): Steps<Step> {
     try {
       push(await task(showProgress));
     } catch (error) {
-      push({ name: 'failed', title: errorTitle, error });
+      const retry = () => {
+        goBack();
+        runTask(options, task);
+      };
+      const onRetry = isRetryable ? retry : undefined;
+      push({ name: 'failed', title: errorTitle, error, onRetry });
     }
     isWorkingRef.current = false;
     setWork(null);
   };
 
-  return { step, push, goBack, reset: () => setHistory([]), runTask };
+  return { step, push, reset: () => setHistory([]), runTask };
 }

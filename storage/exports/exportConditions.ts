@@ -1,5 +1,7 @@
 import { and, between, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
+import type { SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { expenses, trips } from '../tables/expenseTables';
 import { invoices, payments } from '../tables/invoiceTables';
 import { flatItems, projects } from '../tables/projectTables';
@@ -7,8 +9,6 @@ import { timeEntries } from '../tables/timeTables';
 
 import type { ExportCounts, ExportScope } from '../../data/exports/types';
 import type { Reader } from '../database/types';
-import type { SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 type Condition = SQL | undefined;
 

@@ -127,7 +127,7 @@ export function loadExportRecords(
   >(table: Table): NamedRecord<Table['$inferSelect']['record']>[] {
     const rows: { record: Table['$inferSelect']['record'] }[] = reader.orm
       .select({ record: table.record })
-      .from(table as typeof expenses | typeof trips | typeof flatItems)
+      .from(table)
       .where(isWorkInScope(reader, scope, table.projectId, table.date))
       .orderBy(table.date, table.id)
       .all();

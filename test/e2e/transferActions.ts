@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { pressButton } from './actions';
-
 import type { Page } from 'playwright-core';
+import { pressButton } from './actions';
 
 /** Presses the button and answers the file picker that it opens. */
 export async function chooseFile(

@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import {
   fillField,
   openTab,
@@ -8,7 +9,6 @@ import {
 import { chooseFile, receiveFile } from '../../../test/e2e/transferActions';
 
 import type { Flow } from '../types';
-import type { Page } from 'playwright-core';
 
 const SAMPLE_CSV = `User,Client,Project,Description,Billable,Start date,Start time,End date,End time,Duration,Amount (EUR)
 Sam,Alder & Finch,Brand Refresh,Sketches,Yes,03/04/2026,09:00,03/04/2026,12:30,3:30:00,332.50
@@ -46,8 +46,7 @@ export const flows: Flow[] = [
       await capture('made');
       await pressButton(page, 'Done');
       await page.evaluate(() =>
-        window.preview.runtime.database.write(({ update, executeSql }) => {
-          executeSql('delete from "activeTimer"', []);
+        window.preview.runtime.database.write(({ update }) => {
           update('projects', 'brand', { name: 'Brand Launch' });
           update('settings', 'settings', { roundingMinutes: 5 });
         }),
@@ -63,6 +62,12 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await pressControl(page, 'Replace');
       await pressButton(page, 'Continue');
+      await capture('clocked-in');
+      await page.evaluate(() =>
+        window.preview.runtime.database.write(({ executeSql }) =>
+          executeSql('delete from "activeTimer"', []),
+        ),
+      );
       await capture('replace', { isMainScreen: true });
       await pressButton(page, 'Replace my records');
       await pressButton(page, 'Replace');
