@@ -69,11 +69,11 @@ function renderPayTable(
 }
 
 function renderSignatures(width: number): PrintBlock[] {
+  const columnWidth = (width - COLUMN_GAP) / 2;
   const line = {
-    html: `<div style="height:${SIGNATURE_HEIGHT}px;border-bottom:1px solid var(--text)"></div>`,
+    html: `<div style="width:${columnWidth}px;height:${SIGNATURE_HEIGHT}px;border-bottom:1px solid var(--text)"></div>`,
     height: SIGNATURE_HEIGHT,
   };
-  const columnWidth = (width - COLUMN_GAP) / 2;
   const createCell = (text: string): Cell => ({
     width: columnWidth,
     graphic: joinBlocks([

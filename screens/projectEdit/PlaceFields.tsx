@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
 import GeofenceFields from '../geofence/GeofenceFields';
+import ProjectLocationRow from '../map/ProjectLocationRow';
 import ProjectPerDiemRow from '../perDiem/ProjectPerDiemRow';
 import { useProjectFields } from './useProjectFields';
 
@@ -18,6 +19,10 @@ export default function PlaceFields() {
         <ProjectPerDiemRow
           value={perDiem}
           onChange={value => setValues({ perDiem: value })}
+        />
+        <ProjectLocationRow
+          value={location}
+          onChange={value => setValues({ location: value })}
         />
         <GeofenceFields
           location={location}

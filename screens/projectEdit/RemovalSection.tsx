@@ -1,10 +1,8 @@
-import ActionRow from '../../components/ActionRow';
 import Card from '../../components/Card';
 import SwitchField from '../../components/form/SwitchField';
 import Section from '../../components/Section';
-import { useRestoreRecordMutation } from '../../store/coreApi';
 import { useDeleteProjectMutation } from '../../store/projectEditApi';
-import { useAction } from '../shared/useAction';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useProjectFields } from './useProjectFields';
 
 type Props = { projectId: string; hasRecords: boolean; onDeleted: () => void };
@@ -15,19 +13,7 @@ export default function RemovalSection({
   onDeleted,
 }: Props) {
   const { control } = useProjectFields();
-  const { run } = useAction();
   const [deleteProject] = useDeleteProjectMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
-
-  const handleDelete = () => {
-    run(() => deleteProject(projectId).unwrap(), {
-      successMessage: 'Project deleted',
-      errorTitle: 'Couldn’t delete the project',
-      undo: () =>
-        restoreRecord({ collection: 'projects', id: projectId }).unwrap(),
-      onSuccess: onDeleted,
-    });
-  };
 
   return (
     <Section
@@ -44,15 +30,15 @@ export default function RemovalSection({
           label="Archived"
           description="Leaves your list and keeps its records"
         />
-        {!hasRecords && (
-          <ActionRow
-            label="Delete project"
-            icon="trash-2"
-            isDestructive
-            onPress={handleDelete}
-          />
-        )}
       </Card>
+      {!hasRecords && (
+        <DeleteRecordCard
+          name="project"
+          recordKey={{ collection: 'projects', id: projectId }}
+          deleteRecord={deleteProject}
+          onDeleted={onDeleted}
+        />
+      )}
     </Section>
   );
 }

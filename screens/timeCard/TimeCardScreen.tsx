@@ -3,18 +3,20 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import EmptyState from '../../components/EmptyState';
+import Pager from '../../components/Pager';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
+import { useFormatter } from '../../context/useFormatter';
 import { useSettings } from '../../context/useSettings';
 import { isPaidWork } from '../../data/pay/listBreakdownRows';
 import { useLoadTimeCardQuery } from '../../store/timeCardApi';
+import { addDays, getYear } from '../../utils/calendarDate';
 import PayBreakdown from '../pay/PayBreakdown';
 import QueryView from '../shared/QueryView';
 import ReviewBanner from '../time/ReviewBanner';
 import MissingNameBanner from './MissingNameBanner';
 import ShareTimeCardButton from './ShareTimeCardButton';
 import TimeCardDayRow from './TimeCardDayRow';
-import WeekSwitcher from './WeekSwitcher';
 import type { ScreenProps } from '../../models/routes/routes';
 import type { CalendarDate } from '../../models/time';
 
@@ -26,6 +28,7 @@ export default function TimeCardScreen({
 }: ScreenProps<'TimeCard'>) {
   const { projectId } = route.params;
   const { businessName } = useSettings();
+  const { formatDateRange } = useFormatter();
   const [date, setDate] = useState<CalendarDate>();
   const [isPayShown, setIsPayShown] = useState(true);
   const query = useLoadTimeCardQuery({ projectId, date });
@@ -47,10 +50,12 @@ export default function TimeCardScreen({
         );
         return (
           <Screen {...HEADER} footer={footer}>
-            <WeekSwitcher
-              week={week}
-              caption={projectName}
-              onChange={setDate}
+            <Pager
+              title={`${formatDateRange(week)}, ${getYear(week.to)}`}
+              unitName="week"
+              onChange={direction =>
+                setDate(addDays(direction > 0 ? week.to : week.from, direction))
+              }
             />
             <ReviewBanner projectId={projectId} />
             {days.length === 0 ? (
@@ -68,7 +73,7 @@ export default function TimeCardScreen({
             ) : (
               <>
                 {businessName === '' && <MissingNameBanner />}
-                <PayBreakdown lines={lines} />
+                <PayBreakdown lines={lines} caption={projectName} />
                 <Card>
                   {days.map(day => (
                     <TimeCardDayRow key={day.date} day={day} />

@@ -3,6 +3,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  waitForText,
 } from '../../../test/e2e/actions';
 import {
   enterSixDayShoot,
@@ -57,7 +58,7 @@ export const flows: Flow[] = [
       await pressButton(page, 'Apply terms');
       await pressButton(page, 'Edit');
       await scrollToText(page, 'Pay history');
-      await capture('history');
+      await capture('history', { isTall: true });
     },
   },
   {
@@ -86,6 +87,16 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await pressButton(page, 'Next week');
       await capture('time-card-empty');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Clock In');
+      await page.evaluate(() =>
+        window.preview.services.clock.advanceMinutes(330),
+      );
+      await waitForText(page, /Meal/);
+      await capture('meal-countdown');
+      await pressButton(page, 'Clock Out');
+      await waitForText(page, /Earliest call/);
+      await capture('earliest-call');
     },
   },
 ];
