@@ -109,6 +109,7 @@ export function createFakeBackend(getTimeMs: () => number) {
       interceptAll: (value: Interceptor | null) => {
         interceptor = value ?? (forward => forward());
       },
+      clearInterceptors: () => pendingInterceptors.clear(),
       /** `route` is a method and a path, such as `PUT /timer`. */
       interceptNext: (route: string, value: Interceptor) => {
         pendingInterceptors.set(route, value);

@@ -30,13 +30,16 @@ const FIELD_LABELS: Record<string, string> = {
   geofence: 'Automatic clock-in',
 };
 
+/** `Married joint` for `marriedJoint` */
+function toWords(identifier: string): string {
+  const words = identifier.replace(/\B[A-Z]/g, ' $&').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 /** `Per diem` for `hasPerDiem` */
 export function getFieldLabel(name: string): string {
-  const words = name
-    .replace(/^(is|has)(?=[A-Z])|(Media)?Id$|Minutes$/g, '')
-    .replace(/\B[A-Z]/g, letter => ` ${letter}`)
-    .toLowerCase();
-  return FIELD_LABELS[name] ?? words.charAt(0).toUpperCase() + words.slice(1);
+  const affixes = /^(is|has)(?=[A-Z])|((Media)?Id|Minutes|Thousandths)$/g;
+  return FIELD_LABELS[name] ?? toWords(name.replace(affixes, ''));
 }
 
 type Locale = { formatter: Formatter; getUtcOffset: GetUtcOffset };
@@ -88,6 +91,8 @@ const formatMinutes = defineFormat(z.int(), minutes =>
   minutes === 0 ? 'None' : formatDuration(minutes),
 );
 
+const formatChoice = defineFormat(z.string(), toWords);
+
 const FORMATS_BY_FIELD: Record<string, FormatValue> = {
   amount: defineFormat(amountSchema, (amount, formatter) =>
     formatter.formatAmount(amount),
@@ -125,6 +130,15 @@ const FORMATS_BY_FIELD: Record<string, FormatValue> = {
   startMinuteOfDay: defineFormat(z.int(), (minuteOfDay, formatter) =>
     formatter.formatTime(minuteOfDay),
   ),
+  defaultSalesTaxThousandths: defineFormat(
+    z.int(),
+    (thousandths, formatter) => `${formatter.formatNumber(thousandths, 3)}%`,
+  ),
+  category: formatChoice,
+  color: formatChoice,
+  dayType: formatChoice,
+  filingStatus: formatChoice,
+  method: formatChoice,
   roundingMinutes: formatMinutes,
   durationMinutes: formatMinutes,
   breakMinutes: formatMinutes,

@@ -59,11 +59,10 @@ export function listInvoicesSharingRecord({
 export function listRenumberedSentInvoices({
   orm,
 }: Reader): { id: string; sentNumber: number }[] {
-  const sentNumber = sql<number>`${invoices.record} ->> '$.sent.number'`;
   return orm
-    .select({ id: invoices.id, sentNumber })
+    .select({ id: invoices.id, sentNumber: sql<number>`${invoices.sentNumber}` })
     .from(invoices)
-    .where(ne(invoices.number, sentNumber))
+    .where(ne(invoices.number, invoices.sentNumber))
     .all();
 }
 

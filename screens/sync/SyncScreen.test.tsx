@@ -1,0 +1,97 @@
+import { act, screen } from '@testing-library/react-native';
+import { formatPairingCode } from '../../data/sync/pairingCode';
+import { loadCredentials } from '../../sync/credentials';
+import { dropRequest } from '../../test/fakeBackend';
+import { fillField, openTab, pressButton, renderApp } from '../../test/renderApp';
+import { connectContext, renderSyncedApp } from '../../test/renderSyncedApp';
+import {
+  createPairedDevices,
+  editRecord,
+  readRecord,
+  syncDevices,
+} from '../../test/syncDevices';
+
+async function openSync(): Promise<void> {
+  await openTab('Settings');
+  await pressButton('Sync');
+}
+
+test('turns sync on after refusing an address without HTTPS', async () => {
+  const devices = await createPairedDevices();
+  await renderApp({
+    setUp: context => connectContext(context, devices.backend.createConnection(), devices),
+  });
+  await openSync();
+  await pressButton('Turn on sync');
+  await fillField('Server address', 'http://sync.example.com');
+  await pressButton('Start syncing');
+  expect(await screen.findByText('Use an address that starts with https://.')).toBeVisible();
+
+  await fillField('Server address', 'sync.example.com');
+  await pressButton('Start syncing');
+
+  expect(await screen.findByText('Synced')).toBeVisible();
+});
+
+test('pairs from the welcome screen by a scan, and ends on the projects', async () => {
+  const devices = await createPairedDevices();
+  const { services } = await renderApp({
+    settings: { isOnboarded: false },
+    setUp: context => connectContext(context, devices.backend.createConnection(), devices),
+  });
+  await services.clipboard.setText(formatPairingCode(await loadCredentials(devices.phone)));
+
+  await pressButton('I already use Straight Time');
+  await pressButton('Pair with my other device');
+  await pressButton('Use the camera');
+  await pressButton('Simulate a scan');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Northlight Pilot')).toBeVisible();
+});
+
+test('shows an error in Settings until a retry succeeds', async () => {
+  const { runtime, connection } = await renderSyncedApp();
+  await openTab('Settings');
+  connection.interceptAll(dropRequest);
+  await act(() => editRecord(runtime, 'clients', 'client', { name: 'Offline' }));
+  expect(await screen.findByText('Can’t reach your sync server.')).toBeVisible();
+  expect(screen.getByText('1 change is safe on this device.')).toBeVisible();
+
+  connection.interceptAll(null);
+  await pressButton('Retry');
+
+  expect(await screen.findByText('3 devices')).toBeVisible();
+  expect(screen.queryByText('Can’t reach your sync server.')).toBeNull();
+});
+
+test('pauses after Reset Sync until the app is reopened', async () => {
+  const { runtime } = await renderSyncedApp();
+  await openSync();
+  await pressButton('Reset Sync');
+  await pressButton('Reset');
+  expect(await screen.findByText('Paused')).toBeVisible();
+
+  await act(() => runtime.services.appState.setForeground(true));
+
+  expect(await screen.findByText('Synced')).toBeVisible();
+});
+
+test('restores a replaced edit with one tap', async () => {
+  const { runtime } = await renderSyncedApp({
+    setUp: (context, { phone, advanceMinutes }) => {
+      editRecord(context, 'clients', 'client', { email: 'older@example.com' });
+      advanceMinutes(1);
+      editRecord(phone, 'clients', 'client', { email: 'newer@example.com' });
+      return syncDevices(phone);
+    },
+  });
+  await openSync();
+  await pressButton('Replaced edits');
+  expect(await screen.findByText('newer@example.com')).toBeVisible();
+
+  await pressButton('Restore Client · Harbor Light Films');
+
+  expect(await screen.findByText('Nothing was replaced')).toBeVisible();
+  expect(readRecord(runtime, 'clients', 'client')?.email).toBe('older@example.com');
+});
