@@ -37,8 +37,14 @@ const actionArbitrary = fc.oneof(
   },
   fc.record({ type: fc.constant('delete'), recordIndex }),
   fc.record({ type: fc.constant('create') }),
-  fc.record({ type: fc.constant('skew'), minutes: fc.constantFrom(...SKEW_MINUTES) }),
-  fc.record({ type: fc.constant('clockIn'), projectId: fc.constantFrom('project', 'other') }),
+  fc.record({
+    type: fc.constant('skew'),
+    minutes: fc.constantFrom(...SKEW_MINUTES),
+  }),
+  fc.record({
+    type: fc.constant('clockIn'),
+    projectId: fc.constantFrom('project', 'other'),
+  }),
   fc.record({ type: fc.constant('clockOut') }),
   { weight: 3, arbitrary: fc.record({ type: fc.constant('sync') }) },
   {
@@ -50,10 +56,14 @@ const actionArbitrary = fc.oneof(
     }),
   },
 );
-const restoreArbitrary = fc.record({ type: fc.constantFrom('saveDump', 'restoreDump') });
+const restoreArbitrary = fc.record({
+  type: fc.constantFrom('saveDump', 'restoreDump'),
+});
 
-type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-type Action = ValueOf<typeof actionArbitrary> | ValueOf<typeof restoreArbitrary>;
+type ValueOf<Arbitrary> =
+  Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Action =
+  ValueOf<typeof actionArbitrary> | ValueOf<typeof restoreArbitrary>;
 
 /** A device is offline between its `sync` steps. Every written value is unique. */
 async function runScenario(steps: [number, Action][]) {
@@ -71,7 +81,10 @@ async function runScenario(steps: [number, Action][]) {
   let restoreDump = network.backend.saveDump();
 
   async function runAction(device: SyncDevice, action: Action, value: string) {
-    const id = 'recordIndex' in action ? recordIds[action.recordIndex % recordIds.length] : '';
+    const id =
+      'recordIndex' in action
+        ? recordIds[action.recordIndex % recordIds.length]
+        : '';
     const client = readRecord(device, 'clients', id ?? '');
     if (action.type === 'edit' && client) {
       editRecord(device, 'clients', client.id, { [action.name]: value });
@@ -81,11 +94,15 @@ async function runScenario(steps: [number, Action][]) {
       FIELD_NAMES.forEach(name => expectedValues.delete(client[name]));
     } else if (action.type === 'create') {
       const newId = `client-${recordIds.length}`;
-      saveRecords(device.database, { clients: [buildClient({ id: newId, name: value })] });
+      saveRecords(device.database, {
+        clients: [buildClient({ id: newId, name: value })],
+      });
       recordIds.push(newId);
       expectedValues.add(value);
     } else if (action.type === 'skew') {
-      device.services.clock.advanceMinutes(action.minutes - (skews.get(device) ?? 0));
+      device.services.clock.advanceMinutes(
+        action.minutes - (skews.get(device) ?? 0),
+      );
       skews.set(device, action.minutes);
     } else if (action.type === 'clockIn') {
       timerIds.add(clockIn(device, action).timer.id);
@@ -119,7 +136,11 @@ function readSyncedState(device: SyncDevice) {
   return {
     phase: getSyncStatus(device).phase,
     timer: findActiveTimer(database),
-    envelopes: database.orm.select().from(envelopes).orderBy(envelopes.collection, envelopes.id).all(),
+    envelopes: database.orm
+      .select()
+      .from(envelopes)
+      .orderBy(envelopes.collection, envelopes.id)
+      .all(),
   };
 }
 
@@ -128,16 +149,24 @@ type Outcome = Awaited<ReturnType<typeof runScenario>>;
 function expectConvergence({ devices, device, timerIds }: Outcome): void {
   const state = { ...readSyncedState(device), phase: 'synced' };
   expect(devices.map(readSyncedState)).toEqual([state, state, state]);
-  const entryIds = listRecords(device.database, 'timeEntries').map(({ id }) => id);
+  const entryIds = listRecords(device.database, 'timeEntries').map(
+    ({ id }) => id,
+  );
   const runningIds = state.timer ? [state.timer.id] : [];
   expect([...entryIds, ...runningIds].sort()).toEqual([...timerIds].sort());
 }
 
 function listSteps(action: fc.Arbitrary<Action>) {
-  return fc.array(fc.tuple(deviceIndex, action), { maxLength: 50, size: 'max' });
+  return fc.array(fc.tuple(deviceIndex, action), {
+    maxLength: 50,
+    size: 'max',
+  });
 }
 
-const PARAMETERS = { seed: 2027, numRuns: Number(process.env.SYNC_PROPERTY_RUNS ?? 40) };
+const PARAMETERS = {
+  seed: 2027,
+  numRuns: Number(process.env.SYNC_PROPERTY_RUNS ?? 40),
+};
 
 test('three devices converge, and every edit is current or listed as replaced', async () => {
   await fc.assert(
@@ -150,18 +179,27 @@ test('three devices converge, and every edit is current or listed as replaced', 
       ]);
 
       expectConvergence(outcome);
-      expect([...outcome.expectedValues].filter(value => !visibleText.includes(value))).toEqual([]);
+      expect(
+        [...outcome.expectedValues].filter(
+          value => !visibleText.includes(value),
+        ),
+      ).toEqual([]);
     }),
     PARAMETERS,
   );
 });
 
 test('three devices converge through restored dumps, and lose no record or timer', async () => {
-  const action = fc.oneof({ weight: 6, arbitrary: actionArbitrary }, restoreArbitrary);
+  const action = fc.oneof(
+    { weight: 6, arbitrary: actionArbitrary },
+    restoreArbitrary,
+  );
   await fc.assert(
     fc.asyncProperty(listSteps(action), async steps => {
       const outcome = await runScenario(steps);
-      const storedIds = readSyncedState(outcome.device).envelopes.map(({ id }) => id);
+      const storedIds = readSyncedState(outcome.device).envelopes.map(
+        ({ id }) => id,
+      );
 
       expectConvergence(outcome);
       expect(storedIds).toEqual(expect.arrayContaining(outcome.recordIds));

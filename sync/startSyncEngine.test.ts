@@ -77,7 +77,10 @@ test('sends a write made at the very end of a sync', async () => {
 
   await renameClient(phone, 'First');
 
-  expect(getSyncStatus(phone)).toMatchObject({ phase: 'synced', waitingCount: 0 });
+  expect(getSyncStatus(phone)).toMatchObject({
+    phase: 'synced',
+    waitingCount: 0,
+  });
 });
 
 test('ignores signals in the background, and syncs on return', async () => {
@@ -99,13 +102,22 @@ test('adopts a competing timer on its signal', async () => {
 
   devices.backend.startCompetingTimer({
     id: 'competing',
-    fields: { projectId: 'other', deviceId: 'spare', start, startOffsetMinutes: -480, workDate: '2027-01-14' },
+    fields: {
+      projectId: 'other',
+      deviceId: 'spare',
+      start,
+      startOffsetMinutes: -480,
+      workDate: '2027-01-14',
+    },
     updatedAt: `${start}-00000-spare`,
     fieldUpdatedAt: {},
   });
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(findActiveTimer(phone.database)).toMatchObject({ id: 'competing', start });
+  expect(findActiveTimer(phone.database)).toMatchObject({
+    id: 'competing',
+    start,
+  });
 });
 
 test('retries after 2, 4 and 8 seconds', async () => {
@@ -166,7 +178,9 @@ test('halves the page after a timeout', async () => {
 
   await jest.advanceTimersByTimeAsync(17_000);
 
-  expect(listRequests(phone, '/sync/pull').map(({ url }) => url.split('limit=')[1])).toEqual(['100', '50']);
+  expect(
+    listRequests(phone, '/sync/pull').map(({ url }) => url.split('limit=')[1]),
+  ).toEqual(['100', '50']);
 });
 
 test('Retry does not wait for the backoff', async () => {
@@ -206,7 +220,9 @@ test('polls when the WebSocket cannot connect', async () => {
 test('polls for a file that the other device uploads after its record', async () => {
   await startEngine(phone);
   const { files } = tablet.services;
-  saveRecords(tablet.database, { expenses: [buildExpense({ imageMediaId: 'late.jpg' })] });
+  saveRecords(tablet.database, {
+    expenses: [buildExpense({ imageMediaId: 'late.jpg' })],
+  });
   await runSync(tablet);
   await jest.advanceTimersByTimeAsync(0);
   await files.write(files.getUri('media', 'late.jpg'), 'bytes');

@@ -2,7 +2,9 @@ import { buildTimeEntry, getTestUtcOffset } from '../../test/factories';
 import { testFormatter } from '../../test/testFormatter';
 import { formatFieldValue, getFieldLabel } from './describeField';
 
-const { shift } = buildTimeEntry({ breaks: [{ start: '12:00', end: '12:30' }] });
+const { shift } = buildTimeEntry({
+  breaks: [{ start: '12:00', end: '12:30' }],
+});
 
 test.each([
   ['hasPerDiem', 'Per diem'],

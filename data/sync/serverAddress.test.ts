@@ -29,6 +29,9 @@ test.each([
   ['http://10.0.2.2:8000', true, true],
   ['http://172.32.0.1', true, false],
   ['http://127.0.0.1.example.com', true, false],
-])('%s with isDevelopmentBuild %s is allowed: %s', (address, isDevelopmentBuild, expected) => {
-  expect(isAddressAllowed(address, isDevelopmentBuild)).toBe(expected);
-});
+])(
+  '%s with isDevelopmentBuild %s is allowed: %s',
+  (address, isDevelopmentBuild, expected) => {
+    expect(isAddressAllowed(address, isDevelopmentBuild)).toBe(expected);
+  },
+);

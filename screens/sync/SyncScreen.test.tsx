@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { formatPairingCode } from '../../data/sync/pairingCode';
 import { loadCredentials } from '../../sync/credentials';
 import { dropRequest } from '../../test/fakeBackend';
-import { fillField, openTab, pressButton, renderApp } from '../../test/renderApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
 import { connectContext, renderSyncedApp } from '../../test/renderSyncedApp';
 import {
   createPairedDevices,
@@ -19,13 +24,16 @@ async function openSync(): Promise<void> {
 test('turns sync on after refusing an address without HTTPS', async () => {
   const devices = await createPairedDevices();
   await renderApp({
-    setUp: context => connectContext(context, devices.backend.createConnection(), devices),
+    setUp: context =>
+      connectContext(context, devices.backend.createConnection(), devices),
   });
   await openSync();
   await pressButton('Turn on sync');
   await fillField('Server address', 'http://sync.example.com');
   await pressButton('Start syncing');
-  expect(await screen.findByText('Use an address that starts with https://.')).toBeVisible();
+  expect(
+    await screen.findByText('Use an address that starts with https://.'),
+  ).toBeVisible();
 
   await fillField('Server address', 'sync.example.com');
   await pressButton('Start syncing');
@@ -37,9 +45,12 @@ test('pairs from the welcome screen by a scan, and ends on the projects', async 
   const devices = await createPairedDevices();
   const { services } = await renderApp({
     settings: { isOnboarded: false },
-    setUp: context => connectContext(context, devices.backend.createConnection(), devices),
+    setUp: context =>
+      connectContext(context, devices.backend.createConnection(), devices),
   });
-  await services.clipboard.setText(formatPairingCode(await loadCredentials(devices.phone)));
+  await services.clipboard.setText(
+    formatPairingCode(await loadCredentials(devices.phone)),
+  );
 
   await pressButton('I already use Straight Time');
   await pressButton('Pair with my other device');
@@ -54,8 +65,12 @@ test('shows an error in Settings until a retry succeeds', async () => {
   const { runtime, connection } = await renderSyncedApp();
   await openTab('Settings');
   connection.interceptAll(dropRequest);
-  await act(() => editRecord(runtime, 'clients', 'client', { name: 'Offline' }));
-  expect(await screen.findByText('Can’t reach your sync server.')).toBeVisible();
+  await act(() =>
+    editRecord(runtime, 'clients', 'client', { name: 'Offline' }),
+  );
+  expect(
+    await screen.findByText('Can’t reach your sync server.'),
+  ).toBeVisible();
   expect(screen.getByText('1 change is safe on this device.')).toBeVisible();
 
   connection.interceptAll(null);
@@ -93,5 +108,7 @@ test('restores a replaced edit with one tap', async () => {
   await pressButton('Restore Client · Harbor Light Films');
 
   expect(await screen.findByText('Nothing was replaced')).toBeVisible();
-  expect(readRecord(runtime, 'clients', 'client')?.email).toBe('older@example.com');
+  expect(readRecord(runtime, 'clients', 'client')?.email).toBe(
+    'older@example.com',
+  );
 });

@@ -1,26 +1,42 @@
-import { openTab, pressButton, fillField, waitForText } from '../../test/e2e/actions';
+import { fillField, openTab, pressButton } from '../../test/e2e/actions';
 import { createFakeBackend, FAKE_SERVER_ADDRESS } from '../../test/fakeBackend';
+import type { Collection, RecordOf } from '../../models/collections';
 import type { HttpRequest } from '../../models/services/http';
 import type { FakeBackend, FakeConnection } from '../../test/fakeBackend';
 import type { Page } from 'playwright-core';
 
-const SERVER_TIME_MS = Date.parse('2027-01-14T17:42:08-08:00');
+const SERVER_TIME = '2027-01-15T01:42:08Z';
 
 export function createPreviewBackend(): FakeBackend {
-  return createFakeBackend(() => SERVER_TIME_MS);
+  return createFakeBackend(() => Date.parse(SERVER_TIME));
 }
 
 /** Answers the page's sync requests from `backend`, so that none reaches a network. */
-export async function connectPage(page: Page, backend: FakeBackend): Promise<FakeConnection> {
+export async function connectPage(
+  page: Page,
+  backend = createPreviewBackend(),
+): Promise<FakeConnection> {
   const connection = backend.createConnection();
-  await page.exposeFunction('sendFakeRequest', connection.http.send);
-  await page.evaluate(() => {
-    const { services } = window.preview;
-    services.http.send = Reflect.get(window, 'sendFakeRequest') as (
-      request: HttpRequest,
-    ) => ReturnType<typeof services.http.send>;
-    // An expression, because the script runner adds a helper to each named function.
-    Object.assign(services, { openSocket: window.eval('() => ({ send() {}, close() {} })') });
+  // A WebSocket route applies only to a document loaded after it.
+  await page.routeWebSocket(/sync\.example\.com/, () => undefined);
+  await page.goto(new URL(`/?now=${SERVER_TIME}`, page.url()).href);
+  await page.getByRole('button').first().waitFor({ timeout: 90_000 });
+  await page.route(`${FAKE_SERVER_ADDRESS}/**`, async route => {
+    const request = route.request();
+    const headers = request.headers();
+    const isJson = headers['content-type'] === 'application/json';
+    const result = await connection.http.send({
+      method: request.method() as HttpRequest['method'],
+      url: request.url(),
+      headers: { Authorization: headers.authorization ?? '' },
+      body:
+        (isJson ? request.postData() : request.postDataBuffer()) ?? undefined,
+      responseType: 'text',
+      timeoutMs: Infinity,
+    });
+    await (result.outcome === 'response'
+      ? route.fulfill({ ...result, body: Buffer.from(result.body) })
+      : route.abort());
   });
   return connection;
 }
@@ -35,5 +51,20 @@ export async function turnOnSync(page: Page): Promise<void> {
   await pressButton(page, 'Turn on sync');
   await fillField(page, 'Server address', FAKE_SERVER_ADDRESS);
   await pressButton(page, 'Start syncing');
-  await waitForText(page, 'Everything is up to date.');
+}
+
+export function saveRecords<C extends Collection>(
+  page: Page,
+  collection: C,
+  records: RecordOf<C>[],
+): Promise<void> {
+  return page.evaluate(
+    json => {
+      const [name, values] = JSON.parse(json) as [C, RecordOf<C>[]];
+      window.preview.runtime.database.write(transaction =>
+        values.forEach(value => transaction.save(name, value)),
+      );
+    },
+    JSON.stringify([collection, records]),
+  );
 }

@@ -60,7 +60,10 @@ export function listRenumberedSentInvoices({
   orm,
 }: Reader): { id: string; sentNumber: number }[] {
   return orm
-    .select({ id: invoices.id, sentNumber: sql<number>`${invoices.sentNumber}` })
+    .select({
+      id: invoices.id,
+      sentNumber: sql<number>`${invoices.sentNumber}`,
+    })
     .from(invoices)
     .where(ne(invoices.number, invoices.sentNumber))
     .all();

@@ -21,7 +21,9 @@ test('blocks Reset Sync while a trip is recording, and asks to end the trip', as
   await pressButton('Reset Sync');
 
   expect(
-    await screen.findByText('A trip is being recorded. End the trip first, then reset sync.'),
+    await screen.findByText(
+      'A trip is being recorded. End the trip first, then reset sync.',
+    ),
   ).toBeVisible();
   expect(getDeviceState(runtime.database).isPaused).toBe(false);
   expect(findRecordingTrip(runtime.database)).not.toBeNull();
