@@ -6,6 +6,7 @@ import {
 } from '../../data/merge/envelopes';
 import { listReplacedEdits } from '../../data/sync/listReplacedEdits';
 import { activeTimerSchema } from '../../models/activeTimer';
+import { restoreDeletedParents } from '../../operations/sync/restoreDeletedParents';
 import { TIMER_COLLECTION } from '../../storage/timer/activeTimer';
 import {
   findTimerRow,
@@ -56,5 +57,7 @@ export function mergeServerTimer(
       isQueued: !isSameVersion(envelope, remote),
       baseClocks: getClocks(remote),
     });
+    // The timer's project may have been deleted here.
+    restoreDeletedParents(transaction);
   });
 }
