@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { clientSchema } from './records/client';
 import { dismissedConflictSchema } from './records/dismissedConflict';
 import { expenseSchema } from './records/expense';
@@ -15,7 +16,6 @@ import { templateSchema } from './records/template';
 import { timeEntrySchema } from './records/timeEntry';
 import { tripSchema } from './records/trip';
 import { workDaySchema } from './records/workDay';
-import type { z } from 'zod';
 
 /** Every synced collection. The keys are part of the sync and backup formats. */
 export const RECORD_SCHEMAS = {

@@ -2,8 +2,9 @@
 export const qrCodeColors = { modules: '#000000', background: '#FFFFFF' };
 
 export const scannerStyle = {
-  height: 280,
-  frameSize: 190,
+  maximumHeight: 280,
+  /** Leaves room for the code field and its error on a small phone. */
+  windowHeightFraction: 0.3,
   background: '#16181C',
   frame: '#FFFFFF',
 };

@@ -58,8 +58,11 @@ export async function transferMedia(
   isInterrupted: () => boolean,
 ): Promise<void> {
   const { database, server, services } = session;
-  const localIds = new Set(services.files.listNames('media'));
   const queued = listMediaTransfers(database);
+  if (queued.length === 0) {
+    return;
+  }
+  const localIds = new Set(services.files.listNames('media'));
   for (const transfers of splitIntoChunks(queued, MAXIMUM_QUERY_SIZE)) {
     const mediaIds = transfers.map(({ mediaId }) => mediaId);
     const missingIds = new Set(

@@ -6,12 +6,12 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
   message: string;
   dismissLabel: string;
 } {
-  const numbers = invoices.map(({ number }) => number);
+  const number = invoices[0]?.number;
   const items = formatCount(records.length, 'item');
   switch (kind) {
     case 'duplicateNumber':
       return {
-        title: `Number ${numbers[0]} was used twice`,
+        title: `Number ${number} was used twice`,
         message:
           'These invoices were sent from different devices. Give one a new number and send it again, or void it.',
         dismissLabel: 'Keep both numbers',
@@ -19,20 +19,21 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
     case 'doubleBilling':
       return {
         title: `${items} billed twice`,
-        message: `Invoices ${numbers.join(' and ')} were sent from different devices and bill the same work. Void one, so that your client pays once.`,
+        message:
+          'These invoices were sent from different devices and bill the same work. Open one and void it, so that your client pays once.',
         dismissLabel: 'Keep both invoices',
       };
     case 'billedRecordChanged':
       return {
         title: `${items} changed after billing`,
         message: invoices[0]?.isSent
-          ? `Invoice ${numbers[0]} is unchanged. To bill the change, void it and make a new one.`
-          : `Draft ${numbers[0]} is unchanged. To bill the change, edit and save it.`,
+          ? `Invoice ${number} is unchanged. To bill the change, void it and make a new one.`
+          : `Draft ${number} is unchanged. To bill the change, edit and save it.`,
         dismissLabel: 'Keep the invoice as it is',
       };
     case 'paidVoidInvoice':
       return {
-        title: `Void invoice ${numbers[0]} has a payment`,
+        title: `Void invoice ${number} has a payment`,
         message:
           'It was voided on one device and paid on another. Remove the payment, and record it on the invoice that replaces this one.',
         dismissLabel: 'Keep the payment here',

@@ -24,6 +24,7 @@ const FIELD_LABELS: Record<string, string> = {
   draftContent: 'Lines',
   sent: 'Sent version',
   imageMediaId: 'Receipt',
+  pdfMediaId: 'PDF',
   roundingMinutes: 'Rounding',
   defaultTermsDays: 'Days to pay',
   startMinuteOfDay: 'Start',
@@ -150,7 +151,9 @@ const FORMATS_BY_TYPE: FormatValue[] = [
   defineFormat(calendarDateSchema, (date, formatter) =>
     formatter.formatDate(date, 'full'),
   ),
-  defineFormat(mediaIdSchema, () => 'An image'),
+  defineFormat(mediaIdSchema, mediaId =>
+    mediaId.endsWith('.pdf') ? 'A document' : 'An image',
+  ),
   defineFormat(z.union([z.string(), z.number()]), value => String(value)),
 ];
 

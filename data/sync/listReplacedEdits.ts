@@ -11,10 +11,10 @@ const UNLISTED_FIELDS = [
   'freePeriodStartMs',
   'isOnboarded',
   'lastGenerated',
+  'lastReminderAtMs',
   'needsReview',
   'nextInvoiceNumber',
   'number',
-  'pdfMediaId',
   'source',
 ];
 

@@ -81,7 +81,7 @@ export function describeSyncStatus(status: SyncStatus): {
           }
         : {
             title: `${formatCount(problemCount, 'item')} couldn’t sync.`,
-            message: 'The rest is not held up.',
+            message: 'Everything else keeps syncing.',
           };
   }
 }

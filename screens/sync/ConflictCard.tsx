@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ActionRow from '../../components/ActionRow';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
+import RowFrame from '../../components/RowFrame';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { useServices } from '../../context/useServices';
@@ -57,19 +59,27 @@ export default function ConflictCard({ conflict }: Props) {
 
   return (
     <Card>
-      <Row title={title} subtitle={message}>
-        {records.slice(0, MAXIMUM_RECORD_COUNT).map(record => (
-          <Text key={record.id} variant="secondary" color="warning">
-            {describeRecord(record, formatter)}
-            {record.isDeleted && ' (deleted)'}
+      <RowFrame>
+        <Stack gap="sm" isFlexible>
+          <Text role="heading" variant="cardTitle">
+            {title}
           </Text>
-        ))}
-        {records.length > MAXIMUM_RECORD_COUNT && (
-          <Text variant="secondary" color="warning">
-            And {records.length - MAXIMUM_RECORD_COUNT} more
+          <Text variant="secondary" color="muted">
+            {message}
           </Text>
-        )}
-      </Row>
+          {records.slice(0, MAXIMUM_RECORD_COUNT).map(record => (
+            <Text key={record.id} variant="section" color="warning">
+              {describeRecord(record, formatter)}
+              {record.isDeleted && ' (deleted)'}
+            </Text>
+          ))}
+          {records.length > MAXIMUM_RECORD_COUNT && (
+            <Text variant="section" color="warning">
+              And {records.length - MAXIMUM_RECORD_COUNT} more
+            </Text>
+          )}
+        </Stack>
+      </RowFrame>
       {invoices.map(({ id, number, clientName, total }) => (
         <Row
           key={id}

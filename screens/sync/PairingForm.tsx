@@ -61,7 +61,7 @@ export default function PairingForm({ onPaired }: Props) {
 
   return (
     <StepScreen
-      title="Scan the pairing code"
+      title="Scan the code"
       message="On your other device, open Settings, Sync, Pair another device."
       footer={
         <Button

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import PermissionNotice from '../../components/PermissionNotice';
 import { useServices } from '../../context/useServices';
 import {
@@ -11,7 +11,7 @@ import type { QrScannerProps } from '../../models/services/syncServices';
 
 const styles = StyleSheet.create({
   camera: {
-    height: scannerStyle.height,
+    maxHeight: scannerStyle.maximumHeight,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: scannerStyle.background,
@@ -22,8 +22,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   frame: {
-    width: scannerStyle.frameSize,
-    height: scannerStyle.frameSize,
+    height: '75%',
+    aspectRatio: 1,
     borderWidth: size.outline,
     borderRadius: radius.sheet,
     borderColor: scannerStyle.frame,
@@ -34,6 +34,8 @@ export default function PairingScanner({ onScan }: QrScannerProps) {
   const { QrScanner, permissions } = useServices();
   const { data: status } = useGetPermissionStatusQuery('camera');
   const [requestPermission] = useRequestPermissionMutation();
+  const height =
+    useWindowDimensions().height * scannerStyle.windowHeightFraction;
 
   if (status === 'undetermined') {
     return (
@@ -62,7 +64,7 @@ export default function PairingScanner({ onScan }: QrScannerProps) {
     );
   }
   return (
-    <View style={styles.camera}>
+    <View style={[styles.camera, { height }]}>
       {status === 'granted' && <QrScanner onScan={onScan} />}
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={styles.frame} />

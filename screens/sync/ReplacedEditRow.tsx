@@ -54,26 +54,18 @@ export default function ReplacedEditRow({ edit }: Props) {
           </Text>
         </Stack>
         {comparisons.map(({ name, replacedValue, currentValue }) => (
-          <Columns key={name}>
-            <Stack gap="xxs">
-              <Text variant="caption" color="muted">
-                {getFieldLabel(name)}, replaced
-              </Text>
-              <Text variant="secondary">
-                {formatFieldValue(name, replacedValue, locale)}
-              </Text>
-            </Stack>
-            <Stack gap="xxs">
-              <Text variant="caption" color="muted">
-                Now
-              </Text>
-              <Text variant="secondary">
-                {record.isDeleted
-                  ? 'Deleted'
-                  : formatFieldValue(name, currentValue, locale)}
-              </Text>
-            </Stack>
-          </Columns>
+          <Stack key={name} gap="xxs">
+            <Text variant="caption" color="muted">
+              {getFieldLabel(name)}
+            </Text>
+            <Text>{formatFieldValue(name, replacedValue, locale)}</Text>
+            <Text variant="secondary" color="muted">
+              Now:{' '}
+              {record.isDeleted
+                ? 'Deleted'
+                : formatFieldValue(name, currentValue, locale)}
+            </Text>
+          </Stack>
         ))}
         <Columns>
           <Button

@@ -27,8 +27,8 @@ export default function ReplacedEditsScreen() {
             <CardList
               header={
                 <Text variant="secondary" color="muted">
-                  Two devices changed the same thing. These are the edits that
-                  gave way.
+                  Another device changed the same thing later. Restore an edit
+                  to make it the current one again.
                 </Text>
               }
               sections={edits.map(edit => ({ key: edit.id, items: [edit] }))}

@@ -34,7 +34,7 @@ export default function SyncCodeScreen() {
   return (
     <StepScreen
       title="Pair another device"
-      message="On that device, open Settings, Sync, “I have a pairing code”, and scan this."
+      message="On that device, choose “I already use Straight Time”, or open Settings, Sync. Then scan this code."
       footer={<Button label="Done" onPress={() => navigation.goBack()} />}
     >
       <QueryView query={codeQuery}>

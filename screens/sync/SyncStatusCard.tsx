@@ -22,12 +22,14 @@ export default function SyncStatusCard({ status }: Props) {
   const { run } = useAction();
   const [requestSync] = useRequestSyncMutation();
   const { phase, failure, lastSyncedAtMs: timeMs, waitingCount } = status;
+  const isFullSync = status.progress !== null;
+  const hasButton = phase === 'error' || (phase !== 'paused' && !isFullSync);
   const figures = {
     'Last synced':
       timeMs === null
         ? 'Not yet'
         : formatInstant(formatter, timeMs, clock.getUtcOffset(timeMs)),
-    'Waiting changes':
+    [isFullSync ? 'Records to check' : 'Waiting changes']:
       waitingCount === 0 ? 'None' : formatter.formatNumber(waitingCount),
   };
 
@@ -45,7 +47,7 @@ export default function SyncStatusCard({ status }: Props) {
           </Stack>
         ))}
       </Stack>
-      {phase !== 'paused' &&
+      {hasButton &&
         (isFinalFailure(failure) ? (
           <Button
             label="Pair again"

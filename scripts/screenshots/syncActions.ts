@@ -1,9 +1,9 @@
+import type { Page } from 'playwright-core';
 import { fillField, openTab, pressButton } from '../../test/e2e/actions';
 import { createFakeBackend, FAKE_SERVER_ADDRESS } from '../../test/fakeBackend';
 import type { Collection, RecordOf } from '../../models/collections';
 import type { HttpRequest } from '../../models/services/http';
 import type { FakeBackend, FakeConnection } from '../../test/fakeBackend';
-import type { Page } from 'playwright-core';
 
 const SERVER_TIME = '2027-01-15T01:42:08Z';
 

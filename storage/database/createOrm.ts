@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
-import type { ExecuteSql, SqlValue } from '../../models/services/coreServices';
 import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import type { ExecuteSql, SqlValue } from '../../models/services/coreServices';
 
 /** Adapts `executeSql` to the part of expo-sqlite that drizzle's Expo driver calls. */
 export function createOrm(executeSql: ExecuteSql): ExpoSQLiteDatabase {

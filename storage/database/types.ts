@@ -1,3 +1,5 @@
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type {
   Collection,
   RecordChange,
@@ -6,8 +8,6 @@ import type {
 import type { Clock, Envelope } from '../../models/envelope';
 import type { ExecuteSql } from '../../models/services/coreServices';
 import type { Emitter } from '../../utils/createEmitter';
-import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 /** What repositories read through. Both `Database` and `Transaction` are one. */
 export type Reader = {

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { AppError } from '../../data/errors/AppError';
 import { envelopeSchema } from '../../models/envelope';
 import { getMediaType } from '../../operations/media';
@@ -13,7 +14,6 @@ import { parseBody, sendRequest } from './sendRequest';
 import type { Http, HttpRequest } from '../../models/services/http';
 import type { ServerSchemas, SyncCredentials } from '../../models/sync';
 import type { MediaTransfer } from '../../storage/sync/mediaTransfers';
-import type { z } from 'zod';
 
 const TIMEOUT_MS = 15_000;
 /** A file cannot be paged, and may have 25 MiB. */

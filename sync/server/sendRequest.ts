@@ -1,10 +1,10 @@
 import { strFromU8 } from 'fflate';
+import type { z } from 'zod';
 import { AppError } from '../../data/errors/AppError';
 import { MS_PER_SECOND } from '../../utils/duration';
 import { errorSchema } from './responseSchemas';
 import { ServerError } from './ServerError';
 import type { Http, HttpRequest } from '../../models/services/http';
-import type { z } from 'zod';
 
 type ResponseBody = string | Uint8Array;
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import type { Page } from 'playwright-core';
 import { fillField, openTab, pressButton, waitForText } from './actions';
 import { startPreviewBrowser } from './startPreviewBrowser';
 import { startServer } from './startServer';
 import type { PreviewBrowser } from './startPreviewBrowser';
 import type { RunningServer } from './startServer';
-import type { Page } from 'playwright-core';
 
 let server: RunningServer;
 let preview: PreviewBrowser;

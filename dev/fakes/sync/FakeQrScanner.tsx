@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import { useServices } from '../../../context/useServices';
 import { formatPairingCode } from '../../../data/sync/pairingCode';
-import { spacing } from '../../../styles/metrics';
 import { DEMO_SYNC_CREDENTIALS } from '../../demo/demoSyncCredentials';
 import type { QrScannerProps } from '../../../models/services/syncServices';
 
 const styles = StyleSheet.create({
-  camera: { flex: 1, justifyContent: 'center', padding: spacing.xxl },
+  camera: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
 
 /** Scans the clipboard's text, or the demo pairing code when it is empty. */

@@ -107,6 +107,7 @@ export const flows: Flow[] = [
       await waitForText(page, 'Can’t reach your sync server.');
       await capture('error');
       await pressButton(page, 'Back');
+      await page.getByRole('alert').first().scrollIntoViewIfNeeded();
       await capture('settings-error');
       await pressButton(page, 'Sync');
       connection.interceptNext('POST /sync/push', () => respondWith(413, ''));
