@@ -8,6 +8,7 @@ import {
 import {
   dismissConflict,
   renumberInvoice,
+  restoreConflict,
 } from '../operations/sync/resolveConflict';
 import {
   dismissReplacedEdit,
@@ -48,6 +49,7 @@ export const {
   useTurnOffSyncMutation,
   useDeleteServerCopyMutation,
   useDismissConflictMutation,
+  useRestoreConflictMutation,
   useRenumberInvoiceMutation,
   useRestoreReplacedEditMutation,
   useUndoReplacedEditRestoreMutation,
@@ -84,6 +86,7 @@ export const {
     turnOffSync: build.mutation(defineMutation(turnOffSync)),
     deleteServerCopy: build.mutation(defineMutation(deleteServerCopy)),
     dismissConflict: build.mutation(defineMutation(dismissConflict)),
+    restoreConflict: build.mutation(defineMutation(restoreConflict)),
     renumberInvoice: build.mutation(defineMutation(renumberInvoice)),
     restoreReplacedEdit: build.mutation(defineMutation(restoreReplacedEdit)),
     undoReplacedEditRestore: build.mutation(

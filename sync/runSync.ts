@@ -14,7 +14,7 @@ import { transferMedia } from './transferMedia';
 import type { Session } from './session';
 import type { Context } from '../operations/context';
 
-/** Small enough that merging one page does not make the screen stutter. */
+/** A page merges in one synchronous transaction, and the screen runs between pages. */
 export const DEFAULT_PAGE_SIZE = 100;
 /** Rounds that may pass without a record being transferred. */
 const MAXIMUM_IDLE_ROUND_COUNT = 8;

@@ -23,7 +23,11 @@ import { clockIn } from '../timer/clockIn';
 import { clockOut } from '../timer/clockOut';
 import { listConflicts } from './listConflicts';
 import { repairMergedRecords } from './repairMergedRecords';
-import { dismissConflict, renumberInvoice } from './resolveConflict';
+import {
+  dismissConflict,
+  renumberInvoice,
+  restoreConflict,
+} from './resolveConflict';
 import type { PairedDevices, SyncDevice } from '../../test/syncDevices';
 
 /** Monday and Tuesday pay $400 each, and the expense is $48.20. */
@@ -345,6 +349,16 @@ describe('a conflict', () => {
     await syncDevices(phone, tablet);
 
     expect(listConflicts(tablet)).toEqual([]);
+  });
+
+  test('returns when its dismissal is undone', async () => {
+    const { phone } = await sendOnBoth('tuesday');
+    const conflictId = listConflicts(phone)[0]?.id ?? '';
+    dismissConflict(phone, conflictId);
+
+    restoreConflict(phone, conflictId);
+
+    expect(listConflicts(phone)).toMatchObject([{ id: conflictId }]);
   });
 
   test('returns after its dismissal when the billed record changes again', async () => {

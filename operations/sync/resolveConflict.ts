@@ -12,6 +12,16 @@ export function dismissConflict(
   );
 }
 
+/** Undoes `dismissConflict`. */
+export function restoreConflict(
+  { database }: Context,
+  conflictId: string,
+): void {
+  database.write(transaction =>
+    transaction.remove('dismissedConflicts', conflictId),
+  );
+}
+
 /** Gives an invoice the next unused number, and returns it. Its PDF shows the old one, so it goes. */
 export function renumberInvoice(
   { database }: Context,

@@ -12,6 +12,7 @@ import { describeRecord } from '../../data/sync/describeRecord';
 import {
   useDismissConflictMutation,
   useRenumberInvoiceMutation,
+  useRestoreConflictMutation,
 } from '../../store/syncApi';
 import { useAction } from '../shared/useAction';
 import type { SyncConflict } from '../../models/sync';
@@ -26,36 +27,35 @@ export default function ConflictCard({ conflict }: Props) {
   const { dialogs } = useServices();
   const { run } = useAction();
   const [dismissConflict] = useDismissConflictMutation();
+  const [restoreConflict] = useRestoreConflictMutation();
   const [renumberInvoice] = useRenumberInvoiceMutation();
   const { title, message, dismissLabel } = describeConflict(conflict);
   const { invoices, records } = conflict;
 
-  const handleRenumber = async () => {
-    const invoiceId = await dialogs.choose({
-      title: 'Which invoice gets a new number?',
-      message: 'Send it again afterward, so that your client has the new one.',
-      actions: invoices.map(({ id, clientName, total }) => ({
-        value: id,
-        label: `${clientName}, ${formatter.formatAmount(total)}`,
-      })),
+  const renumber = (invoiceId: string) =>
+    run(() => renumberInvoice(invoiceId).unwrap(), {
+      onSuccess: () => navigation.navigate('InvoiceDetail', { invoiceId }),
     });
-    if (invoiceId) {
-      await run(() => renumberInvoice(invoiceId).unwrap(), {
-        onSuccess: () => navigation.navigate('InvoiceDetail', { invoiceId }),
-      });
-    }
+
+  const handleRenumber = () => {
+    dialogs
+      .choose({
+        title: 'Which invoice gets a new number?',
+        message:
+          'Send it again afterward, so that your client has the new one.',
+        actions: invoices.map(({ id, clientName, total }) => ({
+          value: id,
+          label: `${clientName}, ${formatter.formatAmount(total)}`,
+        })),
+      })
+      .then(invoiceId => invoiceId !== null && renumber(invoiceId));
   };
 
-  const handleDismiss = async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: `${dismissLabel}?`,
-      message: 'This warning goes away on all your devices.',
-      confirmLabel: 'Keep',
+  const handleDismiss = () =>
+    run(() => dismissConflict(conflict.id).unwrap(), {
+      successMessage: 'Warning dismissed',
+      undo: () => restoreConflict(conflict.id).unwrap(),
     });
-    if (isConfirmed) {
-      await run(() => dismissConflict(conflict.id).unwrap());
-    }
-  };
 
   return (
     <Card>

@@ -14,6 +14,7 @@ import {
 } from '../../store/syncApi';
 import { useAction } from '../shared/useAction';
 import type { SyncStatus } from '../../data/sync/syncStatus';
+import type { ConfirmationRequest } from '../../models/services/uiServices';
 
 type Props = { status: SyncStatus };
 
@@ -26,63 +27,63 @@ export default function SyncManagementSection({ status }: Props) {
   const [turnOffSync] = useTurnOffSyncMutation();
   const [deleteServerCopy] = useDeleteServerCopyMutation();
   const hasServerCopy = !isFinalFailure(status.failure);
+  const unsentText =
+    status.waitingCount > 0
+      ? ` ${formatCount(status.waitingCount, 'change')} won’t reach your other devices.`
+      : '';
 
-  const handleBlockedReset = async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: 'End your trip first',
-      message: SYNC_ERROR_TEXTS.syncResetDuringTrip,
-      confirmLabel: 'Open trip',
-    });
-    if (isConfirmed) {
-      navigation.navigate('TripRecording');
-    }
+  const confirmAction = (request: ConfirmationRequest, act: () => unknown) => {
+    dialogs.confirm(request).then(isConfirmed => isConfirmed && act());
   };
 
-  const handleReset = async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Reset sync?',
-      message:
-        'Timers, automatic clock-in and reminders pause until you reopen the app. Then every record is compared with your server. Nothing is deleted.',
-      confirmLabel: 'Reset',
-    });
-    if (isConfirmed) {
-      await run(() => resetSync().unwrap());
-    }
-  };
+  const handleBlockedReset = () =>
+    confirmAction(
+      {
+        title: 'End your trip first',
+        message: SYNC_ERROR_TEXTS.syncResetDuringTrip,
+        confirmLabel: 'Open trip',
+      },
+      () => navigation.navigate('TripRecording'),
+    );
 
-  const handleTurnOff = async () => {
-    const warning =
-      status.waitingCount > 0
-        ? ` ${formatCount(status.waitingCount, 'change')} won’t reach your other devices.`
-        : '';
-    const isConfirmed = await dialogs.confirm({
-      title: 'Turn off sync on this device?',
-      message: `Your records stay here and on the server.${warning} To join again, you need a code from a paired device.`,
-      confirmLabel: 'Turn off',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await run(() => turnOffSync().unwrap(), {
-        successMessage: 'Sync is off',
-      });
-    }
-  };
+  const handleReset = () =>
+    confirmAction(
+      {
+        title: 'Reset sync?',
+        message:
+          'Timers, automatic clock-in and reminders pause until you reopen the app. Then every record is compared with your server. Nothing is deleted.',
+        confirmLabel: 'Reset',
+      },
+      () => run(() => resetSync().unwrap()),
+    );
 
-  const handleDelete = async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete the server’s copy?',
-      message:
-        'Sync stops on all your devices. Each keeps the records that it has now. This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await run(() => deleteServerCopy().unwrap(), {
-        successMessage: 'The server’s copy is deleted',
-        errorTitle: 'Couldn’t delete the server’s copy',
-      });
-    }
-  };
+  const handleTurnOff = () =>
+    confirmAction(
+      {
+        title: 'Turn off sync on this device?',
+        message: `Your records stay here and on the server.${unsentText} To join again, you need a code from a paired device.`,
+        confirmLabel: 'Turn off',
+        isDestructive: true,
+      },
+      () =>
+        run(() => turnOffSync().unwrap(), { successMessage: 'Sync is off' }),
+    );
+
+  const handleDelete = () =>
+    confirmAction(
+      {
+        title: 'Delete the server’s copy?',
+        message:
+          'Sync stops on all your devices. Each keeps the records that it has now. This can’t be undone.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      () =>
+        run(() => deleteServerCopy().unwrap(), {
+          successMessage: 'The server’s copy is deleted',
+          errorTitle: 'Couldn’t delete the server’s copy',
+        }),
+    );
 
   return (
     <Section title="Manage">

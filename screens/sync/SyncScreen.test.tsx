@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { toAmount } from '../../data/money/arithmetic';
 import { formatPairingCode } from '../../data/sync/pairingCode';
 import { loadCredentials } from '../../sync/credentials';
 import { dropRequest } from '../../test/fakeBackend';
+import { buildSentInvoice } from '../../test/invoiceFactories';
 import {
   fillField,
   openTab,
@@ -103,7 +105,7 @@ test('restores a replaced edit with one tap', async () => {
   });
   await openSync();
   await pressButton('Replaced edits');
-  expect(await screen.findByText('newer@example.com')).toBeVisible();
+  expect(await screen.findByText('Now: newer@example.com')).toBeVisible();
 
   await pressButton('Restore Client · Harbor Light Films');
 
@@ -111,4 +113,34 @@ test('restores a replaced edit with one tap', async () => {
   expect(readRecord(runtime, 'clients', 'client')?.email).toBe(
     'older@example.com',
   );
+});
+
+test('resolves a duplicate invoice number from the banner in Settings', async () => {
+  const second = { id: 'second', content: { total: toAmount(250_00) } };
+  const { runtime } = await renderSyncedApp({
+    records: { invoices: [buildSentInvoice(), buildSentInvoice(second)] },
+  });
+  await openTab('Settings');
+  await pressButton('Resolve');
+
+  await pressButton('Give one a new number');
+  await pressButton('Harbor Light Films, $250.00');
+
+  expect(await screen.findByText('Invoice 2')).toBeVisible();
+  expect(readRecord(runtime, 'invoices', 'second')?.sent?.number).toBe(2);
+});
+
+test('turns sync off by deleting the server’s copy', async () => {
+  const { phone } = await renderSyncedApp();
+  await openSync();
+
+  await pressButton('Delete the server’s copy');
+  await pressButton('Delete');
+
+  expect(
+    await screen.findByRole('button', { name: 'Turn on sync' }),
+  ).toBeVisible();
+  await expect(syncDevices(phone)).rejects.toMatchObject({
+    code: 'syncKeyDeleted',
+  });
 });
