@@ -4,7 +4,7 @@ import {
   useListTemplatesQuery,
 } from '../../store/templatesApi';
 import QueryView from '../shared/QueryView';
-import { useLastFound } from '../time/useLastFound';
+import { useLastFound } from '../shared/useLastFound';
 import RecurrenceForm from './RecurrenceForm';
 import type { ScreenProps } from '../../models/routes/routes';
 

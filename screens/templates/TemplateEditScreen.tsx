@@ -3,7 +3,7 @@ import { toClockTimes, toTemplateTimes } from '../../data/time/templates';
 import { useGetEntryDraftQuery } from '../../store/entriesApi';
 import { useFindTemplateQuery } from '../../store/templatesApi';
 import QueryView from '../shared/QueryView';
-import { useLastFound } from '../time/useLastFound';
+import { useLastFound } from '../shared/useLastFound';
 import TemplateForm from './TemplateForm';
 import type { ScreenProps } from '../../models/routes/routes';
 

@@ -9,7 +9,7 @@ import {
 import QueryView from '../shared/QueryView';
 import BilledEntryView from './BilledEntryView';
 import EntryForm from './EntryForm';
-import { useLastFound } from './useLastFound';
+import { useLastFound } from '../shared/useLastFound';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function EntryEditScreen({ route }: ScreenProps<'EntryEdit'>) {

@@ -20,7 +20,7 @@ import EntryOptions from './EntryOptions';
 import EntryPreviewCards from './EntryPreviewCards';
 import ShiftCard from './ShiftCard';
 import { useEntryDeletion } from './useEntryDeletion';
-import { useStoredValues } from './useStoredValues';
+import { useStoredValues } from '../shared/useStoredValues';
 import type { EntryBase, EntryValues } from '../../data/time/entryForm';
 import type { TimeEntry } from '../../models/records/timeEntry';
 

@@ -28,7 +28,7 @@ import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BreaksCard from '../time/BreaksCard';
 import ContinuationRow from '../time/ContinuationRow';
-import { useStoredValues } from '../time/useStoredValues';
+import { useStoredValues } from '../shared/useStoredValues';
 import type { TimerValues } from '../../data/timer/timerForm';
 import type { ActiveTimer } from '../../models/activeTimer';
 
