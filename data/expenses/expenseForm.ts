@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EXPENSE_CATEGORIES } from '../../models/records/expense';
 import { calendarDateSchema } from '../../models/time';
 import { createAmountField, createNameField } from '../forms/fieldSchemas';
-import { toAmount } from '../money/arithmetic';
+import { negateAmount, toAmount } from '../money/arithmetic';
 import type { Amount } from '../../models/money';
 import type { ReceiptFields } from '../../models/receipt';
 import type { Expense } from '../../models/records/expense';
@@ -72,7 +72,7 @@ export function createExpenseFormSchema(
     })
     .transform(({ isRefund, ...form }) => ({
       ...form,
-      amount: isRefund ? toAmount(-form.amount) : form.amount,
+      amount: isRefund ? negateAmount(form.amount) : form.amount,
       isReimbursable: form.isReimbursable && form.projectId !== null,
     }));
 }

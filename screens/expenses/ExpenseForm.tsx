@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import ActionRow from '../../components/ActionRow';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,13 +10,16 @@ import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
 import { EXPENSE_CATEGORY_LABELS } from '../../data/expenses/categories';
 import { EXPENSE_CATEGORIES } from '../../models/records/expense';
-import { useSaveExpenseMutation } from '../../store/expensesApi';
+import {
+  useDeleteExpenseMutation,
+  useSaveExpenseMutation,
+} from '../../store/expensesApi';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BillingFields from './BillingFields';
 import DuplicateBanner from './DuplicateBanner';
 import ReceiptCard from './ReceiptCard';
-import { useDeleteCost } from './useDeleteCost';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useExpenseForm } from './useExpenseForm';
 import type { ExpenseFormValues } from '../../data/expenses/expenseForm';
 import type { ReceiptFields } from '../../models/receipt';
@@ -46,7 +48,7 @@ export default function ExpenseForm({
   const { control, handleSubmit, formState } = form;
   const { dirtyFields, isDirty, isSubmitting, isSubmitSuccessful } = formState;
   const [saveExpense] = useSaveExpenseMutation();
-  const deleteExpense = useDeleteCost('expenses');
+  const [deleteExpense] = useDeleteExpenseMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(isDirty || receipt !== undefined);
   const isUnread = receipt && Object.values(receipt).every(value => !value);
@@ -132,14 +134,12 @@ export default function ExpenseForm({
         </Card>
       </Disclosure>
       {!!expenseId && (
-        <Card>
-          <ActionRow
-            label="Delete expense"
-            isCentered
-            isDestructive
-            onPress={() => deleteExpense(expenseId, () => leave())}
-          />
-        </Card>
+        <DeleteRecordCard
+          name="expense"
+          recordKey={{ collection: 'expenses', id: expenseId }}
+          deleteRecord={deleteExpense}
+          onDeleted={() => leave()}
+        />
       )}
     </Screen>
   );

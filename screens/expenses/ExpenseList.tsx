@@ -7,13 +7,14 @@ import { useToday } from '../../context/useToday';
 import { EXPENSE_CATEGORY_LABELS } from '../../data/expenses/categories';
 import { describeLinks, formatRowDate } from '../../data/expenses/costListText';
 import {
+  useDeleteExpenseMutation,
   useListExpensesInfiniteQuery,
   useSumExpensesByMonthQuery,
 } from '../../store/expensesApi';
 import { CATEGORY_GLYPHS } from './categoryGlyphs';
 import DeletableRow from './DeletableRow';
 import MonthList from './MonthList';
-import { useDeleteCost } from './useDeleteCost';
+import { useRecordDeletion } from '../shared/useRecordDeletion';
 import type { ListProps } from './MonthList';
 import type { ExpenseListItem } from '../../models/costList';
 
@@ -26,12 +27,19 @@ export default function ExpenseList({
   const today = useToday();
   const query = useListExpensesInfiniteQuery(searchText);
   const { data: totals } = useSumExpensesByMonthQuery(searchText);
-  const deleteExpense = useDeleteCost('expenses');
+  const [deleteExpense] = useDeleteExpenseMutation();
+  const runDeletion = useRecordDeletion();
 
   const renderItem = ({ expense, ...links }: ExpenseListItem) => (
     <DeletableRow
       isBilled={links.invoiceNumber !== null}
-      onDelete={() => deleteExpense(expense.id)}
+      onDelete={() =>
+        runDeletion({
+          name: 'expense',
+          recordKey: { collection: 'expenses', id: expense.id },
+          deleteRecord: deleteExpense,
+        })
+      }
     >
       <Row
         glyph={CATEGORY_GLYPHS[expense.category]}

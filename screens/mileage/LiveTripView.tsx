@@ -85,7 +85,7 @@ export default function LiveTripView({ trip, onEnded }: Props): ReactElement {
         />
         <ActionRow
           label="Discard trip"
-          isCentered
+          icon="trash-2"
           isDestructive
           onPress={handleDiscard}
         />

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ReactElement } from 'react';
-import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DateRow from '../../components/DateRow';
@@ -15,9 +14,12 @@ import {
   createTripFormSchema,
   toTripFormValues,
 } from '../../data/mileage/tripForm';
-import { useSaveTripMutation } from '../../store/mileageApi';
+import {
+  useDeleteTripMutation,
+  useSaveTripMutation,
+} from '../../store/mileageApi';
 import BillingFields from '../expenses/BillingFields';
-import { useDeleteCost } from '../expenses/useDeleteCost';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { describeRate } from './describeRate';
@@ -43,7 +45,7 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   const values = useWatch({ control });
   const { date = trip.date, ratePerMile = '' } = values;
   const [saveTrip] = useSaveTripMutation();
-  const deleteTrip = useDeleteCost('trips');
+  const [deleteTrip] = useDeleteTripMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
 
@@ -121,14 +123,12 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
       </Card>
       <BillingFields control={control} />
       {!!id && (
-        <Card>
-          <ActionRow
-            label="Delete trip"
-            isCentered
-            isDestructive
-            onPress={() => deleteTrip(id, () => leave())}
-          />
-        </Card>
+        <DeleteRecordCard
+          name="trip"
+          recordKey={{ collection: 'trips', id }}
+          deleteRecord={deleteTrip}
+          onDeleted={() => leave()}
+        />
       )}
     </Screen>
   );

@@ -7,12 +7,13 @@ import { useToday } from '../../context/useToday';
 import { describeLinks, formatRowDate } from '../../data/expenses/costListText';
 import { formatMiles } from '../../data/mileage/formatMiles';
 import {
+  useDeleteTripMutation,
   useListTripsInfiniteQuery,
   useSumTripsByMonthQuery,
 } from '../../store/mileageApi';
 import DeletableRow from '../expenses/DeletableRow';
 import MonthList from '../expenses/MonthList';
-import { useDeleteCost } from '../expenses/useDeleteCost';
+import { useRecordDeletion } from '../shared/useRecordDeletion';
 import type { TripListItem } from '../../models/costList';
 import type { ListProps } from '../expenses/MonthList';
 
@@ -25,12 +26,19 @@ export default function TripList({
   const today = useToday();
   const query = useListTripsInfiniteQuery(searchText);
   const { data: totals } = useSumTripsByMonthQuery(searchText);
-  const deleteTrip = useDeleteCost('trips');
+  const [deleteTrip] = useDeleteTripMutation();
+  const runDeletion = useRecordDeletion();
 
   const renderItem = (trip: TripListItem) => (
     <DeletableRow
       isBilled={trip.invoiceNumber !== null}
-      onDelete={() => deleteTrip(trip.id)}
+      onDelete={() =>
+        runDeletion({
+          name: 'trip',
+          recordKey: { collection: 'trips', id: trip.id },
+          deleteRecord: deleteTrip,
+        })
+      }
     >
       <Row
         glyph={{ icon: trip.isRecorded ? 'navigation' : 'map', color: 'blue' }}
