@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useGetRecordingQuery } from '../../store/mileageApi';
+import { expenseSize } from '../../styles/expenses';
 import RecordingTripBanner from '../mileage/RecordingTripBanner';
 import TripList from '../mileage/TripList';
 import ExpenseList from './ExpenseList';
+import type { Action } from '../../components/types';
 
 const LIST_OPTIONS = [
   { value: 'receipts', label: 'Receipts' },
@@ -19,44 +22,26 @@ const BUTTON_WEIGHTS = [3, 2];
 
 export default function ReceiptsScreen(): ReactElement {
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const [list, setList] = useState<'receipts' | 'trips'>('receipts');
   const [searchText, setSearchText] = useState('');
   // The distance changes every few seconds, which must not render the list.
   const { isRecording } = useGetRecordingQuery(undefined, {
     selectFromResult: ({ data }) => ({ isRecording: Boolean(data?.trip) }),
   });
-  const List = list === 'receipts' ? ExpenseList : TripList;
+  const isReceiptList = list === 'receipts';
+  const List = isReceiptList ? ExpenseList : TripList;
 
-  const footer =
-    list === 'receipts' ? (
-      <Columns weights={BUTTON_WEIGHTS}>
-        <Button
-          label="Scan receipt"
-          icon="camera"
-          onPress={() => navigation.navigate('ReceiptScan')}
-        />
-        <Button
-          variant="secondary"
-          label="Type it in"
-          icon="edit-2"
-          onPress={() => navigation.navigate('ExpenseEdit', {})}
-        />
-      </Columns>
-    ) : (
-      <Columns weights={BUTTON_WEIGHTS}>
-        <Button
-          label={isRecording ? 'Show trip' : 'Start trip'}
-          icon="navigation"
-          onPress={() => navigation.navigate('TripRecording')}
-        />
-        <Button
-          variant="secondary"
-          label="Type it in"
-          icon="edit-2"
-          onPress={() => navigation.navigate('TripEdit', {})}
-        />
-      </Columns>
-    );
+  const scanAction: Action = {
+    label: 'Scan receipt',
+    icon: 'camera',
+    onPress: () => navigation.navigate('ReceiptScan'),
+  };
+  const tripAction: Action = {
+    label: isRecording ? 'Show trip' : 'Start trip',
+    icon: 'navigation',
+    onPress: () => navigation.navigate('TripRecording'),
+  };
 
   return (
     <Screen
@@ -68,7 +53,22 @@ export default function ReceiptsScreen(): ReactElement {
         value: searchText,
         onChangeText: setSearchText,
       }}
-      footer={footer}
+      footer={
+        <Columns weights={BUTTON_WEIGHTS}>
+          <Button {...(isReceiptList ? scanAction : tripAction)} />
+          <Button
+            variant="secondary"
+            label="Type it in"
+            icon={width < expenseSize.narrowWindow ? undefined : 'edit-2'}
+            onPress={() =>
+              navigation.navigate(
+                isReceiptList ? 'ExpenseEdit' : 'TripEdit',
+                {},
+              )
+            }
+          />
+        </Columns>
+      }
     >
       <List
         searchText={searchText}

@@ -44,7 +44,7 @@ export const flows: Flow[] = [
     data: 'demo',
     run: async (page, capture) => {
       await openTab(page, 'Receipts');
-      await pressButton(page, 'Lot 9 Parking');
+      await pressButton(page, 'Type Foundry');
       await capture('expense');
       await pressButton(page, 'Close');
       await pressControl(page, 'Trips');
