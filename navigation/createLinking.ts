@@ -1,14 +1,28 @@
-import { LINK_PREFIX } from '../models/links';
+import {
+  ACTION_PATHS,
+  CURRENT_SHIFT_PATH,
+  LINK_PREFIX,
+  RECORDING_TRIP_PATH,
+} from '../models/links';
 import type { Routes } from '../models/routes/routes';
 import type { Services } from '../models/services/services';
 import type { LinkingOptions } from '@react-navigation/native';
 
 /** A link only opens a screen; it never changes a record. */
-export function createLinking({ links }: Services): LinkingOptions<Routes> {
+export function createLinking({
+  links,
+  launcherLinks,
+}: Services): LinkingOptions<Routes> {
   return {
     prefixes: [LINK_PREFIX],
-    getInitialURL: links.getInitialUrl,
-    subscribe: links.subscribe,
+    getInitialURL: async () =>
+      (await links.getInitialUrl()) ?? launcherLinks.getInitialUrl(),
+    subscribe: listener => {
+      const subscriptions = [links, launcherLinks].map(source =>
+        source.subscribe(listener),
+      );
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
     config: {
       initialRouteName: 'Home',
       screens: {
@@ -26,6 +40,13 @@ export function createLinking({ links }: Services): LinkingOptions<Routes> {
         InvoiceDetail: 'invoices/:invoiceId',
         InvoiceReminder: 'invoices/:invoiceId/reminder',
         Sync: 'sync',
+        CurrentShift: CURRENT_SHIFT_PATH,
+        TripRecording: RECORDING_TRIP_PATH,
+        ClockInLink: ACTION_PATHS.clockIn,
+        ClockOutLink: ACTION_PATHS.clockOut,
+        AddEntryLink: ACTION_PATHS.addEntry,
+        Hours: 'hours/:period',
+        TimerUndo: 'undo/:timerId',
       },
     },
   };

@@ -1,1 +1,18 @@
-export type SystemRoutes = object;
+/** Parameters that come from a link are unchecked text. */
+export type AddEntryParameters = {
+  projectId?: string;
+  date?: string;
+  start?: string;
+  end?: string;
+  breakMinutes?: string;
+};
+
+export type SystemRoutes = {
+  WidgetSettings: undefined;
+  CurrentShift: undefined;
+  ClockInLink: { projectId?: string } | undefined;
+  ClockOutLink: undefined;
+  AddEntryLink: AddEntryParameters | undefined;
+  Hours: { period: string };
+  TimerUndo: { timerId: string };
+};

@@ -4,6 +4,8 @@ export type LocalNotification = {
   body: string;
   /** The in-app path that a tap opens, such as `projects/<id>`. */
   path: string;
+  /** Adds an Undo button that opens this path. */
+  undoPath?: string;
 };
 
 export type ScheduledNotification = LocalNotification & { timeMs: number };

@@ -1,22 +1,69 @@
 import {
+  AndroidImportance,
   SchedulableTriggerInputTypes,
   cancelScheduledNotificationAsync,
   getAllScheduledNotificationsAsync,
   scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 import type {
   LocalNotification,
+  NotificationGroup,
   Notifications,
 } from '../../models/services/notifications';
 import type { NotificationContentInput } from 'expo-notifications';
 
+/** Identifies both the category and its one button. */
+export const UNDO_ACTION_ID = 'undo';
+
+/** Android's settings list these, so that the user can silence each. */
+const CHANNEL_NAMES = {
+  updates: 'Timer and sync updates',
+  shiftAlerts: 'Overtime and meal alerts',
+  invoiceReminders: 'Invoice reminders',
+} satisfies Record<NotificationGroup | 'updates', string>;
+
+async function createChannel(id: keyof typeof CHANNEL_NAMES): Promise<void> {
+  if (Platform.OS === 'android') {
+    await setNotificationChannelAsync(id, {
+      name: CHANNEL_NAMES[id],
+      importance: AndroidImportance.HIGH,
+    });
+  }
+}
+
 function toContent({
   title,
   body,
-  path,
+  ...data
 }: LocalNotification): NotificationContentInput {
-  return { title, body, sound: true, data: { path } };
+  return {
+    title,
+    body,
+    data,
+    sound: true,
+    ...(data.undoPath && { categoryIdentifier: UNDO_ACTION_ID }),
+  };
+}
+
+/**
+ * Android can deliver an alarm minutes late. While its group stays in use, a
+ * notification that is already due is left to arrive.
+ */
+async function cancelGroup(
+  group: NotificationGroup,
+  isDueKept: boolean,
+): Promise<void> {
+  const requests = await getAllScheduledNotificationsAsync();
+  for (const { identifier, content } of requests) {
+    const isKept = isDueKept && Number(content.data?.timeMs) <= Date.now();
+    if (identifier.startsWith(`${group}:`) && !isKept) {
+      await cancelScheduledNotificationAsync(identifier);
+    }
+  }
 }
 
 export function createNotifications(): Notifications {
@@ -30,18 +77,23 @@ export function createNotifications(): Notifications {
   });
   return {
     show: async notification => {
+      await createChannel('updates');
+      await setNotificationCategoryAsync(UNDO_ACTION_ID, [
+        {
+          identifier: UNDO_ACTION_ID,
+          buttonTitle: 'Undo',
+          options: { opensAppToForeground: true },
+        },
+      ]);
       await scheduleNotificationAsync({
         identifier: notification.id,
         content: toContent(notification),
-        trigger: null,
+        trigger: Platform.OS === 'android' ? { channelId: 'updates' } : null,
       });
     },
     replaceScheduled: async (group, notifications) => {
-      for (const { identifier } of await getAllScheduledNotificationsAsync()) {
-        if (identifier.startsWith(`${group}:`)) {
-          await cancelScheduledNotificationAsync(identifier);
-        }
-      }
+      await cancelGroup(group, notifications.length > 0);
+      await createChannel(group);
       for (const notification of notifications) {
         await scheduleNotificationAsync({
           identifier: `${group}:${notification.id}`,
@@ -49,6 +101,7 @@ export function createNotifications(): Notifications {
           trigger: {
             type: SchedulableTriggerInputTypes.DATE,
             date: notification.timeMs,
+            channelId: group,
           },
         });
       }

@@ -1,36 +1,43 @@
 import {
-  DEFAULT_ACTION_IDENTIFIER,
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getLastNotificationResponse,
 } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { LINK_PREFIX } from '../../models/links';
+import { UNDO_ACTION_ID } from './createNotifications';
 import type { CoreServices } from '../../models/services/coreServices';
 import type { NotificationResponse } from 'expo-notifications';
 
 /** Clears the response, so that a later start does not open it again. */
-function takeNotificationUrl(
+async function takeNotificationUrl(
   response: NotificationResponse | null,
-): string | null {
-  if (response?.actionIdentifier !== DEFAULT_ACTION_IDENTIFIER) {
+): Promise<string | null> {
+  if (!response) {
     return null;
   }
   clearLastNotificationResponse();
-  const path = response.notification.request.content.data?.path;
+  const { identifier, content } = response.notification.request;
+  const isUndo = response.actionIdentifier === UNDO_ACTION_ID;
+  if (isUndo) {
+    // Android leaves a notification up after a press on its button.
+    await dismissNotificationAsync(identifier);
+  }
+  const path = content.data?.[isUndo ? 'undoPath' : 'path'];
   return typeof path === 'string' ? LINK_PREFIX + path : null;
 }
 
 export const links: CoreServices['links'] = {
   getInitialUrl: async () =>
-    takeNotificationUrl(getLastNotificationResponse()) ??
+    (await takeNotificationUrl(getLastNotificationResponse())) ??
     (await Linking.getInitialURL()) ??
     null,
   subscribe: listener => {
     const subscriptions = [
       Linking.addEventListener('url', ({ url }) => listener(url)),
-      addNotificationResponseReceivedListener(response => {
-        const url = takeNotificationUrl(response);
+      addNotificationResponseReceivedListener(async response => {
+        const url = await takeNotificationUrl(response);
         if (url) {
           listener(url);
         }
