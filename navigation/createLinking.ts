@@ -46,6 +46,7 @@ export function createLinking({
         ClockOutLink: ACTION_PATHS.clockOut,
         AddEntryLink: ACTION_PATHS.addEntry,
         Hours: 'hours/:period',
+        WidgetSettings: 'settings/widgets',
         TimerUndo: 'undo/:timerId',
       },
     },

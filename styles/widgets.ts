@@ -71,7 +71,7 @@ const metrics: WidgetMetrics = {
   compactTimerWidth: 58,
   chart: {
     medium: { height: 84, barWidth: 11, columnWidth: 17 },
-    large: { height: 80, barWidth: 22, columnWidth: 38 },
+    large: { height: 76, barWidth: 22, columnWidth: 38 },
   },
 };
 

@@ -133,19 +133,22 @@ export default function AndroidWidget(
     );
 
   const renderShift = (view: ShiftView) => {
+    const isWholeDay = view.workedText === hours.dayText;
     const events = view.tierChangeTexts.concat(view.meal?.text ?? []);
+    const dayTotals = isWholeDay ? [] : [`${hours.dayLabel} ${hours.dayText}`];
+    const details = isLarge
+      ? dayTotals.concat(view.startText, events)
+      : [dayTotals[0] ?? view.startText].concat(events.slice(0, 1));
     return (
       <Column>
         {renderFigure(view.workedText)}
         {renderCaption(
-          `at ${frame.timeText} · ${hours.dayLabel.toLowerCase()} ${hours.dayText}`,
+          `${isWholeDay ? hours.dayLabel : 'Shift'}, as of ${frame.timeText}`,
         )}
         {renderGap(spacing.xs)}
         {renderTag(view)}
         {renderGap(spacing.xs)}
-        {[view.startText]
-          .concat(isLarge ? events : events.slice(0, 1))
-          .map(renderCaption)}
+        {details.map(renderCaption)}
       </Column>
     );
   };

@@ -213,9 +213,13 @@ export default function IosHomeWidget(
       <Text modifiers={caption}>{hours.dayLabel}</Text>
     </VStack>
   );
-  const [firstLink] = clockInLinks;
+  const firstLink = clockInLinks.at(0);
   const summary = (
-    <VStack alignment="leading" spacing={0}>
+    <VStack
+      alignment="leading"
+      spacing={0}
+      modifiers={[ui.frame({ maxWidth: Infinity, alignment: 'leading' })]}
+    >
       {title}
       <Spacer minLength={0} />
       {figures}
@@ -255,7 +259,6 @@ export default function IosHomeWidget(
       return (
         <HStack spacing={spacing.md}>
           {summary}
-          <Spacer minLength={0} />
           <VStack
             alignment="leading"
             spacing={0}

@@ -11,7 +11,8 @@ import type * as SwiftUiModifiers from '@expo/ui/swift-ui/modifiers';
 
 // Babel turns a function marked 'widget' into a string that runs in a separate
 // runtime. It can use only its parameters and that runtime's globals, which are
-// one platform's @expo/ui. Layouts therefore share no code.
+// one platform's @expo/ui. Layouts therefore share no code, and avoid the syntax
+// for which Babel adds a helper: array spread and array destructuring.
 export type SwiftUiGlobals = typeof SwiftUi & typeof SwiftUiModifiers;
 export type ComposeGlobals = typeof Compose & typeof ComposeModifiers;
 

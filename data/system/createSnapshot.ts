@@ -20,7 +20,7 @@ import type { TimerStatus } from '../timer/timerStatus';
 export const FORECAST_DAY_COUNT = 7;
 /** Bars and Android's texts do not tick, so a running shift gets a frame this often. */
 const PROGRESS_INTERVAL_MS = 60 * MS_PER_MINUTE;
-const CLOCK_IN_LINK_COUNT = 3;
+const CLOCK_IN_LINK_COUNT = 2;
 
 export type SnapshotState = HoursState & {
   nowMs: number;

@@ -239,6 +239,20 @@ CREATE TABLE `unreadableRecords` (
 	PRIMARY KEY(`collection`, `id`)
 );
 --> statement-breakpoint
+CREATE TABLE `geofenceRegions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`isInside` integer
+);
+--> statement-breakpoint
+CREATE TABLE `handledVoiceActions` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `timerUndo` (
+	`undo` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `taxRecords` (
 	`taxYear` integer GENERATED ALWAYS AS (record ->> '$.taxYear') STORED NOT NULL,
 	`id` text PRIMARY KEY NOT NULL,

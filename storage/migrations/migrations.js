@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 2ae4cdeab68e
+// 0e5066b53198

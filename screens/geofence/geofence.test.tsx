@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildClient, buildProject } from '../../test/factories';
+import { pressButton, renderApp } from '../../test/renderApp';
+import { STUDIO, buildGeofencedProject } from '../../test/systemFactories';
+import { openProject } from '../../test/timeActions';
+
+test('disables the geofence and leads to Settings without background location', async () => {
+  const { services } = await renderApp({
+    records: {
+      clients: [buildClient()],
+      projects: [buildProject({ location: STUDIO })],
+    },
+    setUp: context =>
+      context.services.permissions.setStatus('backgroundLocation', 'denied'),
+  });
+  const openSystemSettings = jest.spyOn(
+    services.permissions,
+    'openSystemSettings',
+  );
+  await openProject();
+  await pressButton('Edit');
+
+  await pressButton('Turn on Location all the time in Settings');
+
+  expect(
+    screen.getByRole('switch', { name: 'Clock in when I arrive' }),
+  ).toBeDisabled();
+  expect(openSystemSettings).toHaveBeenCalled();
+});
+
+test('stops monitoring with the switch of this device', async () => {
+  const { services } = await renderApp({
+    records: { projects: [buildGeofencedProject()] },
+    setUp: context => {
+      context.services.permissions.setStatus('backgroundLocation', 'granted');
+      Object.assign(context.services.links, {
+        initialUrl: 'straighttime://settings/widgets',
+      });
+    },
+  });
+  await screen.findByText('Within 200 m');
+
+  await fireEvent.press(
+    screen.getByRole('switch', { name: 'Use on this device' }),
+  );
+
+  await waitFor(() => expect(services.geofences.listRegions()).toEqual([]));
+});
