@@ -1,12 +1,14 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
 import { durationMs, radius, size, spacing } from '../styles/metrics';
 import Card from './Card';
+import { ListBodyContext } from './ListBodyContext';
 import RowFrame from './RowFrame';
 import Stack from './Stack';
 
 const useStyles = createUseStyles(({ colors }) => ({
+  gutter: { paddingHorizontal: spacing.lg },
   glyph: {
     width: size.glyph,
     height: size.glyph,
@@ -24,6 +26,7 @@ const TITLE_WIDTHS = ['60%', '75%', '50%', '65%'] as const;
 
 export default function LoadingState() {
   const styles = useStyles();
+  const isInListBody = use(ListBodyContext);
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -35,7 +38,12 @@ export default function LoadingState() {
   }, []);
 
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={isInListBody && styles.gutter}
+    >
       {isVisible && (
         <Card>
           {TITLE_WIDTHS.map(width => (

@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { size, spacing } from '../styles/metrics';
+import { ListBodyContext } from './ListBodyContext';
 import ScreenFooter from './ScreenFooter';
 import SearchField from './SearchField';
 import StackHeader from './StackHeader';
@@ -98,7 +99,9 @@ export default function Screen({
           </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, body === 'list' && columnStyle]}>
-            {children}
+            <ListBodyContext value={body === 'list'}>
+              {children}
+            </ListBodyContext>
           </View>
         )}
         {!!footer && (

@@ -21,13 +21,13 @@ const SCREEN_GROUPS: Record<string, { path: string[]; controls: string[] }> = {
   },
   settings: {
     path: ['Settings tab'],
-    controls: ['Clients', 'Backup and restore', 'Export'],
+    controls: ['Clients', 'Export'],
   },
 };
 
 /** Makes every later query hang or fail. */
 async function breakQueries(page: Page, state: QueryState): Promise<void> {
-  // A string, because the compiler would wrap a named function in a helper that the page lacks.
+  // A string, because the page lacks the helper that tsx wraps nested functions in.
   const body =
     state === 'loading'
       ? 'return new Promise(() => {})'
