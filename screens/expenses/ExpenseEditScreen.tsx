@@ -4,6 +4,7 @@ import { useFormatter } from '../../context/useFormatter';
 import { toExpenseFormValues } from '../../data/expenses/expenseForm';
 import { useFindExpenseQuery } from '../../store/expensesApi';
 import QueryView from '../shared/QueryView';
+import { useLastFound } from '../shared/useLastFound';
 import BilledExpense from './BilledExpense';
 import ExpenseForm from './ExpenseForm';
 import NewExpense from './NewExpense';
@@ -14,7 +15,7 @@ export default function ExpenseEditScreen({
 }: ScreenProps<'ExpenseEdit'>): ReactElement {
   const { expenseId, ...newExpenseProps } = route.params;
   const formatter = useFormatter();
-  const query = useFindExpenseQuery(expenseId ?? skipToken);
+  const query = useLastFound(useFindExpenseQuery(expenseId ?? skipToken));
 
   if (!expenseId) {
     return <NewExpense {...newExpenseProps} />;

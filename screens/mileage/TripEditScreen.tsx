@@ -8,6 +8,7 @@ import {
   useListMileageRatesQuery,
 } from '../../store/mileageApi';
 import QueryView from '../shared/QueryView';
+import { useLastFound } from '../shared/useLastFound';
 import BilledTrip from './BilledTrip';
 import TripForm from './TripForm';
 import type { MileageRate } from '../../models/records/mileageRate';
@@ -19,7 +20,7 @@ export default function TripEditScreen({
   const { tripId, projectId } = route.params;
   const today = useToday();
   const ratesQuery = useListMileageRatesQuery();
-  const tripQuery = useFindTripQuery(tripId ?? skipToken);
+  const tripQuery = useLastFound(useFindTripQuery(tripId ?? skipToken));
   const workedProjectQuery = useFindWorkedProjectQuery(today);
   const title = tripId ? 'Trip' : 'New trip';
   const screen = { variant: 'modal', title } as const;
