@@ -13,6 +13,6 @@ export const weekdaySchema = z.int().min(0).max(6);
 /** Returns the minutes by which local time is ahead of UTC at `timeMs`. */
 export type GetUtcOffset = (timeMs: number) => number;
 
-export const ROUNDING_STEPS = [0, 5, 10, 15, 30] as const;
+const ROUNDING_STEPS = [0, 5, 10, 15, 30] as const;
 export const roundingMinutesSchema = z.literal(ROUNDING_STEPS);
 export type RoundingMinutes = z.infer<typeof roundingMinutesSchema>;

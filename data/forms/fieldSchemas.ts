@@ -10,7 +10,7 @@ import type { NumberFormatter } from '../format/createNumberFormatter';
 // values, with messages in the user's words.
 
 export const MAXIMUM_NAME_LENGTH = 120;
-export const MAXIMUM_TEXT_LENGTH = 2000;
+const MAXIMUM_TEXT_LENGTH = 2000;
 const MAXIMUM_MAJOR_UNITS = 999_999_999;
 
 export function createNameField(missingMessage: string) {
