@@ -7,7 +7,7 @@ import type { CalendarDate } from '../../models/time';
 
 /** A number as text, marked so that a minus sign is not escaped as a formula. */
 export type NumericCell = { numeric: string };
-export type Cell = string | number | NumericCell | null;
+type Cell = string | number | NumericCell | null;
 export type Column<Row> = [header: string, getCell: (row: Row) => Cell];
 
 /** Makes Excel read the file as UTF-8. */
@@ -15,7 +15,7 @@ export const BYTE_ORDER_MARK = '\ufeff';
 
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-export function escapeFormula(text: string): string {
+function escapeFormula(text: string): string {
   return FORMULA_START.test(text) ? `'${text}` : text;
 }
 

@@ -2,7 +2,7 @@ import Card from '../../components/Card';
 import DateRow from '../../components/DateRow';
 import SelectRow from '../../components/SelectRow';
 import { useToday } from '../../context/useToday';
-import { ALL_DATES, getExportRange } from '../../data/exports/exportPeriods';
+import { getExportRange } from '../../data/exports/exportPeriods';
 import { useListClientsQuery } from '../../store/clientsApi';
 import { useListProjectsQuery } from '../../store/projectsApi';
 import { useTransferTexts } from '../transfer/useTransferTexts';
