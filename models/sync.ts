@@ -46,7 +46,7 @@ export type SyncConflict = {
   records: RecordReference[];
 };
 
-export type FieldComparison = {
+type FieldComparison = {
   name: string;
   replacedValue: unknown;
   currentValue: unknown;

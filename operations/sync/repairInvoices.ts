@@ -1,9 +1,8 @@
-import { findUnusedNumber } from '../../data/invoices/invoiceNumbers';
 import { removeRecordsFromContent } from '../../data/invoices/removeRecordsFromContent';
+import { findUnusedInvoiceNumber } from '../../storage/invoices/invoiceNumbers';
 import { getRecord } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import {
-  listInvoiceNumbers,
   listInvoicesSharingNumber,
   listInvoicesSharingRecord,
   listRenumberedSentInvoices,
@@ -20,7 +19,7 @@ function listYieldingDrafts(invoices: InvoiceKey[]): InvoiceKey[] {
 
 export function findReplacementNumber(reader: Reader): number {
   const { nextInvoiceNumber } = getSettings(reader);
-  return findUnusedNumber(nextInvoiceNumber, listInvoiceNumbers(reader));
+  return findUnusedInvoiceNumber(reader, nextInvoiceNumber);
 }
 
 export function repairInvoiceNumbers(transaction: Transaction): void {

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { fillField, openTab, pressButton } from '../../test/e2e/actions';
 import { createFakeBackend, FAKE_SERVER_ADDRESS } from '../../test/fakeBackend';
 import type { Collection, RecordOf } from '../../models/collections';
+import type { PermissionStatus } from '../../models/services/coreServices';
 import type { HttpRequest } from '../../models/services/http';
 import type { FakeBackend, FakeConnection } from '../../test/fakeBackend';
 
@@ -67,4 +68,16 @@ export function saveRecords<C extends Collection>(
     },
     JSON.stringify([collection, records]),
   );
+}
+
+/** As if the user had come back from the system settings. */
+export function setCameraPermission(
+  page: Page,
+  status: PermissionStatus,
+): Promise<void> {
+  return page.evaluate(value => {
+    const { appState, permissions } = window.preview.services;
+    permissions.setStatus('camera', value);
+    appState.setForeground(true);
+  }, status);
 }

@@ -69,11 +69,6 @@ export function listRenumberedSentInvoices({
     .all();
 }
 
-export function listInvoiceNumbers({ orm }: Reader): Set<number> {
-  const rows = orm.select({ number: invoices.number }).from(invoices).all();
-  return new Set(rows.map(({ number }) => number));
-}
-
 export function listPaidVoidInvoiceIds({ orm }: Reader): string[] {
   const paidIds = orm.select({ id: payments.invoiceId }).from(payments);
   return orm

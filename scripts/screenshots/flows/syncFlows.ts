@@ -13,6 +13,7 @@ import {
   createPreviewBackend,
   openSync,
   saveRecords,
+  setCameraPermission,
   turnOnSync,
 } from '../syncActions';
 import type { ReplacedEdit } from '../../../models/records/replacedEdit';
@@ -177,7 +178,9 @@ export const flows: Flow[] = [
       await pressButton(page, 'I already use Straight Time');
       await pressButton(page, 'Pair with my other device');
       await capture('permission');
-      await pressButton(page, 'Use the camera');
+      await setCameraPermission(page, 'denied');
+      await capture('denied');
+      await setCameraPermission(page, 'granted');
       await fillField(page, 'Pairing code', 'https://example.com/menu');
       await pressButton(page, 'Pair');
       await capture('scan', { isMainScreen: true });
