@@ -138,4 +138,24 @@ export default [
       'no-console': 'off',
     },
   },
+  {
+    files: ['**/*.config.js'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: {
+        __dirname: 'readonly',
+        module: 'writable',
+        require: 'readonly',
+      },
+    },
+  },
+  {
+    // A widget layout is serialized to a string, and its elements are not HTML.
+    files: ['widgets/**'],
+    rules: {
+      'react/destructuring-assignment': 'off',
+      'jsx-a11y/anchor-is-valid': 'off',
+      'jsx-a11y/heading-has-content': 'off',
+    },
+  },
 ];
