@@ -19,8 +19,7 @@ function splitAtMeals(shift: Shift): Interval[] {
     .map((startMs, index) => ({
       startMs,
       endMs: meals[index]?.startMs ?? shift.endMs,
-    }))
-    .filter(part => part.endMs > part.startMs);
+    }));
 }
 
 /** The stretches of work between meals, with shorter breaks and gaps included. */
@@ -34,7 +33,7 @@ export function listStretches(shifts: readonly Shift[]): Interval[] {
       stretches.push(part);
     }
   }
-  return stretches;
+  return stretches.filter(stretch => stretch.endMs > stretch.startMs);
 }
 
 /** One line per penalty, on the entry that was being worked when it fell due. */

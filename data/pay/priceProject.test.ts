@@ -197,6 +197,19 @@ describe('meal penalties', () => {
     ).toEqual(expected);
   });
 
+  test('counts a short gap that leads into a meal', () => {
+    expect(
+      listPenalties([
+        buildTimeEntry({ start: '06:00', end: '12:00' }),
+        buildTimeEntry({
+          start: '12:20',
+          end: '15:00',
+          breaks: [{ start: '12:20', end: '12:50' }],
+        }),
+      ]),
+    ).toEqual([8_50]);
+  });
+
   test('restarts the list with each stretch', () => {
     const entry = buildTimeEntry({
       start: '06:00',
