@@ -5,10 +5,12 @@ import Section from '../../components/Section';
 import BackupRow from '../backup/BackupRow';
 import ExportRow from '../exports/ExportRow';
 import ImportRow from '../imports/ImportRow';
+import BusinessProfileCard from '../invoices/settings/BusinessProfileCard';
 import InvoiceSettingsSection from '../invoices/settings/InvoiceSettingsSection';
 import UnlockRow from '../purchase/UnlockRow';
 import SyncBanner from '../sync/SyncBanner';
 import SyncRow from '../sync/SyncRow';
+import WidgetSettingsRow from '../widgets/WidgetSettingsRow';
 import PaySettingsSection from './PaySettingsSection';
 import SettingsLinkRow from './SettingsLinkRow';
 
@@ -17,6 +19,7 @@ export default function SettingsScreen() {
 
   return (
     <Screen variant="tab" title="Settings">
+      <BusinessProfileCard />
       <SyncBanner />
       <InvoiceSettingsSection />
       <PaySettingsSection />
@@ -46,6 +49,7 @@ export default function SettingsScreen() {
       </Section>
       <Section title="This device">
         <Card>
+          <WidgetSettingsRow />
           <SettingsLinkRow
             icon="bell"
             color="pink"

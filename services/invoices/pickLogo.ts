@@ -10,15 +10,17 @@ export async function pickLogo(): Promise<PickedImage | null> {
   if (!asset) {
     return null;
   }
-  const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > MAXIMUM_LOGO_PIXELS) {
-    context.resize(
-      asset.width > asset.height
-        ? { width: MAXIMUM_LOGO_PIXELS }
-        : { height: MAXIMUM_LOGO_PIXELS },
-    );
-  }
+  // The loader applies the limit, because the picker can report a size of 0.
+  const context = ImageManipulator.manipulate(asset.uri, {
+    maxWidth: MAXIMUM_LOGO_PIXELS,
+    maxHeight: MAXIMUM_LOGO_PIXELS,
+  });
   const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
-  return { uri, extension: 'png' };
+  try {
+    const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+    return { uri, extension: 'png' };
+  } finally {
+    image.release();
+    context.release();
+  }
 }

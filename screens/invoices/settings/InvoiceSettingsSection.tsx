@@ -8,19 +8,12 @@ import SettingsLinkRow from '../../settings/SettingsLinkRow';
 
 export default function InvoiceSettingsSection() {
   const navigation = useNavigation();
-  const { businessName, invoiceLayout } = useSettings();
+  const { invoiceLayout } = useSettings();
   const { data: nextNumber } = useGetNextInvoiceNumberQuery();
 
   return (
     <Section title="Invoices">
       <Card>
-        <SettingsLinkRow
-          icon="briefcase"
-          color="gray"
-          title="Business profile"
-          detail={businessName || 'Not set'}
-          onPress={() => navigation.navigate('BusinessProfile')}
-        />
         <SettingsLinkRow
           icon="layout"
           color="blue"

@@ -1,28 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Image } from 'react-native';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
-import { createUseStyles } from '../../../context/createUseStyles';
 import { useSettings } from '../../../context/useSettings';
 import {
   useGetMediaDataUriQuery,
   useSaveSettingsMutation,
 } from '../../../store/coreApi';
 import { useChooseLogoMutation } from '../../../store/invoicesApi';
-import { radius, size } from '../../../styles/metrics';
 import { useAction } from '../../shared/useAction';
-
-const useStyles = createUseStyles(({ colors }) => ({
-  logo: {
-    width: size.glyph,
-    height: size.glyph,
-    borderRadius: radius.control,
-    backgroundColor: colors.paper,
-  },
-}));
+import LogoImage from './LogoImage';
 
 export default function LogoRow() {
-  const styles = useStyles();
   const { logoMediaId } = useSettings();
   const { currentData: uri } = useGetMediaDataUriQuery(
     logoMediaId ?? skipToken,
@@ -41,12 +29,8 @@ export default function LogoRow() {
     <Row
       title={logoMediaId ? 'Change logo' : 'Add a logo'}
       subtitle="From your photo library"
-      glyph={uri ? undefined : { icon: 'image', color: 'blue' }}
-      leading={
-        !!uri && (
-          <Image source={{ uri }} resizeMode="contain" style={styles.logo} />
-        )
-      }
+      glyph={uri ? undefined : { icon: 'image', color: 'blue', shape: 'largeSquare' }}
+      leading={!!uri && <LogoImage uri={uri} />}
       hasChevron={!logoMediaId}
       isDisabled={isRunning}
       trailing={
