@@ -1,6 +1,7 @@
-import { toRate } from '../../data/money/arithmetic';
+import { toAmount, toRate } from '../../data/money/arithmetic';
 import { updateSettings } from '../../storage/settings';
 import { buildClient, buildProject, buildTerms } from '../../test/factories';
+import { buildDayRateTerms, DAY_TYPE_PERCENTS, MEAL_PENALTY } from '../../test/payFactories';
 import type { Context } from '../../operations/context';
 
 const STRAIGHT_TIME = {
@@ -8,6 +9,15 @@ const STRAIGHT_TIME = {
   doubleTimeAfterMinutes: null,
   turnaround: null,
 };
+
+const FILM_CREW_TERMS = buildDayRateTerms({
+  dayRate: toRate(770_0000),
+  dayRateIncludesOvertime: true,
+  turnaround: { minimumMinutes: 600, multiplierPercent: 150, mode: 'shortfall' },
+  mealPenalty: MEAL_PENALTY,
+  kitFee: toAmount(75_00),
+  dayTypePercents: DAY_TYPE_PERCENTS,
+});
 
 const CLIENTS = [
   buildClient({
@@ -54,7 +64,7 @@ const PROJECTS = [
     name: 'Coffee Spot',
     color: 'purple',
     icon: 'video',
-    terms: [buildTerms({ pricing: 'dayRate', dayRate: toRate(800_0000) })],
+    terms: [FILM_CREW_TERMS],
     location: { latitude: 34.0195, longitude: -118.4912 },
   }),
   buildProject({
