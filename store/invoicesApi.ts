@@ -8,6 +8,7 @@ import {
   setNextInvoiceNumber,
 } from '../operations/invoices/invoiceNumbers';
 import { listBillableItems } from '../operations/invoices/listBillableItems';
+import { listMissedPremiums } from '../operations/invoices/listMissedPremiums';
 import { markInvoiceSent } from '../operations/invoices/markInvoiceSent';
 import {
   deletePayment,
@@ -60,6 +61,7 @@ export const {
   useGetInvoiceDocumentQuery,
   useStartInvoiceDraftQuery,
   useListBillableItemsQuery,
+  useListMissedPremiumsQuery,
   useQuoteInvoiceQuery,
   useSaveInvoiceDraftMutation,
   useEmailInvoiceMutation,
@@ -113,6 +115,7 @@ export const {
       ...NOT_RETAINED,
       ...defineQuery(listBillableItems),
     }),
+    listMissedPremiums: build.query(defineQuery(listMissedPremiums)),
     quoteInvoice: build.query({
       ...NOT_RETAINED,
       ...defineQuery(quoteInvoice),

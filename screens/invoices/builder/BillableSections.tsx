@@ -8,6 +8,7 @@ import { spacing } from '../../../styles/metrics';
 import { groupBy } from '../../../utils/collections';
 import ReviewBanner from '../../time/ReviewBanner';
 import BillableSection from './BillableSection';
+import MissedPremiumBanners from './MissedPremiumBanners';
 import type { SelectableItem } from '../../../data/invoices/forms/selection';
 
 const styles = StyleSheet.create({
@@ -22,6 +23,8 @@ const SECTION_TITLES: Record<SelectableItem['kind'], string> = {
 };
 
 type Props = {
+  /** `null` for a new invoice. */
+  invoiceId: string | null;
   clientId: string;
   projectId: string | null;
   items: SelectableItem[];
@@ -31,6 +34,7 @@ type Props = {
 };
 
 export default function BillableSections({
+  invoiceId,
   clientId,
   projectId,
   items,
@@ -62,6 +66,10 @@ export default function BillableSections({
           }}
         />
       )}
+      <MissedPremiumBanners
+        projectIds={[...itemsByProject.keys()]}
+        invoiceId={invoiceId}
+      />
       {hiddenCount > 0 && (
         <Banner
           tone="info"
