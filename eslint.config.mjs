@@ -81,6 +81,10 @@ export default [
   },
   {
     files: ['**/*.{ts,tsx}'],
+    // One program for all files; dev/tsconfig.json exists only because Expo requires it.
+    languageOptions: {
+      parserOptions: { projectService: false, project: './tsconfig.json' },
+    },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
