@@ -5,6 +5,7 @@ import { PERMISSIONS } from './operations/permissions';
 import { SYSTEM_LISTENERS } from './operations/system/systemListeners';
 import { TIME_LISTENERS } from './operations/time/timeListeners';
 import { TRANSFER_LISTENERS } from './operations/transfer/transferListeners';
+import { watchToday } from './operations/watchToday';
 import { openDatabase } from './storage/database/openDatabase';
 import { createStore } from './store/createStore';
 import { startSyncEngine } from './sync/startSyncEngine';
@@ -31,6 +32,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     ...TRANSFER_LISTENERS,
     ...SYNC_LISTENERS,
   ]);
+  const stopWatchingToday = watchToday(context);
   return {
     ...context,
     store,
@@ -41,6 +43,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
       await listeners.waitUntilIdle();
     },
     stop: () => {
+      stopWatchingToday();
       listeners.stop();
       syncEngine.stop();
     },

@@ -17,6 +17,8 @@ import { deleteRecurrence, saveRecurrence } from './recurrences';
 import { saveTimeEntry } from './saveTimeEntry';
 import { deleteTemplate, saveTemplate } from './templates';
 import { TIME_LISTENERS } from './timeListeners';
+import { watchToday } from '../watchToday';
+import { MS_PER_MINUTE } from '../../utils/duration';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { TestContext } from '../../test/createTestContext';
 
@@ -66,6 +68,22 @@ test('generates the template on each date up to today when the app starts', asyn
   expect(listEntries(context).map(getPaidMinutes)).toEqual([
     450, 450, 450, 450,
   ]);
+});
+
+test('generates the new date’s entry when midnight passes with the app open', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const listeners = startListeners(context, TIME_LISTENERS);
+  const stopWatchingToday = watchToday(context);
+  await listeners.waitUntilIdle();
+
+  setClock(context, '00:00', '2027-01-15');
+  jest.advanceTimersByTime(MS_PER_MINUTE);
+  await listeners.waitUntilIdle();
+  stopWatchingToday();
+  listeners.stop();
+  jest.useRealTimers();
+
+  expect(listDays(context)).toEqual([11, 12, 13, 14, 15]);
 });
 
 test('writes nothing the second time on one date', () => {
