@@ -28,14 +28,19 @@ export function listClients(reader: Reader): ClientSummary[] {
   });
 }
 
-export function hasClientRecords({ orm }: Reader, clientId: string): boolean {
-  return [projects, invoices].some(
-    table =>
-      orm
-        .select({ id: table.id })
-        .from(table)
-        .where(eq(table.clientId, clientId))
-        .limit(1)
-        .get() !== undefined,
+export function hasClientRecords(reader: Reader, clientId: string): boolean {
+  const hasRows = (table: typeof projects | typeof invoices) =>
+    reader.orm
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.clientId, clientId))
+      .limit(1)
+      .get() !== undefined;
+  return (
+    hasRows(projects) ||
+    hasRows(invoices) ||
+    listRecords(reader, 'taxRecords').some(
+      record => record.clientId === clientId,
+    )
   );
 }

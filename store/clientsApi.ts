@@ -1,6 +1,6 @@
 import { deleteClient } from '../operations/clients/deleteClient';
 import { saveClient } from '../operations/clients/saveClient';
-import { listClients } from '../storage/clients';
+import { hasClientRecords, listClients } from '../storage/clients';
 import { findRecord } from '../storage/records';
 import { api } from './api';
 import { defineMutation, defineQuery } from './defineEndpoints';
@@ -8,6 +8,7 @@ import { defineMutation, defineQuery } from './defineEndpoints';
 export const {
   useListClientsQuery,
   useFindClientQuery,
+  useHasClientRecordsQuery,
   useSaveClientMutation,
   useDeleteClientMutation,
 } = api.injectEndpoints({
@@ -18,6 +19,11 @@ export const {
     findClient: build.query(
       defineQuery(({ database }, clientId: string) =>
         findRecord(database, 'clients', clientId),
+      ),
+    ),
+    hasClientRecords: build.query(
+      defineQuery(({ database }, clientId: string) =>
+        hasClientRecords(database, clientId),
       ),
     ),
     saveClient: build.mutation(defineMutation(saveClient)),

@@ -1,17 +1,21 @@
 import { z } from 'zod';
 import { DEFAULT_TERMS_DAYS } from '../../models/records/client';
 import {
-  createNameField,
   createNumberField,
+  createUniqueNameField,
   optionalEmailField,
   optionalTextField,
 } from '../forms/fieldSchemas';
 import type { Client } from '../../models/records/client';
 import type { Formatter } from '../format/createFormatter';
 
-export function createClientFormSchema(formatter: Formatter) {
+export function createClientFormSchema(
+  formatter: Formatter,
+  clients: Client[],
+  storedName?: string,
+) {
   return z.object({
-    name: createNameField('Enter the client’s name.'),
+    name: createUniqueNameField('client', clients, storedName),
     email: optionalEmailField,
     address: optionalTextField,
     defaultTermsDays: createNumberField(formatter, {

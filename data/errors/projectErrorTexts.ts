@@ -1,4 +1,4 @@
 export const PROJECT_ERROR_TEXTS = {
   clientHasRecords:
-    'This client has projects or invoices, so it can be archived but not deleted.',
+    'A client with projects, invoices or 1099s can be archived, but not deleted.',
 };

@@ -3,6 +3,7 @@ import {
   allowEmpty,
   createAmountField,
   createHoursField,
+  createUniqueNameField,
 } from './fieldSchemas';
 
 const amountField = createAmountField(testFormatter);
@@ -25,4 +26,20 @@ test('reads decimal hours as minutes', () => {
 
 test('reads an empty optional field as null', () => {
   expect(allowEmpty(amountField).parse(' ')).toBeNull();
+});
+
+test('refuses a name that is taken, in any case', () => {
+  const field = createUniqueNameField('group', [{ name: 'On set' }]);
+
+  expect(field.safeParse(' on SET ').error?.issues[0]?.message).toBe(
+    'You already have a group with this name.',
+  );
+});
+
+test('accepts a record’s stored name, even when another record shares it', () => {
+  const records = [{ name: 'On set' }, { name: 'On set' }];
+
+  expect(
+    createUniqueNameField('group', records, 'On set').parse('On set'),
+  ).toBe('On set');
 });

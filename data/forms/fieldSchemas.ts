@@ -24,6 +24,21 @@ export function createNameField(missingMessage: string) {
     );
 }
 
+/** Ignores case. An unchanged `storedName` passes, since two devices can each add one name. */
+export function createUniqueNameField(
+  noun: string,
+  records: { name: string }[],
+  storedName = '',
+) {
+  const takenNames = records
+    .map(({ name }) => name.toLowerCase())
+    .filter(name => name !== storedName.toLowerCase());
+  return createNameField(`Enter the ${noun}’s name.`).refine(
+    name => !takenNames.includes(name.toLowerCase()),
+    `You already have a ${noun} with this name.`,
+  );
+}
+
 export const optionalTextField = z
   .string()
   .trim()

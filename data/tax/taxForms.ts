@@ -48,6 +48,8 @@ export function createTaxRecordFormSchema(
         path: ['description'],
         message:
           type === 'form1099' ? 'Enter who sent it.' : 'Enter what you bought.',
+        // By default, an unreadable amount would hide this error.
+        when: () => true,
       },
     )
     .transform(values => ({
@@ -59,9 +61,25 @@ export function createTaxRecordFormSchema(
 }
 
 /** The quarter that is due next, or the last one. */
-export function getCurrentQuarter(
-  taxYear: number,
-  today: CalendarDate,
-): number {
+function getCurrentQuarter(taxYear: number, today: CalendarDate): number {
   return Math.min(5 - listRemainingDueDates(taxYear, today).length, 4);
+}
+
+/** Has no `id` when it is new. */
+export type TaxRecordDraft = Partial<TaxRecord> &
+  Pick<TaxRecord, 'taxYear' | 'type'>;
+
+export function getTaxRecordFormValues(
+  formatter: Formatter,
+  record: TaxRecordDraft,
+  today: CalendarDate,
+): z.input<ReturnType<typeof createTaxRecordFormSchema>> {
+  return {
+    taxYear: record.taxYear,
+    amount: record.amount ? formatter.formatAmountInput(record.amount) : '',
+    quarter: record.quarter ?? getCurrentQuarter(record.taxYear, today),
+    paidDate: record.paidDate ?? today,
+    description: record.description ?? '',
+    clientId: record.clientId ?? null,
+  };
 }

@@ -117,6 +117,16 @@ export function describeNextPayment(
   return formatter.currency === 'USD' ? 'Due with your return' : 'Left to pay';
 }
 
+/** Returns `null` when all work is paid. */
+export function describeUnpaidWork(
+  { unpaidWork: { amount, tax } }: TaxEstimate,
+  { formatAmount }: Formatter,
+): string | null {
+  return amount > 0
+    ? `${formatAmount(amount)} of work isn’t paid yet. Set aside ${formatAmount(tax)} of it for tax.`
+    : null;
+}
+
 /** Returns `null` unless a payment is due soon. */
 export function describeDeadline(
   { dueDates: [dueDate], nextPayment }: TaxEstimate,

@@ -13,5 +13,7 @@ export type FinanceRoutes = {
     taxYear: number;
     type: TaxRecord['type'];
     taxRecordId?: string;
+    /** The amount that a new record opens with. */
+    amount?: TaxRecord['amount'];
   };
 };

@@ -1,6 +1,7 @@
 import { listClients } from '../../storage/clients';
 import { createTestContext } from '../../test/createTestContext';
 import { buildClient, buildProject } from '../../test/factories';
+import { buildTaxRecord } from '../../test/taxFactories';
 import { deleteClient } from './deleteClient';
 
 test('deletes a client without records', async () => {
@@ -11,10 +12,20 @@ test('deletes a client without records', async () => {
   expect(listClients(context.database)).toEqual([]);
 });
 
-test('refuses to delete a client with a project', async () => {
+test.each([
+  ['a project', { projects: [buildProject()] }],
+  [
+    'a 1099',
+    {
+      taxRecords: [
+        buildTaxRecord('form1099', 4_000_00, { clientId: 'client' }),
+      ],
+    },
+  ],
+])('refuses to delete a client with %s', async (_, records) => {
   const context = await createTestContext({
     clients: [buildClient()],
-    projects: [buildProject()],
+    ...records,
   });
 
   expect(() => deleteClient(context, 'client')).toThrow(

@@ -7,7 +7,7 @@ export function deleteClient({ database }: Context, clientId: string): void {
     if (hasClientRecords(transaction, clientId)) {
       throw new AppError(
         'clientHasRecords',
-        `client ${clientId} has projects or invoices`,
+        `client ${clientId} has projects, invoices or tax records`,
       );
     }
     transaction.remove('clients', clientId);

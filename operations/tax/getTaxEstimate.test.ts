@@ -8,27 +8,11 @@ import {
 import { buildPayment, buildSentInvoice } from '../../test/invoiceFactories';
 import { saveSettings } from '../saveSettings';
 import { getTaxEstimate } from './getTaxEstimate';
+import { buildTaxRecord } from '../../test/taxFactories';
+import { buildTrip } from '../../test/expenseFactories';
+import { priceMileage } from '../../data/mileage/priceMileage';
 import type { Settings } from '../../models/records/settings';
-import type { TaxRecord } from '../../models/records/taxRecord';
 import type { TestRecords } from '../../test/createTestContext';
-
-function buildTaxRecord(
-  type: TaxRecord['type'],
-  cents: number,
-  fields: Partial<TaxRecord> = {},
-): TaxRecord {
-  return {
-    id: type,
-    type,
-    taxYear: 2026,
-    amount: toAmount(cents),
-    quarter: null,
-    paidDate: null,
-    description: '',
-    clientId: null,
-    ...fields,
-  };
-}
 
 function buildIncome(cents: number, date = '2026-06-01'): TestRecords {
   return {
@@ -42,8 +26,8 @@ async function estimate(
   {
     taxYear = 2026,
     today = '2027-01-10',
-    settings = {} as Partial<Settings>,
-  } = {},
+    settings = {},
+  }: { taxYear?: number; today?: string; settings?: Partial<Settings> } = {},
 ) {
   const context = await createTestContext(records);
   saveSettings(context, settings);
@@ -185,19 +169,10 @@ describe('net profit', () => {
   });
 
   test('deducts mileage', async () => {
-    const trip = {
-      id: 'trip',
-      projectId: null,
+    const trip = buildTrip({
       date: '2026-03-01',
-      purpose: '',
-      mileage: {
-        milesTenths: 1000,
-        ratePerMile: toRate(7250),
-        amount: toAmount(72_50),
-      },
-      route: null,
-      isReimbursable: false,
-    };
+      mileage: priceMileage(100_0, toRate(7250)),
+    });
 
     expect((await estimate({ trips: [trip] })).profit.netProfit).toBe(-72_50);
   });

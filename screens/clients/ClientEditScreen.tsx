@@ -2,11 +2,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useFindClientQuery } from '../../store/clientsApi';
 import QueryView from '../shared/QueryView';
 import ClientForm from './ClientForm';
+import { useLastFound } from '../shared/useLastFound';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function ClientEditScreen({ route }: ScreenProps<'ClientEdit'>) {
   const { clientId } = route.params;
-  const query = useFindClientQuery(clientId ?? skipToken);
+  const query = useLastFound(useFindClientQuery(clientId ?? skipToken));
 
   if (!clientId) {
     return <ClientForm client={null} />;

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useForm } from 'react-hook-form';
-import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import NumberField from '../../components/form/NumberField';
-import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
 import { useFormatter } from '../../context/useFormatter';
@@ -14,39 +13,47 @@ import {
 } from '../../data/clients/clientForm';
 import {
   useDeleteClientMutation,
+  useHasClientRecordsQuery,
+  useListClientsQuery,
   useSaveClientMutation,
 } from '../../store/clientsApi';
-import { useRestoreRecordMutation } from '../../store/coreApi';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useStoredValues } from '../shared/useStoredValues';
+import SwitchField from '../../components/form/SwitchField';
+import Section from '../../components/Section';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
+import { ERROR_TEXTS } from '../../data/errors/errorTexts';
 import type { Client } from '../../models/records/client';
 
 type Props = { client: Client | null };
 
 export default function ClientForm({ client }: Props) {
   const formatter = useFormatter();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createClientFormSchema(formatter)),
-    defaultValues: getClientFormValues(client),
+  const { data: clients = [] } = useListClientsQuery();
+  const storedValues = getClientFormValues(client);
+  const form = useForm({
+    resolver: zodResolver(
+      createClientFormSchema(formatter, clients, client?.name),
+    ),
+    defaultValues: storedValues,
   });
+  useStoredValues(form, storedValues);
+  const { control, formState, handleSubmit } = form;
+  const { data: hasRecords } = useHasClientRecordsQuery(
+    client?.id ?? skipToken,
+  );
   const [saveClient] = useSaveClientMutation();
   const [deleteClient] = useDeleteClientMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
 
   const handleSave = handleSubmit(fields =>
     run(() => saveClient({ ...fields, id: client?.id }).unwrap(), {
+      errorTitle: 'Couldn’t save the client',
       onSuccess: () => leave(),
     }),
   );
-
-  const handleDelete = (id: string) =>
-    run(() => deleteClient(id).unwrap(), {
-      successMessage: 'Client deleted',
-      undo: () => restoreRecord({ collection: 'clients', id }).unwrap(),
-      onSuccess: () => leave(),
-    });
 
   return (
     <Screen
@@ -95,20 +102,26 @@ export default function ClientForm({ client }: Props) {
         />
       </Card>
       {client && (
-        <Card>
-          <SwitchField
-            control={control}
-            name="isArchived"
-            label="Archived"
-            description="Not offered for new projects"
-          />
-          <ActionRow
-            label="Delete client"
-            icon="trash-2"
-            isDestructive
-            onPress={() => handleDelete(client.id)}
-          />
-        </Card>
+        <Section
+          footnote={hasRecords ? ERROR_TEXTS.clientHasRecords : undefined}
+        >
+          <Card>
+            <SwitchField
+              control={control}
+              name="isArchived"
+              label="Archived"
+              description="Not offered for new projects"
+            />
+          </Card>
+        </Section>
+      )}
+      {client && hasRecords === false && (
+        <DeleteRecordCard
+          name="client"
+          recordKey={{ collection: 'clients', id: client.id }}
+          deleteRecord={deleteClient}
+          onDeleted={() => leave()}
+        />
       )}
     </Screen>
   );

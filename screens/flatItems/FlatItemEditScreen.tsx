@@ -2,20 +2,27 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useFindFlatItemQuery } from '../../store/flatItemsApi';
 import QueryView from '../shared/QueryView';
 import FlatItemForm from './FlatItemForm';
+import { useLastFound } from '../shared/useLastFound';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function FlatItemEditScreen({
   route,
 }: ScreenProps<'FlatItemEdit'>) {
   const { projectId, flatItemId } = route.params;
-  const query = useFindFlatItemQuery(flatItemId ?? skipToken);
+  const query = useLastFound(useFindFlatItemQuery(flatItemId ?? skipToken));
 
   if (!flatItemId) {
     return <FlatItemForm projectId={projectId} item={null} invoice={null} />;
   }
   return (
-    <QueryView query={query} screen={{ variant: 'modal', title: 'Edit item' }}>
-      {row => <FlatItemForm projectId={projectId} {...row} />}
+    <QueryView
+      query={query}
+      screen={{ variant: 'modal', title: 'Flat-rate item' }}
+    >
+      {row => (
+        // The key drops unsaved edits when another device bills the item.
+        <FlatItemForm key={row.invoice?.id} projectId={projectId} {...row} />
+      )}
     </QueryView>
   );
 }

@@ -22,6 +22,7 @@ import BilledBanner from '../shared/BilledBanner';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useStoredValues } from '../shared/useStoredValues';
 import type { FlatItem } from '../../models/records/flatItem';
 import type { FlatItemRow } from '../../store/flatItemsApi';
 
@@ -34,10 +35,13 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
   const formatter = useFormatter();
   const today = useToday();
   const schema = createFlatItemFormSchema(formatter);
-  const { control, formState, handleSubmit } = useForm({
+  const initialValues = getFlatItemFormValues(formatter, item, today);
+  const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: getFlatItemFormValues(formatter, item, today),
+    defaultValues: initialValues,
   });
+  useStoredValues(form, item && initialValues);
+  const { control, formState, handleSubmit } = form;
   const typedPrice = useWatch({ control, name: 'price' });
   const amount = schema.shape.price.safeParse(typedPrice).data?.amount;
   const [saveFlatItem] = useSaveFlatItemMutation();
@@ -49,6 +53,7 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
 
   const handleSave = handleSubmit(fields =>
     run(() => saveFlatItem({ ...fields, id: item?.id, projectId }).unwrap(), {
+      errorTitle: 'Couldn’t save the item',
       onSuccess: () => leave(),
     }),
   );
@@ -57,6 +62,7 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
     <Screen
       variant="modal"
       title={item ? 'Flat-rate item' : 'New item'}
+      cancelLabel={isLocked ? 'Close' : undefined}
       footer={
         !isLocked && (
           <Button

@@ -5,18 +5,15 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TextField from '../../components/form/TextField';
 import Sheet from '../../components/Sheet';
-import { createNameField } from '../../data/forms/fieldSchemas';
-import { useRestoreRecordMutation } from '../../store/coreApi';
+import { createUniqueNameField } from '../../data/forms/fieldSchemas';
 import {
   useDeleteGroupMutation,
+  useListGroupsQuery,
   useSaveGroupMutation,
 } from '../../store/groupsApi';
 import { useAction } from '../shared/useAction';
+import { useRecordDeletion } from '../shared/useRecordDeletion';
 import type { Group } from '../../models/records/group';
-
-const formSchema = z.object({
-  name: createNameField('Enter the group’s name.'),
-});
 
 type Props = {
   /** Has no `id` when it is new. */
@@ -28,13 +25,16 @@ export default function GroupSheet({
   group: { id, name = '' },
   onClose,
 }: Props) {
+  const { data: groups = [] } = useListGroupsQuery();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(
+      z.object({ name: createUniqueNameField('group', groups, name) }),
+    ),
     defaultValues: { name },
   });
   const [saveGroup] = useSaveGroupMutation();
   const [deleteGroup] = useDeleteGroupMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
+  const runDeletion = useRecordDeletion();
   const { run } = useAction();
 
   const handleSave = handleSubmit(fields =>
@@ -42,14 +42,20 @@ export default function GroupSheet({
   );
 
   const handleDelete = (groupId: string) =>
-    run(() => deleteGroup(groupId).unwrap(), {
-      successMessage: 'Group deleted. Its projects are kept.',
-      undo: () => restoreRecord({ collection: 'groups', id: groupId }).unwrap(),
-      onSuccess: onClose,
+    runDeletion({
+      name: 'group',
+      recordKey: { collection: 'groups', id: groupId },
+      deleteRecord: deleteGroup,
+      onDeleted: onClose,
     });
 
   return (
-    <Sheet isOpen title={id ? 'Edit group' : 'New group'} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={id ? 'Edit group' : 'New group'}
+      subtitle={id && 'Deleting a group keeps its projects.'}
+      onClose={onClose}
+    >
       <Card>
         <TextField control={control} name="name" label="Name" autoFocus={!id} />
       </Card>

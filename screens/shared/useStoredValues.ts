@@ -9,8 +9,8 @@ function isEqual(first: unknown, second: unknown): boolean {
  * Takes changes of the stored record into an open form, except in the fields
  * edited there. The form's own `keepDirtyValues` brings removed list items back.
  */
-export function useStoredValues<Values extends FieldValues>(
-  form: UseFormReturn<Values>,
+export function useStoredValues<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
   storedValues: Values | null,
 ): void {
   const { getValues, reset, setValues } = form;

@@ -9,7 +9,11 @@ import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { getLeadingTaxYear } from '../../data/tax/dueDates';
-import { describeDeadline, describeNextPayment } from '../../data/tax/taxTexts';
+import {
+  describeDeadline,
+  describeNextPayment,
+  describeUnpaidWork,
+} from '../../data/tax/taxTexts';
 import { useGetTaxEstimateQuery } from '../../store/taxApi';
 import QueryView from '../shared/QueryView';
 
@@ -27,7 +31,7 @@ export default function TaxCard() {
     <QueryView query={query}>
       {estimate => {
         const deadline = describeDeadline(estimate, today);
-        const { amount, tax } = estimate.unpaidWork;
+        const unpaidWork = describeUnpaidWork(estimate, formatter);
         return (
           <Card
             title={currency === 'USD' ? 'Quarterly tax' : 'Tax to set aside'}
@@ -45,9 +49,9 @@ export default function TaxCard() {
                 onPress={openRecords}
               />
             </Columns>
-            {amount > 0 && (
+            {!!unpaidWork && (
               <Text variant="secondary" color="muted">
-                {`${formatAmount(amount)} of work isn’t paid yet. Set aside ${formatAmount(tax)} of it for tax.`}
+                {unpaidWork}
               </Text>
             )}
             <Stack direction="row" justify="space-around" gap="none" isWrapping>

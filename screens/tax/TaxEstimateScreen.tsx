@@ -13,6 +13,7 @@ import { useToday } from '../../context/useToday';
 import {
   describeDeadline,
   describeNextPayment,
+  describeUnpaidWork,
   listProfitLines,
   listTaxLines,
 } from '../../data/tax/taxTexts';
@@ -20,6 +21,7 @@ import { useGetTaxEstimateQuery } from '../../store/taxApi';
 import QueryView from '../shared/QueryView';
 import TaxLinesCard from './TaxLinesCard';
 import TaxYearPager from './TaxYearPager';
+import { getLeadingTaxYear } from '../../data/tax/dueDates';
 import type { TaxEstimate } from '../../data/tax/estimateTax';
 import type { ScreenProps } from '../../models/routes/routes';
 
@@ -32,11 +34,14 @@ export default function TaxEstimateScreen({
   const settings = useSettings();
   const today = useToday();
   const query = useGetTaxEstimateQuery({ taxYear, today });
+  const isUsd = settings.currency === 'USD';
   const openRates = () => navigation.navigate('TaxRates', { taxYear });
 
   const renderEstimate = (estimate: TaxEstimate) => {
     const deadline = describeDeadline(estimate, today);
     const paymentCount = estimate.dueDates.length;
+    const isOpenYear = taxYear >= getLeadingTaxYear(today, settings.currency);
+    const unpaidWork = isOpenYear && describeUnpaidWork(estimate, formatter);
     return (
       <>
         <HeroCard>
@@ -62,13 +67,16 @@ export default function TaxEstimateScreen({
               navigation.navigate('TaxRecordEdit', {
                 taxYear,
                 type: 'quarterlyPayment',
+                amount: estimate.nextPayment,
               })
             }
           />
         </HeroCard>
         <Section
           title="Money in and out"
-          footnote="Income counts in the year it’s paid."
+          footnote={['Income counts in the year it’s paid.', unpaidWork]
+            .filter(Boolean)
+            .join(' ')}
         >
           <TaxLinesCard lines={listProfitLines(estimate)} />
         </Section>
@@ -81,7 +89,7 @@ export default function TaxEstimateScreen({
         <Section footnote="This is an estimate from your records, not tax advice.">
           <Card>
             <Row
-              title={settings.currency === 'USD' ? 'State tax' : 'Local tax'}
+              title={isUsd ? 'State tax' : 'Local tax'}
               subtitle={`${formatter.formatNumber(settings.stateTaxBasisPoints, 2)}% · paid separately`}
               value={formatter.formatAmount(estimate.tax.state)}
               hasChevron
@@ -89,7 +97,11 @@ export default function TaxEstimateScreen({
             />
             <Row
               title="Tax records"
-              subtitle="Payments, depreciation and 1099s"
+              subtitle={
+                isUsd
+                  ? 'Payments, depreciation and 1099s'
+                  : 'Payments and depreciation'
+              }
               hasChevron
               onPress={() => navigation.navigate('TaxRecords', { taxYear })}
             />

@@ -12,7 +12,7 @@ import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import {
   createTaxRecordFormSchema,
-  getCurrentQuarter,
+  getTaxRecordFormValues,
 } from '../../data/tax/taxForms';
 import { useListClientsQuery } from '../../store/clientsApi';
 import {
@@ -24,49 +24,43 @@ import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { TAX_RECORD_TEXTS } from './taxRecordTypes';
-import type { TaxRecord } from '../../models/records/taxRecord';
+import { useStoredValues } from '../shared/useStoredValues';
+import type { TaxRecordDraft } from '../../data/tax/taxForms';
 
-const QUARTER_OPTIONS = ['April', 'June', 'September', 'January'].map(
-  (month, index) => ({
-    value: index + 1,
-    label: `Quarter ${index + 1}`,
-    description: `Due in ${month}`,
-  }),
-);
+const US_DUE_MONTHS = ['April', 'June', 'September', 'January'];
 
-type Props = {
-  /** Has no `id` when it is new. */
-  record: Partial<TaxRecord> & Pick<TaxRecord, 'taxYear' | 'type'>;
-};
+type Props = { record: TaxRecordDraft };
 
 export default function TaxRecordForm({ record }: Props) {
   const { id, type, taxYear } = record;
   const { name, hint } = TAX_RECORD_TEXTS[type];
   const formatter = useFormatter();
   const today = useToday();
-  const { control, formState, handleSubmit } = useForm({
+  const initialValues = getTaxRecordFormValues(formatter, record, today);
+  const form = useForm({
     resolver: zodResolver(createTaxRecordFormSchema(formatter, type)),
-    defaultValues: {
-      taxYear,
-      amount: record.amount ? formatter.formatAmountInput(record.amount) : '',
-      quarter: record.quarter ?? getCurrentQuarter(taxYear, today),
-      paidDate: record.paidDate ?? today,
-      description: record.description ?? '',
-      clientId: record.clientId ?? null,
-    },
+    defaultValues: initialValues,
   });
+  useStoredValues(form, id ? initialValues : null);
+  const { control, formState, handleSubmit } = form;
   const clientId = useWatch({ control, name: 'clientId' });
   const { data: clients = [] } = useListClientsQuery();
   const [saveTaxRecord] = useSaveTaxRecordMutation();
   const [deleteTaxRecord] = useDeleteTaxRecordMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
+  const quarterOptions = US_DUE_MONTHS.map((month, index) => ({
+    value: index + 1,
+    label: `Quarter ${index + 1}`,
+    description: formatter.currency === 'USD' ? `Due in ${month}` : undefined,
+  }));
   const yearOptions = [taxYear + 1, taxYear, taxYear - 1]
     .filter(year => year <= Math.max(getYear(today), taxYear))
     .map(year => ({ value: year, label: String(year) }));
 
   const handleSave = handleSubmit(fields =>
     run(() => saveTaxRecord({ ...fields, id }).unwrap(), {
+      errorTitle: `Couldn’t save the ${name}`,
       onSuccess: () => leave(),
     }),
   );
@@ -104,6 +98,9 @@ export default function TaxRecordForm({ record }: Props) {
               control={control}
               name="description"
               label={type === 'form1099' ? 'Payer' : 'Equipment'}
+              placeholder={
+                type === 'form1099' ? 'Who sent it' : 'What you bought'
+              }
             />
           )}
           <NumberField
@@ -111,7 +108,7 @@ export default function TaxRecordForm({ record }: Props) {
             name="amount"
             label="Amount"
             prefix={formatter.currencySymbol}
-            autoFocus={!id && type === 'quarterlyPayment'}
+            autoFocus={!record.amount && type === 'quarterlyPayment'}
           />
           <SelectField
             control={control}
@@ -125,7 +122,7 @@ export default function TaxRecordForm({ record }: Props) {
                 control={control}
                 name="quarter"
                 label="Quarter"
-                options={QUARTER_OPTIONS}
+                options={quarterOptions}
               />
               <DateField control={control} name="paidDate" label="Date paid" />
             </>

@@ -19,9 +19,13 @@ export default function TaxRecordsScreen({
   route,
 }: ScreenProps<'TaxRecords'>) {
   const { taxYear } = route.params;
-  const { formatAmount, formatDate } = useFormatter();
+  const { currency, formatAmount, formatDate } = useFormatter();
   const query = useListTaxRecordsQuery(taxYear);
   const { data: clients } = useListClientsQuery();
+
+  const types = TAX_RECORD_TYPES.filter(
+    type => type !== 'form1099' || currency === 'USD',
+  );
 
   const describeRecord = (record: TaxRecord) => {
     if (record.paidDate) {
@@ -33,7 +37,7 @@ export default function TaxRecordsScreen({
     const client = clients?.find(({ id }) => id === record.clientId);
     const linkText = client ? 'Linked to this client' : 'Counts in full';
     return {
-      title: client?.name ?? record.description,
+      title: client?.name ?? (record.description || 'Unknown client'),
       subtitle: record.type === 'form1099' ? linkText : undefined,
     };
   };
@@ -77,7 +81,7 @@ export default function TaxRecordsScreen({
       />
       <QueryView query={query}>
         {records =>
-          TAX_RECORD_TYPES.map(type =>
+          types.map(type =>
             renderSection(
               type,
               records.filter(record => record.type === type),

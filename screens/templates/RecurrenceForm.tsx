@@ -25,6 +25,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import TemplateField from './TemplateField';
 import WeekdaysField from './WeekdaysField';
+import { useStoredValues } from '../shared/useStoredValues';
 import type { RecurrenceValues } from '../../data/time/recurrenceForm';
 import type { Recurrence } from '../../models/records/recurrence';
 
@@ -47,10 +48,18 @@ export default function RecurrenceForm({
 }: Props) {
   const formatter = useFormatter();
   const today = useToday();
-  const { control, formState, handleSubmit } = useForm({
+  const initialValues = toRecurrenceValues(
+    recurrence,
+    defaultTemplateId,
+    today,
+  );
+  const form = useForm({
     resolver: zodResolver(createRecurrenceFormSchema(today)),
-    defaultValues: toRecurrenceValues(recurrence, defaultTemplateId, today),
+    defaultValues: initialValues,
   });
+  // On a new recurrence, this selects a first template as soon as it is created.
+  useStoredValues(form, initialValues);
+  const { control, formState, handleSubmit } = form;
   const values = useWatch({ control, compute: (all: RecurrenceValues) => all });
   const [saveRecurrence] = useSaveRecurrenceMutation();
   const [deleteRecurrence] = useDeleteRecurrenceMutation();

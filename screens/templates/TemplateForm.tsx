@@ -20,6 +20,7 @@ import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BreaksCard from '../time/BreaksCard';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
+import { useStoredValues } from '../shared/useStoredValues';
 import type { TemplateValues } from '../../data/time/templates';
 
 type Props = {
@@ -33,10 +34,12 @@ export default function TemplateForm({
   templateId,
   initialValues,
 }: Props) {
-  const { control, formState, handleSubmit, setValues } = useForm({
+  const form = useForm({
     resolver: zodResolver(templateFormSchema),
     defaultValues: initialValues,
   });
+  useStoredValues(form, templateId ? initialValues : null);
+  const { control, formState, handleSubmit, setValues } = form;
   const values = useWatch({ control, compute: (all: TemplateValues) => all });
   const [saveTemplate] = useSaveTemplateMutation();
   const [deleteTemplate] = useDeleteTemplateMutation();

@@ -26,13 +26,7 @@ export default function WeekdaysField({ control }: Props) {
 
   return (
     <RowFrame error={fieldState.error?.message}>
-      <Stack
-        direction="row"
-        gap="xxs"
-        justify="space-between"
-        isWrapping
-        isFlexible
-      >
+      <Stack direction="row" gap="xxs" justify="center" isWrapping isFlexible>
         {dates.map(date => (
           <Pill
             key={date}
