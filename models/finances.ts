@@ -6,6 +6,9 @@ import type { CalendarDate, DateRange } from './time';
 export type PeriodKind = 'week' | 'month' | 'quarter' | 'year' | 'custom';
 export type Period = DateRange & { kind: PeriodKind };
 
+/** Without a `range`, the period of `kind` that follows today's date. */
+export type PeriodSelection = { kind: PeriodKind; range?: DateRange };
+
 export type BucketUnit = 'day' | 'week' | 'month' | 'year';
 
 /** `other` is premiums, fees and flat items, which have no hours. */

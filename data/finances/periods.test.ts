@@ -40,6 +40,12 @@ test('compares a month in progress with as many days of the previous one', () =>
   });
 });
 
+test('compares a quarter in progress up to the same day of the month', () => {
+  const period = createPeriod('quarter', '2027-06-14', 1);
+
+  expect(getComparisonRange(period, '2027-06-14').to).toBe('2027-03-14');
+});
+
 test('compares a finished month with the whole previous one', () => {
   const period = createPeriod('month', '2027-02-14', 1);
 

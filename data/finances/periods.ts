@@ -50,28 +50,35 @@ function countWholeMonths({ from, to }: DateRange): number | null {
     : null;
 }
 
-/** Returns the adjacent period of the same length in months, or else in days. */
+/** Moves `date` by the length of `range` in whole months, or else in days. */
+function shiftDate(
+  date: CalendarDate,
+  range: DateRange,
+  direction: 1 | -1,
+): CalendarDate {
+  const monthCount = countWholeMonths(range);
+  const dayCount = countDaysBetween(range.from, range.to) + 1;
+  return monthCount === null
+    ? addDays(date, direction * dayCount)
+    : addMonths(date, direction * monthCount);
+}
+
+/** Returns the adjacent period of the same length. */
 export function shiftPeriod(period: Period, direction: 1 | -1): Period {
-  const monthCount = countWholeMonths(period);
-  const dayCount = countDaysBetween(period.from, period.to) + 1;
-  const shift = (date: CalendarDate) =>
-    monthCount === null
-      ? addDays(date, direction * dayCount)
-      : addMonths(date, direction * monthCount);
   return {
     kind: period.kind,
-    from: shift(period.from),
-    to: addDays(shift(addDays(period.to, 1)), -1),
+    from: shiftDate(period.from, period, direction),
+    to: addDays(shiftDate(addDays(period.to, 1), period, direction), -1),
   };
 }
 
-/** The period before. One still in progress is compared with as many days of it. */
+/** The period before. One still in progress is compared up to the matching date. */
 export function getComparisonRange(
   period: Period,
   today: CalendarDate,
 ): DateRange {
   const { from, to } = shiftPeriod(period, -1);
   const isInProgress = period.from <= today && today < period.to;
-  const sameDay = addDays(from, countDaysBetween(period.from, today));
+  const sameDay = shiftDate(today, period, -1);
   return { from, to: isInProgress && sameDay < to ? sameDay : to };
 }

@@ -1,3 +1,5 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ExpenseRoutes } from './expenseRoutes';
 import type { FinanceRoutes } from './financeRoutes';
 import type { InvoiceRoutes } from './invoiceRoutes';
@@ -7,14 +9,13 @@ import type { SyncRoutes } from './syncRoutes';
 import type { SystemRoutes } from './systemRoutes';
 import type { TimeRoutes } from './timeRoutes';
 import type { TransferRoutes } from './transferRoutes';
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PeriodSelection } from '../finances';
 
 export type TabRoutes = {
   Projects: undefined;
   Receipts: undefined;
   Invoices: undefined;
-  Finances: undefined;
+  Finances: PeriodSelection | undefined;
   Settings: undefined;
 };
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toAmount } from '../../data/money/arithmetic';
 import {
   buildClient,
@@ -12,6 +12,8 @@ import {
   pressButton,
   renderApp,
 } from '../../test/renderApp';
+import { setClock } from '../../test/timeContext';
+import { MS_PER_MINUTE } from '../../utils/duration';
 
 const work = {
   clients: [buildClient()],
@@ -26,6 +28,38 @@ test('shows the figures of a tapped bar', async () => {
   await pressButton('Jan 4: $400.00');
 
   expect(await screen.findByText('Earned, Jan 4')).toBeOnTheScreen();
+});
+
+test('drops the selected bar when the period changes to longer bars', async () => {
+  await renderApp({ records: work });
+  await openTab('Finances');
+  await pressButton('Jan 1: $0.00');
+
+  await fireEvent.press(screen.getByLabelText('Year'));
+  await screen.findByLabelText('Feb 1 – 28: $0.00');
+
+  expect(screen.getByText('Earned')).toBeOnTheScreen();
+});
+
+describe('with fake timers', () => {
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
+
+  test('moves on to the new week at midnight', async () => {
+    const runtime = await renderApp({
+      records: work,
+      settings: { weekStartDay: 5 },
+    });
+    await pressButton(/^This week/);
+    await screen.findByRole('heading', { name: /^Jan 8/ });
+
+    setClock(runtime, '00:00', '2027-01-15');
+    await act(() => jest.advanceTimersByTimeAsync(MS_PER_MINUTE));
+
+    expect(
+      await screen.findByRole('heading', { name: /^Jan 15/ }),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('lowers the next tax payment when one is recorded', async () => {

@@ -59,7 +59,7 @@ export default function ProfitabilityScreen({
                     ? undefined
                     : `${formatAmount(summary.hourlyProfit)} / h`
                 }
-                hasChevron
+
                 onPress={() => handleOpen(summary)}
               />
             )}

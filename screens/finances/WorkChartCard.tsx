@@ -22,6 +22,11 @@ import { sumBy } from '../../utils/arithmetic';
 import type { Bucket } from '../../models/finances';
 import type { Earnings } from '../../store/financesApi';
 
+/** Includes `to`, so that a selected January 1 does not select all of January in a year. */
+function getBucketKey({ from, to }: Bucket): string {
+  return `${from}/${to}`;
+}
+
 type Props = { earnings: Earnings; measure: 'amounts' | 'minutes' };
 
 /** Earnings or hours, stacked by tier. Selecting a bar shows its figures. */
@@ -38,7 +43,7 @@ export default function WorkChartCard({ earnings, measure }: Props) {
   const describeBucket = (bucket: Bucket) =>
     `${describeRange(formatter, bucket, today)}: ${formatValue(getTotal(bucket))}`;
 
-  const selected = buckets.find(bucket => bucket.from === selectedKey);
+  const selected = buckets.find(bucket => getBucketKey(bucket) === selectedKey);
   const shownBuckets = selected ? [selected] : buckets;
   const total = sumBy(shownBuckets, getTotal);
   const change = !selected && describeChange(total, comparison[measure]);
@@ -75,7 +80,7 @@ export default function WorkChartCard({ earnings, measure }: Props) {
       </Stack>
       <StackedBarChart
         bars={buckets.map(bucket => ({
-          key: bucket.from,
+          key: getBucketKey(bucket),
           axisLabel: getAxisLabel(formatter, bucket.from, {
             unit,
             bucketCount: buckets.length,
@@ -88,7 +93,7 @@ export default function WorkChartCard({ earnings, measure }: Props) {
         }))}
         axisLabels={[0, axisStep, 2 * axisStep].map(formatAxisValue)}
         maximum={2 * axisStep}
-        selectedKey={selected?.from ?? null}
+        selectedKey={selected ? selectedKey : null}
         onSelect={setSelectedKey}
       />
       <ChartLegend

@@ -3,8 +3,11 @@ import Screen from '../../components/Screen';
 import { useListProjectPinsQuery } from '../../store/financesApi';
 import QueryView from '../shared/QueryView';
 import ProjectMap from './ProjectMap';
+import type { ScreenProps } from '../../models/routes/routes';
 
-export default function ProjectMapScreen() {
+export default function ProjectMapScreen({
+  navigation,
+}: ScreenProps<'ProjectMap'>) {
   const query = useListProjectPinsQuery();
 
   return (
@@ -16,6 +19,10 @@ export default function ProjectMapScreen() {
               icon="map"
               title="Nothing to map yet"
               message="Give a project a location and log some time, and it gets a pin here."
+              action={{
+                label: 'Go to projects',
+                onPress: () => navigation.popTo('Home', { screen: 'Projects' }),
+              }}
             />
           ) : (
             <ProjectMap projects={projects} />

@@ -25,6 +25,8 @@ export default function NativeMapView({
       initialRegion={region ?? undefined}
       toolbarEnabled={false}
       onPress={event => onMapPress?.(event.nativeEvent.coordinate)}
+      // Google Maps reports a tap on a named place only through this event.
+      onPoiClick={event => onMapPress?.(event.nativeEvent.coordinate)}
     >
       {pins.map(({ id, title, color, latitude, longitude }) => (
         <Marker
