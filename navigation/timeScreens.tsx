@@ -19,7 +19,7 @@ export const timeScreens = (
       name="EntryEdit"
       component={EntryEditScreen}
       options={MODAL}
-      getId={({ params }) => params.entryId}
+      getId={({ params }) => params.entryId ?? params.projectId}
     />
     <Stack.Screen name="EntryReview" component={EntryReviewScreen} />
     <Stack.Screen

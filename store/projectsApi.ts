@@ -29,8 +29,9 @@ export const {
       defineQuery(({ database }) => listProjectSummaries(database)),
     ),
     sumWorkedMinutes: build.query(
-      defineQuery(({ database, services }, range: DateRange) =>
-        sumWorkedMinutes(database, range, services.clock.getTimeMs()),
+      defineQuery(
+        ({ database }, { range, nowMs }: { range: DateRange; nowMs: number }) =>
+          sumWorkedMinutes(database, range, nowMs),
       ),
     ),
     hasStoredAmounts: build.query(

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Columns from '../../components/Columns';
 import StatTile from '../../components/StatTile';
+import { useClockTick } from '../../context/useClockTick';
 import { useFormatter } from '../../context/useFormatter';
 import { useSettings } from '../../context/useSettings';
 import { useToday } from '../../context/useToday';
@@ -21,11 +22,11 @@ export default function ProjectsHeader({ projects }: Props) {
   const navigation = useNavigation();
   const { formatAmount } = useFormatter();
   const { weekStartDay } = useSettings();
-  // Polled, because a running timer adds to the week.
-  const { data: weekMinutes } = useSumWorkedMinutesQuery(
-    getWeekRange(useToday(), weekStartDay),
-    { pollingInterval: MS_PER_MINUTE },
-  );
+  const { data: weekMinutes } = useSumWorkedMinutesQuery({
+    range: getWeekRange(useToday(), weekStartDay),
+    // A running timer adds to the week.
+    nowMs: useClockTick(MS_PER_MINUTE),
+  });
   const unbilledAmount = toAmount(
     sumBy(projects, project => project.unbilledAmount),
   );
@@ -39,7 +40,12 @@ export default function ProjectsHeader({ projects }: Props) {
         <StatTile
           label="This week"
           value={weekMinutes === undefined ? '–' : formatDuration(weekMinutes)}
-          onPress={() => navigation.navigate('Home', { screen: 'Finances' })}
+          onPress={() =>
+            navigation.navigate('Home', {
+              screen: 'Finances',
+              params: { kind: 'week' },
+            })
+          }
         />
         <StatTile
           label="Not invoiced"

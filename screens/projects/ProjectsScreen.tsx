@@ -3,7 +3,9 @@ import { useState } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useListProjectSummariesQuery } from '../../store/projectsApi';
+import RecordingTripBanner from '../mileage/RecordingTripBanner';
 import QueryView from '../shared/QueryView';
+import TimerBanner from '../timer/TimerBanner';
 import ProjectList from './ProjectList';
 
 export default function ProjectsScreen() {
@@ -21,6 +23,9 @@ export default function ProjectsScreen() {
       {projects =>
         projects.length === 0 ? (
           <Screen variant="tab" title="Projects">
+            {/* Sync can deliver a timer before its project. */}
+            <TimerBanner />
+            <RecordingTripBanner />
             <EmptyState
               icon="clock"
               title="Add your first project"

@@ -11,6 +11,7 @@ import {
   formatTierCountdown,
 } from '../../data/timer/timerStatus';
 import { spacing } from '../../styles/metrics';
+import ContinuationBanner from './ContinuationBanner';
 import MealCountdown from './MealCountdown';
 import TimerBar from './TimerBar';
 import TimerTag from './TimerTag';
@@ -43,34 +44,39 @@ export default function TimerBanner() {
     .join(' · ');
 
   return (
-    <HeroCard>
-      <Stack direction="row" justify="space-between" gap="sm">
-        <Text variant="label" numberOfLines={1}>
-          {projectName}
-        </Text>
-        <TimerTag status={status} />
-      </Stack>
-      <Stack direction="row" gap="sm">
-        <Touchable
-          accessibilityLabel={`Open timer for ${projectName}`}
-          aria-valuetext={caption}
-          style={styles.summary}
-          onPress={() =>
-            navigation.navigate('ProjectDetail', { projectId: timer.projectId })
-          }
-        >
-          <WorkedTimeText timer={timer} variant="amount" />
-          {!!caption && <Text variant="secondary">{caption}</Text>}
-        </Touchable>
-        <IconButton
-          icon="stop"
-          accessibilityLabel="Clock Out"
-          isLarge
-          onPress={handleClockOut}
-        />
-      </Stack>
-      <TimerBar status={status} />
-      <MealCountdown status={status} />
-    </HeroCard>
+    <>
+      <HeroCard>
+        <Stack direction="row" justify="space-between" gap="sm">
+          <Text variant="label" numberOfLines={1}>
+            {projectName}
+          </Text>
+          <TimerTag status={status} />
+        </Stack>
+        <Stack direction="row" gap="sm">
+          <Touchable
+            accessibilityLabel={`Open timer for ${projectName}`}
+            aria-valuetext={caption}
+            style={styles.summary}
+            onPress={() =>
+              navigation.navigate('ProjectDetail', {
+                projectId: timer.projectId,
+              })
+            }
+          >
+            <WorkedTimeText timer={timer} variant="amount" />
+            {!!caption && <Text variant="secondary">{caption}</Text>}
+          </Touchable>
+          <IconButton
+            icon="stop"
+            accessibilityLabel="Clock Out"
+            isLarge
+            onPress={handleClockOut}
+          />
+        </Stack>
+        <TimerBar status={status} />
+        <MealCountdown status={status} />
+      </HeroCard>
+      <ContinuationBanner runningEntry={status.entry} />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { findRunningBreak } from '../../data/timer/timerDurations';
 import {
   useClockInMutation,
   useClockOutMutation,
+  useGetActiveTimerQuery,
   useResumeTimerMutation,
   useUndoSwitchMutation,
 } from '../../store/timerApi';
@@ -14,6 +15,8 @@ import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import { useAction } from '../shared/useAction';
 import type { ActiveTimer } from '../../models/activeTimer';
 import type { TimeEntry } from '../../models/records/timeEntry';
+
+const DOUBLE_TAP_MS = 600;
 
 type TimerActions = {
   handleClockIn: (projectId: string) => void;
@@ -36,9 +39,10 @@ function describeSwitch(previousEntry: TimeEntry | null): string {
 
 export function useTimerActions(): TimerActions {
   const navigation = useNavigation();
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const requireUnlock = useRequireUnlock();
   const { run } = useAction();
+  const { data: runningTimer } = useGetActiveTimerQuery();
   const [clockIn] = useClockInMutation();
   const [clockOut] = useClockOutMutation();
   const [resumeTimer] = useResumeTimerMutation();
@@ -73,7 +77,7 @@ export function useTimerActions(): TimerActions {
       },
     });
 
-  const handleClockOut = () =>
+  const stopTimer = () =>
     run(() => clockOut().unwrap(), {
       errorTitle: 'Couldn’t clock out',
       onSuccess: stopped => {
@@ -88,8 +92,19 @@ export function useTimerActions(): TimerActions {
       },
     });
 
+  // Clocking in puts Clock Out, or another project's row, under the finger.
+  const ignoreDoubleTap = (action: () => void) => {
+    const isDoubleTap =
+      runningTimer &&
+      Math.abs(clock.getTimeMs() - runningTimer.start) < DOUBLE_TAP_MS;
+    if (!isDoubleTap) {
+      action();
+    }
+  };
+
   return {
-    handleClockIn: projectId => requireUnlock(() => startTimer(projectId)),
-    handleClockOut,
+    handleClockIn: projectId =>
+      ignoreDoubleTap(() => requireUnlock(() => startTimer(projectId))),
+    handleClockOut: () => ignoreDoubleTap(stopTimer),
   };
 }
