@@ -5,6 +5,7 @@ import {
   pressControl,
 } from '../../../test/e2e/actions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
+import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
 import type { Flow } from '../types';
 
 export const flows: Flow[] = [
@@ -39,12 +40,19 @@ export const flows: Flow[] = [
       await pressButton(page, 'Podcast Edits');
       await pressButton(page, 'Location');
       await pressButton(page, 'Use where I am now');
-      await capture('location');
+      await capture('location', { isMainScreen: true });
       await page.evaluate(() =>
         window.preview.services.permissions.setStatus('location', 'denied'),
       );
       await pressButton(page, 'Use where I am now');
+      await fillField(page, 'Coordinates', '134, 20');
+      await pressButton(page, 'Use this location');
       await capture('location-denied');
+      await pressControl(page, 'Map');
+      await pressButton(page, 'Use this location');
+      await pressButton(page, /^Save/);
+      await pressButton(page, 'Podcast Edits pin');
+      await capture('map-new-pin');
     },
   },
   {
@@ -68,6 +76,49 @@ export const flows: Flow[] = [
       await capture('estimate-projected', { isTall: true });
       await pressButton(page, 'Adjust');
       await capture('rates');
+    },
+  },
+  {
+    name: 'finances-yen',
+    data: 'fresh',
+    locale: 'de-DE',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await openTab(page, 'Settings');
+      await pressButton(page, 'Currency');
+      await pressControl(page, 'Japanese yen');
+      await openTab(page, 'Projects');
+      await pressButton(page, 'Create project');
+      await fillField(
+        page,
+        'Project name',
+        'The Long Way Round the Northern Lighthouses, Second Unit Days',
+      );
+      await fillField(
+        page,
+        'Client name',
+        'Harbor Light Films and Television Production Services Limited',
+      );
+      await fillField(page, 'Rate per hour', '333.333');
+      await pressButton(page, 'Create project');
+      await fillNewEntry(page, {
+        date: '2027-01-12',
+        start: '07:00',
+        end: '20:30',
+      });
+      await saveEntry(page);
+      await pressButton(page, 'Back');
+      await capture('projects');
+      await openTab(page, 'Finances');
+      await pressControl(page, 'Year');
+      await capture('tab', { isTall: true, isMainScreen: true });
+      await pressButton(page, 'Profit by client and project');
+      await capture('profit', { isMainScreen: true });
+      await pressButton(page, 'Back');
+      await pressButton(page, 'See the math');
+      await capture('estimate');
+      await pressButton(page, 'Tax records');
+      await capture('records');
     },
   },
   {

@@ -1,4 +1,9 @@
-import { fillField, openTab, pressButton } from '../../../test/e2e/actions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../test/e2e/actions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import type { Flow } from '../types';
 
@@ -39,6 +44,61 @@ export const flows: Flow[] = [
     },
   },
   {
+    name: 'projects-archive',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Coffee Spot');
+      await pressButton(page, 'Edit');
+      await pressControl(page, 'Archived');
+      await pressButton(page, /^Save/);
+      await capture('detail');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Show projects');
+      await pressControl(page, 'By group');
+      await capture('by-group', { isTall: true });
+      await pressButton(page, 'Archived projects');
+      await capture('list');
+      await pressButton(page, 'Coffee Spot');
+      await pressButton(page, 'Edit');
+      await pressControl(page, 'Archived');
+      await pressButton(page, /^Save/);
+      await pressButton(page, 'Back');
+      await capture('empty');
+    },
+  },
+  {
+    name: 'projects-flat-items',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Podcast Edits');
+      await pressButton(page, 'Add item');
+      await pressButton(page, 'Save item');
+      await capture('errors');
+      await fillField(
+        page,
+        'Description',
+        'Season three: edit, mix and master of all twelve episodes',
+      );
+      await fillField(page, 'Quantity', '12');
+      await fillField(page, 'Price each', '104250.50');
+      await capture('new');
+      await pressButton(page, 'Save item');
+      await pressButton(page, 'Add item');
+      await fillField(page, 'Description', 'Intro music');
+      await fillField(page, 'Price each', '150');
+      await pressButton(page, 'Save item');
+      await capture('project', { isMainScreen: true });
+      await pressButton(page, 'New invoice');
+      await pressButton(page, 'Preview');
+      await page.getByRole('button', { name: 'Send', exact: true }).waitFor();
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Show all');
+      await capture('list');
+      await pressButton(page, 'Intro music');
+      await capture('billed');
+    },
+  },
+  {
     name: 'settings',
     data: 'demo',
     run: async (page, capture) => {
@@ -57,6 +117,11 @@ export const flows: Flow[] = [
         await capture(title.toLowerCase());
         await pressButton(page, 'Back');
       }
+      await pressButton(page, 'Clients');
+      await pressButton(page, 'Harbor Light Films');
+      await capture('client-edit');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Back');
       await pressButton(page, 'Groups');
       await capture('groups');
       await pressButton(page, 'On set');

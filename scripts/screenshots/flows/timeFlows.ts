@@ -44,6 +44,8 @@ export const flows: Flow[] = [
       await advanceMinutes(page, 60);
       await pressButton(page, 'Clock In');
       await capture('continuation');
+      await pressButton(page, 'Back');
+      await capture('continuation-banner');
     },
   },
   {
