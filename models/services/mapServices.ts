@@ -1,5 +1,5 @@
-import type { Coordinates } from '../coordinates';
 import type { ComponentType } from 'react';
+import type { Coordinates } from '../coordinates';
 
 export type MapPin = Coordinates & { id: string; title: string; color: string };
 

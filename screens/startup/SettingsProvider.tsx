@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import type { PropsWithChildren } from 'react';
 import { FormatterContext } from '../../context/FormatterContext';
 import { SettingsContext } from '../../context/SettingsContext';
 import { useServices } from '../../context/useServices';
 import { createFormatter } from '../../data/format/createFormatter';
 import { useGetSettingsQuery } from '../../store/coreApi';
 import RecoveryScreen from './RecoveryScreen';
-import type { PropsWithChildren } from 'react';
 
 /** Loads the settings once for all screens, with the formatter for their currency. */
 export default function SettingsProvider({ children }: PropsWithChildren) {

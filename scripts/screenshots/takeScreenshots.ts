@@ -1,12 +1,12 @@
 // Usage: npm run screenshots [-- FLOW_NAME_PREFIX...]
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import type { Page, ViewportSize } from 'playwright-core';
 import {
   PHONE_VIEWPORT,
   startPreviewBrowser,
 } from '../../test/e2e/startPreviewBrowser';
 import type { Capture, Flow } from './types';
-import type { Page, ViewportSize } from 'playwright-core';
 
 const FLOW_DIRECTORY = path.join(__dirname, 'flows');
 const TRANSITION_MS = 500;

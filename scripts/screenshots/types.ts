@@ -1,5 +1,5 @@
-import type { PreviewOptions } from '../../test/e2e/startPreviewBrowser';
 import type { Page } from 'playwright-core';
+import type { PreviewOptions } from '../../test/e2e/startPreviewBrowser';
 
 export type CaptureOptions = {
   /** Also captures the screen at 320 points wide and on a tablet. */

@@ -2,12 +2,12 @@ import { Camera } from 'expo-camera';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
+import type { PermissionResponse } from 'expo';
 import type {
   CoreServices,
   Permission,
   PermissionStatus,
 } from '../../models/services/coreServices';
-import type { PermissionResponse } from 'expo';
 
 type PermissionApi = Record<
   'get' | 'request',

@@ -1,5 +1,5 @@
-import { pressButton, waitForText } from './actions';
 import type { Page } from 'playwright-core';
+import { pressButton, waitForText } from './actions';
 
 const STEP_TITLES = [
   'What are you paid in?',

@@ -1,8 +1,8 @@
+import type { Database } from 'sql.js';
 import type {
   ExecuteSql,
   SqlValue,
 } from '../../../models/services/coreServices';
-import type { Database } from 'sql.js';
 
 /** Real SQLite, compiled to WebAssembly. */
 export function createSqlJsExecutor(connection: Database): ExecuteSql {

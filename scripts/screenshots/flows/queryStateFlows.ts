@@ -1,6 +1,6 @@
+import type { Page } from 'playwright-core';
 import { pressControl } from '../../../test/e2e/actions';
 import type { Flow } from '../types';
-import type { Page } from 'playwright-core';
 
 type QueryState = 'loading' | 'error';
 
