@@ -1,6 +1,7 @@
 import { AppError } from '../data/errors/AppError';
 import { hasStoredAmounts } from '../storage/hasStoredAmounts';
 import { getSettings, updateSettings } from '../storage/settings';
+import { assertSyncedCurrency } from './sync/assertSyncedCurrency';
 import type { Context } from './context';
 import type { Settings } from '../models/records/settings';
 
@@ -18,6 +19,7 @@ export function saveSettings(
         { currency },
       );
     }
+    assertSyncedCurrency(transaction, fields.currency ?? currency);
     updateSettings(transaction, fields);
   });
 }

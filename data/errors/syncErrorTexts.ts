@@ -20,6 +20,8 @@ export const SYNC_ERROR_TEXTS = {
     'Your other device hasn’t finished its first sync. Wait until it says Synced, then try again.',
   pairingCurrencyDiffers:
     'This device has records in {localCurrency} and the other is in {incomingCurrency}, so they can’t be merged.',
+  currencySynced:
+    'Your synced devices use {currency}. Turn off sync before switching to {newCurrency}.',
   syncResetDuringTrip:
     'A trip is being recorded. End the trip first, then reset sync.',
   replacedTimerStopped:

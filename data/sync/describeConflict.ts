@@ -8,6 +8,10 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
 } {
   const number = invoices[0]?.number;
   const items = formatCount(records.length, 'item');
+  const draft = invoices.find(({ isSent }) => !isSent);
+  const repricingAdvice = draft
+    ? `Edit and save draft ${draft.number} to correct it.`
+    : 'Void one and bill its work again to correct it.';
   switch (kind) {
     case 'duplicateNumber':
       return {
@@ -21,6 +25,18 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
         title: `${items} billed twice`,
         message:
           'These invoices were sent from different devices and bill the same work. Open one and void it, so that your client pays once.',
+        dismissLabel: 'Keep both invoices',
+      };
+    case 'repeatedCharge':
+      return {
+        title: 'A day was charged twice',
+        message: `These invoices each charge the same day’s day rate, fees or per diem. ${repricingAdvice}`,
+        dismissLabel: 'Keep both invoices',
+      };
+    case 'missedOvertime':
+      return {
+        title: 'Overtime wasn’t billed',
+        message: `These invoices each bill part of the same day, and together the hours run into a higher rate. ${repricingAdvice}`,
         dismissLabel: 'Keep both invoices',
       };
     case 'billedRecordChanged':

@@ -11,6 +11,7 @@ import {
   listEnvelopeJson,
 } from '../../storage/backup/envelopes';
 import { getSettings, updateSettings } from '../../storage/settings';
+import { assertSyncedCurrency } from '../sync/assertSyncedCurrency';
 import { repairMergedRecords } from '../sync/repairMergedRecords';
 
 import type { Envelope } from '../../models/envelope';
@@ -39,6 +40,7 @@ export function mergeBackup(context: Context, envelopes: Envelope[]): void {
         { currency, backupCurrency },
       );
     }
+    assertSyncedCurrency(transaction, backupCurrency);
     envelopes.forEach(envelope => transaction.mergeEnvelope(envelope, QUEUED));
     if (isInstallEmpty) {
       adoptSettings(transaction, envelopes);
@@ -72,6 +74,7 @@ export function replaceWithBackup(
 ): void {
   const backupKeys = new Set(envelopes.map(getEnvelopeKey));
   database.write(transaction => {
+    assertSyncedCurrency(transaction, readBackupSettings(envelopes).currency);
     listEnvelopeJson(transaction)
       .map(json => JSON.parse(json) as Envelope)
       .filter(stored => isRemovedByReplace(stored, backupKeys))

@@ -8,6 +8,7 @@ import {
   listInvoicesSharingRecord,
   listPaidVoidInvoiceIds,
 } from '../../storage/sync/invoiceCollisions';
+import { listMisbilledDates } from '../../storage/sync/listMisbilledDates';
 import { changedBilledRecords } from '../../storage/tables/syncTables';
 import { groupBy } from '../../utils/collections';
 import type {
@@ -32,6 +33,19 @@ function listReferences(reader: Reader, recordId: string): RecordReference[] {
   );
 }
 
+/** Returns one collision for each kind and set of invoices. */
+function combineCollisions(collisions: Collision[]): Collision[] {
+  const groups = groupBy(collisions, ({ kind, invoiceIds }) =>
+    [kind, ...invoiceIds].join(),
+  );
+  return [...groups.values()].flatMap(group =>
+    group.slice(0, 1).map(first => ({
+      ...first,
+      records: group.flatMap(({ records }) => records),
+    })),
+  );
+}
+
 function listSentIds(invoices: InvoiceKey[]): string[] {
   return invoices
     .filter(({ isSent, isVoid }) => isSent && !isVoid)
@@ -51,15 +65,29 @@ function listDuplicateNumbers(reader: Reader): Collision[] {
 }
 
 function listDoubleBillings(reader: Reader): Collision[] {
-  const billings = [...listInvoicesSharingRecord(reader)]
-    .map(([recordId, invoices]) => ({ recordId, ids: listSentIds(invoices) }))
-    .filter(({ ids }) => ids.length > 1);
-  return [...groupBy(billings, ({ ids }) => ids.join()).values()].map(rows => ({
-    kind: 'doubleBilling',
-    invoiceIds: rows[0]?.ids ?? [],
-    records: rows.flatMap(({ recordId }) => listReferences(reader, recordId)),
-    version: '',
-  }));
+  const collisions = [...listInvoicesSharingRecord(reader)]
+    .map(
+      ([recordId, invoices]): Collision => ({
+        kind: 'doubleBilling',
+        invoiceIds: listSentIds(invoices),
+        records: listReferences(reader, recordId),
+        version: '',
+      }),
+    )
+    .filter(({ invoiceIds }) => invoiceIds.length > 1);
+  return combineCollisions(collisions);
+}
+
+function listWorkDateFaults(reader: Reader): Collision[] {
+  const collisions = listMisbilledDates(reader).map(
+    ({ fault, invoices, entryIds }): Collision => ({
+      kind: fault,
+      invoiceIds: invoices.map(({ id }) => id),
+      records: entryIds.flatMap(id => listReferences(reader, id)),
+      version: '',
+    }),
+  );
+  return combineCollisions(collisions);
 }
 
 function listBilledRecordChanges(reader: Reader): Collision[] {
@@ -105,6 +133,7 @@ function getConflictInvoice(reader: Reader, id: string): ConflictInvoice {
 export function listConflicts({ database }: Context): SyncConflict[] {
   return [
     ...listDoubleBillings(database),
+    ...listWorkDateFaults(database),
     ...listDuplicateNumbers(database),
     ...listBilledRecordChanges(database),
     ...listPaidVoidInvoices(database),

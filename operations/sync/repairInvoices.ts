@@ -12,7 +12,7 @@ import type { Reader, Transaction } from '../../storage/database/types';
 import type { InvoiceKey } from '../../storage/sync/invoiceCollisions';
 
 /** Drafts yield to a sent or void invoice, or else to the draft with the least id. */
-function listYieldingDrafts(invoices: InvoiceKey[]): InvoiceKey[] {
+export function listYieldingDrafts(invoices: InvoiceKey[]): InvoiceKey[] {
   const drafts = invoices.filter(({ isSent, isVoid }) => !isSent && !isVoid);
   return drafts.length < invoices.length ? drafts : drafts.slice(1);
 }

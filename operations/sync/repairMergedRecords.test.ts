@@ -15,6 +15,7 @@ import {
   readRecord,
   syncDevices,
 } from '../../test/syncDevices';
+import { saveDraft, sendInvoice } from '../../test/syncedInvoices';
 import { freezeInvoice } from '../invoices/markInvoiceSent';
 import { deleteInvoice, voidInvoice } from '../invoices/removeInvoice';
 import { saveInvoiceDraft } from '../invoices/saveInvoiceDraft';
@@ -39,19 +40,6 @@ function createDevices(): Promise<PairedDevices> {
     ],
     expenses: [buildExpense()],
   });
-}
-
-/** The invoice's id is the device's, so `phone` sorts before `tablet`. */
-function saveDraft(device: SyncDevice, ...recordIds: string[]): string {
-  jest
-    .spyOn(device.services, 'createId')
-    .mockReturnValueOnce(device.database.deviceId);
-  const draft = createInvoiceDraft(device, { projectId: 'project' });
-  return saveInvoiceDraft(device, { ...draft, recordIds });
-}
-
-function sendInvoice(device: SyncDevice, ...recordIds: string[]): void {
-  freezeInvoice(device, { invoiceId: saveDraft(device, ...recordIds) });
 }
 
 function summarizeInvoices({ database }: SyncDevice) {

@@ -1,5 +1,6 @@
 import { listBilledEntryIdsInReview } from '../../storage/sync/invoiceCollisions';
 import { repairDoubleBilling, repairInvoiceNumbers } from './repairInvoices';
+import { repairMisbilledDates } from './repairMisbilledDates';
 import { restoreDeletedParents } from './restoreDeletedParents';
 import type { Context } from '../context';
 
@@ -7,8 +8,8 @@ import type { Context } from '../context';
  * Restores the invariants that a merge of two devices' records can break. It
  * depends only on the stored records, so every device makes the same repairs.
  */
-export function repairMergedRecords({ database }: Context): void {
-  database.write(transaction => {
+export function repairMergedRecords(context: Context): void {
+  context.database.write(transaction => {
     restoreDeletedParents(transaction);
     transaction.updateIndexes();
     repairInvoiceNumbers(transaction);
@@ -18,5 +19,7 @@ export function repairMergedRecords({ database }: Context): void {
     for (const id of listBilledEntryIdsInReview(transaction)) {
       transaction.update('timeEntries', id, { needsReview: false });
     }
+    transaction.updateIndexes();
+    repairMisbilledDates(context);
   });
 }

@@ -1,0 +1,84 @@
+import { max, min, ne } from 'drizzle-orm';
+import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
+import { priceProject } from '../../data/pay/priceProject';
+import { findWorkDateFault } from '../../data/sync/findWorkDateFault';
+import { sumBy } from '../../utils/arithmetic';
+import { groupBy } from '../../utils/collections';
+import { loadPayScope, loadProjectWork } from '../pay/loadProjectWork';
+import { getRecord } from '../records';
+import { billedPayLines } from '../tables/payTables';
+import type { WorkDateShare } from '../../data/sync/findWorkDateFault';
+import type { PayLine } from '../../models/payLine';
+import type { Invoice } from '../../models/records/invoice';
+import type { WorkDateFault } from '../../models/sync';
+import type { Reader } from '../database/types';
+import type { ProjectDate } from '../pay/priceWeeks';
+
+export type MisbilledDate = {
+  fault: WorkDateFault;
+  /** In id order. */
+  invoices: Invoice[];
+  entryIds: string[];
+};
+
+// Of two invoices that bill one entry, only the lower id counts, as in pricing.
+const SELECT_LINES = `select invoiceId, line from "billedPayLines" as billed
+  where projectId = ? and workDate = ? and invoiceId =
+    (select min(invoiceId) from "billedPayLines" where entryId = billed.entryId)
+  order by invoiceId, rowid`;
+
+function listSharedDates({ orm }: Reader): ProjectDate[] {
+  const { invoiceId, projectId, workDate } = billedPayLines;
+  return orm
+    .select({ projectId, workDate })
+    .from(billedPayLines)
+    .groupBy(projectId, workDate)
+    .having(ne(min(invoiceId), max(invoiceId)))
+    .orderBy(projectId, workDate)
+    .all();
+}
+
+function listShares(
+  reader: Reader,
+  { projectId, workDate }: ProjectDate,
+): (WorkDateShare & { invoice: Invoice })[] {
+  const { rows } = reader.executeSql(SELECT_LINES, [projectId, workDate]);
+  return [...groupBy(rows, ([id]) => String(id))].map(([id, invoiceRows]) => {
+    const invoice = getRecord(reader, 'invoices', id);
+    const perDiemDays = getInvoiceContent(invoice).perDiemDays.filter(
+      day => day.projectId === projectId && day.workDate === workDate,
+    );
+    return {
+      invoice,
+      lines: invoiceRows.map(([, json]) => JSON.parse(String(json)) as PayLine),
+      perDiemPercent: sumBy(perDiemDays, day => day.percent),
+    };
+  });
+}
+
+function findMisbilledDate(
+  reader: Reader,
+  date: ProjectDate,
+): MisbilledDate | null {
+  const scope = loadPayScope(reader, date.projectId);
+  const range = { from: date.workDate, to: date.workDate };
+  const day = priceProject(loadProjectWork(reader, scope, range)).at(-1);
+  const shares = listShares(reader, date);
+  const fault = day && findWorkDateFault(day, shares);
+  if (!fault) {
+    return null;
+  }
+  const lines = shares.flatMap(share => share.lines);
+  return {
+    fault,
+    invoices: shares.map(share => share.invoice),
+    entryIds: [...new Set(lines.map(line => line.entryId))],
+  };
+}
+
+/** Returns the work dates whose invoices do not add up to the date's pay. */
+export function listMisbilledDates(reader: Reader): MisbilledDate[] {
+  return listSharedDates(reader).flatMap(
+    date => findMisbilledDate(reader, date) ?? [],
+  );
+}
