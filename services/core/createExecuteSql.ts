@@ -1,4 +1,5 @@
 import { openDatabaseSync } from 'expo-sqlite';
+import { createStatementCache } from './createStatementCache';
 import type { ExecuteSql, SqlValue } from '../../models/services/coreServices';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
@@ -11,18 +12,19 @@ function openConnection(): SQLiteDatabase {
 export function createExecuteSql(): ExecuteSql {
   // Opened on first use, so that a failure reaches the recovery screen.
   let connection: SQLiteDatabase | null = null;
-  return (source, parameters) => {
-    connection ??= openConnection();
-    const statement = connection.prepareSync(source);
-    try {
+  return createStatementCache({
+    prepare: source => {
+      connection ??= openConnection();
+      return connection.prepareSync(source);
+    },
+    execute: (statement, parameters) => {
       const result = statement.executeForRawResultSync(parameters);
       return {
         columnNames: statement.getColumnNamesSync(),
         rows: result.getAllSync() as SqlValue[][],
         changeCount: result.changes,
       };
-    } finally {
-      statement.finalizeSync();
-    }
-  };
+    },
+    finalize: statement => statement.finalizeSync(),
+  });
 }
