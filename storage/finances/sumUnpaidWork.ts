@@ -1,28 +1,23 @@
-import { eq, gt } from 'drizzle-orm';
-import { scaleAmount, sumAmounts, toAmount } from '../../data/money/arithmetic';
+import { eq } from 'drizzle-orm';
+import { scaleAmount, sumAmounts } from '../../data/money/arithmetic';
 import { listUnbilledAmounts } from '../projectSummaries';
-import { sumColumn } from '../sqlExpressions';
-import { invoices, payments } from '../tables/invoiceTables';
+import { invoices, openInvoices } from '../tables/invoiceTables';
 import type { Amount } from '../../models/money';
 import type { Reader } from '../database/types';
 
 /** Unbilled work, plus the balances of drafts and sent invoices without their sales tax. */
 export function sumUnpaidWork(reader: Reader): Amount {
-  const paidAmount = sumColumn(payments.amount);
   const balances = reader.orm
     .select({
       total: invoices.total,
       salesTax: invoices.salesTax,
-      paid: paidAmount,
+      balance: openInvoices.balance,
     })
-    .from(invoices)
-    .leftJoin(payments, eq(payments.invoiceId, invoices.id))
-    .where(eq(invoices.isVoid, false))
-    .groupBy(invoices.id)
-    .having(gt(invoices.total, paidAmount))
+    .from(openInvoices)
+    .innerJoin(invoices, eq(invoices.id, openInvoices.invoiceId))
     .all()
-    .map(({ total, salesTax, paid }) => ({
-      amount: scaleAmount(toAmount(total - paid), total - salesTax, total),
+    .map(({ total, salesTax, balance }) => ({
+      amount: scaleAmount(balance, total - salesTax, total),
     }));
   return sumAmounts([...listUnbilledAmounts(reader), ...balances]);
 }

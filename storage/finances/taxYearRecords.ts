@@ -1,4 +1,4 @@
-import { and, between, eq, lte, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, lte, sql } from 'drizzle-orm';
 import { getYearRange } from '../../data/finances/periods';
 import { sumAmounts } from '../../data/money/arithmetic';
 import { sortBy } from '../../utils/collections';
@@ -35,6 +35,10 @@ function listReceipts(
   { orm }: Reader,
   { from, to }: DateRange,
 ): InvoiceReceipt[] {
+  const paidInvoiceIds = orm
+    .select({ id: payments.invoiceId })
+    .from(payments)
+    .where(between(payments.date, from, to));
   return orm
     .select({
       clientId: sql<string>`coalesce(${invoices.clientId}, '')`,
@@ -45,9 +49,8 @@ function listReceipts(
     })
     .from(payments)
     .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
-    .where(lte(payments.date, to))
+    .where(and(inArray(payments.invoiceId, paidInvoiceIds), lte(payments.date, to)))
     .groupBy(payments.invoiceId)
-    .having(sql`max(${payments.date}) >= ${from}`)
     .all();
 }
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
-import { billedRecords } from '../tables/invoiceTables';
+import { listVersions } from '../database/listVersions';
+import { billedRecords, openInvoices } from '../tables/invoiceTables';
 import type { DerivedIndex } from '../database/types';
 
 const billedRecordIndex: DerivedIndex = {
@@ -23,4 +24,24 @@ const billedRecordIndex: DerivedIndex = {
   },
 };
 
-export const INVOICE_INDEXES: DerivedIndex[] = [billedRecordIndex];
+const IN_ID_LIST = 'in (select value from json_each(?))';
+const DELETE_OPEN_INVOICES = `delete from "openInvoices" where invoiceId ${IN_ID_LIST}`;
+const INSERT_OPEN_INVOICES = `insert into "openInvoices" (invoiceId, balance)
+  select id, total - (select coalesce(sum(amount), 0) from "payments" where invoiceId = invoices.id) as balance
+  from "invoices" where id ${IN_ID_LIST} and not isVoid and balance > 0`;
+
+const openInvoiceIndex: DerivedIndex = {
+  tables: [openInvoices],
+  update: ({ executeSql }, changes) => {
+    const invoiceIds = [
+      ...listVersions(changes.list('invoices')).map(({ id }) => id),
+      ...listVersions(changes.list('payments')).map(it => it.invoiceId),
+    ];
+    if (invoiceIds.length > 0) {
+      executeSql(DELETE_OPEN_INVOICES, [JSON.stringify(invoiceIds)]);
+      executeSql(INSERT_OPEN_INVOICES, [JSON.stringify(invoiceIds)]);
+    }
+  },
+};
+
+export const INVOICE_INDEXES: DerivedIndex[] = [billedRecordIndex, openInvoiceIndex];

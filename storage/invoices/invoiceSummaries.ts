@@ -1,8 +1,8 @@
-import { and, asc, count, desc, eq, or, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { MAXIMUM_NAME_LENGTH } from '../../data/forms/fieldSchemas';
 import { computeInvoiceState } from '../../data/invoices/invoiceStatus';
-import { invoices, payments } from '../tables/invoiceTables';
+import { invoices, openInvoices, payments } from '../tables/invoiceTables';
 import { clients, projects } from '../tables/projectTables';
 import type {
   InvoiceFilter,
@@ -25,7 +25,9 @@ const STATUS = sql`case
   when ${BALANCE} <= 0 then 'paid'
   when ${PAID} > 0 then 'partial'
   else 'sent' end`;
-const IS_AWAITING_PAYMENT = sql`${STATUS} in ('sent', 'partial')`;
+const IS_OPEN = sql`${invoices.id} in (select invoiceId from ${openInvoices})`;
+const IS_AWAITING_PAYMENT = sql`(${IS_OPEN} and ${isNotNull(invoices.sentAtMs)})`;
+const NEWEST_FIRST = [desc(invoices.issueDate), desc(invoices.number), asc(invoices.id)];
 const CLIENT_NAME = sql<string>`coalesce(${invoices.sentClientName}, ${clients.name}, 'Unknown client')`;
 
 const SUMMARY_COLUMNS = {
@@ -97,17 +99,21 @@ export function listInvoiceSummaries(
   { offset, limit }: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER },
 ): InvoiceSummary[] {
   const overdueDate = sql`case when ${isOverdue(query.today)} then ${invoices.dueDate} end`;
+  const isMatch = and(matchesFilter(query), matchesSearch(query.search ?? ''));
+  // A page holds only open invoices and the newest, so no other is sorted.
+  const newestIds = orm
+    .select({ id: invoices.id })
+    .from(invoices)
+    .leftJoin(clients, eq(clients.id, invoices.clientId))
+    .where(isMatch)
+    .orderBy(...NEWEST_FIRST)
+    .limit(offset + limit);
   return orm
     .select(SUMMARY_COLUMNS)
     .from(invoices)
     .leftJoin(clients, eq(clients.id, invoices.clientId))
-    .where(and(matchesFilter(query), matchesSearch(query.search ?? '')))
-    .orderBy(
-      sql`${overdueDate} nulls last`,
-      desc(invoices.issueDate),
-      desc(invoices.number),
-      asc(invoices.id),
-    )
+    .where(and(isMatch, or(IS_OPEN, inArray(invoices.id, newestIds))))
+    .orderBy(sql`${overdueDate} nulls last`, ...NEWEST_FIRST)
     .limit(limit)
     .offset(offset)
     .all()
@@ -132,15 +138,16 @@ export function getReceivables(
   today: CalendarDate,
 ): Receivables | null {
   const sumBalances = (condition: SQL): SQL<Amount> =>
-    sql`coalesce(sum(${BALANCE}) filter (where ${condition}), 0)`;
+    sql`coalesce(sum(${openInvoices.balance}) filter (where ${condition}), 0)`;
   return (
     orm
       .select({
-        invoiceCount: count(),
+        invoiceCount: sql<number>`(select count(*) from ${invoices})`,
         owed: sumBalances(IS_AWAITING_PAYMENT),
         overdue: sumBalances(isOverdue(today)),
       })
-      .from(invoices)
+      .from(openInvoices)
+      .innerJoin(invoices, eq(invoices.id, openInvoices.invoiceId))
       .get() ?? null
   );
 }

@@ -1,5 +1,6 @@
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { findFirstChangedDate } from '../../data/pay/termsHistory';
+import { listVersions } from '../database/listVersions';
 import { listRecords } from '../records';
 import type { ProjectDate } from './priceWeeks';
 import type { RecordChange } from '../../models/collections';
@@ -19,14 +20,6 @@ function selectDates(
     projectId: String(projectId),
     workDate: String(workDate),
   }));
-}
-
-function listVersions<Record>(
-  changes: { before: Record | null; after: Record | null }[],
-): Record[] {
-  return changes
-    .flatMap(({ before, after }) => [before, after])
-    .filter(record => record !== null);
 }
 
 /** Dates that get their first lines in this transaction are stale for that reason. */

@@ -1,4 +1,4 @@
-import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   createRecordColumns,
   extractBoolean,
@@ -35,6 +35,7 @@ export const invoices = sqliteTable(
   },
   table => [
     index('invoicesByNumber').on(table.number),
+    index('invoicesByVoid').on(table.isVoid),
     index('invoicesByIssueDate').on(table.issueDate, table.number),
   ],
 );
@@ -62,3 +63,9 @@ export const billedRecords = sqliteTable(
     index('billedRecordsByInvoice').on(table.invoiceId),
   ],
 );
+
+/** Derived: the non-void invoices, drafts included, whose total exceeds their payments. */
+export const openInvoices = sqliteTable('openInvoices', {
+  invoiceId: text().primaryKey(),
+  balance: integer().$type<Amount>().notNull(),
+});

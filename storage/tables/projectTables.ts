@@ -20,7 +20,7 @@ export const projects = sqliteTable('projects', {
   name: extractText('name').notNull(),
   isArchived: extractBoolean('isArchived'),
   ...createRecordColumns<'projects'>(),
-});
+}, table => [index('projectsByClient').on(table.clientId)]);
 
 export const flatItems = sqliteTable(
   'flatItems',
