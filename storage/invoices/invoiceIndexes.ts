@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { listVersions } from '../database/listVersions';
-import { billedRecords, openInvoices } from '../tables/invoiceTables';
+import { billedRecords, doubleBilledRecords, openInvoices } from '../tables/invoiceTables';
 import type { DerivedIndex } from '../database/types';
 
 const billedRecordIndex: DerivedIndex = {
@@ -30,6 +30,23 @@ const INSERT_OPEN_INVOICES = `insert into "openInvoices" (invoiceId, balance)
   select id, total - (select coalesce(sum(amount), 0) from "payments" where invoiceId = invoices.id) as balance
   from "invoices" where id ${IN_ID_LIST} and not isVoid and balance > 0`;
 
+const DELETE_DOUBLE_BILLED = `delete from "doubleBilledRecords" where recordId ${IN_ID_LIST}`;
+const INSERT_DOUBLE_BILLED = `insert into "doubleBilledRecords" (recordId)
+  select recordId from "billedRecords" where recordId ${IN_ID_LIST} group by recordId having count(*) > 1`;
+
+const doubleBilledRecordIndex: DerivedIndex = {
+  tables: [doubleBilledRecords],
+  update: ({ executeSql }, changes) => {
+    const recordIds = listVersions(changes.list('invoices')).flatMap(
+      invoice => getInvoiceContent(invoice).recordIds,
+    );
+    if (recordIds.length > 0) {
+      executeSql(DELETE_DOUBLE_BILLED, [JSON.stringify(recordIds)]);
+      executeSql(INSERT_DOUBLE_BILLED, [JSON.stringify(recordIds)]);
+    }
+  },
+};
+
 const openInvoiceIndex: DerivedIndex = {
   tables: [openInvoices],
   update: ({ executeSql }, changes) => {
@@ -44,4 +61,4 @@ const openInvoiceIndex: DerivedIndex = {
   },
 };
 
-export const INVOICE_INDEXES: DerivedIndex[] = [billedRecordIndex, openInvoiceIndex];
+export const INVOICE_INDEXES: DerivedIndex[] = [billedRecordIndex, doubleBilledRecordIndex, openInvoiceIndex];

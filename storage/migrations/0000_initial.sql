@@ -107,7 +107,13 @@ CREATE TABLE `invoices` (
 );
 --> statement-breakpoint
 CREATE INDEX `invoicesByNumber` ON `invoices` (`number`);--> statement-breakpoint
+CREATE INDEX `invoicesByVoid` ON `invoices` (`isVoid`);--> statement-breakpoint
 CREATE INDEX `invoicesByIssueDate` ON `invoices` (`issueDate`,`number`);--> statement-breakpoint
+CREATE TABLE `openInvoices` (
+	`invoiceId` text PRIMARY KEY NOT NULL,
+	`balance` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `payments` (
 	`invoiceId` text GENERATED ALWAYS AS (record ->> '$.invoiceId') STORED NOT NULL,
 	`date` text GENERATED ALWAYS AS (record ->> '$.date') STORED NOT NULL,
@@ -183,6 +189,7 @@ CREATE TABLE `projects` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `projectsByClient` ON `projects` (`clientId`);--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`isUnlocked` integer NOT NULL
 );

@@ -69,3 +69,8 @@ export const openInvoices = sqliteTable('openInvoices', {
   invoiceId: text().primaryKey(),
   balance: integer().$type<Amount>().notNull(),
 });
+
+/** Derived: the records that several non-void invoices name. */
+export const doubleBilledRecords = sqliteTable('doubleBilledRecords', {
+  recordId: text().primaryKey(),
+});
