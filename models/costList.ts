@@ -1,6 +1,7 @@
 import type { Amount } from './money';
 import type { Expense } from './records/expense';
 import type { Trip } from './records/trip';
+import type { CalendarDate } from './time';
 
 /** What a list row shows besides its own record. */
 export type CostLinks = {
@@ -16,6 +17,9 @@ export type TripListItem = CostLinks &
     amount: Amount;
     isRecorded: boolean;
   };
+
+/** Months before that of `oldestDate` are not loaded, and need no total. */
+export type MonthTotalScope = { searchText: string; oldestDate: CalendarDate };
 
 /** `month` is `YYYY-MM`. */
 export type MonthTotal = { month: string; amount: Amount };

@@ -23,6 +23,7 @@ import {
   definePagedQuery,
   defineQuery,
 } from './defineEndpoints';
+import type { MonthTotalScope } from '../models/costList';
 import type { CalendarDate } from '../models/time';
 import type { DuplicateRequest } from '../storage/expenses/expenseList';
 
@@ -47,8 +48,8 @@ export const {
       ),
     ),
     sumExpensesByMonth: build.query(
-      defineQuery(({ database }, searchText: string) =>
-        sumExpensesByMonth(database, searchText),
+      defineQuery(({ database }, scope: MonthTotalScope) =>
+        sumExpensesByMonth(database, scope),
       ),
     ),
     findExpense: build.query(

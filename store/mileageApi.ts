@@ -22,6 +22,7 @@ import {
   definePagedQuery,
   defineQuery,
 } from './defineEndpoints';
+import type { MonthTotalScope } from '../models/costList';
 
 export const {
   useListTripsInfiniteQuery,
@@ -47,8 +48,8 @@ export const {
       ),
     ),
     sumTripsByMonth: build.query(
-      defineQuery(({ database }, searchText: string) =>
-        sumTripsByMonth(database, searchText),
+      defineQuery(({ database }, scope: MonthTotalScope) =>
+        sumTripsByMonth(database, scope),
       ),
     ),
     findTrip: build.query(

@@ -65,7 +65,7 @@ test('a refund reduces its month’s total', async () => {
     ],
   });
 
-  expect(sumExpensesByMonth(database, '')).toEqual([
+  expect(sumExpensesByMonth(database, { searchText: '', oldestDate: '2027-01-31' })).toEqual([
     { month: '2027-01', amount: 40_00 },
   ]);
 });

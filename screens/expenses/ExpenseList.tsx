@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
@@ -26,7 +27,8 @@ export default function ExpenseList({
   const formatter = useFormatter();
   const today = useToday();
   const query = useListExpensesInfiniteQuery(searchText);
-  const { data: totals } = useSumExpensesByMonthQuery(searchText);
+  const oldestDate = query.data?.pages.flat().at(-1)?.expense.date;
+  const { data: totals } = useSumExpensesByMonthQuery(oldestDate ? { searchText, oldestDate } : skipToken);
   const [deleteExpense] = useDeleteExpenseMutation();
   const runDeletion = useRecordDeletion();
 

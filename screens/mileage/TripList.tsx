@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
@@ -25,7 +26,8 @@ export default function TripList({
   const formatter = useFormatter();
   const today = useToday();
   const query = useListTripsInfiniteQuery(searchText);
-  const { data: totals } = useSumTripsByMonthQuery(searchText);
+  const oldestDate = query.data?.pages.flat().at(-1)?.date;
+  const { data: totals } = useSumTripsByMonthQuery(oldestDate ? { searchText, oldestDate } : skipToken);
   const [deleteTrip] = useDeleteTripMutation();
   const runDeletion = useRecordDeletion();
 

@@ -1,8 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { gte, sql } from 'drizzle-orm';
+import { getMonthRange } from '../../utils/calendarDate';
 import type { SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { billedRecords, invoices } from '../tables/invoiceTables';
 import { projects } from '../tables/projectTables';
+import type { CalendarDate } from '../../models/time';
 
 // Shared by the expense and trip lists, which both left-join `projects`.
 
@@ -18,6 +20,10 @@ export function selectInvoiceNumber(
 
 export function selectMonth(dateColumn: SQLiteColumn): SQL<string> {
   return sql`substr(${dateColumn}, 1, 7)`;
+}
+
+export function isFromMonthOf(dateColumn: SQLiteColumn, date: CalendarDate): SQL {
+  return gte(dateColumn, getMonthRange(date).from);
 }
 
 /** Holds for the rows whose `title` or project name contains `searchText`. */

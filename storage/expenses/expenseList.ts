@@ -3,11 +3,12 @@ import { sumColumn } from '../sqlExpressions';
 import { expenses } from '../tables/expenseTables';
 import { projects } from '../tables/projectTables';
 import {
+  isFromMonthOf,
   matchesSearch,
   selectInvoiceNumber,
   selectMonth,
 } from './costListColumns';
-import type { ExpenseListItem, MonthTotal } from '../../models/costList';
+import type { ExpenseListItem, MonthTotal, MonthTotalScope } from '../../models/costList';
 import type { Page } from '../../models/page';
 import type { Expense } from '../../models/records/expense';
 import type { Reader } from '../database/types';
@@ -37,14 +38,14 @@ export function listExpenses(
 
 export function sumExpensesByMonth(
   { orm }: Reader,
-  searchText: string,
+  { searchText, oldestDate }: MonthTotalScope,
 ): MonthTotal[] {
   const month = selectMonth(expenses.date);
   return orm
     .select({ month, amount: sumColumn(expenses.amount) })
     .from(expenses)
     .leftJoin(projects, eq(projects.id, expenses.projectId))
-    .where(matchesSearch(SEARCHED_TEXT, searchText))
+    .where(and(isFromMonthOf(expenses.date, oldestDate), matchesSearch(SEARCHED_TEXT, searchText)))
     .groupBy(month)
     .all();
 }

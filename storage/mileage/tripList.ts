@@ -1,5 +1,6 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import {
+  isFromMonthOf,
   matchesSearch,
   selectInvoiceNumber,
   selectMonth,
@@ -7,7 +8,7 @@ import {
 import { sumColumn } from '../sqlExpressions';
 import { trips } from '../tables/expenseTables';
 import { projects } from '../tables/projectTables';
-import type { TripListItem, TripMonthTotal } from '../../models/costList';
+import type { TripListItem, TripMonthTotal, MonthTotalScope } from '../../models/costList';
 import type { Page } from '../../models/page';
 import type { Reader } from '../database/types';
 
@@ -43,7 +44,7 @@ export function listTrips(
 
 export function sumTripsByMonth(
   { orm }: Reader,
-  searchText: string,
+  { searchText, oldestDate }: MonthTotalScope,
 ): TripMonthTotal[] {
   const month = selectMonth(trips.date);
   return orm
@@ -54,7 +55,7 @@ export function sumTripsByMonth(
     })
     .from(trips)
     .leftJoin(projects, eq(projects.id, trips.projectId))
-    .where(matchesSearch(PURPOSE, searchText))
+    .where(and(isFromMonthOf(trips.date, oldestDate), matchesSearch(PURPOSE, searchText)))
     .groupBy(month)
     .all();
 }

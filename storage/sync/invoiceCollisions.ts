@@ -1,6 +1,6 @@
 import { and, count, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { groupBy } from '../../utils/collections';
-import { billedRecords, invoices, payments } from '../tables/invoiceTables';
+import { billedRecords, doubleBilledRecords, invoices, payments } from '../tables/invoiceTables';
 import { timeEntries } from '../tables/timeTables';
 import type { Reader } from '../database/types';
 
@@ -41,10 +41,8 @@ export function listInvoicesSharingRecord({
   orm,
 }: Reader): Map<string, InvoiceKey[]> {
   const sharedIds = orm
-    .select({ id: billedRecords.recordId })
-    .from(billedRecords)
-    .groupBy(billedRecords.recordId)
-    .having(gt(count(), 1));
+    .select({ id: doubleBilledRecords.recordId })
+    .from(doubleBilledRecords);
   const rows = orm
     .select({ ...INVOICE_COLUMNS, recordId: billedRecords.recordId })
     .from(billedRecords)
