@@ -8,7 +8,6 @@ import {
   createPairedDevices,
   deleteRecord,
   editRecord,
-  failSqlStatement,
   readRecord,
   syncDevices,
 } from '../test/syncDevices';
@@ -42,7 +41,7 @@ test('loses and doubles nothing when any one SQL write of a sync fails', async (
   while (hasFailed) {
     statementNumber += 1;
     const { phone, tablet } = await preparePull();
-    const endFault = failSqlStatement(tablet, statementNumber, WRITE_PATTERN);
+    const endFault = tablet.failStep(statementNumber, WRITE_PATTERN);
     await runSync(tablet, { pageSize: 2 }).catch(() => undefined);
     hasFailed = endFault();
     expect(getSyncStatus(tablet).failure?.code).toBe(
@@ -69,7 +68,7 @@ test('loses and doubles nothing when any one SQL write of a sync fails', async (
 test('stores neither a page nor its cursor when the cursor cannot be written', async () => {
   const { tablet } = await preparePull();
   const cursor = findSyncState(tablet.database)?.cursor;
-  failSqlStatement(tablet, 1, /^update "syncState" set "cursor"/);
+  tablet.failStep(1, /^update "syncState" set "cursor"/);
 
   await expect(runSync(tablet)).rejects.toThrow();
 

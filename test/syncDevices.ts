@@ -10,17 +10,17 @@ import { MS_PER_MINUTE } from '../utils/duration';
 import { createTestServices, saveRecords } from './createTestContext';
 import { buildClient, buildProject } from './factories';
 import { createFakeBackend, FAKE_SERVER_ADDRESS } from './fakeBackend';
+import { injectFaults } from './faults';
 import type { TestContext, TestRecords } from './createTestContext';
 import type { FakeBackend, FakeConnection } from './fakeBackend';
+import type { FailStep } from './faults';
 import type { Collection, RecordOf } from '../models/collections';
-import type { ExecuteSql } from '../models/services/coreServices';
 
 const START_TIME_MS = Date.parse('2027-01-14T08:00:00-08:00');
 
 export type SyncDevice = TestContext & {
   connection: FakeConnection;
-  /** `listener` runs before each SQL statement, and may throw to fail it. */
-  watchSql: (listener: ((source: string) => void) | null) => void;
+  failStep: FailStep;
 };
 
 /** A server and its devices. Time starts on January 14, 2027 at 8:00 AM. */
@@ -40,21 +40,15 @@ export function createSyncNetwork(): SyncNetwork {
   async function addDevice(name: string): Promise<SyncDevice> {
     const connection = backend.createConnection();
     const base = await createTestServices({ http: connection.http });
-    let sqlListener: ((source: string) => void) | null = null;
-    const executeSql: ExecuteSql = (source, parameters) => {
-      sqlListener?.(source);
-      return base.executeSql(source, parameters);
-    };
-    const services = { ...base, executeSql, openSocket: connection.openSocket };
+    const services = { ...base, openSocket: connection.openSocket };
+    const failStep = injectFaults(services);
     services.clock.setTimeMs(timeMs);
     await services.secureStorage.setItem('deviceId', name);
     const device: SyncDevice = {
       database: await openDatabase(services),
       services,
       connection,
-      watchSql: listener => {
-        sqlListener = listener;
-      },
+      failStep,
     };
     devices.push(device);
     return device;
@@ -142,28 +136,4 @@ export function listRequests({ connection }: SyncDevice, path: string) {
   return connection.requests.filter(
     ({ url }) => new URL(url).pathname === path,
   );
-}
-
-/**
- * Makes the `statementNumber`th next SQL statement fail, counting from 1.
- * The returned function ends the fault and reports whether it occurred.
- */
-export function failSqlStatement(
-  device: SyncDevice,
-  statementNumber: number,
-  pattern: RegExp,
-): () => boolean {
-  let statementCount = 0;
-  device.watchSql(source => {
-    if (pattern.test(source)) {
-      statementCount += 1;
-      if (statementCount === statementNumber) {
-        throw new Error('database or disk is full');
-      }
-    }
-  });
-  return () => {
-    device.watchSql(null);
-    return statementCount >= statementNumber;
-  };
 }

@@ -2,10 +2,10 @@ import { strToU8, zipSync } from 'fflate';
 
 import { toFailure } from '../../data/errors/AppError';
 import { getErrorText } from '../../data/errors/getErrorText';
-import { openDatabase } from '../../storage/database/openDatabase';
 import { listRecords } from '../../storage/records';
 import { createTestContext, saveRecords } from '../../test/createTestContext';
 import { buildClient, buildExpense } from '../../test/factories';
+import { reopenWithFaults } from '../../test/faults';
 import {
   captureDeviceState,
   createBackupBytes,
@@ -130,42 +130,18 @@ describe.each(MODES)('%s', mode => {
   );
 
   test('changes nothing when any one SQL statement or file write fails', async () => {
-    const { services } = await createTarget();
-    const { executeSql, files } = services;
-    let remainingCallCount = Infinity;
-    function injectFault<Parameters extends unknown[], Result>(
-      call: (...parameters: Parameters) => Result,
-    ) {
-      return (...parameters: Parameters): Result => {
-        remainingCallCount -= 1;
-        if (remainingCallCount === -1) {
-          throw new Error('ENOSPC: no space left on device');
-        }
-        return call(...parameters);
-      };
-    }
-    services.executeSql = injectFault(executeSql);
-    services.files = {
-      ...files,
-      write: injectFault(files.write),
-      move: injectFault(files.move),
-      openWriter: injectFault(uri => {
-        const writer = files.openWriter(uri);
-        return { ...writer, append: injectFault(writer.append) };
-      }),
-    };
-    const target = { services, database: await openDatabase(services) };
+    const target = await reopenWithFaults(await createTarget());
     const uri = await writePickedFile(target, await createSourceBytes());
     const before = await captureDeviceState(target);
 
     let faultIndex = 0;
     for (; ; faultIndex += 1) {
-      remainingCallCount = faultIndex;
+      const endFault = target.failStep(faultIndex + 1);
       const failure = await restoreBackup(target, { uri, mode }).then(
         () => null,
         toFailure,
       );
-      remainingCallCount = Infinity;
+      endFault();
       if (!failure) {
         break;
       }

@@ -65,9 +65,9 @@ test('a refund reduces its month’s total', async () => {
     ],
   });
 
-  expect(sumExpensesByMonth(database, { searchText: '', oldestDate: '2027-01-31' })).toEqual([
-    { month: '2027-01', amount: 40_00 },
-  ]);
+  expect(
+    sumExpensesByMonth(database, { searchText: '', oldestDate: '2027-01-31' }),
+  ).toEqual([{ month: '2027-01', amount: 40_00 }]);
 });
 
 test.each([

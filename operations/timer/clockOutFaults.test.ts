@@ -1,5 +1,5 @@
 import { toFailure } from '../../data/errors/AppError';
-import { getPaidMinutes } from '../../data/pay/paidMinutes';
+import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { listProjectSummaries } from '../../storage/projectSummaries';
 import { listRecords } from '../../storage/records';
 import { findActiveTimer } from '../../storage/timer/activeTimer';

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFindClientQuery } from '../../store/clientsApi';
 import QueryView from '../shared/QueryView';
 import ClientForm from './ClientForm';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';

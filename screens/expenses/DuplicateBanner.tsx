@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useWatch } from 'react-hook-form';
 import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';

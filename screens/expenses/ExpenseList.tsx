@@ -28,7 +28,9 @@ export default function ExpenseList({
   const today = useToday();
   const query = useListExpensesInfiniteQuery(searchText);
   const oldestDate = query.data?.pages.flat().at(-1)?.expense.date;
-  const { data: totals } = useSumExpensesByMonthQuery(oldestDate ? { searchText, oldestDate } : skipToken);
+  const { data: totals } = useSumExpensesByMonthQuery(
+    oldestDate ? { searchText, oldestDate } : skipToken,
+  );
   const [deleteExpense] = useDeleteExpenseMutation();
   const runDeletion = useRecordDeletion();
 

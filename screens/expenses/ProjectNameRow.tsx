@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import Row from '../../components/Row';
 import { useFindProjectQuery } from '../../store/projectsApi';

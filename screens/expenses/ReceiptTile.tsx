@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { Image, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import Icon from '../../components/Icon';

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFindFlatItemQuery } from '../../store/flatItemsApi';
 import QueryView from '../shared/QueryView';
 import FlatItemForm from './FlatItemForm';

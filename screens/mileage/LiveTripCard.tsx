@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement, ReactNode } from 'react';
 import HeroCard from '../../components/HeroCard';
 import Icon from '../../components/Icon';

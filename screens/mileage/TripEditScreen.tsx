@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useToday } from '../../context/useToday';
 import { createManualTrip } from '../../data/mileage/tripForm';

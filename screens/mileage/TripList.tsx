@@ -27,7 +27,9 @@ export default function TripList({
   const today = useToday();
   const query = useListTripsInfiniteQuery(searchText);
   const oldestDate = query.data?.pages.flat().at(-1)?.date;
-  const { data: totals } = useSumTripsByMonthQuery(oldestDate ? { searchText, oldestDate } : skipToken);
+  const { data: totals } = useSumTripsByMonthQuery(
+    oldestDate ? { searchText, oldestDate } : skipToken,
+  );
   const [deleteTrip] = useDeleteTripMutation();
   const runDeletion = useRecordDeletion();
 

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFormatter } from '../../context/useFormatter';
 import { convertAmountToRate } from '../../data/money/arithmetic';
 import { MISSING_RATE_TEXTS } from '../../data/perDiem/missingRateTexts';

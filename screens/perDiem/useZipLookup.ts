@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useToday } from '../../context/useToday';
 import { ZIP_PATTERN } from '../../data/perDiem/findPerDiemAreas';
 import { useFindPerDiemAreasQuery } from '../../store/perDiemApi';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,10 +7,11 @@ import StepScreen from '../../components/StepScreen';
 import Text from '../../components/Text';
 import { useServices } from '../../context/useServices';
 import { useGetPairingCodeQuery } from '../../store/syncApi';
-import { radius, size, spacing } from '../../styles/metrics';
+import { radius, spacing } from '../../styles/metrics';
 import { qrCodeColors } from '../../styles/sync';
 import QueryView from '../shared/QueryView';
 import { useAction } from '../shared/useAction';
+import QrCode from './QrCode';
 
 const styles = StyleSheet.create({
   qrCode: {
@@ -47,12 +47,7 @@ export default function SyncCodeScreen() {
                 aria-label="Pairing QR code"
                 style={styles.qrCode}
               >
-                <QRCode
-                  value={code}
-                  size={size.qrCode}
-                  color={qrCodeColors.modules}
-                  backgroundColor={qrCodeColors.background}
-                />
+                <QrCode text={code} />
               </View>
               <Text variant="caption" color="muted" align="center" selectable>
                 {code}

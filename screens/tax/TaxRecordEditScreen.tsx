@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFindTaxRecordQuery } from '../../store/taxApi';
 import QueryView from '../shared/QueryView';
 import TaxRecordForm from './TaxRecordForm';

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { toClockTimes, toTemplateTimes } from '../../data/time/templates';
 import { useGetEntryDraftQuery } from '../../store/entriesApi';
 import { useFindTemplateQuery } from '../../store/templatesApi';

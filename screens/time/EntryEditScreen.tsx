@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 import { useServices } from '../../context/useServices';
 import { toEntryValues } from '../../data/time/entryForm';

@@ -1,14 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import type { TestInstance } from 'test-renderer';
 import { clockIn } from '../../operations/timer/clockIn';
 import { buildClient, buildProject } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
 import { openProject } from '../../test/timeActions';
 import { MS_PER_SECOND } from '../../utils/duration';
 import type { TestContext } from '../../test/createTestContext';
-import type { TestInstance } from 'test-renderer';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+const TICK_TIMEOUT_MS = 10_000;
 
 function renderRunningTimer(): Promise<TestContext> {
   return renderApp({
@@ -17,18 +16,23 @@ function renderRunningTimer(): Promise<TestContext> {
   });
 }
 
-function advanceOneSecond({ services: { clock } }: TestContext): Promise<void> {
+async function advanceOneSecond(
+  { services: { clock } }: TestContext,
+  expectedText: string,
+): Promise<void> {
   clock.setTimeMs(clock.getTimeMs() + MS_PER_SECOND);
-  return act(() => jest.advanceTimersByTimeAsync(MS_PER_SECOND));
+  await screen.findAllByText(expectedText, {}, { timeout: TICK_TIMEOUT_MS });
 }
 
 /** A render gives an element a new props object, even when no value differs. */
-async function listRenderedByTick(context: TestContext): Promise<TestInstance[]> {
-  // Lets the screen's first queries and animations finish.
-  await advanceOneSecond(context);
+async function listRenderedByTick(
+  context: TestContext,
+): Promise<TestInstance[]> {
+  // Lets the screen's first queries finish.
+  await advanceOneSecond(context, '0:00:01');
   const listElements = () => screen.container.queryAll(() => true);
   const previousProps = new Set(listElements().map(element => element.props));
-  await advanceOneSecond(context);
+  await advanceOneSecond(context, '0:00:02');
   return listElements().filter(element => !previousProps.has(element.props));
 }
 

@@ -1,7 +1,7 @@
 import { openDatabaseSync } from 'expo-sqlite';
-import { createStatementCache } from './createStatementCache';
-import type { ExecuteSql, SqlValue } from '../../models/services/coreServices';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { createStatementCache } from './createStatementCache';
+import type { ExecuteSql } from '../../models/services/coreServices';
 
 function openConnection(): SQLiteDatabase {
   const connection = openDatabaseSync('straight-time.db');
@@ -21,7 +21,7 @@ export function createExecuteSql(): ExecuteSql {
       const result = statement.executeForRawResultSync(parameters);
       return {
         columnNames: statement.getColumnNamesSync(),
-        rows: result.getAllSync() as SqlValue[][],
+        rows: result.getAllSync(),
         changeCount: result.changes,
       };
     },

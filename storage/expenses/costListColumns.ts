@@ -1,7 +1,7 @@
 import { gte, sql } from 'drizzle-orm';
-import { getMonthRange } from '../../utils/calendarDate';
 import type { SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { getMonthRange } from '../../utils/calendarDate';
 import { billedRecords, invoices } from '../tables/invoiceTables';
 import { projects } from '../tables/projectTables';
 import type { CalendarDate } from '../../models/time';
@@ -22,7 +22,10 @@ export function selectMonth(dateColumn: SQLiteColumn): SQL<string> {
   return sql`substr(${dateColumn}, 1, 7)`;
 }
 
-export function isFromMonthOf(dateColumn: SQLiteColumn, date: CalendarDate): SQL {
+export function isFromMonthOf(
+  dateColumn: SQLiteColumn,
+  date: CalendarDate,
+): SQL {
   return gte(dateColumn, getMonthRange(date).from);
 }
 

@@ -8,7 +8,11 @@ import {
   selectInvoiceNumber,
   selectMonth,
 } from './costListColumns';
-import type { ExpenseListItem, MonthTotal, MonthTotalScope } from '../../models/costList';
+import type {
+  ExpenseListItem,
+  MonthTotal,
+  MonthTotalScope,
+} from '../../models/costList';
 import type { Page } from '../../models/page';
 import type { Expense } from '../../models/records/expense';
 import type { Reader } from '../database/types';
@@ -45,7 +49,12 @@ export function sumExpensesByMonth(
     .select({ month, amount: sumColumn(expenses.amount) })
     .from(expenses)
     .leftJoin(projects, eq(projects.id, expenses.projectId))
-    .where(and(isFromMonthOf(expenses.date, oldestDate), matchesSearch(SEARCHED_TEXT, searchText)))
+    .where(
+      and(
+        isFromMonthOf(expenses.date, oldestDate),
+        matchesSearch(SEARCHED_TEXT, searchText),
+      ),
+    )
     .groupBy(month)
     .all();
 }

@@ -49,7 +49,9 @@ function listReceipts(
     })
     .from(payments)
     .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
-    .where(and(inArray(payments.invoiceId, paidInvoiceIds), lte(payments.date, to)))
+    .where(
+      and(inArray(payments.invoiceId, paidInvoiceIds), lte(payments.date, to)),
+    )
     .groupBy(payments.invoiceId)
     .all();
 }

@@ -1,7 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { listVersions } from '../database/listVersions';
-import { billedRecords, doubleBilledRecords, openInvoices } from '../tables/invoiceTables';
+import {
+  billedRecords,
+  doubleBilledRecords,
+  openInvoices,
+} from '../tables/invoiceTables';
 import type { DerivedIndex } from '../database/types';
 
 const billedRecordIndex: DerivedIndex = {
@@ -61,4 +65,8 @@ const openInvoiceIndex: DerivedIndex = {
   },
 };
 
-export const INVOICE_INDEXES: DerivedIndex[] = [billedRecordIndex, doubleBilledRecordIndex, openInvoiceIndex];
+export const INVOICE_INDEXES: DerivedIndex[] = [
+  billedRecordIndex,
+  doubleBilledRecordIndex,
+  openInvoiceIndex,
+];

@@ -27,7 +27,11 @@ const STATUS = sql`case
   else 'sent' end`;
 const IS_OPEN = sql`${invoices.id} in (select invoiceId from ${openInvoices})`;
 const IS_AWAITING_PAYMENT = sql`(${IS_OPEN} and ${isNotNull(invoices.sentAtMs)})`;
-const NEWEST_FIRST = [desc(invoices.issueDate), desc(invoices.number), asc(invoices.id)];
+const NEWEST_FIRST = [
+  desc(invoices.issueDate),
+  desc(invoices.number),
+  asc(invoices.id),
+];
 const CLIENT_NAME = sql<string>`coalesce(${invoices.sentClientName}, ${clients.name}, 'Unknown client')`;
 
 const SUMMARY_COLUMNS = {

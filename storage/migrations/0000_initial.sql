@@ -88,6 +88,10 @@ CREATE TABLE `billedRecords` (
 );
 --> statement-breakpoint
 CREATE INDEX `billedRecordsByInvoice` ON `billedRecords` (`invoiceId`);--> statement-breakpoint
+CREATE TABLE `doubleBilledRecords` (
+	`recordId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`number` integer GENERATED ALWAYS AS (record ->> '$.number') STORED NOT NULL,
 	`clientId` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.clientId',record ->> '$.draftContent.clientId')) STORED NOT NULL,

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 3c3258268152
+// 8dad3302547a

@@ -8,7 +8,11 @@ import {
 import { sumColumn } from '../sqlExpressions';
 import { trips } from '../tables/expenseTables';
 import { projects } from '../tables/projectTables';
-import type { TripListItem, TripMonthTotal, MonthTotalScope } from '../../models/costList';
+import type {
+  TripListItem,
+  TripMonthTotal,
+  MonthTotalScope,
+} from '../../models/costList';
 import type { Page } from '../../models/page';
 import type { Reader } from '../database/types';
 
@@ -55,7 +59,12 @@ export function sumTripsByMonth(
     })
     .from(trips)
     .leftJoin(projects, eq(projects.id, trips.projectId))
-    .where(and(isFromMonthOf(trips.date, oldestDate), matchesSearch(PURPOSE, searchText)))
+    .where(
+      and(
+        isFromMonthOf(trips.date, oldestDate),
+        matchesSearch(PURPOSE, searchText),
+      ),
+    )
     .groupBy(month)
     .all();
 }

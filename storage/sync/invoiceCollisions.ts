@@ -1,6 +1,11 @@
 import { and, count, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { groupBy } from '../../utils/collections';
-import { billedRecords, doubleBilledRecords, invoices, payments } from '../tables/invoiceTables';
+import {
+  billedRecords,
+  doubleBilledRecords,
+  invoices,
+  payments,
+} from '../tables/invoiceTables';
 import { timeEntries } from '../tables/timeTables';
 import type { Reader } from '../database/types';
 

@@ -14,13 +14,17 @@ export const clients = sqliteTable('clients', {
 
 export const groups = sqliteTable('groups', createRecordColumns<'groups'>());
 
-export const projects = sqliteTable('projects', {
-  clientId: extractText('clientId').notNull(),
-  groupId: extractText('groupId'),
-  name: extractText('name').notNull(),
-  isArchived: extractBoolean('isArchived'),
-  ...createRecordColumns<'projects'>(),
-}, table => [index('projectsByClient').on(table.clientId)]);
+export const projects = sqliteTable(
+  'projects',
+  {
+    clientId: extractText('clientId').notNull(),
+    groupId: extractText('groupId'),
+    name: extractText('name').notNull(),
+    isArchived: extractBoolean('isArchived'),
+    ...createRecordColumns<'projects'>(),
+  },
+  table => [index('projectsByClient').on(table.clientId)],
+);
 
 export const flatItems = sqliteTable(
   'flatItems',

@@ -11,7 +11,6 @@ import { dropRequest, dropResponse } from '../../test/fakeBackend';
 import {
   createPairedDevices,
   editRecord,
-  failSqlStatement,
   joinDevice,
   syncDevices,
 } from '../../test/syncDevices';
@@ -440,11 +439,7 @@ describe('two timers', () => {
       const devices = await startCompetingTimers();
       const { phone, tablet } = devices;
       await runSync(phone);
-      const endFault = failSqlStatement(
-        tablet,
-        statementNumber,
-        /^(insert|commit)/,
-      );
+      const endFault = tablet.failStep(statementNumber, /^(insert|commit)/);
       await syncDevices(tablet).catch(() => undefined);
       hasFailed = endFault();
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
 import { useSettings } from '../../../context/useSettings';

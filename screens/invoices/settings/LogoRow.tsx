@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import { useSettings } from '../../../context/useSettings';
@@ -29,7 +29,9 @@ export default function LogoRow() {
     <Row
       title={logoMediaId ? 'Change logo' : 'Add a logo'}
       subtitle="From your photo library"
-      glyph={uri ? undefined : { icon: 'image', color: 'blue', shape: 'largeSquare' }}
+      glyph={
+        uri ? undefined : { icon: 'image', color: 'blue', shape: 'largeSquare' }
+      }
       leading={!!uri && <LogoImage uri={uri} />}
       hasChevron={!logoMediaId}
       isDisabled={isRunning}
