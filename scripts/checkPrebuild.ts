@@ -58,6 +58,10 @@ function checkIos(): string[] {
         name => `<key>NS${name}UsageDescription</key><string>Straight Time`,
       ),
     ]),
+    ...listMissing('ios/StraightTime/AppDelegate.swift', [
+      'initializeReactHost',
+    ]),
+    ...listMissing('ios/StraightTime/SceneDelegate.swift', ['openURLContexts']),
     ...listMissing(ENTITLEMENTS, [APP_GROUP]),
     ...(readText(ENTITLEMENTS).includes('aps-environment')
       ? [`${ENTITLEMENTS} must not request push notifications`]

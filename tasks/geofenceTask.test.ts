@@ -76,6 +76,18 @@ describe('arriving', () => {
     expect(findActiveTimer(database)).toBeNull();
   });
 
+  test('chooses the most recently worked of two projects on one site', async () => {
+    const { database, services } = await startSystemRuntime({
+      projects: ['earlier', 'recent'].map(id => buildGeofencedProject({ id })),
+      timeEntries: [buildTimeEntry({ projectId: 'recent' })],
+    });
+    await services.geofences.moveTo(HOME);
+
+    await services.geofences.moveTo(STUDIO);
+
+    expect(findActiveTimer(database)?.projectId).toBe('recent');
+  });
+
   test('leaves the timer of another project running', async () => {
     const runtime = await startAtHome();
     clockIn(runtime, { projectId: 'other' });

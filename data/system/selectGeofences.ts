@@ -1,3 +1,4 @@
+import { getDistanceMeters } from '../../utils/geodesy';
 import type { Project } from '../../models/records/project';
 import type { GeofenceRegion } from '../../models/services/systemServices';
 
@@ -38,4 +39,16 @@ export function selectGeofences(
     monitored: regions.slice(0, regionLimit),
     unmonitored: regions.slice(regionLimit),
   };
+}
+
+/** Two pins for one site are rarely closer than this. */
+const PIN_TOLERANCE_METERS = 50;
+
+/** Whether entering `inner` also means entering `outer`. */
+export function isRegionWithin(
+  inner: GeofenceRegion,
+  outer: GeofenceRegion,
+): boolean {
+  const reachMeters = getDistanceMeters(inner, outer) + inner.radiusMeters;
+  return reachMeters <= outer.radiusMeters + PIN_TOLERANCE_METERS;
 }

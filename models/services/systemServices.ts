@@ -49,6 +49,6 @@ export type SystemServices = {
   liveStatus: LiveStatus;
   widgets: { publish: (snapshot: Snapshot) => Promise<void> };
   shortcuts: Shortcuts;
-  /** Android's app shortcuts and ongoing notifications, which open the app without a URL. */
+  /** What `links` misses: Android's shortcuts and ongoing notifications, and an iOS URL after a background launch. */
   launcherLinks: CoreServices['links'];
 };

@@ -1,3 +1,4 @@
+import { isRegionWithin } from '../../data/system/selectGeofences';
 import { getDeviceState } from '../../storage/deviceState';
 import { findRecord } from '../../storage/records';
 import {
@@ -11,11 +12,26 @@ import {
   clockOutUnattended,
   getProjectName,
 } from './unattendedTimer';
+import { getGeofenceSelection } from './updateGeofences';
 import type { LocalNotification } from '../../models/services/notifications';
 import type { GeofenceEvent } from '../../models/services/systemServices';
 import type { Context } from '../context';
 
 type Crossing = { projectId: string; isInside: boolean; timeMs: number };
+
+/** Projects on one site report in no particular order, so the most recently worked is chosen. */
+function chooseArrivalProject(context: Context, projectId: string): string {
+  const { monitored } = getGeofenceSelection(context);
+  const entered = monitored.find(region => region.projectId === projectId);
+  const chosen = monitored.find(
+    region =>
+      region === entered ||
+      (entered &&
+        isRegionWithin(entered, region) &&
+        findRegion(context.database, region.id)?.isInside === false),
+  );
+  return chosen?.projectId ?? projectId;
+}
 
 function applyCrossing(
   context: Context,
@@ -25,7 +41,11 @@ function applyCrossing(
   if (isInside) {
     return timer
       ? null
-      : clockInUnattended(context, { projectId, source: 'geofence', timeMs });
+      : clockInUnattended(context, {
+          projectId: chooseArrivalProject(context, projectId),
+          source: 'geofence',
+          timeMs,
+        });
   }
   const project = findRecord(context.database, 'projects', projectId);
   return timer?.projectId === projectId &&

@@ -7,7 +7,7 @@ export default function BackgroundLocationRow() {
       permission="backgroundLocation"
       glyph={{ icon: 'map-pin', color: 'green' }}
       title="Location all the time"
-      subtitle="To clock you in when you arrive, Straight Time checks your location even while it’s closed. Your movements aren’t recorded or sent."
+      subtitle="Used to clock you in on arrival, even when the app is closed."
     />
   );
 }

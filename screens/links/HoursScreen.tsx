@@ -1,14 +1,13 @@
 import Card from '../../components/Card';
 import HeroCard from '../../components/HeroCard';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import TierBar from '../../components/TierBar';
 import { useGetHoursQuery } from '../../store/systemApi';
 import { MS_PER_MINUTE } from '../../utils/duration';
 import QueryView from '../shared/QueryView';
+import DayHoursRow from './DayHoursRow';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function HoursScreen({ route }: ScreenProps<'Hours'>) {
@@ -42,23 +41,8 @@ export default function HoursScreen({ route }: ScreenProps<'Hours'>) {
               footnote="All projects, less breaks. A shift counts toward the day it started."
             >
               <Card>
-                {days.map(({ name, text, bars }) => (
-                  <Row
-                    key={name}
-                    title={name}
-                    value={bars.length > 0 ? text : undefined}
-                    detail={bars.length > 0 ? undefined : '–'}
-                  >
-                    {bars.length > 0 && (
-                      <TierBar
-                        total={1}
-                        segments={bars.map(({ tier, fraction }) => ({
-                          tier,
-                          value: fraction,
-                        }))}
-                      />
-                    )}
-                  </Row>
+                {days.map(day => (
+                  <DayHoursRow key={day.name} day={day} />
                 ))}
               </Card>
             </Section>

@@ -14,7 +14,7 @@ export default function NoProjectsScreen(props: Props) {
       <EmptyState
         icon="clock"
         title="Add your first project"
-        message="Your time is recorded on a project, at its rate."
+        message="Set the rate once. After that, clocking in is one tap."
         action={
           isOnboarded
             ? {

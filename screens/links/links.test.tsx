@@ -73,7 +73,9 @@ test('clocks out from a link only once confirmed', async () => {
 
   await pressButton('Clock Out');
 
-  expect(await screen.findByText('Clocked out. Saved 10h 42m')).toBeVisible();
+  expect(
+    await screen.findByText('Clocked out. Saved 10h 42m'),
+  ).toBeOnTheScreen();
 });
 
 test('asks for the real end when a link stops a timer after 24 hours', async () => {

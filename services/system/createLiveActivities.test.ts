@@ -3,6 +3,7 @@ import { SNAPSHOT_STATES } from '../../test/snapshotStates';
 import { createLiveActivities } from './createLiveActivities';
 import type { AppStateStatus } from 'react-native';
 
+type Props = { shift: { label: string } };
 type Activity = { url: string; label: string };
 
 /** ActivityKit as expo-widgets' LiveActivityFactory.swift exposes it. */
@@ -13,7 +14,6 @@ const mockSystem = {
 };
 
 jest.mock('expo-widgets', () => {
-  type Props = { shift: { label: string } };
   return {
     createLiveActivity: () => ({
       start: ({ shift }: Props, url: string) => {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { createEmitter } from '../../utils/createEmitter';
 import { createAppIntents } from './createAppIntents';
 import { createAppShortcuts } from './createAppShortcuts';
+import { createEarlyLinks } from './createEarlyLinks';
 import { createGeofences } from './createGeofences';
 import { createLauncherLinks } from './createLauncherLinks';
 import { createLiveActivities } from './createLiveActivities';
@@ -16,11 +17,7 @@ function createIosServices(): SystemServices {
     liveStatus: createLiveActivities(),
     widgets: createIosWidgets(),
     shortcuts: createAppIntents(),
-    // Everything on iOS opens the app with a URL.
-    launcherLinks: {
-      getInitialUrl: async () => null,
-      subscribe: () => () => undefined,
-    },
+    launcherLinks: createEarlyLinks(),
   };
 }
 

@@ -7,11 +7,12 @@ import { HOME, STUDIO } from '../../../test/systemFactories';
 import type { Page } from 'playwright-core';
 import type { Flow } from '../types';
 
+/** In a browser, React Navigation takes its links from the address bar. */
 function openLink(page: Page, path: string): Promise<void> {
-  return page.evaluate(
-    url => window.preview.services.links.open(url),
-    `straighttime://${path}`,
-  );
+  return page.evaluate(url => {
+    window.history.pushState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, `/${path}`);
 }
 
 /** Gives every project a geofence at `STUDIO`, and adds `extraCount` more projects. */
