@@ -1,3 +1,4 @@
+import type { LinkingOptions } from '@react-navigation/native';
 import {
   ACTION_PATHS,
   CURRENT_SHIFT_PATH,
@@ -6,7 +7,6 @@ import {
 } from '../models/links';
 import type { Routes } from '../models/routes/routes';
 import type { Services } from '../models/services/services';
-import type { LinkingOptions } from '@react-navigation/native';
 
 /** A link only opens a screen; it never changes a record. */
 export function createLinking({

@@ -1,6 +1,7 @@
 // Expo's iOS template starts JavaScript when a scene connects. A launch for a
 // geofence, a trip or Siri has no scene, so its event would wait for the user.
 // Development builds are left alone, because their launcher chooses the bundle.
+/* global require, module -- Expo loads a config plugin as CommonJS. */
 const { readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { withAppDelegate } = require('expo/config-plugins');

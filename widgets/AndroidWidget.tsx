@@ -1,11 +1,11 @@
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
 import type {
   AndroidWidgetProps,
   ComposeGlobals,
   WidgetContent,
 } from './types';
 import type { ShiftView } from '../models/snapshot';
-import type { WidgetEnvironment } from 'expo-widgets';
-import type { ReactElement } from 'react';
 
 /**
  * Nothing here ticks or changes at midnight, so each figure says when it was true.

@@ -1,7 +1,7 @@
-import type { SwiftUiGlobals, WidgetContent, WidgetProps } from './types';
-import type { ShiftView } from '../models/snapshot';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
+import type { SwiftUiGlobals, WidgetContent, WidgetProps } from './types';
+import type { ShiftView } from '../models/snapshot';
 
 export default function IosHomeWidget(
   props: WidgetProps,

@@ -1,6 +1,6 @@
-import type { SwiftUiGlobals, WidgetContent, WidgetProps } from './types';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
+import type { SwiftUiGlobals, WidgetContent, WidgetProps } from './types';
 
 /** The system colors it. Unlike the Live Activity, it follows a shift of any length. */
 export default function IosLockScreenWidget(

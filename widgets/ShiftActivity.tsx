@@ -1,5 +1,5 @@
-import type { ShiftActivityProps, SwiftUiGlobals } from './types';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
+import type { ShiftActivityProps, SwiftUiGlobals } from './types';
 
 export default function ShiftActivity(
   props: ShiftActivityProps,

@@ -1,5 +1,5 @@
-import type { SwiftUiGlobals, TripActivityProps } from './types';
 import type { LiveActivityLayout } from 'expo-widgets';
+import type { SwiftUiGlobals, TripActivityProps } from './types';
 
 export default function TripActivity(
   props: TripActivityProps,

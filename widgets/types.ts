@@ -1,13 +1,13 @@
-import type { Frame, ShiftView, TripView } from '../models/snapshot';
+import type * as Compose from '@expo/ui/jetpack-compose';
+import type * as ComposeModifiers from '@expo/ui/jetpack-compose/modifiers';
+import type * as SwiftUi from '@expo/ui/swift-ui';
+import type * as SwiftUiModifiers from '@expo/ui/swift-ui/modifiers';
 import type {
   WidgetMetrics,
   WidgetPalette,
   WidgetTheme,
 } from '../models/widgetTheme';
-import type * as Compose from '@expo/ui/jetpack-compose';
-import type * as ComposeModifiers from '@expo/ui/jetpack-compose/modifiers';
-import type * as SwiftUi from '@expo/ui/swift-ui';
-import type * as SwiftUiModifiers from '@expo/ui/swift-ui/modifiers';
+import type { Frame, ShiftView, TripView } from '../models/snapshot';
 
 // Babel turns a function marked 'widget' into a string that runs in a separate
 // runtime. It can use only its parameters and that runtime's globals, which are

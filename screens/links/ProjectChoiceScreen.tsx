@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import OptionRow from '../../components/OptionRow';
 import StepScreen from '../../components/StepScreen';
-import type { ReactNode } from 'react';
 import type { Project } from '../../models/records/project';
 
 type Props = {

@@ -9,12 +9,12 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import type { NotificationContentInput } from 'expo-notifications';
 import type {
   LocalNotification,
   NotificationGroup,
   Notifications,
 } from '../../models/services/notifications';
-import type { NotificationContentInput } from 'expo-notifications';
 
 /** Identifies both the category and its one button. */
 export const UNDO_ACTION_ID = 'undo';

@@ -5,10 +5,10 @@ import {
   getLastNotificationResponse,
 } from 'expo-notifications';
 import { Linking } from 'react-native';
+import type { NotificationResponse } from 'expo-notifications';
 import { LINK_PREFIX } from '../../models/links';
 import { UNDO_ACTION_ID } from './createNotifications';
 import type { CoreServices } from '../../models/services/coreServices';
-import type { NotificationResponse } from 'expo-notifications';
 
 /** Clears the response, so that a later start does not open it again. */
 async function takeNotificationUrl(

@@ -4,9 +4,9 @@ import {
   removePendingInvocationAsync,
   setEntityCatalogAsync,
 } from 'expo-app-intents';
+import type { AppIntentEntity } from 'expo-app-intents';
 import type { Shortcuts } from '../../models/services/systemServices';
 import type { Frame } from '../../models/snapshot';
-import type { AppIntentEntity } from 'expo-app-intents';
 
 /** app-intents/PublishedHours.swift reads these keys. */
 function toHoursEntity({ timeMs, hours, shift }: Frame): AppIntentEntity {

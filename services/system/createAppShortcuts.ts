@@ -1,9 +1,9 @@
 import { setItems } from 'expo-quick-actions';
 import { AppState } from 'react-native';
+import type { Action } from 'expo-quick-actions';
 import { ACTION_PATHS } from '../../models/links';
 import { skipRepeats } from './skipRepeats';
 import type { Shortcuts } from '../../models/services/systemServices';
-import type { Action } from 'expo-quick-actions';
 
 // The id is the path, because a shortcut's `params` do not survive the launcher.
 const ITEMS: Action[] = [

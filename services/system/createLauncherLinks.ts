@@ -1,9 +1,9 @@
 import { addListener, initial } from 'expo-quick-actions';
 import notifee, { EventType } from 'react-native-notify-kit';
+import type { Event, Notification } from 'react-native-notify-kit';
 import { LINK_PREFIX } from '../../models/links';
 import type { SystemServices } from '../../models/services/systemServices';
 import type { Emitter } from '../../utils/createEmitter';
-import type { Event, Notification } from 'react-native-notify-kit';
 
 function findUrl(notification: Notification | undefined): string | null {
   const url = notification?.data?.url;

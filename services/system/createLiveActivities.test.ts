@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
+import type { AppStateStatus } from 'react-native';
 import { SNAPSHOT_STATES } from '../../test/snapshotStates';
 import { createLiveActivities } from './createLiveActivities';
-import type { AppStateStatus } from 'react-native';
 
 type Props = { shift: { label: string } };
 type Activity = { url: string; label: string };
@@ -13,31 +13,29 @@ const mockSystem = {
   isEnabled: true,
 };
 
-jest.mock('expo-widgets', () => {
-  return {
-    createLiveActivity: () => ({
-      start: ({ shift }: Props, url: string) => {
-        if (!mockSystem.isEnabled) {
-          throw Object.assign(new Error('not supported'), {
-            code: 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED',
-          });
-        }
-        mockSystem.startCount += 1;
-        mockSystem.activities.push({ url, label: shift.label });
-      },
-      getInstances: () =>
-        mockSystem.activities.map(activity => ({
-          update: async ({ shift }: Props) =>
-            Object.assign(activity, { label: shift.label }),
-          end: async () => {
-            mockSystem.activities = mockSystem.activities.filter(
-              it => it !== activity,
-            );
-          },
-        })),
-    }),
-  };
-});
+jest.mock('expo-widgets', () => ({
+  createLiveActivity: () => ({
+    start: ({ shift }: Props, url: string) => {
+      if (!mockSystem.isEnabled) {
+        throw Object.assign(new Error('not supported'), {
+          code: 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED',
+        });
+      }
+      mockSystem.startCount += 1;
+      mockSystem.activities.push({ url, label: shift.label });
+    },
+    getInstances: () =>
+      mockSystem.activities.map(activity => ({
+        update: async ({ shift }: Props) =>
+          Object.assign(activity, { label: shift.label }),
+        end: async () => {
+          mockSystem.activities = mockSystem.activities.filter(
+            it => it !== activity,
+          );
+        },
+      })),
+  }),
+}));
 
 function setAppState(state: AppStateStatus): void {
   Object.assign(AppState, { currentState: state });

@@ -1,5 +1,6 @@
 import { createLiveActivity } from 'expo-widgets';
 import { AppState } from 'react-native';
+import type { LiveActivityFactory } from 'expo-widgets';
 import {
   CURRENT_SHIFT_PATH,
   LINK_PREFIX,
@@ -11,7 +12,6 @@ import ShiftActivity from '../../widgets/ShiftActivity';
 import TripActivity from '../../widgets/TripActivity';
 import { skipRepeats } from './skipRepeats';
 import type { LiveStatus } from '../../models/services/systemServices';
-import type { LiveActivityFactory } from 'expo-widgets';
 
 const DISABLED_CODE = 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
 

@@ -4,6 +4,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
+import type { Event, Notification } from 'react-native-notify-kit';
 import {
   CHANNEL_ID,
   NOTIFICATION_IDS,
@@ -19,7 +20,6 @@ import type {
 } from '../../models/services/systemServices';
 import type { Frame, TripView } from '../../models/snapshot';
 import type { Emitter } from '../../utils/createEmitter';
-import type { Event, Notification } from 'react-native-notify-kit';
 
 const TIMER_COMMANDS: TimerCommand[] = ['startBreak', 'endBreak', 'clockOut'];
 /** A trigger that is not in the future is refused. */

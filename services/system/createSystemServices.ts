@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import type { Event } from 'react-native-notify-kit';
 import { createEmitter } from '../../utils/createEmitter';
 import { createAppIntents } from './createAppIntents';
 import { createAppShortcuts } from './createAppShortcuts';
@@ -9,7 +10,6 @@ import { createLiveActivities } from './createLiveActivities';
 import { createOngoingNotifications } from './createOngoingNotifications';
 import { createAndroidWidgets, createIosWidgets } from './createWidgets';
 import type { SystemServices } from '../../models/services/systemServices';
-import type { Event } from 'react-native-notify-kit';
 
 function createIosServices(): SystemServices {
   return {

@@ -1,12 +1,12 @@
 import { AndroidCategory, AndroidVisibility } from 'react-native-notify-kit';
-import { LINK_PREFIX, RECORDING_TRIP_PATH } from '../../models/links';
-import { lightColors } from '../../styles/colors';
-import type { TimerCommand } from '../../models/services/systemServices';
-import type { Frame, ShiftView, TripView } from '../../models/snapshot';
 import type {
   Notification,
   NotificationAndroid,
 } from 'react-native-notify-kit';
+import { LINK_PREFIX, RECORDING_TRIP_PATH } from '../../models/links';
+import { lightColors } from '../../styles/colors';
+import type { TimerCommand } from '../../models/services/systemServices';
+import type { Frame, ShiftView, TripView } from '../../models/snapshot';
 
 export const CHANNEL_ID = 'liveStatus';
 export const NOTIFICATION_IDS = { shift: 'shift', meal: 'meal', trip: 'trip' };

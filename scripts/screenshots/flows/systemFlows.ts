@@ -1,10 +1,10 @@
+import type { Page } from 'playwright-core';
 import {
   pressButton,
   pressControl,
   waitForText,
 } from '../../../test/e2e/actions';
 import { HOME, STUDIO } from '../../../test/systemFactories';
-import type { Page } from 'playwright-core';
 import type { Flow } from '../types';
 
 /** In a browser, React Navigation takes its links from the address bar. */

@@ -1,14 +1,20 @@
-import { Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
+import type { Event, Notification } from 'react-native-notify-kit';
 import { SNAPSHOT_STATES } from '../../test/snapshotStates';
 import { toTestTimeMs } from '../../test/systemFactories';
 import { createEmitter } from '../../utils/createEmitter';
 import { createOngoingNotifications } from './createOngoingNotifications';
 import type { StateName } from '../../test/snapshotStates';
-import type { Event, Notification } from 'react-native-notify-kit';
+
+// The library reads the platform when it is imported.
+jest.mock('react-native-notify-kit', () => {
+  Object.assign(jest.requireActual('react-native').Platform, { OS: 'android' });
+  return jest.requireActual('react-native-notify-kit');
+});
 
 // The library's own validation runs; only the native module behind it is replaced.
 const native = {
+  getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
   createChannel: jest.fn(async () => {}),
   displayNotification: jest.fn(async (_notification: Notification) => {}),
   createTriggerNotification: jest.fn(
@@ -42,9 +48,7 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
-describeOnAndroid('the ongoing notification', () => {
+describe('the ongoing notification', () => {
   test('counts the time worked and offers Break and Clock Out', async () => {
     expect(await publishState('overtime')).toMatchObject([
       {
