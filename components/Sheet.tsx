@@ -42,6 +42,8 @@ type Props = {
   subtitle?: string;
   /** Opens at full height, for content whose height changes while typing. */
   isFullHeight?: boolean;
+  /** Set while `onClose` may keep the sheet open, since a pan closes it first. */
+  isPanDownDisabled?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
@@ -55,6 +57,7 @@ export default function Sheet({
   title,
   subtitle,
   isFullHeight = false,
+  isPanDownDisabled = false,
   onClose,
   children,
 }: Props) {
@@ -86,7 +89,7 @@ export default function Sheet({
         <BottomSheet
           // The default groups the content into one accessibility element.
           accessible={false}
-          enablePanDownToClose
+          enablePanDownToClose={!isPanDownDisabled}
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? ['100%'] : undefined}
 

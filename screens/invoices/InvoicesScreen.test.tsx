@@ -87,6 +87,18 @@ test('offers the share sheet when there is no mail account', async () => {
   expect(services.receivedFiles).toMatchObject([{ name: 'Invoice-1.pdf' }]);
 });
 
+test('keeps a typed payment when its dismissal is cancelled', async () => {
+  await openInvoices({ invoices: [buildSentInvoice()] });
+  await pressButton('Invoice 1, Harbor Light Films');
+  await pressButton('Record payment');
+  await fillField('Amount', '400');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByDisplayValue('400')).toBeOnTheScreen();
+});
+
 test('says beside the reminders that notifications are off', async () => {
   await openInvoices({ invoices: [buildSentInvoice()] });
 

@@ -1,6 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useServices } from '../../context/useServices';
+import type { ConfirmationRequest } from '../../models/services/uiServices';
+
+export const DISCARD_CHANGES: ConfirmationRequest = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before a screen with unsaved changes is removed. The returned `leave`
@@ -11,17 +20,8 @@ export function useDiscardGuard(isDirty: boolean) {
   const { dialogs } = useServices();
   const isLeavingRef = useRef(false);
 
-  const confirmDiscard = () =>
-    dialogs.confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingRef.current || (await confirmDiscard())) {
+    if (isLeavingRef.current || (await dialogs.confirm(DISCARD_CHANGES))) {
       navigation.dispatch(data.action);
     }
   });

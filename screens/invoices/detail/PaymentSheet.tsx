@@ -23,6 +23,7 @@ import {
   useSavePaymentMutation,
 } from '../../../store/invoicesApi';
 import { useAction } from '../../shared/useAction';
+import { DISCARD_CHANGES } from '../../shared/useDiscardGuard';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 import type { Payment } from '../../../models/records/payment';
 
@@ -40,12 +41,12 @@ type Props = {
 
 export default function PaymentSheet({ detail, payment, onClose }: Props) {
   const formatter = useFormatter();
-  const { haptics } = useServices();
+  const { dialogs, haptics } = useServices();
   const today = useToday();
   const { invoice, snapshot, state, payments } = detail;
   const schema = createPaymentFormSchema(formatter);
   const initialAmount = payment?.amount ?? state.balance;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       amount:
@@ -81,12 +82,21 @@ export default function PaymentSheet({ detail, payment, onClose }: Props) {
       onSuccess: onClose,
     });
 
+  const confirmAndClose = async (): Promise<void> => {
+    if (!formState.isDirty || (await dialogs.confirm(DISCARD_CHANGES))) {
+      onClose();
+    }
+  };
+
   return (
     <Sheet
       isOpen
       title={payment ? 'Edit payment' : 'Record payment'}
       subtitle={`Invoice ${invoice.number} · ${snapshot.client.name}`}
-      onClose={onClose}
+      isPanDownDisabled={formState.isDirty}
+      onClose={() => {
+        confirmAndClose();
+      }}
     >
       <Stack gap="xs" align="center">
         <LargeAmountField control={control} name="amount" label="Amount" />
