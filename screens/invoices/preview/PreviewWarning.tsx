@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Banner from '../../../components/Banner';
+import { useToday } from '../../../context/useToday';
 import { formatCount } from '../../../data/format/text';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 
@@ -8,8 +9,9 @@ type Props = { detail: InvoiceDetail; missingImageCount: number };
 /** Shows the first thing that is worth fixing before the invoice is sent. */
 export default function PreviewWarning({ detail, missingImageCount }: Props) {
   const navigation = useNavigation();
-  const { snapshot, state, recipientEmail } = detail;
-  const { clientId } = snapshot.content;
+  const today = useToday();
+  const { invoice, snapshot, state, recipientEmail } = detail;
+  const { clientId, dueDate } = snapshot.content;
 
   if (missingImageCount > 0) {
     return (
@@ -31,6 +33,19 @@ export default function PreviewWarning({ detail, missingImageCount }: Props) {
         action={{
           label: 'Add details',
           onPress: () => navigation.navigate('BusinessProfile'),
+        }}
+      />
+    );
+  }
+  if (dueDate < today) {
+    return (
+      <Banner
+        tone="warning"
+        title="Its due date has already passed"
+        action={{
+          label: 'Change date',
+          onPress: () =>
+            navigation.navigate('InvoiceBuilder', { invoiceId: invoice.id }),
         }}
       />
     );
