@@ -6,7 +6,15 @@ import {
   pressControl,
 } from '../../../test/e2e/actions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
+import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
 import type { Flow } from '../types';
+
+const LONG_PROJECT_NAME =
+  'The Extraordinarily Long Voyage Home, Season Two, Second Unit';
+const LONG_CLIENT_NAME =
+  'Northwestern International Motion Picture and Television Ltd.';
+const LATE_SHIFT = { date: '2027-01-04', start: '15:00', end: '23:00' };
+const EARLY_SHIFT = { date: '2027-01-05', start: '07:00', end: '19:00' };
 
 async function openFirstInvoice(page: Page, filter: string): Promise<void> {
   await pressControl(page, filter);
@@ -29,6 +37,9 @@ export const flows: Flow[] = [
       await pressButton(page, 'Record payment');
       await capture('payment');
       await fillField(page, 'Amount', '99999');
+      await pressButton(page, 'Close');
+      await capture('payment-discard');
+      await pressButton(page, 'Keep editing');
       await pressButton(page, 'Save payment');
       await capture('overpaid');
       await pressButton(page, 'Back');
@@ -95,6 +106,7 @@ export const flows: Flow[] = [
     data: 'demo',
     run: async (page, capture) => {
       await openTab(page, 'Settings');
+      await capture('initials');
       await pressButton(page, 'Business profile');
       await capture('profile');
       await pressButton(page, 'Back');
@@ -107,6 +119,7 @@ export const flows: Flow[] = [
       await pressControl(page, /green/i);
       await capture('design-compact');
       await pressButton(page, 'Back');
+      await capture('logo');
       await pressButton(page, 'Reminders and tax');
       await capture('defaults');
       await pressButton(page, 'Back');
@@ -114,6 +127,40 @@ export const flows: Flow[] = [
       await fillField(page, 'Next number', '1003');
       await pressButton(page, 'Save number');
       await capture('number-in-use');
+    },
+  },
+  {
+    name: 'invoices-long-texts',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await pressButton(page, 'Create project');
+      await fillField(page, 'Project name', LONG_PROJECT_NAME);
+      await fillField(page, 'Client name', LONG_CLIENT_NAME);
+      await fillField(page, 'Rate per hour', '187654.32');
+      await capture('project', { isMainScreen: true });
+      await pressButton(page, 'Create project');
+      await fillNewEntry(page, EARLY_SHIFT);
+      await saveEntry(page);
+      await pressButton(page, 'New invoice');
+      await fillField(page, 'Issue date', '2026-11-30');
+      await pressButton(page, 'Preview');
+      await capture('no-name');
+      await pressButton(page, 'Add details');
+      await fillField(page, 'Name', LONG_CLIENT_NAME);
+      await pressButton(page, 'Save profile');
+      await capture('past-due');
+      await pressButton(page, 'Mark as sent');
+      await pressButton(page, 'Mark as sent');
+      await capture('detail', { isMainScreen: true });
+      await pressButton(page, 'Record payment');
+      await capture('payment', { isMainScreen: true });
+      await pressButton(page, 'Save payment');
+      await pressButton(page, 'Back');
+      await fillNewEntry(page, LATE_SHIFT);
+      await saveEntry(page);
+      await pressButton(page, 'New invoice');
+      await capture('missed-premium', { isMainScreen: true });
     },
   },
   {
@@ -125,6 +172,9 @@ export const flows: Flow[] = [
       await capture('list');
       await pressButton(page, 'New invoice');
       await capture('no-client');
+      await pressButton(page, 'Back');
+      await openTab(page, 'Settings');
+      await capture('no-profile');
     },
   },
 ];

@@ -52,7 +52,7 @@ export const flows: Flow[] = [
     run: async (page, capture) => {
       await pressButton(page, 'Coffee Spot');
       await pressButton(page, 'Edit');
-      await fillField(page, 'Rate per day', '850');
+      await fillField(page, 'Rate per day', '825');
       await pressButton(page, 'Save project');
       await capture('from-when');
       await pressButton(page, 'Apply terms');
