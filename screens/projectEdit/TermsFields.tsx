@@ -20,8 +20,8 @@ import type { TermsValues } from '../../data/pay/forms/termsForm';
 
 const PRESETS: Option<Preset>[] = [
   { value: 'hourly', label: 'Hourly, no overtime' },
-  { value: 'dayRate', label: 'Day rate' },
   { value: 'hourlyWithOvertime', label: 'Hourly with overtime' },
+  { value: 'dayRate', label: 'Day rate' },
   { value: 'filmCrew', label: 'Film crew' },
   { value: 'flat', label: 'Flat rate' },
 ];
