@@ -2,13 +2,14 @@ import { useListClientsQuery } from '../../store/clientsApi';
 import { useStartInvoiceDraftQuery } from '../../store/invoicesApi';
 import { useListProjectsQuery } from '../../store/projectsApi';
 import QueryView from '../shared/QueryView';
+import { useLastFound } from '../shared/useLastFound';
 import BuilderForm from './builder/BuilderForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function InvoiceBuilderScreen({
   route: { params },
 }: ScreenProps<'InvoiceBuilder'>) {
-  const draftQuery = useStartInvoiceDraftQuery(params);
+  const draftQuery = useLastFound(useStartInvoiceDraftQuery(params));
   const clientsQuery = useListClientsQuery();
   const projectsQuery = useListProjectsQuery();
   const title = params.invoiceId ? 'Edit invoice' : 'New invoice';
@@ -21,7 +22,10 @@ export default function InvoiceBuilderScreen({
           {projects => (
             <QueryView query={draftQuery} screen={screen}>
               {draft => (
-                <BuilderForm {...{ title, draft, clients, projects }} />
+                <BuilderForm
+                  key={draft.invoiceId ?? draft.projectId}
+                  {...{ title, draft, clients, projects }}
+                />
               )}
             </QueryView>
           )}

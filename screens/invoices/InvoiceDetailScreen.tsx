@@ -7,7 +7,7 @@ export default function InvoiceDetailScreen({
 }: ScreenProps<'InvoiceDetail'>) {
   return (
     <InvoiceQueryView invoiceId={route.params.invoiceId}>
-      {detail => <InvoiceOverview detail={detail} />}
+      {detail => <InvoiceOverview key={detail.invoice.id} detail={detail} />}
     </InvoiceQueryView>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toRate } from '../../data/money/arithmetic';
 import { getRecord, listRecords } from '../../storage/records';
 import { saveRecords } from '../../test/createTestContext';
@@ -108,19 +108,28 @@ test('removes a mistaken change of terms', async () => {
   expect((await waitUntilSaved(runtime)).terms).toEqual([buildTerms()]);
 });
 
-test('keeps terms that another device changed while the name was edited', async () => {
+test('keeps a change of terms that arrives while the rate is edited', async () => {
   const runtime = await openProjectEdit();
-  await fillField('Project name', 'Northlight Series');
-  saveRecords(runtime.database, {
-    projects: [buildProject({ terms: [buildTerms(), raise] })],
+  const syncedRaise = buildTerms({
+    hourlyRate: toRate(55_0000),
+    effectiveFrom: '2027-01-11',
   });
+  await fillField('Rate per hour', '60');
+  await act(() =>
+    saveRecords(runtime.database, {
+      projects: [buildProject({ terms: [buildTerms(), syncedRaise] })],
+    }),
+  );
+  await screen.findByText('Pay history');
 
   await pressButton('Save project');
+  await pressButton('Apply terms');
 
-  expect(await waitUntilSaved(runtime)).toMatchObject({
-    name: 'Northlight Series',
-    terms: [buildTerms(), raise],
-  });
+  expect((await waitUntilSaved(runtime)).terms).toEqual([
+    buildTerms(),
+    syncedRaise,
+    raise,
+  ]);
 });
 
 test('deletes a project without records and returns to the list', async () => {

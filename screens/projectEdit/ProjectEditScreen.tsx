@@ -1,5 +1,6 @@
 import { useLoadProjectEditQuery } from '../../store/projectEditApi';
 import QueryView from '../shared/QueryView';
+import { useLastFound } from '../shared/useLastFound';
 import ProjectForm from './ProjectForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
@@ -7,7 +8,7 @@ export default function ProjectEditScreen({
   route,
 }: ScreenProps<'ProjectEdit'>) {
   const projectId = route.params?.projectId;
-  const query = useLoadProjectEditQuery({ projectId });
+  const query = useLastFound(useLoadProjectEditQuery({ projectId }));
   const title = projectId ? 'Edit project' : 'New project';
 
   return (
@@ -16,7 +17,7 @@ export default function ProjectEditScreen({
       screen={{ variant: 'modal', title }}
       notFoundTitle="Project not found"
     >
-      {data => <ProjectForm title={title} {...data} />}
+      {data => <ProjectForm key={data.project?.id} title={title} {...data} />}
     </QueryView>
   );
 }

@@ -29,7 +29,7 @@ export default function ProjectForm({ title, ...data }: Props) {
   const { project, clients, groups } = data;
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { form, initialValues } = useProjectForm(data);
+  const { form, storedValues } = useProjectForm(data);
   const { leave } = useDiscardGuard(form.formState.isDirty);
   const { run, isRunning } = useAction();
   const [saveProject] = useSaveProjectMutation();
@@ -38,7 +38,7 @@ export default function ProjectForm({ title, ...data }: Props) {
   const save = (submission: ProjectSubmission, terms: PayTerms[]) => {
     const { newClientName, newGroupName } = submission;
     const edited = { ...submission.fields, terms };
-    const fields = project ? pickChangedFields(initialValues, edited) : edited;
+    const fields = project ? pickChangedFields(storedValues, edited) : edited;
     const change = { id: project?.id, fields, newClientName, newGroupName };
     run(() => saveProject(change).unwrap(), {
       errorTitle: 'Couldn’t save the project',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../context/useFormatter';
@@ -12,6 +12,7 @@ import {
   createNewProjectFields,
   createProjectSchema,
 } from '../../data/projects/projectForm';
+import { useStoredValues } from '../shared/useStoredValues';
 import type {
   ProjectSubmission,
   ProjectValues,
@@ -20,8 +21,8 @@ import type { ProjectEditData } from '../../store/projectEditApi';
 
 type ProjectFormState = {
   form: UseFormReturn<ProjectValues, unknown, ProjectSubmission>;
-  /** The values with which the form opened. */
-  initialValues: ProjectValues;
+  /** The project as it is stored now, or the defaults of a new one. */
+  storedValues: ProjectValues;
 };
 
 /** The pay fields start with the project's latest terms. */
@@ -31,7 +32,7 @@ export function useProjectForm({
 }: ProjectEditData): ProjectFormState {
   const formatter = useFormatter();
   const { defaultPayRules } = useSettings();
-  const [initialValues] = useState((): ProjectValues => {
+  const storedValues = useMemo((): ProjectValues => {
     const fields = project ?? createNewProjectFields(clients.length > 0);
     const latestTerms = fields.terms.at(-1);
     return {
@@ -42,11 +43,12 @@ export function useProjectForm({
         ? toTermsValues(latestTerms, formatter)
         : createNewTermsValues(defaultPayRules, formatter)),
     };
-  });
+  }, [project, clients, defaultPayRules, formatter]);
   const resolver = useMemo(
     () => zodResolver(createProjectSchema(formatter)),
     [formatter],
   );
-  const form = useForm({ defaultValues: initialValues, resolver });
-  return { form, initialValues };
+  const form = useForm({ defaultValues: storedValues, resolver });
+  useStoredValues(form, project && storedValues);
+  return { form, storedValues };
 }

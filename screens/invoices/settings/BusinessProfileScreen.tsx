@@ -9,13 +9,17 @@ import { useSettings } from '../../../context/useSettings';
 import { businessFormSchema } from '../../../data/invoices/forms/settingsForms';
 import { useSettingsUpdate } from '../../settings/useSettingsUpdate';
 import { useDiscardGuard } from '../../shared/useDiscardGuard';
+import { useStoredValues } from '../../shared/useStoredValues';
 import LogoRow from './LogoRow';
 
 export default function BusinessProfileScreen() {
-  const { control, formState, handleSubmit } = useForm({
+  const settings = useSettings();
+  const form = useForm({
     resolver: zodResolver(businessFormSchema),
-    defaultValues: useSettings(),
+    defaultValues: settings,
   });
+  useStoredValues(form, settings);
+  const { control, formState, handleSubmit } = form;
   const updateSettings = useSettingsUpdate();
   const { leave } = useDiscardGuard(formState.isDirty);
   const handleSave = handleSubmit(fields =>

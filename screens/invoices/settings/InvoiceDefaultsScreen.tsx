@@ -11,21 +11,25 @@ import { formatPercentInput } from '../../../data/invoices/forms/fields';
 import { createDefaultsFormSchema } from '../../../data/invoices/forms/settingsForms';
 import { useSettingsUpdate } from '../../settings/useSettingsUpdate';
 import { useDiscardGuard } from '../../shared/useDiscardGuard';
+import { useStoredValues } from '../../shared/useStoredValues';
 import ReminderDaysPicker from '../ReminderDaysPicker';
 
 export default function InvoiceDefaultsScreen() {
   const formatter = useFormatter();
   const settings = useSettings();
-  const { control, formState, handleSubmit } = useForm({
+  const storedValues = {
+    defaultReminderDays: settings.defaultReminderDays,
+    defaultSalesTaxThousandths: formatPercentInput(
+      formatter,
+      settings.defaultSalesTaxThousandths,
+    ),
+  };
+  const form = useForm({
     resolver: zodResolver(createDefaultsFormSchema(formatter)),
-    defaultValues: {
-      defaultReminderDays: settings.defaultReminderDays,
-      defaultSalesTaxThousandths: formatPercentInput(
-        formatter,
-        settings.defaultSalesTaxThousandths,
-      ),
-    },
+    defaultValues: storedValues,
   });
+  useStoredValues(form, storedValues);
+  const { control, formState, handleSubmit } = form;
   const { field } = useController({ control, name: 'defaultReminderDays' });
   const updateSettings = useSettingsUpdate();
   const { leave } = useDiscardGuard(formState.isDirty);
