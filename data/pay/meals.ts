@@ -15,11 +15,12 @@ export function isMeal(interval: Interval): boolean {
 
 function splitAtMeals(shift: Shift): Interval[] {
   const meals = sortBy(shift.breaks.filter(isMeal), meal => meal.startMs);
-  return [shift.startMs, ...meals.map(meal => meal.endMs)]
-    .map((startMs, index) => ({
+  return [shift.startMs, ...meals.map(meal => meal.endMs)].map(
+    (startMs, index) => ({
       startMs,
       endMs: meals[index]?.startMs ?? shift.endMs,
-    }));
+    }),
+  );
 }
 
 /** The stretches of work between meals, with shorter breaks and gaps included. */

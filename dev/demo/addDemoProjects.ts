@@ -1,7 +1,11 @@
 import { toAmount, toRate } from '../../data/money/arithmetic';
 import { updateSettings } from '../../storage/settings';
 import { buildClient, buildProject, buildTerms } from '../../test/factories';
-import { buildDayRateTerms, DAY_TYPE_PERCENTS, MEAL_PENALTY } from '../../test/payFactories';
+import {
+  buildDayRateTerms,
+  DAY_TYPE_PERCENTS,
+  MEAL_PENALTY,
+} from '../../test/payFactories';
 import type { Context } from '../../operations/context';
 
 const STRAIGHT_TIME = {
@@ -13,7 +17,11 @@ const STRAIGHT_TIME = {
 const FILM_CREW_TERMS = buildDayRateTerms({
   dayRate: toRate(770_0000),
   dayRateIncludesOvertime: true,
-  turnaround: { minimumMinutes: 600, multiplierPercent: 150, mode: 'shortfall' },
+  turnaround: {
+    minimumMinutes: 600,
+    multiplierPercent: 150,
+    mode: 'shortfall',
+  },
   mealPenalty: MEAL_PENALTY,
   kitFee: toAmount(75_00),
   dayTypePercents: DAY_TYPE_PERCENTS,
