@@ -1,9 +1,40 @@
 import { MS_PER_MINUTE } from '../../utils/duration';
+import { toTimeMs, toWallClock } from '../../utils/wallClock';
 import { createShift } from './createShift';
 import { isInDeviceZone, toMinuteOfDay, toShiftTimes } from './shiftTimes';
 import type { ClockInterval, ShiftTimes } from './createShift';
 import type { Shift } from '../../models/records/timeEntry';
 import type { GetUtcOffset } from '../../models/time';
+
+/** Moves `timeMs` to the second occurrence of a repeated hour if `storedMs` is in that one. */
+function keepOccurrence(
+  timeMs: number,
+  storedMs: number,
+  getUtcOffset: GetUtcOffset,
+): number {
+  const storedWallClock = toWallClock(storedMs, getUtcOffset(storedMs));
+  const repeatMs = storedMs - toTimeMs(storedWallClock, getUtcOffset);
+  const isRepeated = getUtcOffset(timeMs + repeatMs) < getUtcOffset(timeMs);
+  return isRepeated ? timeMs + repeatMs : timeMs;
+}
+
+/** Reads `times` in the device's time zone, in which `original` was worked. */
+function createShiftInZone(
+  times: ShiftTimes,
+  original: Shift,
+  getUtcOffset: GetUtcOffset,
+): Shift {
+  const shift = createShift(times, getUtcOffset);
+  const startMs = keepOccurrence(shift.startMs, original.startMs, getUtcOffset);
+  const endMs = keepOccurrence(shift.endMs, original.endMs, getUtcOffset);
+  return {
+    ...shift,
+    startMs,
+    endMs,
+    startOffsetMinutes: getUtcOffset(startMs),
+    endOffsetMinutes: getUtcOffset(endMs),
+  };
+}
 
 /** Reads `times` in the offsets of `original`, whose time zone the device has left. */
 function createShiftInOffsets(times: ShiftTimes, original: Shift): Shift {
@@ -28,7 +59,7 @@ export function editShift(
   getUtcOffset: GetUtcOffset,
 ): Shift {
   const edited = isInDeviceZone(original, getUtcOffset)
-    ? createShift(times, getUtcOffset)
+    ? createShiftInZone(times, original, getUtcOffset)
     : createShiftInOffsets(times, original);
   const stored = toShiftTimes(original, getUtcOffset);
   if (times.date !== stored.date) {

@@ -212,3 +212,23 @@ test('leaves any shift unchanged when only the notes are edited, in any time zon
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([
+  ['01:45', 465],
+  ['00:45', 345],
+  ['02:15', 495],
+])(
+  'moves an end in the repeated hour’s second occurrence to %s',
+  (end, expectedMinutes) => {
+    const entry = buildEntryBetween(
+      '2026-10-31T19:00-07:00',
+      '2026-11-01T01:39-08:00',
+    );
+
+    const { shift } = editEntry(entry, {
+      endMinuteOfDay: parseMinuteOfDay(end),
+    });
+
+    expect(countMinutes(shift)).toBe(expectedMinutes);
+  },
+);
