@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useId, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import Glyph from '../../../components/Glyph';
 import { useTheme } from '../../../context/useTheme';
@@ -21,16 +21,19 @@ export default function FakeMapView({
   onMapPress,
 }: MapViewProps) {
   const { colors } = useTheme();
+  // Two maps can be in the document at once.
+  const patternId = useId();
   const [layout, setLayout] = useState({ width: 1, height: 1 });
   const { latitude, longitude, latitudeDelta, longitudeDelta } =
     region ?? DEFAULT_REGION;
 
   return (
-    <Pressable
+    <View
       aria-label="Map"
       style={StyleSheet.absoluteFill}
       onLayout={event => setLayout(event.nativeEvent.layout)}
-      onPressIn={({ nativeEvent }) =>
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent }) =>
         onMapPress?.({
           latitude:
             latitude +
@@ -44,7 +47,7 @@ export default function FakeMapView({
       <Svg width="100%" height="100%" pointerEvents="none">
         <Defs>
           <Pattern
-            id="streets"
+            id={patternId}
             width={56}
             height={40}
             patternUnits="userSpaceOnUse"
@@ -53,7 +56,7 @@ export default function FakeMapView({
             <Path d="M0 2H56M2 0V40" stroke={colors.card} strokeWidth={3} />
           </Pattern>
         </Defs>
-        <Rect width="100%" height="100%" fill="url(#streets)" />
+        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
       {pins.map(pin => (
         <Pressable
@@ -83,6 +86,6 @@ export default function FakeMapView({
           />
         </Pressable>
       ))}
-    </Pressable>
+    </View>
   );
 }
