@@ -1,4 +1,9 @@
 import { AppError } from '../errors/AppError';
+import {
+  IMPORT_FIELDS,
+  SOURCE_HEADER_NAMES,
+  listHeaderNames,
+} from './headerNames';
 
 import type { ImportField, ImportSource } from './types';
 
@@ -11,39 +16,9 @@ export const SOURCE_LABELS: Record<ImportSource, string> = {
   other: 'CSV file',
 };
 
-/** Normalized header names. The first that a file has is used. */
-const FIELD_HEADERS: Record<ImportField, string[]> = {
-  client: ['client', 'clientname', 'customer'],
-  project: ['project', 'projectname', 'job'],
-  task: ['task'],
-  notes: ['description', 'notes', 'comment'],
-  person: ['email', 'user', 'member', 'lastname'],
-  workDate: ['workdate'],
-  startDate: ['startdate', 'clockedin', 'date', 'spentdate', 'workdate'],
-  startTime: ['starttime', 'startedat', 'start'],
-  endDate: ['enddate', 'stopdate', 'clockedout'],
-  endTime: ['endtime', 'stoptime', 'endedat', 'end', 'stop'],
-  duration: ['durationh', 'duration', 'hours', 'durationdecimal'],
-  breaks: ['breaks'],
-  rate: ['billablerate', 'hourlyrate', 'rate'],
-  amount: ['billableamount', 'amount', 'earnings'],
-  currency: ['currency'],
-  billable: ['billable'],
-  invoiced: ['invoiced'],
-  perDiem: ['perdiem'],
-  needsReview: ['needsreview'],
-};
-
-/** A header that only this source writes. The first match is the source. */
-const SOURCE_HEADERS: [ImportSource, string[]][] = [
-  ['straightTime', ['workdate']],
-  ['hoursTracker', ['clockedin']],
-  ['clockify', ['durationh', 'durationdecimal']],
-  ['harvest', ['invoiced', 'projectcode']],
-  ['toggl', ['stopdate', 'member', 'user']],
-];
-
-const MONEY_HEADER = /^(.*(?:amount|rate|earnings))\s*[(_]([a-z]{3})\)?$/i;
+/** `Amount (EUR)`, `Amount ()` or `amount_eur`. Clockify's label is free text. */
+const CURRENCY_SUFFIX = /\(([^()]*)\)\s*$|_([a-z]{3})$/i;
+const MONEY_NAMES = [...listHeaderNames('rate'), ...listHeaderNames('amount')];
 
 export type Columns = {
   source: ImportSource;
@@ -51,19 +26,31 @@ export type Columns = {
   indexes: [ImportField, number][];
 };
 
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
 function normalizeHeader(header: string): string {
-  const name = MONEY_HEADER.exec(header.trim())?.[1] ?? header;
-  return name.toLowerCase().replace(/[^a-z0-9]/g, '');
+  const moneyName = normalizeText(header.replace(CURRENCY_SUFFIX, ''));
+  return MONEY_NAMES.includes(moneyName) ? moneyName : normalizeText(header);
+}
+
+function findHeaderCurrency(header = ''): string | null {
+  const [, label, code] = CURRENCY_SUFFIX.exec(header) ?? [];
+  return (label ?? code)?.trim().toUpperCase() || null;
 }
 
 /** Returns `null` unless `headers` name a date and either a duration or an end. */
 export function matchColumns(headers: string[]): Columns | null {
   const names = headers.map(normalizeHeader);
   const indexes = new Map<ImportField, number>();
-  for (const [field, aliases] of Object.entries(FIELD_HEADERS)) {
-    const name = aliases.find(alias => names.includes(alias));
+  for (const field of IMPORT_FIELDS) {
+    const name = listHeaderNames(field).find(alias => names.includes(alias));
     if (name) {
-      indexes.set(field as ImportField, names.indexOf(name));
+      indexes.set(field, names.indexOf(name));
     }
   }
   const endFields: ImportField[] = ['duration', 'endDate', 'endTime'];
@@ -87,11 +74,10 @@ export function matchColumns(headers: string[]): Columns | null {
     headers[indexes.get('amount') ?? indexes.get('rate') ?? -1];
   return {
     source:
-      SOURCE_HEADERS.find(([, sourceNames]) =>
+      SOURCE_HEADER_NAMES.find(([, sourceNames]) =>
         sourceNames.some(name => names.includes(name)),
       )?.[0] ?? 'other',
-    headerCurrency:
-      MONEY_HEADER.exec(moneyHeader?.trim() ?? '')?.[2]?.toUpperCase() ?? null,
+    headerCurrency: findHeaderCurrency(moneyHeader),
     indexes: [...indexes],
   };
 }

@@ -3,8 +3,7 @@ import { MS_PER_MINUTE } from '../../utils/duration';
 import { getPaidMinutes } from '../pay/getPaidMinutes';
 import { deriveImportedId } from './importIds';
 
-import type { ProjectMatch } from './createProjectMatcher';
-import type { ImportedRow } from './types';
+import type { ImportedRow, ProjectMatch } from './types';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { GetUtcOffset } from '../../models/time';
 

@@ -1,21 +1,11 @@
 import { deriveImportedId } from './importIds';
 
-import type { ImportSource, ImportedRow } from './types';
+import type { ImportSource, ImportedRow, ProjectMatch } from './types';
 import type { Client } from '../../models/records/client';
 import type { Project } from '../../models/records/project';
 
 const UNNAMED_CLIENT = 'No client';
 const UNNAMED_PROJECT = 'No project';
-
-/** `id` and `clientId` can name records that do not exist yet. */
-export type ProjectMatch = {
-  /** Depends only on the names in the file. */
-  key: string;
-  id: string;
-  name: string;
-  clientId: string;
-  clientName: string;
-};
 
 function normalizeName(name: string): string {
   return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();

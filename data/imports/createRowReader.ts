@@ -1,7 +1,8 @@
 import { AppError } from '../errors/AppError';
 import { getErrorText } from '../errors/getErrorText';
+import { findForeignCurrency } from './findForeignCurrency';
 import { detectDateOrder } from './parseDate';
-import { detectDecimalSeparator, findRowCurrency } from './parseMoney';
+import { detectDecimalSeparator } from './parseMoney';
 import { splitDateTime } from './parseTime';
 import { readRow } from './readRow';
 
@@ -34,14 +35,14 @@ export function createRowReader(
   if (typeof dateOrder !== 'string') {
     return dateOrder;
   }
-  const getCurrency = (row: TableRow) =>
-    findRowCurrency(table, row) ?? currency;
+  const findCurrency = (row: TableRow) =>
+    findForeignCurrency(table, row, currency);
   const pricedRows = table.rows.filter(({ cells }) =>
     /[1-9]/.test(`${cells.amount} ${cells.rate}`),
   );
-  const currencies = [...new Set(pricedRows.map(getCurrency))].filter(
-    code => code !== currency,
-  );
+  const currencies = [
+    ...new Set(pricedRows.flatMap(row => findCurrency(row) ?? [])),
+  ];
   if (currencies.length > 0 && !answers.foreignAmounts) {
     return { kind: 'foreignAmounts', currencies };
   }
@@ -55,7 +56,7 @@ export function createRowReader(
   };
   return row => {
     const isOmitted =
-      answers.foreignAmounts === 'omit' && getCurrency(row) !== currency;
+      answers.foreignAmounts === 'omit' && findCurrency(row) !== null;
     const cells = isOmitted
       ? { ...row.cells, amount: undefined, rate: undefined }
       : row.cells;

@@ -1,34 +1,19 @@
 import { sumBy } from '../../utils/arithmetic';
 import { groupBy, sortBy } from '../../utils/collections';
 import { toAmount } from '../money/arithmetic';
+import { listUnratedProjects } from './missingRates';
 
-import type { ProjectMatch } from './createProjectMatcher';
+import type { UnratedProject } from './missingRates';
 import type {
   ImportBilling,
-  ImportSource,
+  ImportPlan,
   ImportedRow,
-  Refusal,
+  PlannedEntry,
+  ProjectMatch,
 } from './types';
 import type { Amount } from '../../models/money';
-import type { Shift } from '../../models/records/timeEntry';
+import type { Project } from '../../models/records/project';
 import type { CalendarDate } from '../../models/time';
-
-export type PlannedEntry = {
-  id: string;
-  row: ImportedRow;
-  project: ProjectMatch;
-  shift: Shift;
-};
-
-export type ImportPlan = {
-  source: ImportSource;
-  /** The entries to add, in start order. */
-  entries: PlannedEntry[];
-  duplicateCount: number;
-  emptyCount: number;
-  personCount: number;
-  refusals: Refusal[];
-};
 
 export type ImportTotals = {
   entryCount: number;
@@ -51,6 +36,7 @@ export type ImportSummary = Omit<ImportPlan, 'entries'> & {
   unpricedCount: number;
   untimedCount: number;
   projects: (ImportTotals & ProjectMatch & { isNew: boolean })[];
+  unratedProjects: UnratedProject[];
 };
 
 export function isBilledBefore(
@@ -98,9 +84,12 @@ function sumGroups(
 }
 
 export function summarizePlan(
-  { entries, ...counts }: ImportPlan,
-  storedProjectIds: Set<string>,
+  plan: ImportPlan,
+  storedProjects: Project[],
+  currency: string,
 ): ImportSummary {
+  const { entries, ...counts } = plan;
+  const storedProjectIds = new Set(storedProjects.map(({ id }) => id));
   const dates = [...new Set(entries.map(({ row }) => row.workDate))].sort();
   const [from, to] = [dates[0], dates.at(-1)];
   const billableEntries = entries.filter(({ row }) => row.isBillable);
@@ -128,5 +117,6 @@ export function summarizePlan(
       .length,
     untimedCount: entries.filter(({ row }) => row.startMs === null).length,
     projects: sortBy(projects, project => -project.workedMinutes),
+    unratedProjects: listUnratedProjects(plan, storedProjects, currency),
   };
 }

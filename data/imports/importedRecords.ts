@@ -4,9 +4,7 @@ import { ZERO_AMOUNT, toRate } from '../money/arithmetic';
 import { createTimeEntry } from '../time/createTimeEntry';
 import { isBilledBefore } from './importPlan';
 
-import type { ProjectMatch } from './createProjectMatcher';
-import type { PlannedEntry } from './importPlan';
-import type { ImportBilling } from './types';
+import type { ImportBilling, PlannedEntry, ProjectMatch } from './types';
 import type { Rate } from '../../models/money';
 import type { Client } from '../../models/records/client';
 import type { Project } from '../../models/records/project';

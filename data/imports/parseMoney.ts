@@ -1,14 +1,12 @@
 import { scaleHalfUp } from '../../utils/arithmetic';
 import { parseDecimal } from '../format/decimal';
+import { CURRENCY_MARK } from './findForeignCurrency';
 
-import type { ImportTable, TableRow } from './types';
+import type { TableRow } from './types';
 import type { DecimalSeparator } from '../format/decimal';
 
 /** The decimal digits that are read before rounding. */
 const READ_SCALE = 6;
-const CURRENCY_MARK = /[A-Z]{0,2}\p{Sc}|\b[A-Z]{3}\b|kr\.?|zł|Kč/gu;
-/** The symbols that belong to one currency. */
-const SYMBOL_CURRENCIES: Record<string, string> = { '€': 'EUR', '£': 'GBP' };
 
 function removeCurrencyMarks(text: string): string {
   return text.replace(CURRENCY_MARK, '').trim();
@@ -65,19 +63,4 @@ export function parseMoney(
   return value === null || value < 0
     ? 'invalid'
     : scaleHalfUp(value, 1, 10 ** (READ_SCALE - scale));
-}
-
-/** Returns `null` when the file does not say. Harvest writes `Euro - EUR`. */
-export function findRowCurrency(
-  { headerCurrency }: ImportTable,
-  { cells: { currency = '', amount = '', rate = '' } }: TableRow,
-): string | null {
-  const moneyText = amount || rate;
-  return (
-    /\b[A-Z]{3}$/.exec(currency.toUpperCase())?.[0] ??
-    headerCurrency ??
-    /\b[A-Z]{3}\b/.exec(moneyText)?.[0] ??
-    SYMBOL_CURRENCIES[/[€£]/.exec(moneyText)?.[0] ?? ''] ??
-    null
-  );
 }

@@ -11,8 +11,9 @@ import type { DecimalSeparator } from '../format/decimal';
 
 const MAXIMUM_NAME_LENGTH = 255;
 const MAXIMUM_NOTES_LENGTH = 10_000;
-const YES = /^(yes|y|true|1|x|ja|oui|s[ií]|sim|wahr|vrai)$/i;
-const NO = /^(no|n|false|0|nein|nee|non|não|falsch|faux)$/i;
+const YES = /^(yes|y|true|1|x|ja|oui|s[ií]|sim|wahr|vrai|はい)$/i;
+const NO = /^(no|n|false|0|nein|nee|non|não|falsch|faux|いいえ)$/i;
+const TIME_OFF_TYPE = /^(break|holiday|time.?off)$/i;
 
 export type RowOptions = TimeOptions & {
   currency: string;
@@ -60,13 +61,28 @@ function readPrice(
   const rate = rateText
     ? toRate(readMoney(rateText, getRateDigits(currency), options))
     : null;
-  if (amountText) {
-    const digits = getMinorUnitDigits(currency);
-    return { rate, amount: toAmount(readMoney(amountText, digits, options)) };
+  const digits = getMinorUnitDigits(currency);
+  const amount = amountText
+    ? toAmount(readMoney(amountText, digits, options))
+    : null;
+  // Clockify and HoursTracker write zeros when no rate was ever set.
+  if (rate === 0 && !amount) {
+    return { rate: null, amount: null };
   }
-  const amount =
-    rate === null ? null : multiplyRate(rate, workedSeconds, SECONDS_PER_HOUR);
+  if (rate !== null && amount === null) {
+    return {
+      rate,
+      amount: multiplyRate(rate, workedSeconds, SECONDS_PER_HOUR),
+    };
+  }
   return { rate, amount };
+}
+
+/** Clockify lists unpaid breaks and time off among the entries. */
+export function isTimeOff({
+  cells: { type = '', amount = '' },
+}: TableRow): boolean {
+  return TIME_OFF_TYPE.test(type) && !/[1-9]/.test(amount);
 }
 
 /** Throws the cause of a refusal. `workedMinutes` is 0 for a row with no time and no pay. */

@@ -1,4 +1,5 @@
 import type { Amount, Rate } from '../../models/money';
+import type { Shift } from '../../models/records/timeEntry';
 import type { CalendarDate } from '../../models/time';
 
 export type ImportSource =
@@ -12,6 +13,7 @@ export type ImportField =
   | 'task'
   | 'notes'
   | 'person'
+  | 'type'
   | 'workDate'
   | 'startDate'
   | 'startTime'
@@ -68,10 +70,44 @@ export type ImportedRow = ImportedTimes & {
 
 export type Refusal = { rowNumber: number; cause: string };
 
+/** `id` and `clientId` can name records that do not exist yet. */
+export type ProjectMatch = {
+  /** Depends only on the names in the file. */
+  key: string;
+  id: string;
+  name: string;
+  clientId: string;
+  clientName: string;
+};
+
+export type PlannedEntry = {
+  id: string;
+  row: ImportedRow;
+  project: ProjectMatch;
+  shift: Shift;
+};
+
+export type ImportPlan = {
+  source: ImportSource;
+  /** The entries to add, in start order. */
+  entries: PlannedEntry[];
+  duplicateCount: number;
+  emptyCount: number;
+  timeOffCount: number;
+  /** The entries to add that overlap a stored entry of their work date. */
+  overlapCount: number;
+  personCount: number;
+  refusals: Refusal[];
+};
+
+/** Hourly rates by project id, for hours that the file does not price. */
+export type ImportRates = Record<string, Rate | null>;
+
 /** What the user has said about a file that could be read in more than one way. */
 export type ImportAnswers = {
   dateOrder?: DateOrder;
   foreignAmounts?: 'keep' | 'omit';
+  rates?: ImportRates;
 };
 
 export type ImportQuestion =

@@ -13,6 +13,7 @@ import {
   listEnvelopeJson,
 } from '../../storage/backup/envelopes';
 import { findSyncState } from '../../storage/sync/syncState';
+import { sumBy } from '../../utils/arithmetic';
 import { mapInChunks, scaleProgress } from '../../utils/progress';
 import { isRemovedByReplace } from './applyBackup';
 import { readBackup } from './readBackup';
@@ -32,7 +33,10 @@ export type RestorePreview = {
   mediaCount: number;
   /** Records from a newer app version, which are stored but not shown. */
   unreadableCount: number;
-  isInstallEmpty: boolean;
+  /** Records in the backup that were deleted later, which only a replace brings back. */
+  deletedSinceCount: number;
+  /** True when no record is stored and none of the backup's was deleted, so the mode is moot. */
+  isFreshInstall: boolean;
   isSyncEnabled: boolean;
   changes: Record<RestoreMode, ChangeCounts[]>;
 };
@@ -66,6 +70,9 @@ export async function previewRestore(
       return {
         merge: findRecordChange(before, merged),
         replace: findRecordChange(before, incoming),
+        deletedSince: isDeleted(merged)
+          ? findRecordChange(undefined, incoming)
+          : null,
         isUnreadable: !isDeleted(incoming) && !readRecord(incoming),
       };
     },
@@ -75,6 +82,11 @@ export async function previewRestore(
     .filter(envelope => isRemovedByReplace(envelope, backupKeys))
     .map(envelope => findRecordChange(envelope, undefined));
 
+  const deletedSinceCount = sumBy(
+    countChanges(outcomes.map(outcome => outcome.deletedSince)),
+    counts => counts.added,
+  );
+
   const { currency, businessName } = readBackupSettings(envelopes);
   return {
     createdAtMs,
@@ -82,7 +94,8 @@ export async function previewRestore(
     businessName,
     mediaCount,
     unreadableCount: outcomes.filter(outcome => outcome.isUnreadable).length,
-    isInstallEmpty,
+    deletedSinceCount,
+    isFreshInstall: isInstallEmpty && deletedSinceCount === 0,
     isSyncEnabled: findSyncState(database) !== null,
     changes: {
       merge: countChanges(outcomes.map(outcome => outcome.merge)),

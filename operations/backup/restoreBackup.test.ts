@@ -215,6 +215,22 @@ describe('preview', () => {
     expect((await previewRestore(context, { uri })).changes.merge).toEqual([]);
   });
 
+  test('counts the records that a merge leaves deleted', async () => {
+    const { context, bytes } = await createChangedContext();
+    const uri = await writePickedFile(context, bytes);
+
+    expect((await previewRestore(context, { uri })).deletedSinceCount).toBe(1);
+  });
+
+  test('does not take an install that a replace emptied for a fresh one', async () => {
+    const context = await createPopulatedContext();
+    const emptyBackup = await createBackupBytes(await createTestContext());
+    await restoreBytes(context, emptyBackup, 'replace');
+    const [{ uri = '' } = {}] = listSafetyBackups(context.services.files);
+
+    expect((await previewRestore(context, { uri })).isFreshInstall).toBe(false);
+  });
+
   test('counts the records that only a newer version can read', async () => {
     const source = await createPopulatedContext();
     source.database.write(({ putEnvelope, createClock }) =>

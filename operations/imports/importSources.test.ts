@@ -66,6 +66,30 @@ Site;Audit;7/27/22;10:23 AM;7/27/22;1:53 PM;3,5;40,25`;
     ]);
   });
 
+  test.each([
+    'Projekt,Startdatum,Startzeit,Dauer (h),Abrechenbar,Rechnungsbetrag (USD)',
+    'Proyecto,Fecha de inicio,Hora de inicio,Duración (h),Facturable,Importe facturable (USD)',
+    'Projet,Date de début,Heure de début,Durée (décimal),Facturable,Montant facturable (USD)',
+    'Projeto,Data de início,Hora de início,Duração (h),Faturável,Valor faturável (USD)',
+    'Project,Start Date,Start Time,Duration (h),Billable,Billable Amount ($)',
+    'Project,Start date,Start time,Duration,Billable,Amount ()',
+  ])('reads the header %s', async header => {
+    expect(
+      await importAndDescribe(`${header}\nSite,2024-03-14,9:00,2,Yes,80.00`),
+    ).toEqual(['No client/Site 2024-03-14 9:00-11:00 120 min 8000']);
+  });
+
+  test("skips Clockify's unpaid breaks", async () => {
+    const text = `Start Date,Start Time,Duration (h),Billable Amount (USD),Type
+2024-03-14,9:00,3:00,150.00,Regular
+2024-03-14,12:00,0:30,0.00,Break`;
+
+    expect(await previewText(await createTestContext(), text)).toMatchObject({
+      totals: { workedMinutes: 180 },
+      timeOffCount: 1,
+    });
+  });
+
   test("reads Harvest, and places a date's rows one after another", async () => {
     const text = `Date,Client,Project,Task,Notes,Hours,Billable?,Invoiced?,Billable Rate,Billable Amount
 2024-03-04,Acme,Site,Design,Logo,"2,5",Yes,No,"800,0","2.000,0"
@@ -251,13 +275,23 @@ describe('rows', () => {
 describe('amounts in another currency', () => {
   const EURO_TEXT = TOGGL.replace('USD', 'EUR');
 
-  test('are asked about', async () => {
+  test.each([
+    ['Amount (EUR)', '5.00', 'EUR'],
+    ['Billable Amount (EURO)', '5.00', 'EURO'],
+    ['Amount,Currency', '5.00,Euro - EUR', 'EUR'],
+    ['Amount,Currency', '5.00,Swiss Franc', 'Swiss Franc'],
+    ['Earnings', '¥500', '¥'],
+    ['Earnings', '500 kr', 'kr'],
+  ])('are asked about for %s of %s', async (headers, cells, label) => {
     const context = await createTestContext();
-    const uri = await writePickedFile(context, EURO_TEXT);
+    const uri = await writePickedFile(
+      context,
+      `Date,Hours,${headers}\n2024-03-04,1,${cells}`,
+    );
 
     expect(await previewImport(context, { uri, answers: {} })).toEqual({
       kind: 'foreignAmounts',
-      currencies: ['EUR'],
+      currencies: [label],
     });
   });
 

@@ -1,17 +1,24 @@
 import { AppError } from '../../data/errors/AppError';
+import { countOverlaps } from '../../data/imports/countOverlaps';
 import { createDuplicateDetector } from '../../data/imports/createDuplicateDetector';
 import { createProjectMatcher } from '../../data/imports/createProjectMatcher';
 import { createRowReader } from '../../data/imports/createRowReader';
 import { createShiftPlacer } from '../../data/imports/createShiftPlacer';
 import { summarizePlan } from '../../data/imports/importPlan';
+import { applyRate } from '../../data/imports/missingRates';
 import { MAXIMUM_FILE_BYTES, parseTable } from '../../data/imports/parseTable';
+import { isTimeOff } from '../../data/imports/readRow';
 import { listRecords } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { sortBy } from '../../utils/collections';
 import { mapInChunks, scaleProgress } from '../../utils/progress';
 
-import type { ImportPlan, ImportSummary } from '../../data/imports/importPlan';
-import type { ImportAnswers, ImportQuestion } from '../../data/imports/types';
+import type { ImportSummary } from '../../data/imports/importPlan';
+import type {
+  ImportAnswers,
+  ImportPlan,
+  ImportQuestion,
+} from '../../data/imports/types';
 import type { Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
@@ -53,8 +60,9 @@ export async function planImport(
   if (typeof readRow !== 'function') {
     return readRow;
   }
+  const workRows = table.rows.filter(row => !isTimeOff(row));
   const results = await mapInChunks(
-    table.rows,
+    workRows,
     readRow,
     scaleProgress(onProgress, 0, 0.5),
   );
@@ -69,17 +77,19 @@ export async function planImport(
     listRecords(database, 'clients'),
     listRecords(database, 'projects'),
   );
-  const detectDuplicate = createDuplicateDetector(
-    listRecords(database, 'timeEntries'),
-    getUtcOffset,
-  );
+  const storedEntries = listRecords(database, 'timeEntries');
+  const detectDuplicate = createDuplicateDetector(storedEntries, getUtcOffset);
   const placeShift = createShiftPlacer(rows, getUtcOffset);
   const planned = await mapInChunks(
     rows,
     row => {
       const project = matchProject(row);
-      const shift = placeShift(row);
-      return { row, project, shift, ...detectDuplicate(row, project) };
+      return {
+        row: applyRate(row, answers.rates?.[project.id] ?? null),
+        project,
+        shift: placeShift(row),
+        ...detectDuplicate(row, project),
+      };
     },
     scaleProgress(onProgress, 0.5, 1),
   );
@@ -90,6 +100,8 @@ export async function planImport(
     entries,
     duplicateCount: rows.length - entries.length,
     emptyCount: readRows.length - rows.length,
+    timeOffCount: table.rows.length - workRows.length,
+    overlapCount: countOverlaps(entries, storedEntries),
     personCount: new Set(persons).size,
     refusals: results.filter(result => 'cause' in result),
   };
@@ -100,8 +112,12 @@ export async function previewImport(
   request: ImportRequest,
 ): Promise<ImportSummary | ImportQuestion> {
   const plan = await planImport(context, request);
-  const projects = listRecords(context.database, 'projects');
+  const { database } = context;
   return 'kind' in plan
     ? plan
-    : summarizePlan(plan, new Set(projects.map(({ id }) => id)));
+    : summarizePlan(
+        plan,
+        listRecords(database, 'projects'),
+        getSettings(database).currency,
+      );
 }

@@ -1,4 +1,5 @@
 import { openDatabase } from '../../storage/database/openDatabase';
+import { loadBillables } from '../../storage/invoices/billables';
 import { listRecords } from '../../storage/records';
 import { createTestContext, saveRecords } from '../../test/createTestContext';
 import {
@@ -128,6 +129,35 @@ test('adds nothing again after a rename and a change of time zone', async () => 
   context.services.clock.setTimeZone('Asia/Tokyo');
 
   expect((await importText(context, text)).entryCount).toBe(0);
+});
+
+test('counts the rows that overlap stored hours of any project', async () => {
+  const context = await createTestContext({
+    timeEntries: [
+      buildTimeEntry({ date: '2024-03-04', start: '09:00', end: '12:00' }),
+    ],
+  });
+  const text = 'Date,Start time,Hours\n2024-03-04,11:00,1\n2024-03-04,12:00,1';
+
+  expect((await previewText(context, text)).overlapCount).toBe(1);
+});
+
+test('offers no billed history to an invoice, even with per diem', async () => {
+  const context = await createTestContext({
+    clients: [buildClient({ id: 'acme', name: 'Acme' })],
+  });
+  const text = `Date,Client,Hours,Amount,Per diem
+2024-03-04,Acme,8,400.00,Yes
+2024-03-05,Acme,8,400.00,Yes`;
+  await importText(context, text, { billedThrough: '2024-03-04' });
+
+  const { entries } = loadBillables(context.database, {
+    clientId: 'acme',
+    projectId: null,
+    invoiceId: null,
+  });
+
+  expect(entries.map(({ shift }) => shift.workDate)).toEqual(['2024-03-05']);
 });
 
 test('changes nothing when the commit fails', async () => {

@@ -12,19 +12,18 @@ import { assertUnlocked } from '../purchase/assertUnlocked';
 import { planImport } from './planImport';
 
 import type { ImportRequest } from './planImport';
-import type { PlannedEntry } from '../../data/imports/importPlan';
-import type { ImportBilling } from '../../data/imports/types';
+import type { ImportBilling, PlannedEntry } from '../../data/imports/types';
 import type { Transaction } from '../../storage/database/types';
 import type { Context } from '../context';
 
 export type ImportResult = {
   importId: string;
   entryCount: number;
-  /** New projects for which the file gives no hourly rate. */
+  /** New projects that have no hourly rate. */
   unratedProjectCount: number;
 };
 
-/** A new project takes the latest rate in the file. Returns how many have none. */
+/** A new project takes the rate of its latest row. Returns how many have none. */
 function addMissingProjects(
   transaction: Transaction,
   entries: PlannedEntry[],

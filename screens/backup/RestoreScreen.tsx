@@ -23,7 +23,7 @@ type Step =
   | { name: 'done' };
 
 const DONE_MESSAGES = {
-  merge: 'Everything in the backup is on this device now.',
+  merge: 'The backup is merged with the records on this device.',
   replace:
     'Your records match the backup. What you had before is in Settings, under Backup and restore, as a safety copy.',
 };
@@ -45,7 +45,7 @@ export default function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
       },
       async onProgress => {
         const preview = await previewRestore({ uri, onProgress }).unwrap();
-        const name = preview.isInstallEmpty ? 'summary' : 'mode';
+        const name = preview.isFreshInstall ? 'summary' : 'mode';
         return { name, uri, preview };
       },
     );

@@ -28,11 +28,12 @@ export default function RestoreSummaryStep({
 }: Props) {
   const { dialogs } = useServices();
   const { formatInstant, formatCount } = useTransferTexts();
-  const { isInstallEmpty, isSyncEnabled, unreadableCount, mediaCount } =
+  const { isFreshInstall, isSyncEnabled, unreadableCount, mediaCount } =
     preview;
   const { data: timer } = useGetActiveTimerQuery();
   const isBlockedByTimer = mode === 'replace' && Boolean(timer);
   const changes = preview.changes[mode];
+  const keptDeletedCount = mode === 'merge' ? preview.deletedSinceCount : 0;
   const lostCount = sumBy(changes, ({ changed, removed }) => changed + removed);
   const devices = isSyncEnabled ? 'on every synced device' : 'on this device';
   const owner = preview.businessName ? ` for ${preview.businessName}` : '';
@@ -53,11 +54,11 @@ export default function RestoreSummaryStep({
 
   return (
     <StepScreen
-      title={isInstallEmpty ? 'Ready to restore' : 'What will change'}
+      title={isFreshInstall ? 'Ready to restore' : 'What will change'}
       message={`Backup${owner} from ${formatInstant(preview.createdAtMs)}.`}
       footer={
         <Button
-          label={isInstallEmpty ? 'Restore backup' : BUTTON_LABELS[mode]}
+          label={isFreshInstall ? 'Restore backup' : BUTTON_LABELS[mode]}
           variant={mode === 'replace' ? 'destructive' : 'primary'}
           isDisabled={isBlockedByTimer}
           onPress={handleConfirm}
@@ -85,7 +86,14 @@ export default function RestoreSummaryStep({
           message="They come from a newer version. They’re kept, and appear once you update Straight Time."
         />
       )}
-      {changes.length === 0 && (
+      {keptDeletedCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(keptDeletedCount, 'record stays', 'records stay')} deleted`}
+          message="A merge keeps deletions made after the backup. To undo them, go back and choose Replace."
+        />
+      )}
+      {changes.length + keptDeletedCount === 0 && (
         <Banner
           tone="success"
           title="No record will change"

@@ -24,7 +24,7 @@ export default function ImportDoneStep({ result, onDone, onUndone }: Props) {
         title={`${formatCount(entryCount, 'entry', 'entries')} imported`}
         message={
           unratedProjectCount > 0
-            ? `The file gave no rate for ${formatCount(unratedProjectCount, 'new project')}. New hours there earn nothing until you set one.`
+            ? `${formatCount(unratedProjectCount, 'new project has', 'new projects have')} no rate. New hours there earn nothing until you set one.`
             : 'Your history is in Projects and Finances now.'
         }
         action={{ label: 'Go to Projects', onPress: onDone }}

@@ -7,7 +7,14 @@ type Props = { summary: ImportSummary };
 
 export default function ImportNotices({ summary }: Props) {
   const { formatCount } = useTransferTexts();
-  const { refusals, unpricedCount, untimedCount, personCount, range } = summary;
+  const {
+    refusals,
+    unpricedCount,
+    untimedCount,
+    personCount,
+    overlapCount,
+    range,
+  } = summary;
 
   return (
     <>
@@ -22,7 +29,14 @@ export default function ImportNotices({ summary }: Props) {
         <Banner
           tone="warning"
           title={`No amount for ${formatCount(unpricedCount, 'entry', 'entries')}`}
-          message="The hours come in, with nothing earned for them."
+          message="They earn nothing and bill nothing. To price them, go back and give a rate."
+        />
+      )}
+      {overlapCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(overlapCount, 'entry overlaps', 'entries overlap')} hours you already have`}
+          message="If it’s the same work, it would count twice. Export only the dates that are missing here."
         />
       )}
       {personCount > 1 && range && (

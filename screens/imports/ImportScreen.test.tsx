@@ -27,6 +27,8 @@ async function openPreview(): Promise<TestRuntime> {
   await pressButton('Choose CSV file');
   await chooseOption('Apr 3, 2024');
   await pressButton('Continue');
+  await fillField('Site', '55');
+  await pressButton('Continue');
   await chooseOption('Up to a date');
   await fillField('Last date billed', '2024-04-03');
   await pressButton('Continue');
@@ -54,6 +56,16 @@ test('imports by the answers given, from the empty Projects tab', async () => {
     { shift: { workDate: '2024-04-03' }, imported: { status: 'paid' } },
     { shift: { workDate: '2024-04-05' }, imported: { status: 'unbilled' } },
   ]);
+});
+
+test('keeps a typed rate when the user comes back to it', async () => {
+  await openPreview();
+
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Site')).toHaveDisplayValue('55');
 });
 
 test('undoes the import from its completion screen', async () => {

@@ -9,6 +9,7 @@ import ImportStartStep from './ImportStartStep';
 import ImportSummaryStep from './ImportSummaryStep';
 import PaidStep from './PaidStep';
 import QuestionStep from './QuestionStep';
+import RatesStep from './RatesStep';
 import { useImportFlow } from './useImportFlow';
 
 import type { ScreenProps } from '../../models/routes/routes';
@@ -33,12 +34,15 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       return (
         <QuestionStep
           question={step.question}
-          onAnswer={answer =>
-            flow.readFile({
-              uri: step.request.uri,
-              answers: { ...step.request.answers, ...answer },
-            })
-          }
+          onAnswer={answer => flow.addAnswers(step.request, answer)}
+        />
+      );
+    case 'rates':
+      return (
+        <RatesStep
+          projects={step.preview.summary.unratedProjects}
+          rates={flow.rates}
+          onContinue={rates => flow.addAnswers(step.preview.request, { rates })}
         />
       );
     case 'billed':

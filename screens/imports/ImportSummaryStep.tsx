@@ -46,6 +46,7 @@ export default function ImportSummaryStep({
   }));
   const skipped = Object.entries({
     'Already in Straight Time': summary.duplicateCount,
+    'Breaks and time off': summary.timeOffCount,
     'Under half a minute': summary.emptyCount,
   })
     .filter(([, count]) => count > 0)

@@ -46,7 +46,7 @@ export default function QuestionStep({ question, onAnswer }: Props) {
         {
           value: 'omit',
           label: 'Import the hours only',
-          description: `Entries in ${fileCurrencies} come in with no amount.`,
+          description: `Entries in ${fileCurrencies} come in without their amounts.`,
         },
         {
           value: 'keep',

@@ -12,6 +12,7 @@ import type {
   ImportAnswers,
   ImportBilling,
   ImportQuestion,
+  ImportRates,
 } from '../../data/imports/types';
 import type { CalendarDate, DateRange } from '../../models/time';
 import type { ImportResult } from '../../store/transferApi';
@@ -22,7 +23,7 @@ type Preview = { request: Request; summary: ImportSummary };
 type Step =
   | { name: 'question'; request: Request; question: ImportQuestion }
   | { name: 'billed'; preview: Preview; range: DateRange }
-  | { name: 'paid' | 'summary'; preview: Preview }
+  | { name: 'rates' | 'paid' | 'summary'; preview: Preview }
   | { name: 'done'; result: ImportResult };
 
 export function useImportFlow() {
@@ -31,6 +32,7 @@ export function useImportFlow() {
     billedThrough: null,
     isPaid: false,
   });
+  const [rates, setRates] = useState<ImportRates>();
   const [previewImport] = usePreviewImportMutation();
   const [runImport] = useRunImportMutation();
 
@@ -46,8 +48,12 @@ export function useImportFlow() {
         if ('kind' in result) {
           return { name: 'question', request, question: result };
         }
-        const { range, billableDays } = result;
+        const { range, billableDays, unratedProjects } = result;
         const preview = { request, summary: result };
+        setRates(request.answers.rates);
+        if (unratedProjects.length > 0 && !request.answers.rates) {
+          return { name: 'rates', preview };
+        }
         // The app's own export says of each entry whether it was billed.
         const isOwnExport = result.source === 'straightTime';
         const billedThrough = range && !isOwnExport ? range.to : null;
@@ -57,6 +63,9 @@ export function useImportFlow() {
           : { name: 'summary', preview };
       },
     );
+
+  const addAnswers = ({ uri, answers }: Request, added: ImportAnswers) =>
+    readFile({ uri, answers: { ...answers, ...added } });
 
   const answerBilled = (
     preview: Preview,
@@ -90,7 +99,9 @@ export function useImportFlow() {
   return {
     ...steps,
     billing,
+    rates,
     readFile,
+    addAnswers,
     answerBilled,
     answerPaid,
     commitImport,

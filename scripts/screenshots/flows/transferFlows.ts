@@ -12,9 +12,9 @@ import type { Flow } from '../types';
 
 const SAMPLE_CSV = `User,Client,Project,Description,Billable,Start date,Start time,End date,End time,Duration,Amount (EUR)
 Sam,Alder & Finch,Brand Refresh,Sketches,Yes,03/04/2026,09:00,03/04/2026,12:30,3:30:00,332.50
-Sam,Juniper Market,Autumn Catalog,Shoot,Yes,03/05/2026,08:00,03/05/2026,17:00,9:00:00,810.00
+Sam,Juniper Market,Autumn Catalog,Shoot,Yes,03/05/2026,08:00,03/05/2026,17:00,9:00:00,1234567.00
 Sam,Juniper Market,Autumn Catalog,Retouching,Yes,04/06/2026,10:00,04/06/2026,14:00,4:00:00,360.00
-Sam,Juniper Market,Autumn Catalog,Call,No,04/07/2026,10:00,04/07/2026,10:30,0:30:00,
+Sam,Northern Coastal Heritage and Maritime Preservation Society,Permanent Exhibition Wayfinding and Interpretive Signage Plan,Call,Yes,04/07/2026,10:00,04/07/2026,10:30,0:30:00,
 Sam,Juniper Market,Autumn Catalog,,Yes,04/08/2026,10:00,04/08/2026,10:00,0:00:00,
 Sam,Juniper Market,Autumn Catalog,Timer left on,Yes,04/09/2026,10:00,04/11/2026,10:00,48:00:00,
 `;
@@ -46,10 +46,19 @@ export const flows: Flow[] = [
       await capture('made');
       await pressButton(page, 'Done');
       await page.evaluate(() =>
-        window.preview.runtime.database.write(({ update }) => {
-          update('projects', 'brand', { name: 'Brand Launch' });
-          update('settings', 'settings', { roundingMinutes: 5 });
-        }),
+        window.preview.runtime.database.write(
+          ({ update, remove, executeSql }) => {
+            const entryId = String(
+              executeSql(
+                'select id from "timeEntries" order by startMs desc',
+                [],
+              ).rows[0]?.[0],
+            );
+            update('projects', 'brand', { name: 'Brand Launch' });
+            remove('timeEntries', entryId);
+            update('settings', 'settings', { roundingMinutes: 5 });
+          },
+        ),
       );
       await pressButton(page, 'Restore from a backup');
       await chooseFile(page, 'Choose backup file', backup.subarray(0, 500));
@@ -117,6 +126,8 @@ export const flows: Flow[] = [
       await pressButton(page, 'Continue');
       await pressControl(page, 'Read the amounts as USD');
       await capture('currency');
+      await pressButton(page, 'Continue');
+      await capture('rates', { isMainScreen: true });
       await pressButton(page, 'Continue');
       await pressControl(page, 'Up to a date');
       await fillField(page, 'Last date billed', '2026-03-31');
