@@ -43,6 +43,8 @@ test.each([
   [['03/04/2024', '13/03/2024'], 'dayFirst'],
   [['03/03/2024', '2024-03-04'], 'monthFirst'],
   [['13/03/2024', '99/99/2024'], 'dayFirst'],
+  [['06/02/17', '21/02/17'], 'dayFirst'],
+  [['01/05/24', '01/15/24'], 'monthFirst'],
 ])('detects the order of %j', (texts, order) => {
   expect(detectDateOrder(texts)).toBe(order);
 });
@@ -66,6 +68,12 @@ test('asks when the dates contradict one another', () => {
 
 test('asks whether 24-03-04 starts with the year', () => {
   expect(detectDateOrder(['24-03-04'])).toMatchObject({
+    readings: [{ date: '2004-03-24' }, { date: '2024-03-04' }],
+  });
+});
+
+test('asks about the year when only that order keeps the dates close together', () => {
+  expect(detectDateOrder(['24/03/04', '24/03/15'])).toMatchObject({
     readings: [{ date: '2004-03-24' }, { date: '2024-03-04' }],
   });
 });

@@ -1,9 +1,13 @@
-import { addDays, getUtcDate } from '../../utils/calendarDate';
+import {
+  addDays,
+  countDaysBetween,
+  getUtcDate,
+} from '../../utils/calendarDate';
 
 import type { DateOrder, ImportQuestion } from './types';
 import type { CalendarDate } from '../../models/time';
 
-const DATE_ORDERS: DateOrder[] = ['monthFirst', 'dayFirst', 'yearFirst'];
+const YEAR_LAST_ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
 const FIRST_YEAR = 1990;
 const LAST_YEAR = 2089;
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
@@ -61,8 +65,7 @@ export function parseDate(
     /^(\d{4})(\d\d)(\d\d)$/.exec(text) ??
     /^(\d{1,4})[-/.]\s?(\d\d?)[-/.]\s?(\d{1,4})\.?$/.exec(text) ??
     [];
-  const isShortIsoDate = order === 'yearFirst' && /^\d\d-\d\d-\d\d$/.test(text);
-  if (first.length === 4 || isShortIsoDate) {
+  if (first.length === 4) {
     return createDate(first, Number(second), Number(third));
   }
   switch (order) {
@@ -71,30 +74,58 @@ export function parseDate(
     case 'dayFirst':
       return createDate(third, Number(second), Number(first));
     case 'yearFirst':
-      return null;
+      return third.length > 2
+        ? null
+        : createDate(first, Number(second), Number(third));
   }
+}
+
+function countSpannedDays(
+  dateTexts: string[],
+  order: DateOrder,
+): number | null {
+  const dates = dateTexts.flatMap(text => parseDate(text, order) ?? []).sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  return from && to ? countDaysBetween(from, to) : null;
+}
+
+/**
+ * `24/03/15` rarely starts with the year. That order is considered for hyphens,
+ * and when it puts the dates closer together than day-first does.
+ */
+function listPlausibleOrders(dateTexts: string[]): DateOrder[] {
+  const isYearFirstPlausible =
+    dateTexts.some(text => /^\d\d-\d\d-\d\d$/.test(text)) ||
+    (countSpannedDays(dateTexts, 'yearFirst') ?? Infinity) <
+      (countSpannedDays(dateTexts, 'dayFirst') ?? 0);
+  return isYearFirstPlausible
+    ? [...YEAR_LAST_ORDERS, 'yearFirst']
+    : YEAR_LAST_ORDERS;
 }
 
 /** Returns the order that all of a file's dates agree on, or the question to ask. */
 export function detectDateOrder(
   dateTexts: string[],
 ): DateOrder | ImportQuestion {
-  const readingsByText = [...new Set(dateTexts)]
+  const distinctTexts = [...new Set(dateTexts)];
+  const plausibleOrders = listPlausibleOrders(distinctTexts);
+  const readingsByText = distinctTexts
     .map(example => ({
       example,
-      readings: DATE_ORDERS.flatMap(order => {
+      readings: plausibleOrders.flatMap(order => {
         const date = parseDate(example, order);
         return date ? { order, date } : [];
       }),
     }))
     .filter(({ readings }) => readings.length > 0);
-  const consistentOrders = DATE_ORDERS.filter(order =>
+  const consistentOrders = plausibleOrders.filter(order =>
     readingsByText.every(({ readings }) =>
       readings.some(reading => reading.order === order),
     ),
   );
   // With no consistent order the file mixes them, which the user must settle.
-  const orders = consistentOrders.length > 0 ? consistentOrders : DATE_ORDERS;
+  const orders =
+    consistentOrders.length > 0 ? consistentOrders : plausibleOrders;
 
   for (const { example, readings } of readingsByText) {
     const candidates = readings.filter(({ order }) => orders.includes(order));

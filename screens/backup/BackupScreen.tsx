@@ -57,7 +57,7 @@ export default function BackupScreen() {
     return <BackupDoneStep backup={step.backup} onDone={reset} />;
   }
   return (
-    <Screen variant="pushed" title="Backup and restore">
+    <Screen variant="pushed" title="Backup">
       <HeroCard>
         <Stack gap="xs">
           <Text variant="secondary">Last backup on this device</Text>

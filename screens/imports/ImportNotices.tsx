@@ -29,7 +29,7 @@ export default function ImportNotices({ summary }: Props) {
         <Banner
           tone="warning"
           title={`No amount for ${formatCount(unpricedCount, 'entry', 'entries')}`}
-          message="They earn nothing and bill nothing. To price them, go back and give a rate."
+          message="Those hours earn nothing, also on an invoice. To price them, go back and give a rate."
         />
       )}
       {overlapCount > 0 && (
