@@ -76,6 +76,7 @@ export default function IosHomeWidget(
         palette.tag[state].text,
         true,
       ).concat(
+        ui.fixedSize(),
         ui.padding({ horizontal: spacing.sm, vertical: spacing.xs }),
         fillShape(palette.tag[state].fill, radius.tag),
       )}

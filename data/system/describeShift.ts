@@ -27,7 +27,7 @@ const STATE_LABELS: Record<
   overtime: { label: 'Overtime 1.5×', shortLabel: 'OT' },
   doubleTime: { label: 'Double time 2×', shortLabel: 'DT' },
   break: { label: 'On break', shortLabel: 'Break' },
-  over24Hours: { label: 'Over 24 hours', shortLabel: '24h+' },
+  over24Hours: { label: 'Over 24 hours', shortLabel: 'Check' },
 };
 
 /** A single tier has no bar. */
