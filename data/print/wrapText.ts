@@ -56,6 +56,9 @@ function wrapParagraph(
   fontSize: number,
   maximumWidth: number,
 ): string[] {
+  if (measureText(paragraph, fontSize) <= maximumWidth) {
+    return [paragraph];
+  }
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;

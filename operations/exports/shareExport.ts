@@ -39,13 +39,13 @@ export async function shareExport(
     throw new AppError('exportEmpty', `scope has no records for ${format}`);
   }
   const writer = EXPORT_WRITERS[format];
-  const data = {
-    ...loadExportRecords(database, scope),
+  // Spreading the records would load the lists that the format does not read.
+  const data = Object.assign(loadExportRecords(database, scope), {
     currency: getSettings(database).currency,
     range: scope.range,
     nowMs: services.clock.getTimeMs(),
     today: getToday(services.clock),
-  };
+  });
   const texts = [writer.format(data, xeroOptions)].flat();
 
   const baseName = getBaseName(request);

@@ -1,11 +1,12 @@
 import { openDatabaseSync } from 'expo-sqlite';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { CONNECTION_PRAGMAS } from './connectionPragmas';
 import { createStatementCache } from './createStatementCache';
 import type { ExecuteSql } from '../../models/services/coreServices';
 
 function openConnection(): SQLiteDatabase {
   const connection = openDatabaseSync('straight-time.db');
-  connection.execSync('pragma journal_mode = wal');
+  connection.execSync(CONNECTION_PRAGMAS);
   return connection;
 }
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { joinPayments } from '../../data/exports/joinPayments';
 import { groupBy } from '../../utils/collections';
+import { computeOnce } from '../../utils/computeOnce';
 import { listRecords } from '../records';
 import { expenses, trips } from '../tables/expenseTables';
 import { billedRecords, invoices, payments } from '../tables/invoiceTables';
@@ -117,11 +118,12 @@ function loadBilling(reader: Reader, scope: ExportScope): Billing {
   };
 }
 
+/** Each list loads when a format first reads it, so read them all before an await. */
 export function loadExportRecords(
   reader: Reader,
   scope: ExportScope,
 ): Omit<ExportData, 'currency' | 'range' | 'nowMs' | 'today'> {
-  const addNames = createAddNames(reader);
+  const getAddNames = computeOnce(() => createAddNames(reader));
   function loadDated<
     Table extends typeof expenses | typeof trips | typeof flatItems,
   >(table: Table): NamedRecord<Table['$inferSelect']['record']>[] {
@@ -131,13 +133,22 @@ export function loadExportRecords(
       .where(isWorkInScope(reader, scope, table.projectId, table.date))
       .orderBy(table.date, table.id)
       .all();
-    return rows.map(addNames);
+    return rows.map(getAddNames());
   }
+  const getEntries = computeOnce(() => loadEntries(reader, scope, getAddNames()));
+  const getFlatItems = computeOnce(() => loadDated(flatItems));
+  const getExpenses = computeOnce(() => loadDated(expenses));
+  const getTrips = computeOnce(() => loadDated(trips));
+  const getBilling = computeOnce(() => loadBilling(reader, scope));
   return {
-    entries: loadEntries(reader, scope, addNames),
-    flatItems: loadDated(flatItems),
-    expenses: loadDated(expenses),
-    trips: loadDated(trips),
-    ...loadBilling(reader, scope),
+    get entries() { return getEntries(); },
+    get flatItems() { return getFlatItems(); },
+    get expenses() { return getExpenses(); },
+    get trips() { return getTrips(); },
+    get invoices() { return getBilling().invoices; },
+    get payments() { return getBilling().payments; },
+    get earlierInvoices() { return getBilling().earlierInvoices; },
+    get earlierPayments() { return getBilling().earlierPayments; },
+
   };
 }
