@@ -135,20 +135,37 @@ export function loadExportRecords(
       .all();
     return rows.map(getAddNames());
   }
-  const getEntries = computeOnce(() => loadEntries(reader, scope, getAddNames()));
+  const getEntries = computeOnce(() =>
+    loadEntries(reader, scope, getAddNames()),
+  );
   const getFlatItems = computeOnce(() => loadDated(flatItems));
   const getExpenses = computeOnce(() => loadDated(expenses));
   const getTrips = computeOnce(() => loadDated(trips));
   const getBilling = computeOnce(() => loadBilling(reader, scope));
   return {
-    get entries() { return getEntries(); },
-    get flatItems() { return getFlatItems(); },
-    get expenses() { return getExpenses(); },
-    get trips() { return getTrips(); },
-    get invoices() { return getBilling().invoices; },
-    get payments() { return getBilling().payments; },
-    get earlierInvoices() { return getBilling().earlierInvoices; },
-    get earlierPayments() { return getBilling().earlierPayments; },
-
+    get entries() {
+      return getEntries();
+    },
+    get flatItems() {
+      return getFlatItems();
+    },
+    get expenses() {
+      return getExpenses();
+    },
+    get trips() {
+      return getTrips();
+    },
+    get invoices() {
+      return getBilling().invoices;
+    },
+    get payments() {
+      return getBilling().payments;
+    },
+    get earlierInvoices() {
+      return getBilling().earlierInvoices;
+    },
+    get earlierPayments() {
+      return getBilling().earlierPayments;
+    },
   };
 }
