@@ -17,6 +17,7 @@ import type { Context } from '../context';
 
 export type StoppedTimer = {
   timer: ActiveTimer;
+  stoppedAtMs: number;
   /** `null` when the timer ran for less than a minute. */
   entry: TimeEntry | null;
   reviewReason: ReviewReason | null;
@@ -55,6 +56,7 @@ export function clockOut(
     const { roundingMinutes } = getSettings(transaction);
     return {
       timer,
+      stoppedAtMs: timeMs,
       entry:
         entry && saveTimerEntry(transaction, { ...entry, roundingMinutes }),
       reviewReason: findReviewReason(timer, timeMs),

@@ -32,6 +32,19 @@ test('ignores a second tap that lands on Clock Out as the timer starts', async (
   expect(findActiveTimer(database)?.projectId).toBe('project');
 });
 
+test('ignores a second tap that lands on Clock In as the timer stops', async () => {
+  const { database, services } = await renderApp({
+    records: { projects: [buildProject()] },
+  });
+  await pressButton('Clock in on Northlight Pilot');
+  services.clock.advanceMinutes(60);
+  await pressButton('Clock Out');
+
+  await pressButton('Clock in on Northlight Pilot');
+
+  expect(findActiveTimer(database)).toBeNull();
+});
+
 test('offers to continue yesterday’s shift after a one-tap clock-in', async () => {
   await renderApp({
     records: {

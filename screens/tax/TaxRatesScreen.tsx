@@ -14,6 +14,7 @@ import { getYear } from '../../utils/calendarDate';
 import { FILING_STATUS_OPTIONS } from '../settings/settingOptions';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useStoredValues } from '../shared/useStoredValues';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function TaxRatesScreen({ route }: ScreenProps<'TaxRates'>) {
@@ -24,22 +25,22 @@ export default function TaxRatesScreen({ route }: ScreenProps<'TaxRates'>) {
   const isYearInProgress = taxYear >= getYear(useToday());
   const isUsd = settings.currency === 'USD';
   const storedProfit = settings.expectedProfits[taxYear] ?? null;
-  const { control, formState, handleSubmit } = useForm({
+  const storedValues = {
+    filingStatus: settings.filingStatus,
+    incomeTaxBasisPoints: formatter.formatInput(
+      settings.incomeTaxBasisPoints,
+      2,
+    ),
+    stateTaxBasisPoints: formatter.formatInput(settings.stateTaxBasisPoints, 2),
+    expectedProfit:
+      storedProfit === null ? '' : formatter.formatAmountInput(storedProfit),
+  };
+  const form = useForm({
     resolver: zodResolver(createTaxRatesFormSchema(formatter)),
-    defaultValues: {
-      filingStatus: settings.filingStatus,
-      incomeTaxBasisPoints: formatter.formatInput(
-        settings.incomeTaxBasisPoints,
-        2,
-      ),
-      stateTaxBasisPoints: formatter.formatInput(
-        settings.stateTaxBasisPoints,
-        2,
-      ),
-      expectedProfit:
-        storedProfit === null ? '' : formatter.formatAmountInput(storedProfit),
-    },
+    defaultValues: storedValues,
   });
+  useStoredValues(form, storedValues);
+  const { control, formState, handleSubmit } = form;
   const { leave } = useDiscardGuard(formState.isDirty);
 
   const handleSave = handleSubmit(({ expectedProfit, ...fields }) => {

@@ -78,6 +78,7 @@ test('confirms clock-out and clock-in with haptics', async () => {
   const { services } = await openRunningProject(parseTestTime('07:00'));
 
   await pressButton('Clock Out');
+  services.clock.advanceMinutes(1);
   await pressButton('Clock In');
   await screen.findByText('0:00:00');
 

@@ -44,7 +44,10 @@ export function useTimerActions(): TimerActions {
   const { run } = useAction();
   const { data: runningTimer } = useGetActiveTimerQuery();
   const [clockIn] = useClockInMutation();
-  const [clockOut] = useClockOutMutation();
+  // The key shares the last result among all timer controls.
+  const [clockOut, { data: lastStopped }] = useClockOutMutation({
+    fixedCacheKey: 'clockOut',
+  });
   const [resumeTimer] = useResumeTimerMutation();
   const [undoSwitch] = useUndoSwitchMutation();
 
@@ -92,11 +95,11 @@ export function useTimerActions(): TimerActions {
       },
     });
 
-  // Clocking in puts Clock Out, or another project's row, under the finger.
+  // Starting or stopping the timer moves another timer control under the finger.
   const ignoreDoubleTap = (action: () => void) => {
-    const isDoubleTap =
-      runningTimer &&
-      Math.abs(clock.getTimeMs() - runningTimer.start) < DOUBLE_TAP_MS;
+    const lastTapMs =
+      runningTimer?.start ?? lastStopped?.stoppedAtMs ?? -Infinity;
+    const isDoubleTap = Math.abs(clock.getTimeMs() - lastTapMs) < DOUBLE_TAP_MS;
     if (!isDoubleTap) {
       action();
     }
