@@ -8,7 +8,7 @@ import {
   listInvoicesSharingRecord,
   listPaidVoidInvoiceIds,
 } from '../../storage/sync/invoiceCollisions';
-import { listMisbilledDates } from '../../storage/sync/listMisbilledDates';
+import { listMisbilledDates } from '../../storage/sync/misbilledDates';
 import { changedBilledRecords } from '../../storage/tables/syncTables';
 import { groupBy } from '../../utils/collections';
 import type {

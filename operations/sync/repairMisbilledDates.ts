@@ -1,6 +1,6 @@
 import { isSameValue } from '../../data/merge/envelopes';
 import { getRecord } from '../../storage/records';
-import { listMisbilledDates } from '../../storage/sync/listMisbilledDates';
+import { listMisbilledDates } from '../../storage/sync/misbilledDates';
 import { priceInvoice } from '../invoices/priceInvoice';
 import { startInvoiceDraft } from '../invoices/startInvoiceDraft';
 import { listYieldingDrafts } from './repairInvoices';

@@ -219,6 +219,12 @@ CREATE TABLE `mediaTransfers` (
 );
 --> statement-breakpoint
 CREATE INDEX `mediaTransfersByMedia` ON `mediaTransfers` (`mediaId`);--> statement-breakpoint
+CREATE TABLE `misbilledDates` (
+	`projectId` text NOT NULL,
+	`workDate` text NOT NULL,
+	PRIMARY KEY(`projectId`, `workDate`)
+);
+--> statement-breakpoint
 CREATE TABLE `recoveredTimerNotices` (
 	`entryId` text PRIMARY KEY NOT NULL
 );

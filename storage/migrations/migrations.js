@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 8dad3302547a
+// 28edaa3d328d

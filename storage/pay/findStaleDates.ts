@@ -58,7 +58,9 @@ function findWeekStartDates(reader: Reader, changes: ChangeSet): ProjectDate[] {
 
 function getBilledContent(invoice: Invoice | null): string {
   const content = invoice && !invoice.isVoid && getInvoiceContent(invoice);
-  return content ? JSON.stringify([content.recordIds, content.payLines]) : '';
+  return content
+    ? JSON.stringify([content.recordIds, content.payLines, content.perDiemDays])
+    : '';
 }
 
 /** Leaves out changes, such as sending, that bill the same lines as before. */

@@ -1,5 +1,7 @@
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
+import { updateMisbilledDates } from '../sync/misbilledDates';
 import { billedPayLines, payLines } from '../tables/payTables';
+import { misbilledDates } from '../tables/syncTables';
 import { findStaleDates, listBillingChanges } from './findStaleDates';
 import { priceWeeks } from './priceWeeks';
 import type { DerivedIndex } from '../database/types';
@@ -42,7 +44,7 @@ const billedPayLineIndex: DerivedIndex = {
 };
 
 const payLineIndex: DerivedIndex = {
-  tables: [payLines],
+  tables: [payLines, misbilledDates],
   update: (transaction, changes) => {
     const staleDates = findStaleDates(transaction, changes);
     const { executeSql } = transaction;
@@ -53,6 +55,7 @@ const payLineIndex: DerivedIndex = {
       executeSql(DELETE_LINES, [projectId, weeks.from, weeks.to]);
       executeSql(INSERT_LINES, [JSON.stringify(lines)]);
     }
+    updateMisbilledDates(transaction, staleDates);
   },
 };
 

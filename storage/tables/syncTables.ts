@@ -85,3 +85,10 @@ export const dismissedConflicts = sqliteTable(
   'dismissedConflicts',
   createRecordColumns<'dismissedConflicts'>(),
 );
+
+/** Derived: the work dates whose invoices do not add up to the date's pay. */
+export const misbilledDates = sqliteTable(
+  'misbilledDates',
+  { projectId: text().notNull(), workDate: text().notNull() },
+  table => [primaryKey({ columns: [table.projectId, table.workDate] })],
+);

@@ -1,17 +1,17 @@
-import { max, min, ne } from 'drizzle-orm';
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { priceProject } from '../../data/pay/priceProject';
 import { findWorkDateFault } from '../../data/sync/findWorkDateFault';
 import { sumBy } from '../../utils/arithmetic';
+import { addDays } from '../../utils/calendarDate';
 import { groupBy } from '../../utils/collections';
 import { loadPayScope, loadProjectWork } from '../pay/loadProjectWork';
 import { getRecord } from '../records';
-import { billedPayLines } from '../tables/payTables';
+import { misbilledDates } from '../tables/syncTables';
 import type { WorkDateShare } from '../../data/sync/findWorkDateFault';
 import type { PayLine } from '../../models/payLine';
 import type { Invoice } from '../../models/records/invoice';
 import type { WorkDateFault } from '../../models/sync';
-import type { Reader } from '../database/types';
+import type { Reader, Transaction } from '../database/types';
 import type { ProjectDate } from '../pay/priceWeeks';
 
 export type MisbilledDate = {
@@ -26,17 +26,13 @@ const SELECT_LINES = `select invoiceId, line from "billedPayLines" as billed
   where projectId = ? and workDate = ? and invoiceId =
     (select min(invoiceId) from "billedPayLines" where entryId = billed.entryId)
   order by invoiceId, rowid`;
-
-function listSharedDates({ orm }: Reader): ProjectDate[] {
-  const { invoiceId, projectId, workDate } = billedPayLines;
-  return orm
-    .select({ projectId, workDate })
-    .from(billedPayLines)
-    .groupBy(projectId, workDate)
-    .having(ne(min(invoiceId), max(invoiceId)))
-    .orderBy(projectId, workDate)
-    .all();
-}
+const IN_DATES =
+  'projectId = ? and workDate in (select value from json_each(?))';
+const SELECT_SHARED_DATES = `select workDate from "billedPayLines" where ${IN_DATES}
+  group by workDate having min(invoiceId) != max(invoiceId)`;
+const DELETE_DATES = `delete from "misbilledDates" where ${IN_DATES}`;
+const INSERT_DATE =
+  'insert into "misbilledDates" (projectId, workDate) values (?, ?)';
 
 function listShares(
   reader: Reader,
@@ -76,9 +72,36 @@ function findMisbilledDate(
   };
 }
 
+/** Checks `staleDates` again, with the dates whose turnaround follows them. */
+export function updateMisbilledDates(
+  transaction: Transaction,
+  staleDates: ProjectDate[],
+): void {
+  const { executeSql } = transaction;
+  for (const [projectId, dates] of groupBy(staleDates, it => it.projectId)) {
+    const { turnaroundDayCount } = loadPayScope(transaction, projectId);
+    const workDates = [...new Set(dates.map(it => it.workDate))].flatMap(date =>
+      Array.from({ length: turnaroundDayCount + 1 }, (_, dayCount) =>
+        addDays(date, dayCount),
+      ),
+    );
+    const parameters = [projectId, JSON.stringify(workDates)];
+    executeSql(DELETE_DATES, parameters);
+    for (const [value] of executeSql(SELECT_SHARED_DATES, parameters).rows) {
+      const workDate = String(value);
+      if (findMisbilledDate(transaction, { projectId, workDate })) {
+        executeSql(INSERT_DATE, [projectId, workDate]);
+      }
+    }
+  }
+}
+
 /** Returns the work dates whose invoices do not add up to the date's pay. */
 export function listMisbilledDates(reader: Reader): MisbilledDate[] {
-  return listSharedDates(reader).flatMap(
-    date => findMisbilledDate(reader, date) ?? [],
-  );
+  return reader.orm
+    .select()
+    .from(misbilledDates)
+    .orderBy(misbilledDates.projectId, misbilledDates.workDate)
+    .all()
+    .flatMap(date => findMisbilledDate(reader, date) ?? []);
 }
