@@ -15,15 +15,23 @@ const CHAIN_NAMES: Record<ExpenseCategory, string> = {
     Red Robin, Outback, Cracker Barrel, Buffalo Wild Wings, Texas Roadhouse,
     Cheesecake Factory, Tim Hortons, Peet's, Krispy Kreme, Trader Joe's,
     Whole Foods, Safeway, Kroger, Albertsons, Publix, Ralphs, Vons, Aldi,
-    Wegmans, Food Lion, Winn-Dixie, ShopRite, WinCo`,
+    Wegmans, Food Lion, Winn-Dixie, ShopRite, WinCo, Chili's, TGI Fridays,
+    Ruby Tuesday, Little Caesars, Sonic Drive-In, White Castle, Zaxby's,
+    Raising Cane's, Culver's, Bojangles, Boston Market, Quiznos, Firehouse Subs,
+    Potbelly, Smashburger, Steak 'n Shake, Baskin-Robbins, Jamba Juice, Hooters,
+    P.F. Chang's, California Pizza Kitchen, LongHorn Steakhouse, Golden Corral,
+    Bob Evans, Einstein Bros, Caribou Coffee, Dutch Bros, Pret A Manger,
+    Stop & Shop, Harris Teeter, Giant Eagle, Hy-Vee, Stater Bros, King Soopers`,
   travel: `
     Chevron, Exxon, Mobil, Texaco, ARCO, Valero, Sunoco, Citgo, Conoco,
-    Sinclair Oil, Speedway, Uber, Lyft, Amtrak, Greyhound, Hertz, Avis,
+    Shell, Sinclair Oil, Speedway, Uber, Lyft, Amtrak, Greyhound, Hertz, Avis,
     Enterprise Rent-A-Car, U-Haul, Delta Air Lines, United Airlines,
     American Airlines, Southwest Airlines, Alaska Airlines, JetBlue`,
   lodging: `
     Marriott, Hilton, Hyatt, Sheraton, Westin, Holiday Inn, Hampton Inn,
-    Best Western, La Quinta Inn, Comfort Inn, Days Inn, Red Roof Inn, Airbnb`,
+    Best Western, La Quinta Inn, Comfort Inn, Days Inn, Red Roof Inn,
+    DoubleTree, Embassy Suites, Residence Inn, Fairfield Inn, Quality Inn,
+    Radisson, Ramada, Wyndham, Travelodge, Econo Lodge, Airbnb`,
   equipment: `
     Best Buy, Apple Store, B&H Photo, Adorama, Micro Center, Guitar Center,
     RadioShack, Harbor Freight`,
@@ -31,11 +39,12 @@ const CHAIN_NAMES: Record<ExpenseCategory, string> = {
     Home Depot, Lowe's, Ace Hardware, True Value, Menards, Staples,
     Office Depot, OfficeMax, Michaels Stores, Hobby Lobby, Sherwin-Williams, AutoZone,
     FedEx, UPS Store, Walmart, Target, Costco, Sam's Club, Dollar Tree,
-    Dollar General, Family Dollar`,
+    Dollar General, Family Dollar, Tractor Supply, O'Reilly Auto, Advance Auto`,
   other: `
     CVS, Walgreens, Rite Aid, Kohl's, Macy's, JCPenney, Nordstrom, Sears,
     Kmart, Ross, Marshalls, TJ Maxx, Old Navy, Goodwill, Salvation Army,
-    Barnes & Noble, GameStop, PetSmart, Petco, Toys R Us, IKEA`,
+    Barnes & Noble, GameStop, PetSmart, Petco, Toys R Us, IKEA, Dillard's,
+    Bed Bath & Beyond, Bath & Body Works, HomeGoods, Big Lots, Sephora`,
 };
 
 export const CHAINS: Chain[] = Object.entries(CHAIN_NAMES).flatMap(

@@ -17,7 +17,12 @@ const KEYWORDS: Record<ExpenseCategory, string> = {
     food, beverage, drink, coffee, latte, espresso, tea, soda, coke, juice,
     lemonade, beer, wine, burger, fries, pizza, taco, burrito, sandwich, salad,
     soup, sushi, roll, noodle, rice, pasta, chicken, beef, pork, steak, shrimp,
-    fish, bacon, egg, cheese, bagel, donut, cookie`,
+    fish, bacon, egg, cheese, bagel, donut, cookie, tip, bartender, party of,
+    appetizer, dessert, pancake, omelet, waffle, toast, wing, rib, lamb, turkey,
+    salmon, tuna, crab, lobster, oyster, seafood, curry, ramen, pho, dumpling,
+    teriyaki, enchilada, quesadilla, nacho, margarita, martini, cocktail, draft,
+    pepsi, sprite, smoothie, cappuccino, mocha, yogurt, muffin, croissant,
+    ristorante, grocery, supermarket, produce, milk, bread`,
   travel: `
     fuel, gas, gasoline, unleaded, unlead, diesel, pump, gal, gallon, price/g,
     shell oil, car wash, parking, garage, valet, toll, taxi, cab, fare, medallion,

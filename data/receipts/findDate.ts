@@ -1,4 +1,6 @@
 import { calendarDateSchema } from '../../models/time';
+import { sortBy } from '../../utils/collections';
+import { fixMisreadDate } from './misreadings';
 import type { Row } from './groupIntoRows';
 import type { CalendarDate } from '../../models/time';
 
@@ -14,7 +16,8 @@ type DateParts = [year?: string, month?: string | number, day?: string];
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
   ' ',
 );
-const MONTH = `(${MONTH_NAMES.join('|')})(?:[a-z]{0,6})`;
+/** An abbreviation or a full name, so that "Decaf" and "Margarita" are no months. */
+const MONTH = `(${MONTH_NAMES.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
 /** Readers drop the space before a time, so 2012:59 is the year 20 at 12:59. */
 const YEAR = String.raw`(20\d\d(?!:)|\d\d(?=\D|$|\d\d?:))`;
 
@@ -24,14 +27,14 @@ const NUMERIC_PATTERNS = [
 ];
 const YEAR_FIRST_PATTERN = /(?<![\d-])(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?!-)/;
 const MONTH_FIRST_PATTERN = new RegExp(
-  String.raw`${MONTH}[ .,-]*(?!20\d\d\b)(\d\d?)(?:st|nd|rd|th)?[ .,'"-]*${YEAR}`,
+  String.raw`${MONTH}[ .,-]*(?!20\d\d\b|\d+\.\d\d\b(?!\.))(\d\d?)(?:st|nd|rd|th)?[ .,'"-]*${YEAR}`,
 );
 const DAY_FIRST_PATTERN = new RegExp(
-  String.raw`(?<![\d:])(\d\d?)[ /-]?${MONTH}[ .,'/-]*${YEAR}(?!:)`,
+  String.raw`(?<![\d:])(\d\d?)[ /-]?${MONTH}[ .,'/-]*${YEAR}(?!:|\.\d)`,
 );
 
 const OTHER_DATE_PATTERN =
-  /exp|birth|valid|until|thru|through|before|return|\bends?\b|since|arriv|check.?in/;
+  /exp(?!ress)|birth|valid|until|(?<!drive.?)thru|through|before|return|\bends?\b|since|arriv|check.?in/;
 const TIME_PATTERN = /\d:\d\d/;
 
 function getMonthNumber(name = ''): number {
@@ -66,32 +69,23 @@ function toDate([year, month, day]: DateParts): CalendarDate | undefined {
   ).data;
 }
 
-function normalizeDateText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/ju[1i](?=[ .]?\d)/, 'jul')
-    .replace('0ct', 'oct')
-    .replace('n0v', 'nov')
-    .replace(/(?<=[\d/])o(?=[\d/])|\bo(?=\d\/)/g, '0');
-}
-
-/** Prefers the first date printed beside a time, as a till prints the sale's. */
+/** Prefers the first date printed beside a time, as a register prints the sale's. */
 export function findDate(
   rows: Row[],
   { latestDate, isDayFirst }: DateOptions,
 ): CalendarDate | null {
-  const candidates = rows
-    .map(row => normalizeDateText(row.text))
-    .filter(text => TIME_PATTERN.test(text) || !OTHER_DATE_PATTERN.test(text))
-    .flatMap(text => {
-      const date = listReadings(text, isDayFirst)
-        .filter(([year]) => year !== undefined)
-        .map(toDate)
-        .find(Boolean);
-      return date && date <= latestDate
-        ? { date, hasTime: TIME_PATTERN.test(text) }
-        : [];
-    });
-  const best = candidates.find(({ hasTime }) => hasTime) ?? candidates[0];
-  return best?.date ?? null;
+  const candidates = rows.flatMap(row => {
+    const text = fixMisreadDate(row.text);
+    const hasTime = TIME_PATTERN.test(text);
+    const isOtherDate = OTHER_DATE_PATTERN.test(text);
+    const date = listReadings(text, isDayFirst)
+      .filter(([year]) => year !== undefined)
+      .map(toDate)
+      .find(Boolean);
+    // A parking ticket's only date can be its expiry, which has a time.
+    return date && date <= latestDate && (hasTime || !isOtherDate)
+      ? { date, rank: isOtherDate ? 2 : Number(!hasTime) }
+      : [];
+  });
+  return sortBy(candidates, ({ rank }) => rank)[0]?.date ?? null;
 }

@@ -1,7 +1,6 @@
-import { CHAINS } from './chains';
+import { fixMisreadName } from './misreadings';
 import { hasAmount } from './readAmountRows';
-import { containsName, toLetters, toSearchableText } from './receiptText';
-import type { Chain } from './chains';
+import { toLetters } from './receiptText';
 import type { Row } from './groupIntoRows';
 
 const HEADER_ROW_COUNT = 14;
@@ -12,25 +11,25 @@ const MINIMUM_NAME_LETTERS = 3;
 const MAXIMUM_NAME_WORDS = 6;
 
 const STREET_PATTERN =
-  /^\d+[a-z]?\b.*(\b|[a-z])(st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|way|hwy|highway|ln|lane|pkwy|plaza|broadway)\b|^\d{3,5} ?[a-z]+[. ]+[a-z]|^\d{4,5}[a-z]{6}/i;
+  /^\d+[a-z]?\b.*(\b|[a-z])(st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|way|hwy|highway|ln|lane|pkwy|parkway|pike|plaza|broadway)\b|^\d{3,5} ?[a-z]+[. ]+[a-z]|^\d{4,5}[a-z]{6}/i;
 const CITY_PATTERN = /[a-z][,. ]+[a-z]{2}[,. ]*\d{5}\b|[A-Za-z], ?[A-Z]{2}$/i;
 const PHONE_PATTERN = /\(?\d{3}[). -]+\d{3}[. -]\d{4}/;
 
 const GREETING_PATTERN =
-  /^\W*(welcome\s*to|thanks?\s*(you)?\s*for\s*(choosing|visiting|\w+ing\s*at))\s*/i;
+  /^\W*(welcome\s*to|thanks?\s*(you)?\s*for\s*(\w+ing\s*at|choosing|visiting|shopping))\s*/i;
 /** A store number or a phone number after the name. */
 const NAME_SUFFIX_PATTERN =
   /\s*((store\s*)?#|\b(store|tel|phone)\b|\(?\d{3}[). -]+\d{3}).*$/i;
 /** A labelled value, a web address, a date or a numbered check. */
 const DETAIL_PATTERN = /:|\.com|\d\/\d|(check|chk|table|guests?|order) ?\d/i;
 const BOILERPLATE_PATTERN =
-  /^(welcome|sale|order|check|table|guest|date|time|store|ticket|tel|phone|duplicate|reprint|your|dinein|takeout|togo)(?![a-z]{4})|thank|receipt|invoice|customer|copy|server|cashier|survey|feedback|www|http|manager/;
+  /^(welcome|sale|order|check|table|guest|date|time|store|ticket|tel|phone|duplicate|reprint|your|dinein|takeout|togo)(?![a-z]{4})|thank|receipt|invoice|customer|copy|server|cashier|survey|feedback|www|http|manager|chancetowin|giftcard|opendaily|operatedby/;
 
-function isAddress(text: string): boolean {
+export function isAddress(text: string): boolean {
   return STREET_PATTERN.test(text) || CITY_PATTERN.test(text);
 }
 
-function extractName(text: string): string {
+export function extractName(text: string): string {
   return text
     .replace(GREETING_PATTERN, '')
     .replace(NAME_SUFFIX_PATTERN, '')
@@ -79,15 +78,6 @@ function listNameRows(rows: Row[]): Row[] {
   );
 }
 
-/** Replaces a zero or a one that the reader saw inside a word. */
-function fixDigits(name: string): string {
-  return name
-    .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O')
-    .replace(/(?<=[a-z])0(?=[a-z])/gi, 'o')
-    .replace(/(?<=[A-Z])1(?=[A-Z])/g, 'I')
-    .replace(/(?<=[a-z])1(?=[a-z])/gi, 'l');
-}
-
 /** Capitalizes a name printed in capitals, keeping abbreviations such as BBQ. */
 function fixCase(name: string): string {
   return /[a-z]/.test(name)
@@ -109,29 +99,5 @@ export function findPrintedName(rows: Row[]): string | null {
   const largerRow = nameRows.find(
     row => row.characterWidth > first.characterWidth * LARGER_TYPE_RATIO,
   );
-  return fixCase(fixDigits(extractName((largerRow ?? first).text)));
-}
-
-/** Ignores items and addresses, where a chain's name is a product or a street. */
-export function findChain(rows: Row[]): Chain | null {
-  const texts = rows
-    .filter(
-      (row, index) =>
-        index < NAME_ROW_COUNT ||
-        !/[:\d]/.test(extractName(row.text)) ||
-        /\.com/i.test(row.text),
-    )
-    .filter(row => !isAddress(row.text) && !hasAmount(row))
-    .map(row => row.text);
-  const names = CHAINS.map(chain => ({
-    chain,
-    term: toSearchableText(chain.name),
-  }));
-  // A logo can break the name over two rows.
-  const [chain = null] = [...texts, texts.slice(0, 2).join(' ')]
-    .map(text => toSearchableText(extractName(text).replace(/^www\W/i, '')))
-    .flatMap(
-      text => names.find(({ term }) => containsName(text, term))?.chain ?? [],
-    );
-  return chain;
+  return fixCase(fixMisreadName(extractName((largerRow ?? first).text)));
 }

@@ -9,6 +9,7 @@ import type { AmountRow, Label } from './readAmountRows';
 
 /** A subtotal, then up to three of taxes, fees and a tip. */
 const ADDEND_COUNTS = [2, 3, 4];
+const MAXIMUM_TAX_RATIO = 0.2;
 
 type Figure = AmountRow & { cents: number; rowIndex: number };
 
@@ -19,6 +20,8 @@ type Candidate = Figure & {
   isPaidInCash: boolean;
   /** A payment row repeats it. */
   isPaidExactly: boolean;
+  /** It is far below the tax above it, so both are a row too low. */
+  isShiftedTax: boolean;
 };
 
 function hasLabelBetween(
@@ -36,6 +39,7 @@ function listCandidates(rows: AmountRow[]): Candidate[] {
   );
   return figures.map((figure, index) => {
     const { cents, rowIndex } = figure;
+    const previous = figures[index - 1];
     const [cash, change] = figures.slice(index + 1);
     return {
       ...figure,
@@ -58,38 +62,56 @@ function listCandidates(rows: AmountRow[]): Candidate[] {
           other.label === 'payment' &&
           other.cents === cents,
       ),
+      isShiftedTax:
+        previous?.label === 'surcharge' && previous.cents > 2 * cents,
     };
   });
 }
 
 /** In order of trust. The largest figure that passes a rule is the total. */
-function listRules(candidates: Candidate[]): ((c: Candidate) => boolean)[] {
+function listRules(rows: AmountRow[]): ((candidate: Candidate) => boolean)[] {
+  const hasLabel = (label: Label) => rows.some(row => row.label === label);
   const subtotalCents =
-    candidates.filter(({ label }) => label === 'subtotal').at(-1)?.cents ?? 0;
+    rows.filter(row => row.label === 'subtotal' && row.cents).at(-1)?.cents ??
+    0;
   // Discounts can follow a subtotal, but a far smaller figure is a shifted tax.
-  const isPlausible = ({ cents }: Candidate) => cents > subtotalCents / 2;
-  const hasChange = candidates.some(({ label }) => label === 'change');
+  const isPlausible = ({ cents, isShiftedTax }: Candidate) =>
+    cents > subtotalCents / 2 && !isShiftedTax;
   return [
     c => c.label === 'total' && (c.isSum || c.isPaidInCash || c.isPaidExactly),
     c => c.isPaidInCash,
     c => c.isSum && c.label !== 'subtotal',
     c => c.label === 'total' && isPlausible(c),
-    c => c.label === 'payment' && isPlausible(c) && !hasChange,
+    c => c.label === 'payment' && isPlausible(c) && !hasLabel('change'),
   ];
+}
+
+/** Returns subtotal plus tax when the row after them is a total without a legible amount. */
+function computeIllegibleTotal(rows: AmountRow[]): number | null {
+  const index = rows.findIndex(row => row.label === 'subtotal');
+  const [subtotal, tax, total] = index < 0 ? [] : rows.slice(index);
+  return subtotal?.cents &&
+    tax?.label === 'surcharge' &&
+    tax.cents !== null &&
+    tax.cents <= subtotal.cents * MAXIMUM_TAX_RATIO &&
+    total?.label === 'total' &&
+    total.cents === null
+    ? subtotal.cents + tax.cents
+    : null;
 }
 
 /** Returns the total in hundredths, negative for a refund. */
 export function findTotal(rows: Row[]): number | null {
   const amountRows = readAmountRows(rows);
   const candidates = sortBy(listCandidates(amountRows), ({ cents }) => -cents);
-  const total = listRules(candidates)
+  const total = listRules(amountRows)
     .map(rule => candidates.find(rule))
     .find(Boolean);
   if (!total) {
     const isFree = amountRows.some(
       row => row.label === 'total' && row.cents === 0,
     );
-    return isFree ? 0 : null;
+    return isFree ? 0 : computeIllegibleTotal(amountRows);
   }
   // A payment is often printed as a negative amount on an ordinary sale.
   const isRefund = total.isNegative && total.label !== 'payment';

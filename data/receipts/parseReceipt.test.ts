@@ -88,6 +88,28 @@ describe('amount', () => {
       43_20,
     ],
     ['cash less change', ['Tape 12.40', 'Cash 20.00', 'Change 7.60'], 12_40],
+    ['a Discover slip', ['DISCOVER 31.10'], 31_10],
+    ['a total after savings', ['Total after savings 25.00'], 25_00],
+    ['a balance beside its tax', ['TAX 1.60 BAL 21.60'], 21_60],
+    ['no gift card balance', ['Total 9.00', 'Balance left 41.00'], 9_00],
+    ['letters as digits', ['Total 1S.l0'], 15_10],
+    ['a total without its decimal point', ['Total $21 60'], 21_60],
+    ['no time as a total', ['Total time 2:30'], null],
+    [
+      'subtotal plus tax for an illegible total',
+      ['Subtotal 20.00', 'Tax 1.60', 'Total #?'],
+      21_60,
+    ],
+    [
+      'nothing from a photo cut above the total',
+      ['Subtotal 20.00', 'Tax 1.60'],
+      null,
+    ],
+    [
+      'no shifted tax as the total',
+      ['Subtotal 4.00', 'Tax 40.00', 'Total 3.20'],
+      null,
+    ],
     ['a card slip', ['VISA ****0000', 'Amount: $31.10'], 31_10],
     ['a refund as negative', ['Total ($12.99)'], -12_99],
     ['no refund from a dotted leader', ['Total-----12.99'], 12_99],
@@ -112,6 +134,11 @@ describe('date', () => {
     ["Jan05'27 09:14PM", '2027-01-05'],
     ['5 Jan 2027', '2027-01-05'],
     ['24.12.2026', '2026-12-24'],
+    ['01/0512027', '2027-01-05'],
+    ['O1/O5/2O27', '2027-01-05'],
+    ['Drive Thru 01/05/27', '2027-01-05'],
+    ['Decaf 2.25', null],
+    ['2 Margaritas 18.00', null],
     ['02/30/2026', null],
     ['03/01/2027', null],
     ['Offer expires 01/10/2027', null],
@@ -122,6 +149,12 @@ describe('date', () => {
 
   test('prefers the date beside a time', () => {
     expect(parseRows('Opened 12/01/26', '01/05/27 9:14').date).toBe(
+      '2027-01-05',
+    );
+  });
+
+  test('prefers any other date to an expiry with a time', () => {
+    expect(parseRows('01/05/27', 'Expires 01/10/27 11:59 PM').date).toBe(
       '2027-01-05',
     );
   });
@@ -152,6 +185,27 @@ describe('merchant', () => {
     ['no chain from an item', ['Pier Deli', 'Starbucks can 3.00'], 'Pier Deli'],
     ['no chain from a street', ['Pier Deli', '9 Marriott Drive'], 'Pier Deli'],
     ['no chain from the end of a name', ['Smith & Sears'], 'Smith & Sears'],
+    [
+      'no chain from the start of a name',
+      ['Ross Street Cafe'],
+      'Ross Street Cafe',
+    ],
+    [
+      'no chain from an item without a price',
+      ['Pier Deli', '12 Example St', 'Cola 2.00', 'Tea 3.00', 'Starbucks can'],
+      'Pier Deli',
+    ],
+    [
+      'no chain from a delivery service',
+      ['Pier Deli', 'Uber Eats'],
+      'Pier Deli',
+    ],
+    ['a chain with one misread letter', ['WALGRFENS'], 'Walgreens'],
+    [
+      'a common word with one misread letter',
+      ['Pier Reslaurant'],
+      'Pier Restaurant',
+    ],
     ['letters for misread digits', ['C0RNER De1i'], 'CORNER Deli'],
     ['nothing from an address', ['12 Example St', 'Burbank, CA 91505'], null],
   ])('reads %s', (_name, rows, expected) => {

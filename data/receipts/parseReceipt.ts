@@ -1,7 +1,8 @@
 import { toAmount } from '../money/arithmetic';
 import { findCategory } from './findCategory';
+import { findChain } from './findChain';
 import { findDate } from './findDate';
-import { findChain, findPrintedName } from './findMerchant';
+import { findPrintedName } from './findMerchant';
 import { findTotal } from './findTotal';
 import { groupIntoRows } from './groupIntoRows';
 import type { DateOptions } from './findDate';

@@ -1,30 +1,32 @@
+import { fixMisreadDigits } from './misreadings';
 import { toLetters } from './receiptText';
 import type { Row } from './groupIntoRows';
 
 /** In order of precedence: "total tax" is tax, and "total savings" is neither. */
 const LABEL_PATTERNS = [
+  ['total', /^total(after|incl|with)/],
   [
     'ignored',
-    /sav(ed|ing)|disc|coupon|suggest|points|reward|remaining|items?sold|(new|card|ending|avail\w*)bal/,
+    /sav(ed|ing)|disc(?!over)|coupon|promo|suggest|points|reward|remaining|items?sold|(new|card|ending|beginning|prev\w*|avail\w*)bal|balanceleft/,
   ],
   [
     'subtotal',
     /su[bh]t[oa]?t|subttl|btotal|mdsest|nett?otal|itemt?otal|taxable|pretax|beforetax/,
   ],
-  ['change', /change|cashback/],
+  ['change', /(?<!ex|oil)change|^chn?g$|cashback/],
   ['total', /total.*(incl|with|after)/],
   [
     'surcharge',
-    /tax|^tip|tip$|tip(amount|amt)|gratuity|servicech|[ghp]st$|vat$/,
+    /tax|^tx|^tip|tip$|tip(amount|amt)|gratuity|(service|svc)ch|surcharge|[ghp]st$|vat$/,
   ],
   ['payment', /tend|^cash(?!ier)/],
   [
     'total',
-    /t[oa]ta[li]|tota$|otal|totl|^ttl|(amount|amt|bal)\w*due|^balance|^due|topay|pleasepay/,
+    /t[oa]ta[li]|tota$|otal|totl|^ttl|(amount|amt|bal)\w*due|^balance|^bal$|^due|topay|pleasepay|payth(is)?am/,
   ],
   [
     'payment',
-    /visa|master|amex|americanex|discover|debit|credit|card|paid|payment|amount|amt$|charge|sale$|purchase/,
+    /visa|master|amex|americanex|discover|debit|credit|card|paid|payment|amount|amt$|charge|sale$|purchase|^mc$/,
   ],
 ] as const;
 
@@ -42,19 +44,34 @@ export type AmountRow = {
 const AMOUNT_PATTERN =
   /(\(|(?<![-\w])-)?[$€£]?(?<!\d|\d[.,])(\d{1,3}(?:[,.]\d{3})+|\d{0,6})[.,] ?(\d{2})(?![\d%]|[./]\d| %)(-(?![-\d]))?/g;
 
+/** Faded print loses the decimal point, or leaves a mark that reads as a colon. */
+const BROKEN_TOTAL_PATTERN = /((?:total|due)[ :$]*\d{1,4})[ :](\d\d)$/i;
+
+function findLabel(text: string): Label | null {
+  const letters = toLetters(text);
+  return (
+    LABEL_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null
+  );
+}
+
 function readAmountRow({ text }: Row): AmountRow {
-  const digitText = text.replace(/(?<=\d\.\d?)[Oo]|[Oo](?=\.\d)/g, '0');
-  const match = [...digitText.matchAll(AMOUNT_PATTERN)].at(-1);
+  const digitText = fixMisreadDigits(text).replace(
+    BROKEN_TOTAL_PATTERN,
+    '$1.$2',
+  );
+  const [match, previousMatch] = [
+    ...digitText.matchAll(AMOUNT_PATTERN),
+  ].reverse();
   const [, prefixSign, integer = '', fraction = '', suffixSign] = match ?? [];
   const labelText = digitText.slice(0, match?.index);
-  const letters = toLetters(labelText);
+  // In "TAX 1.60 BAL 21.60" the last amount has its own label.
   const label =
-    LABEL_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
+    findLabel(labelText.slice(previousMatch?.index)) ?? findLabel(labelText);
   // A table of suggested tips prints a total beside each percentage.
   const isSuggestion = label === 'total' && labelText.includes('%');
   return {
     label: isSuggestion ? 'ignored' : label,
-    hasText: letters.length > 1,
+    hasText: toLetters(labelText).length > 1,
     cents: match ? Number(integer.replace(/\D/g, '') + fraction) : null,
     isNegative: Boolean(prefixSign ?? suffixSign),
   };

@@ -8,7 +8,7 @@ export function toLetters(text: string): string {
 }
 
 /** A shorter term occurs inside unrelated words too often. */
-const MINIMUM_SUBSTRING_LENGTH = 7;
+export const MINIMUM_SUBSTRING_LENGTH = 7;
 
 export type SearchableText = { letters: string; words: string };
 
@@ -32,14 +32,13 @@ export function containsKeyword(
         text.words.includes(`${keyword.words.trimEnd()}s `);
 }
 
-/** A long `name` can stand anywhere, and a short one must lead, unlike in "Smith & Sears". */
-export function containsName(
-  text: SearchableText,
-  name: SearchableText,
-): boolean {
-  return name.letters.length >= MINIMUM_SUBSTRING_LENGTH
-    ? text.letters.includes(name.letters)
-    : text.words.startsWith(name.words);
+/** Whether two texts of equal length differ in at most one character. */
+export function isNearMatch(first: string, second: string): boolean {
+  return (
+    first.length === second.length &&
+    [...first].filter((character, index) => character !== second[index])
+      .length <= 1
+  );
 }
 
 export function splitTerms(list: string): string[] {
