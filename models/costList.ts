@@ -3,20 +3,17 @@ import type { Expense } from './records/expense';
 import type { Trip } from './records/trip';
 import type { CalendarDate } from './time';
 
-/** What a list row shows besides its own record. */
-export type CostLinks = {
+/** What the rows of the expense and trip lists have in common. */
+export type CostListItem = Pick<Expense, 'id' | 'date' | 'amount'> & {
   projectName: string | null;
   invoiceNumber: number | null;
 };
 
-export type ExpenseListItem = CostLinks & { expense: Expense };
+export type ExpenseListItem = CostListItem &
+  Pick<Expense, 'merchant' | 'category'>;
 
-export type TripListItem = CostLinks &
-  Pick<Trip, 'id' | 'date' | 'purpose'> & {
-    milesTenths: number;
-    amount: Amount;
-    isRecorded: boolean;
-  };
+export type TripListItem = CostListItem &
+  Pick<Trip, 'purpose'> & { milesTenths: number; isRecorded: boolean };
 
 /** Months before that of `oldestDate` are not loaded, and need no total. */
 export type MonthTotalScope = { searchText: string; oldestDate: CalendarDate };

@@ -1,5 +1,6 @@
 import {
   deleteExpense,
+  findExpense,
   saveExpense,
 } from '../operations/expenses/editExpenses';
 import { readReceipt } from '../operations/expenses/readReceipt';
@@ -14,8 +15,6 @@ import {
   sumExpensesByMonth,
 } from '../storage/expenses/expenseList';
 import { findWorkedProjectId } from '../storage/expenses/findWorkedProjectId';
-import { findBillingInvoice } from '../storage/invoices/billedRecords';
-import { findRecord } from '../storage/records';
 import { api } from './api';
 import {
   defineAsyncQuery,
@@ -52,14 +51,7 @@ export const {
         sumExpensesByMonth(database, scope),
       ),
     ),
-    findExpense: build.query(
-      defineQuery(({ database }, id: string) => {
-        const expense = findRecord(database, 'expenses', id);
-        return (
-          expense && { expense, invoice: findBillingInvoice(database, id) }
-        );
-      }),
-    ),
+    findExpense: build.query(defineQuery(findExpense)),
     findDuplicateExpense: build.query(
       defineQuery(({ database }, request: DuplicateRequest) =>
         findDuplicateExpense(database, request),

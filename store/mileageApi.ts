@@ -2,19 +2,21 @@ import {
   deleteMileageRate,
   saveMileageRate,
 } from '../operations/mileage/editMileageRates';
-import { deleteTrip, saveTrip } from '../operations/mileage/editTrips';
+import {
+  deleteTrip,
+  findTrip,
+  saveTrip,
+} from '../operations/mileage/editTrips';
 import { discardTrip, endTrip } from '../operations/mileage/endTrip';
 import { getRecordedRoute } from '../operations/mileage/getRecordedRoute';
 import { repriceTrips } from '../operations/mileage/repriceTrips';
 import { startTrip } from '../operations/mileage/startTrip';
-import { findBillingInvoice } from '../storage/invoices/billedRecords';
 import { listMileageRates } from '../storage/mileage/mileageRates';
 import {
   findRecordingTrip,
   updateRecordingTrip,
 } from '../storage/mileage/recordingTrip';
 import { listTrips, sumTripsByMonth } from '../storage/mileage/tripList';
-import { findRecord } from '../storage/records';
 import { api } from './api';
 import {
   defineAsyncQuery,
@@ -52,12 +54,7 @@ export const {
         sumTripsByMonth(database, scope),
       ),
     ),
-    findTrip: build.query(
-      defineQuery(({ database }, id: string) => {
-        const trip = findRecord(database, 'trips', id);
-        return trip && { trip, invoice: findBillingInvoice(database, id) };
-      }),
-    ),
+    findTrip: build.query(defineQuery(findTrip)),
     saveTrip: build.mutation(defineMutation(saveTrip)),
     deleteTrip: build.mutation(defineMutation(deleteTrip)),
     getRecording: build.query(

@@ -57,7 +57,8 @@ export const size = {
   amountColumn: 76,
   tabBar: 54,
   /** Clears the tab bar and a pinned footer. */
-  toastOffset: 88,
+  /** Clears the tab bar and a row of buttons pinned above it. */
+  toastOffset: 136,
   thumbnail: 56,
   logo: 96,
   qrCode: 200,

@@ -1,5 +1,5 @@
 import { getYear } from '../../utils/calendarDate';
-import type { CostLinks } from '../../models/costList';
+import type { CostListItem } from '../../models/costList';
 import type { CalendarDate } from '../../models/time';
 import type { DateFormatter } from '../format/createDateFormatter';
 
@@ -7,7 +7,7 @@ import type { DateFormatter } from '../format/createDateFormatter';
 export function describeLinks({
   invoiceNumber,
   projectName,
-}: CostLinks): string {
+}: CostListItem): string {
   return invoiceNumber === null
     ? (projectName ?? 'no project')
     : `Invoice ${invoiceNumber}`;

@@ -37,9 +37,10 @@ test('refuses to edit or delete a billed expense', async () => {
 test('lists an expense with its project and invoice', async () => {
   const { database } = await createTestContext(BILLED_EXPENSE);
 
-  expect(listExpenses(database, '', FIRST_PAGE)).toEqual([
+  expect(listExpenses(database, '', FIRST_PAGE)).toMatchObject([
     {
-      expense: buildExpense(),
+      id: 'expense',
+      merchant: 'Lot 9 Parking',
       projectName: 'Northlight Pilot',
       invoiceNumber: 1042,
     },

@@ -1,3 +1,4 @@
+import { priceMileage } from '../../data/mileage/priceMileage';
 import { toRate } from '../../data/money/arithmetic';
 import { listMileageRates } from '../../storage/mileage/mileageRates';
 import { getRecord } from '../../storage/records';
@@ -74,6 +75,14 @@ test('editing a rate reports only the trips in its period', async () => {
   expect(saveMileageRate(context, SEVENTY_CENTS).outdatedTripIds).toEqual([
     'trip',
   ]);
+});
+
+test('editing a rate does not report a trip with its own rate', async () => {
+  const context = await setUp({
+    trips: [buildTrip({ mileage: priceMileage(100_0, toRate(5000)) })],
+  });
+
+  expect(saveMileageRate(context, SEVENTY_CENTS).outdatedTripIds).toEqual([]);
 });
 
 test('a trip keeps its rate until it is repriced', async () => {

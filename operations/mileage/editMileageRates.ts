@@ -7,7 +7,7 @@ import type { Transaction } from '../../storage/database/types';
 import type { Context } from '../context';
 
 export type RateTableChange = {
-  /** The unbilled trips whose date has a new rate that they do not use. */
+  /** The unbilled trips that use the rate that the table had for their date. */
   outdatedTripIds: string[];
 };
 
@@ -23,7 +23,10 @@ function changeRateTable(
       ({ date, mileage: { ratePerMile } }) => {
         const before = findMileageRate(ratesBefore, date)?.ratePerMile;
         const after = findMileageRate(ratesAfter, date)?.ratePerMile;
-        return after !== undefined && after !== before && after !== ratePerMile;
+        // A rate typed for one trip was agreed with the client, and stays.
+        return (
+          ratePerMile === before && after !== undefined && after !== before
+        );
       },
     );
     return { outdatedTripIds: outdatedTrips.map(trip => trip.id) };

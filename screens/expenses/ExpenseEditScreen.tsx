@@ -22,13 +22,14 @@ export default function ExpenseEditScreen({
   }
   return (
     <QueryView query={query} screen={{ variant: 'modal', title: 'Expense' }}>
-      {({ expense, invoice }) =>
+      {({ record: expense, invoice }) =>
         invoice ? (
           <BilledExpense expense={expense} invoice={invoice} />
         ) : (
           <ExpenseForm
+            key={expense.id}
             title="Expense"
-            expenseId={expenseId}
+            expenseId={expense.id}
             defaultValues={toExpenseFormValues(formatter, expense)}
           />
         )

@@ -14,13 +14,14 @@ import {
   useDeleteExpenseMutation,
   useSaveExpenseMutation,
 } from '../../store/expensesApi';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BillingFields from './BillingFields';
 import DuplicateBanner from './DuplicateBanner';
 import ReceiptCard from './ReceiptCard';
-import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useExpenseForm } from './useExpenseForm';
+import { useReceiptPhoto } from './useReceiptPhoto';
 import type { ExpenseFormValues } from '../../data/expenses/expenseForm';
 import type { ReceiptFields } from '../../models/receipt';
 
@@ -44,14 +45,16 @@ export default function ExpenseForm({
   expenseId,
   receipt,
 }: Props): ReactElement {
-  const form = useExpenseForm(defaultValues);
+  const form = useExpenseForm(defaultValues, expenseId !== undefined);
   const { control, handleSubmit, formState } = form;
   const { dirtyFields, isDirty, isSubmitting, isSubmitSuccessful } = formState;
   const [saveExpense] = useSaveExpenseMutation();
   const [deleteExpense] = useDeleteExpenseMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(isDirty || receipt !== undefined);
-  const isUnread = receipt && Object.values(receipt).every(value => !value);
+  const photo = useReceiptPhoto(form, receipt);
+  const isUnread =
+    photo.receipt && Object.values(photo.receipt).every(value => !value);
 
   const handleSave = handleSubmit(fields =>
     run(() => saveExpense({ id: expenseId, ...fields }).unwrap(), {
@@ -69,11 +72,12 @@ export default function ExpenseForm({
         <Button
           label="Save expense"
           isLoading={isRunning}
+          isDisabled={photo.isBusy}
           onPress={handleSave}
         />
       }
     >
-      {isUnread && !dirtyFields.amount && (
+      {isUnread && !expenseId && !dirtyFields.amount && (
         <Banner
           tone="warning"
           title="Couldn’t read this receipt"
@@ -85,7 +89,7 @@ export default function ExpenseForm({
       )}
       <ReceiptCard
         form={form}
-        isAmountRead={Boolean(receipt?.amount) && !dirtyFields.amount}
+        photo={photo}
         autoFocus={!expenseId && !receipt}
       />
       <Card>
@@ -101,7 +105,7 @@ export default function ExpenseForm({
           name="date"
           label="Date"
           description={
-            receipt?.date === null && !dirtyFields.date
+            photo.receipt?.date === null && !expenseId && !dirtyFields.date
               ? 'Not read from the photo'
               : undefined
           }

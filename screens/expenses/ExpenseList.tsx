@@ -1,75 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
-import Row from '../../components/Row';
 import { useFormatter } from '../../context/useFormatter';
-import { useToday } from '../../context/useToday';
 import { EXPENSE_CATEGORY_LABELS } from '../../data/expenses/categories';
-import { describeLinks, formatRowDate } from '../../data/expenses/costListText';
 import {
   useDeleteExpenseMutation,
   useListExpensesInfiniteQuery,
   useSumExpensesByMonthQuery,
 } from '../../store/expensesApi';
 import { CATEGORY_GLYPHS } from './categoryGlyphs';
-import DeletableRow from './DeletableRow';
-import MonthList from './MonthList';
-import { useRecordDeletion } from '../shared/useRecordDeletion';
-import type { ListProps } from './MonthList';
-import type { ExpenseListItem } from '../../models/costList';
+import CostList from './CostList';
+import { getMonthTotalScope } from './getMonthTotalScope';
+import type { ListProps } from './CostList';
 
 export default function ExpenseList({
   searchText,
   header,
 }: ListProps): ReactElement {
   const navigation = useNavigation();
-  const formatter = useFormatter();
-  const today = useToday();
+  const { formatAmount } = useFormatter();
   const query = useListExpensesInfiniteQuery(searchText);
-  const oldestDate = query.data?.pages.flat().at(-1)?.expense.date;
-  const { data: totals } = useSumExpensesByMonthQuery(
-    oldestDate ? { searchText, oldestDate } : skipToken,
-  );
-  const [deleteExpense] = useDeleteExpenseMutation();
-  const runDeletion = useRecordDeletion();
-
-  const renderItem = ({ expense, ...links }: ExpenseListItem) => (
-    <DeletableRow
-      isBilled={links.invoiceNumber !== null}
-      onDelete={() =>
-        runDeletion({
-          name: 'expense',
-          recordKey: { collection: 'expenses', id: expense.id },
-          deleteRecord: deleteExpense,
-        })
-      }
-    >
-      <Row
-        glyph={CATEGORY_GLYPHS[expense.category]}
-        title={expense.merchant}
-        subtitle={`${EXPENSE_CATEGORY_LABELS[expense.category]} · ${describeLinks(links)}`}
-        value={formatter.formatAmount(expense.amount)}
-        valueCaption={formatRowDate(formatter, expense.date, today)}
-        onPress={() =>
-          navigation.navigate('ExpenseEdit', { expenseId: expense.id })
-        }
-      />
-    </DeletableRow>
-  );
+  const { data: totals } = useSumExpensesByMonthQuery(getMonthTotalScope(searchText, query.data?.pages));
+  const [deleteRecord] = useDeleteExpenseMutation();
 
   return (
-    <MonthList
+    <CostList
       query={query}
       searchText={searchText}
       header={header}
-      getKey={({ expense }) => expense.id}
-      getDate={({ expense }) => expense.date}
-      getTotalText={month => {
-        const total = totals?.find(item => item.month === month);
-        return total && formatter.formatAmount(total.amount);
-      }}
-      renderItem={renderItem}
+      totals={totals}
+      formatTotal={({ amount }) => formatAmount(amount)}
+      describeItem={({ category, merchant }) => ({
+        glyph: CATEGORY_GLYPHS[category],
+        title: merchant,
+        detail: EXPENSE_CATEGORY_LABELS[category],
+      })}
+      getDeletion={id => ({
+        name: 'expense',
+        recordKey: { collection: 'expenses', id },
+        deleteRecord,
+      })}
+      onOpen={expenseId => navigation.navigate('ExpenseEdit', { expenseId })}
       empty={
         <EmptyState
           icon="camera"

@@ -7,30 +7,29 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import AmountInput from './AmountInput';
 import ReceiptTile from './ReceiptTile';
-import { useReceiptPhoto } from './useReceiptPhoto';
 import type { ExpenseFormHandle } from './useExpenseForm';
+import type { ReceiptPhoto } from './useReceiptPhoto';
 
 type Props = {
   form: ExpenseFormHandle;
-  isAmountRead: boolean;
+  photo: ReceiptPhoto;
   autoFocus: boolean;
 };
 
 /** The photo beside the amount, so that one can be checked against the other. */
 export default function ReceiptCard({
   form,
-  isAmountRead,
+  photo,
   autoFocus,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const imageMediaId = useWatch({
+  const [imageMediaId, amount] = useWatch({
     control: form.control,
-    name: 'imageMediaId',
+    name: ['imageMediaId', 'amount'],
   });
-  const { isBusy, choosePhoto, rotatePhoto, removePhoto } = useReceiptPhoto(
-    form,
-    isAmountRead,
-  );
+  const { isBusy, readAmountText, choosePhoto, rotatePhoto, removePhoto } =
+    photo;
+  const isAmountRead = amount === readAmountText;
 
   return (
     <Card isPadded>

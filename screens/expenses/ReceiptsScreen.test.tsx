@@ -8,6 +8,7 @@ import {
   pressButton,
   renderApp,
 } from '../../test/renderApp';
+import type { TestRuntime } from '../../test/renderApp';
 
 test('a failed read opens the form empty and keeps the photo', async () => {
   await renderApp({
@@ -24,6 +25,30 @@ test('a failed read opens the form empty and keeps the photo', async () => {
   expect(
     screen.getByRole('button', { name: 'View receipt photo' }),
   ).toBeVisible();
+});
+
+async function retakePhoto(
+  { services }: TestRuntime,
+  rows: string[],
+): Promise<void> {
+  services.receiptReader.setRows(rows);
+  await pressButton('Replace photo');
+  await pressButton('Take photo');
+  await screen.findByDisplayValue(rows[0] ?? '');
+}
+
+test('each new photo replaces what was read from the previous one', async () => {
+  const runtime = await renderApp();
+  await openTab('Receipts');
+  await pressButton('Scan receipt');
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await pressButton('Take photo');
+  await screen.findByText('Read from photo');
+  await retakePhoto(runtime, ['Pier Deli', 'Total 12.00']);
+
+  await retakePhoto(runtime, ['Dock Cafe']);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
 });
 
 test('an expense can be typed with the camera denied', async () => {

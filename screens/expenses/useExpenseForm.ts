@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../context/useFormatter';
 import { createExpenseFormSchema } from '../../data/expenses/expenseForm';
+import { useStoredValues } from '../shared/useStoredValues';
 import type {
   ExpenseFields,
   ExpenseFormValues,
@@ -14,12 +15,16 @@ export type ExpenseFormHandle = UseFormReturn<
   ExpenseFields
 >;
 
-/** A change that syncs in while the form is open replaces only the untouched fields. */
-export function useExpenseForm(values: ExpenseFormValues): ExpenseFormHandle {
+/** With `isStored`, a change of `values` replaces the fields that the user has not edited. */
+export function useExpenseForm(
+  values: ExpenseFormValues,
+  isStored: boolean,
+): ExpenseFormHandle {
   const schema = createExpenseFormSchema(useFormatter());
-  return useForm({
-    values,
-    resetOptions: { keepDirtyValues: true },
+  const form = useForm({
+    defaultValues: values,
     resolver: zodResolver(schema),
   });
+  useStoredValues(form, isStored ? values : null);
+  return form;
 }

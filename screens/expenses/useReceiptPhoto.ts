@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormatter } from '../../context/useFormatter';
 import { useServices } from '../../context/useServices';
 import { toAmountValues } from '../../data/expenses/expenseForm';
@@ -8,20 +9,25 @@ import {
 } from '../../store/expensesApi';
 import { useAction } from '../shared/useAction';
 import type { ExpenseFormHandle } from './useExpenseForm';
+import type { ReceiptFields } from '../../models/receipt';
 
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
-type ReceiptPhoto = {
+export type ReceiptPhoto = {
   isBusy: boolean;
+  /** What was read from the latest photo, if one was read in this form. */
+  receipt: ReceiptFields | undefined;
+  /** The amount of `receipt`, as the form holds it. */
+  readAmountText: string | undefined;
   choosePhoto: () => void;
   rotatePhoto: (imageMediaId: string) => void;
   removePhoto: () => void;
 };
 
-/** `isAmountRead` is whether the form's amount came from the first photo, unedited. */
+/** `scannedReceipt` is the reading that the form opened with. */
 export function useReceiptPhoto(
   form: ExpenseFormHandle,
-  isAmountRead: boolean,
+  scannedReceipt: ReceiptFields | undefined,
 ): ReceiptPhoto {
   const formatter = useFormatter();
   const { dialogs } = useServices();
@@ -29,58 +35,74 @@ export function useReceiptPhoto(
   const [rotateImage] = useRotateReceiptImageMutation();
   const [readReceipt] = useLazyReadReceiptQuery();
   const { run, isRunning } = useAction();
+  const [receipt, setReceipt] = useState(scannedReceipt);
+  const readAmountText = receipt?.amount
+    ? toAmountValues(formatter, receipt.amount).amount
+    : undefined;
+
+  const isEditedByUser = (name: 'merchant' | 'date' | 'category') =>
+    form.getFieldState(name).isDirty &&
+    form.getValues(name) !== receipt?.[name];
 
   /** Reads the new photo into the form, unless the user has already given the amount. */
-  async function fillFields(imageMediaId: string): Promise<void> {
-    const { amount, merchant, date, category } =
-      await readReceipt(imageMediaId).unwrap();
-    if (form.getValues('amount') !== '' && !isAmountRead) {
+  async function fillFields(imageMediaId: string, isRotation: boolean): Promise<void> {
+    const newReceipt = await readReceipt(imageMediaId).unwrap();
+    const amountText = form.getValues('amount');
+    const isTyped = amountText !== '' && amountText !== readAmountText;
+    // A rotation shows the same receipt, so its earlier reading still holds.
+    if (isTyped || (isRotation && newReceipt.amount === null)) {
       return;
     }
-    if (amount) {
-      const values = toAmountValues(formatter, amount);
-      form.setValue('amount', values.amount, AS_EDIT);
-      form.setValue('isRefund', values.isRefund, AS_EDIT);
+    // An unread amount clears the previous photo's.
+    const { amount, isRefund } = toAmountValues(formatter, newReceipt.amount);
+    form.setValue('amount', amount, {
+      shouldDirty: true,
+      shouldValidate: amount !== '',
+    });
+    form.setValue('isRefund', isRefund, AS_EDIT);
+    for (const name of ['merchant', 'date', 'category'] as const) {
+      const value = newReceipt[name];
+      if (value && !isEditedByUser(name)) {
+        form.setValue(name, value, AS_EDIT);
+      }
     }
-    if (merchant && !form.getFieldState('merchant').isDirty) {
-      form.setValue('merchant', merchant, AS_EDIT);
-    }
-    if (date && !form.getFieldState('date').isDirty) {
-      form.setValue('date', date, AS_EDIT);
-    }
-    if (category && !form.getFieldState('category').isDirty) {
-      form.setValue('category', category, AS_EDIT);
-    }
+    setReceipt(newReceipt);
   }
 
-  const replacePhoto = (getImageMediaId: () => Promise<string | null>) =>
+  const replacePhoto = (getImageMediaId: () => Promise<string | null>, { isRotation = false } = {}) =>
     run(
       async () => {
         const imageMediaId = await getImageMediaId();
         if (imageMediaId) {
           form.setValue('imageMediaId', imageMediaId, AS_EDIT);
-          await fillFields(imageMediaId);
+          await fillFields(imageMediaId, isRotation);
         }
       },
       { errorTitle: 'Couldn’t use that photo' },
     );
 
+  async function choosePhoto(): Promise<void> {
+    const source = await dialogs.choose({
+      title: 'Add the receipt',
+      actions: [
+        { value: 'camera', label: 'Take photo' },
+        { value: 'library', label: 'Choose photo' },
+      ],
+    });
+    if (source) {
+      await replacePhoto(() => pickImage(source).unwrap());
+    }
+  }
+
   return {
     isBusy: isRunning,
-    choosePhoto: async () => {
-      const source = await dialogs.choose({
-        title: 'Add the receipt',
-        actions: [
-          { value: 'camera', label: 'Take photo' },
-          { value: 'library', label: 'Choose photo' },
-        ],
-      });
-      if (source) {
-        await replacePhoto(() => pickImage(source).unwrap());
-      }
+    receipt,
+    readAmountText,
+    choosePhoto: () => {
+      choosePhoto();
     },
     rotatePhoto: imageMediaId =>
-      replacePhoto(() => rotateImage(imageMediaId).unwrap()),
+      replacePhoto(() => rotateImage(imageMediaId).unwrap(), { isRotation: true }),
     removePhoto: () => form.setValue('imageMediaId', null, AS_EDIT),
   };
 }

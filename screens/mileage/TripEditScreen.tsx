@@ -27,11 +27,11 @@ export default function TripEditScreen({
 
   const renderSavedTrip = (rates: MileageRate[]) => (
     <QueryView query={tripQuery} screen={screen}>
-      {({ trip, invoice }) =>
+      {({ record: trip, invoice }) =>
         invoice ? (
           <BilledTrip trip={trip} invoice={invoice} />
         ) : (
-          <TripForm trip={trip} rates={rates} />
+          <TripForm key={trip.id} trip={trip} rates={rates} />
         )
       }
     </QueryView>

@@ -22,6 +22,7 @@ import BillingFields from '../expenses/BillingFields';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useStoredValues } from '../shared/useStoredValues';
 import { describeRate } from './describeRate';
 import GapBanner from './GapBanner';
 import MileageSummary from './MileageSummary';
@@ -36,12 +37,10 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   const { id, route, gapMilesTenths } = trip;
   const formatter = useFormatter();
   const schema = createTripFormSchema(formatter);
-  const { control, handleSubmit, setValue, formState } = useForm({
-    // A change that syncs in while the form is open replaces only the untouched fields.
-    values: toTripFormValues(formatter, trip),
-    resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(schema),
-  });
+  const defaultValues = toTripFormValues(formatter, trip);
+  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  useStoredValues(form, id ? defaultValues : null);
+  const { control, handleSubmit, setValue, formState } = form;
   const values = useWatch({ control });
   const { date = trip.date, ratePerMile = '' } = values;
   const [saveTrip] = useSaveTripMutation();

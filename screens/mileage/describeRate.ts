@@ -17,7 +17,9 @@ export function describeRate(
     return `Your rate table says ${formatter.formatRate(tableRate.ratePerMile)}`;
   }
   const fromText = formatter.formatDate(tableRate.effectiveFrom, 'full');
+  const year = getYear(date);
+  const period = year === getYear(tableRate.effectiveFrom) ? 'this date' : year;
   return tableRate.isFallback
-    ? `No rate for ${getYear(date)}, so this is the latest, from ${fromText}`
+    ? `No rate for ${period}, so this is the latest, from ${fromText}`
     : `In effect from ${fromText}`;
 }

@@ -30,7 +30,7 @@ export function useRateTableActions(onDone: () => void): RateTableActions {
       (await dialogs.confirm({
         title: `Reprice ${formatCount(tripIds.length, 'unbilled trip')}?`,
         message:
-          'They have a different rate from your table now. Trips on an invoice never change.',
+          'They use the old rate. Trips with their own rate or on an invoice don’t change.',
         confirmLabel: 'Reprice',
         cancelLabel: 'Leave as is',
       }));

@@ -17,7 +17,8 @@ import type { Page } from '../../models/page';
 import type { Expense } from '../../models/records/expense';
 import type { Reader } from '../database/types';
 
-const SEARCHED_TEXT = sql`(${expenses.record} ->> '$.merchant') || ' ' || ${expenses.category}`;
+const MERCHANT = sql<string>`(${expenses.record} ->> '$.merchant')`;
+const SEARCHED_TEXT = sql`${MERCHANT} || ' ' || ${expenses.category}`;
 
 /** The newest date first, and within a date the last added. */
 export function listExpenses(
@@ -27,7 +28,11 @@ export function listExpenses(
 ): ExpenseListItem[] {
   return orm
     .select({
-      expense: expenses.record,
+      id: expenses.id,
+      date: expenses.date,
+      amount: expenses.amount,
+      merchant: MERCHANT,
+      category: expenses.category,
       projectName: projects.name,
       invoiceNumber: selectInvoiceNumber(expenses.id),
     })

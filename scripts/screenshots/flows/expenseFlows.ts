@@ -37,6 +37,15 @@ export const flows: Flow[] = [
       await fillField(page, 'Amount', '18.40');
       await pressButton(page, 'Save expense');
       await capture('typed');
+      await fillField(page, 'Amount', '1234567.89');
+      await fillField(
+        page,
+        'Merchant',
+        'Consolidated Motion Picture Grip and Lighting Rentals of LA',
+      );
+      await capture('long-form', { isMainScreen: true });
+      await pressButton(page, 'Save expense');
+      await capture('long-list', { isMainScreen: true });
     },
   },
   {
@@ -84,8 +93,8 @@ export const flows: Flow[] = [
       await pressButton(page, 'Mileage rates');
       await capture('mileage');
       await pressButton(page, 'From Jan 1, 2027');
-      await fillField(page, 'Rate per mile', '0.70');
       await capture('mileage-edit');
+      await fillField(page, 'Rate per mile', '0.70');
       await pressButton(page, 'Save rate');
       await capture('reprice');
       await pressButton(page, 'Reprice');
