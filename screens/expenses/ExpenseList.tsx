@@ -20,7 +20,9 @@ export default function ExpenseList({
   const navigation = useNavigation();
   const { formatAmount } = useFormatter();
   const query = useListExpensesInfiniteQuery(searchText);
-  const { data: totals } = useSumExpensesByMonthQuery(getMonthTotalScope(searchText, query.data?.pages));
+  const { data: totals } = useSumExpensesByMonthQuery(
+    getMonthTotalScope(searchText, query.data?.pages),
+  );
   const [deleteRecord] = useDeleteExpenseMutation();
 
   return (

@@ -22,7 +22,7 @@ const BUTTON_WEIGHTS = [3, 2];
 
 export default function ReceiptsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < expenseSize.narrowWindow;
   const [list, setList] = useState<'receipts' | 'trips'>('receipts');
   const [searchText, setSearchText] = useState('');
   // The distance changes every few seconds, which must not render the list.
@@ -47,7 +47,7 @@ export default function ReceiptsScreen(): ReactElement {
     <Screen
       variant="tab"
       body="list"
-      title="Receipts & Mileage"
+      title={isNarrow ? 'Receipts' : 'Receipts & Mileage'}
       search={{
         label: `Search ${list}`,
         value: searchText,
@@ -59,7 +59,7 @@ export default function ReceiptsScreen(): ReactElement {
           <Button
             variant="secondary"
             label="Type it in"
-            icon={width < expenseSize.narrowWindow ? undefined : 'edit-2'}
+            icon={isNarrow ? undefined : 'edit-2'}
             onPress={() =>
               navigation.navigate(
                 isReceiptList ? 'ExpenseEdit' : 'TripEdit',

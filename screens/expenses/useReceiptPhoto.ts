@@ -45,7 +45,10 @@ export function useReceiptPhoto(
     form.getValues(name) !== receipt?.[name];
 
   /** Reads the new photo into the form, unless the user has already given the amount. */
-  async function fillFields(imageMediaId: string, isRotation: boolean): Promise<void> {
+  async function fillFields(
+    imageMediaId: string,
+    isRotation: boolean,
+  ): Promise<void> {
     const newReceipt = await readReceipt(imageMediaId).unwrap();
     const amountText = form.getValues('amount');
     const isTyped = amountText !== '' && amountText !== readAmountText;
@@ -69,7 +72,10 @@ export function useReceiptPhoto(
     setReceipt(newReceipt);
   }
 
-  const replacePhoto = (getImageMediaId: () => Promise<string | null>, { isRotation = false } = {}) =>
+  const replacePhoto = (
+    getImageMediaId: () => Promise<string | null>,
+    { isRotation = false } = {},
+  ) =>
     run(
       async () => {
         const imageMediaId = await getImageMediaId();
@@ -102,7 +108,9 @@ export function useReceiptPhoto(
       choosePhoto();
     },
     rotatePhoto: imageMediaId =>
-      replacePhoto(() => rotateImage(imageMediaId).unwrap(), { isRotation: true }),
+      replacePhoto(() => rotateImage(imageMediaId).unwrap(), {
+        isRotation: true,
+      }),
     removePhoto: () => form.setValue('imageMediaId', null, AS_EDIT),
   };
 }

@@ -19,7 +19,9 @@ export default function TripList({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const query = useListTripsInfiniteQuery(searchText);
-  const { data: totals } = useSumTripsByMonthQuery(getMonthTotalScope(searchText, query.data?.pages));
+  const { data: totals } = useSumTripsByMonthQuery(
+    getMonthTotalScope(searchText, query.data?.pages),
+  );
   const [deleteRecord] = useDeleteTripMutation();
 
   return (
