@@ -1,4 +1,5 @@
 import { groupBy } from '../../utils/collections';
+import { isOverlapping } from '../time/overlaps';
 
 import type { Shift } from '../../models/records/timeEntry';
 
@@ -8,9 +9,9 @@ export function countOverlaps(
   stored: { shift: Shift }[],
 ): number {
   const storedByDate = groupBy(stored, ({ shift }) => shift.workDate);
-  return added.filter(({ shift: { workDate, startMs, endMs } }) =>
+  return added.filter(({ shift }) =>
     storedByDate
-      .get(workDate)
-      ?.some(({ shift }) => shift.startMs < endMs && startMs < shift.endMs),
+      .get(shift.workDate)
+      ?.some(other => isOverlapping(shift, other.shift)),
   ).length;
 }
