@@ -1,5 +1,6 @@
 import { scaleHalfUp } from '../../utils/arithmetic';
 import { MINUTES_PER_HOUR } from '../../utils/duration';
+import { formatCount } from '../format/text';
 import { convertAmountToRate, toRate } from '../money/arithmetic';
 import { getPerDiemTitle } from '../perDiem/getPerDiemTitle';
 import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
@@ -12,6 +13,12 @@ import type { InvoiceLine } from '../../models/records/invoiceContent';
 import type { Trip } from '../../models/records/trip';
 
 const HUNDREDTHS_PER_TENTH = 10;
+
+const ITEM_UNITS: Partial<Record<PayLine['kind'], InvoiceLine['unit']>> = {
+  dayRate: 'day',
+  kitFee: 'day',
+  mealPenalty: 'halfHour',
+};
 
 type Figures = Pick<InvoiceLine, 'unit' | 'quantity' | 'rate'>;
 
@@ -59,7 +66,7 @@ function getFigures(payLine: PayLine): Figures {
     return { unit: 'hour', quantity, rate };
   }
   return {
-    unit: kind === 'dayRate' || kind === 'kitFee' ? 'day' : 'item',
+    unit: ITEM_UNITS[kind] ?? 'item',
     quantity: quantity * HUNDREDTHS_PER_UNIT,
     rate,
   };
@@ -124,11 +131,14 @@ export function createPerDiemLine(
   projectId: string,
   charge: PerDiemCharge,
 ): InvoiceLine {
+  const addedDayCount = charge.dayCount - charge.workDates.length;
+  const addedDays =
+    addedDayCount > 0 ? `${formatCount(addedDayCount, 'day')} added · ` : '';
   return createLine({
     kind: 'perDiem',
     projectId,
     description: getPerDiemTitle(charge),
-    detail: ['Meals and incidentals', charge.placeName]
+    detail: [`${addedDays}Meals and incidentals`, charge.placeName]
       .filter(Boolean)
       .join(', '),
     dates: charge.workDates,

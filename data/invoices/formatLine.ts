@@ -25,8 +25,10 @@ export function formatQuantity(
       ? `${formatter.formatNumber(hundredths, 2)} h`
       : formatClockHours(quantity);
   }
+  const isOne = quantity === HUNDREDTHS_PER_UNIT;
   const suffix = {
-    day: quantity === HUNDREDTHS_PER_UNIT ? ' day' : ' days',
+    halfHour: isOne ? ' half hour' : ' half hours',
+    day: isOne ? ' day' : ' days',
     mile: ' mi',
     item: '',
   }[unit];

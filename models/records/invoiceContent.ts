@@ -24,7 +24,7 @@ const invoiceLineSchema = z.object({
   detail: z.string(),
   /** Distinct and ascending. */
   dates: z.array(calendarDateSchema),
-  unit: z.enum(['hour', 'day', 'mile', 'item']),
+  unit: z.enum(['hour', 'halfHour', 'day', 'mile', 'item']),
   /** Minutes when `unit` is `hour`, otherwise hundredths of `unit`. */
   quantity: z.int(),
   rate: rateSchema,

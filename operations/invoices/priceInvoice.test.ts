@@ -53,6 +53,16 @@ test.each([
   expect(listLineTexts(context, invoiceId)).toEqual([expected]);
 });
 
+test('names the per diem days that have no date', async () => {
+  const context = await createPerDiemContext();
+
+  const invoiceId = billRecords(context, buildAdjustment(2));
+
+  expect(getContent(context, invoiceId).lines).toMatchObject([
+    { detail: '2 days added · Meals and incidentals' },
+  ]);
+});
+
 test('keeps the per diem and its adjustment when the draft is edited', async () => {
   const context = await createPerDiemContext();
   const invoiceId = billRecords(context, buildAdjustment(1));

@@ -82,7 +82,7 @@ describe('lines', () => {
     expect(listLineTexts(context, billRecords(context))).toEqual([
       'Day rate, 10 hours: 2 days × $650.00 = $1,300.00',
       'Short turnaround, 50% premium: 1 × $325.00 = $325.00',
-      'Meal penalty: 2 × $8.50 = $17.00',
+      'Meal penalty: 2 half hours × $8.50 = $17.00',
       'Kit fee: 2 days × $75.00 = $150.00',
     ]);
   });

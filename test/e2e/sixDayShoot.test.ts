@@ -72,9 +72,9 @@ test('the invoice of a six-day shoot has a line for each premium, penalty and fe
     'Overtime, 1.5× (Sixth day, 150%) 1 h $112.50 $112.50',
     'Double time, 2× 1 h $100.00 $100.00',
     'Short turnaround, 50% premium 2 h $25.00 $50.00',
-    'Meal penalty 1 $8.50 $8.50',
-    'Meal penalty 1 $11.00 $11.00',
-    'Meal penalty 1 $13.50 $13.50',
+    'Meal penalty 1 half hour $8.50 $8.50',
+    'Meal penalty 1 half hour $11.00 $11.00',
+    'Meal penalty 1 half hour $13.50 $13.50',
     'Kit fee 5 days $75.00 $375.00',
     '$4,120.50',
   ]);
