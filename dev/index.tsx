@@ -1,12 +1,24 @@
 import { registerRootComponent } from 'expo';
 import App from '../App';
 import { createRuntime } from '../createRuntime';
+import { startSync } from '../sync/turnOnSync';
 import { registerTasks } from '../tasks/registerTasks';
 import { memoizeAsync } from '../utils/memoizeAsync';
 import { addDemoData } from './demo/addDemoData';
-import { turnOnDemoSync } from './demo/turnOnDemoSync';
+import { DEMO_SYNC_CREDENTIALS } from './demo/demoSyncCredentials';
 import DialogHost from './fakes/ui/DialogHost';
 import { createPreviewServices } from './preview/createPreviewServices';
+import type { Context } from '../operations/context';
+
+/** Each reset makes the same ids, so that syncing the demo data again doubles no record. */
+function withSequentialIds({ database, services }: Context): Context {
+  let idCount = 0;
+  const createId = (): string => {
+    idCount += 1;
+    return `demo-${idCount}`;
+  };
+  return { database, services: { ...services, createId } };
+}
 
 // `?data=fresh` and `?data=demo` reset the simulated device, `now` sets its
 // clock, `sync=demo` syncs it through the development server, and
@@ -25,10 +37,11 @@ async function startPreview(): Promise<void> {
     }
     const runtime = await createRuntime(services);
     if (parameters.get('data') === 'demo') {
-      await addDemoData(runtime);
+      await addDemoData(withSequentialIds(runtime));
     }
     if (parameters.get('sync') === 'demo') {
-      await turnOnDemoSync(runtime);
+      // The first sync registers the key, and retries until the server is up.
+      await startSync(runtime, DEMO_SYNC_CREDENTIALS);
     }
     await saveSnapshot();
     runtime.database.changes.subscribe(() => {

@@ -26,6 +26,7 @@ const IOS_USAGES = [
   'LocationWhenInUse',
   'LocationAlwaysAndWhenInUse',
   'Camera',
+  'LocalNetwork',
   'PhotoLibrary',
 ];
 
@@ -53,6 +54,7 @@ function checkIos(): string[] {
     ...listMissing(INFO_PLIST, [
       '<key>NSSupportsLiveActivities</key><true/>',
       '<string>straighttime</string>',
+      '<key>NSAllowsArbitraryLoads</key><false/>',
       /UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>location</,
       ...IOS_USAGES.map(
         name => `<key>NS${name}UsageDescription</key><string>Straight Time`,
@@ -108,6 +110,11 @@ function checkAndroid(): string[] {
       ...ANDROID_PERMISSIONS.map(name => `"android.permission.${name}"/>`),
       ...ANDROID_WIDGETS.map(size => `${size}HoursWidgetProvider`),
     ]),
+    ...(readText(`${ANDROID_MAIN}/AndroidManifest.xml`).includes(
+      'usesCleartextTraffic="true"',
+    )
+      ? ['the release manifest must not allow cleartext traffic']
+      : []),
     ...listMissing(
       drawables,
       ['notification_icon.png'],

@@ -1,4 +1,5 @@
 import { AppError } from '../data/errors/AppError';
+import { isAddressAllowed } from '../data/sync/serverAddress';
 import {
   loadDeviceSettings,
   saveDeviceSettings,
@@ -16,6 +17,13 @@ export async function loadCredentials(
   const key = await context.services.secureStorage.getItem(SYNC_KEY);
   if (address === null || key === null) {
     throw new AppError('syncKeyMissing', 'serverAddress or syncKey is unset');
+  }
+  // A release build can be installed over a development build.
+  if (!isAddressAllowed(address, context.services.isDevelopmentBuild)) {
+    throw new AppError(
+      'syncAddressInsecure',
+      `serverAddress must use HTTPS; received ${address}`,
+    );
   }
   return { address, key };
 }

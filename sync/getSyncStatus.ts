@@ -17,6 +17,7 @@ const OFF_STATUS: SyncStatus = {
   lastSyncedAtMs: null,
   deviceCount: 1,
   waitingCount: 0,
+  remainingCount: 0,
   pendingFileCount: 0,
   unavailableFileCount: 0,
   problemCount: 0,
@@ -68,6 +69,7 @@ export function getSyncStatus({ database }: Context): SyncStatus {
     isRequested: state.isRequested,
     lastSyncedAtMs: state.lastSyncedAtMs,
     deviceCount: state.deviceCount,
+    remainingCount: state.remainingCount,
     progress: state.isFullSync
       ? state.transferredCount / Math.max(totalCount, 1)
       : null,

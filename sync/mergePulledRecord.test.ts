@@ -17,6 +17,7 @@ import {
   readRecord,
   syncDevices,
 } from '../test/syncDevices';
+import { buildRecurrence } from '../test/timeFactories';
 import { runSync } from './runSync';
 import type { PairedDevices, SyncDevice } from '../test/syncDevices';
 
@@ -51,6 +52,30 @@ test('keeps concurrent edits of different fields', async () => {
     defaultTermsDays: 15,
   });
   expect(listReplacedFields(phone)).toEqual([]);
+});
+
+test('does not list how far each device generated a recurrence', async () => {
+  const { phone, tablet } = await createPairedDevices({
+    recurrences: [buildRecurrence({ id: 'daily' })],
+  });
+  editRecord(phone, 'recurrences', 'daily', { lastGenerated: '2027-01-14' });
+  editRecord(tablet, 'recurrences', 'daily', { lastGenerated: '2027-01-15' });
+
+  await syncDevices(phone, tablet);
+
+  expect(listReplacedFields(tablet)).toEqual([]);
+});
+
+test('does not list the PDF that each device stored for an invoice', async () => {
+  const { phone, tablet } = await createPairedDevices({
+    invoices: [buildSentInvoice({ id: 'sent' })],
+  });
+  editRecord(phone, 'invoices', 'sent', { pdfMediaId: 'phone.pdf' });
+  editRecord(tablet, 'invoices', 'sent', { pdfMediaId: 'tablet.pdf' });
+
+  await syncDevices(phone, tablet);
+
+  expect(listReplacedFields(tablet)).toEqual([]);
 });
 
 test.each([

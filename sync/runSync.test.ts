@@ -1,3 +1,4 @@
+import { saveDeviceSettings } from '../operations/deviceSettings';
 import { listSyncProblems } from '../storage/sync/listSyncProblems';
 import { findEnvelope, listRecords } from '../storage/records';
 import { saveRecords } from '../test/createTestContext';
@@ -351,3 +352,13 @@ test.each([turnOffSync, resetSync])(
     expect(getSyncStatus(tablet).failure).toBeNull();
   },
 );
+
+test('a release build does not sync with a stored HTTP address', async () => {
+  const { phone } = await createPairedDevices();
+  await saveDeviceSettings(phone, { serverAddress: 'http://127.0.0.1:8000' });
+  phone.services.isDevelopmentBuild = false;
+
+  await expect(runSync(phone)).rejects.toMatchObject({
+    code: 'syncAddressInsecure',
+  });
+});

@@ -246,6 +246,15 @@ describe('after Reset Sync', () => {
     expect(getSyncStatus(phone).phase).toBe('synced');
   });
 
+  test('stays paused when the app becomes active without having been closed', async () => {
+    await startEngine(phone);
+    resetSync(phone);
+
+    phone.services.appState.setForeground(true);
+
+    expect(getDeviceState(phone.database).isPaused).toBe(true);
+  });
+
   test('resumes when the app is launched', async () => {
     resetSync(phone);
 

@@ -24,6 +24,7 @@ export function startSyncEngine(context: Context): RunningListeners {
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
   let isDue = false;
   let isStopped = false;
+  let wasForeground = false;
   let retryCount = 0;
   let disconnectCount = 0;
   let pageSize = DEFAULT_PAGE_SIZE;
@@ -106,8 +107,12 @@ export function startSyncEngine(context: Context): RunningListeners {
   }
 
   function handleAppState(isForeground: boolean): void {
-    if (isForeground) {
+    // iOS also reports the foreground after Control Center, with no background before.
+    if (isForeground && !wasForeground) {
       resumeAfterReset(context);
+    }
+    wasForeground = isForeground;
+    if (isForeground) {
       scheduleSync();
     } else {
       signals.disconnect();

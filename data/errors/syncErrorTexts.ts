@@ -9,6 +9,7 @@ export const SYNC_ERROR_TEXTS = {
   syncKeyLimit: 'This server isn’t accepting anyone new.',
   syncKeyDeleted: 'The server’s copy of your records was deleted.',
   syncKeyMissing: 'This device needs to be paired again.',
+  syncAddressInsecure: 'Your sync server needs an https:// address.',
   syncIncomplete: 'Sync couldn’t finish.',
   pairingCodeInvalid:
     'That isn’t a pairing code. On your other device, open Settings, Sync, Pair another device.',

@@ -15,6 +15,7 @@ const UNLISTED_FIELDS = [
   'needsReview',
   'nextInvoiceNumber',
   'number',
+  'pdfMediaId',
   'source',
 ];
 

@@ -10,6 +10,8 @@ export type SyncStatus = {
   deviceCount: number;
   /** Changes that the server has not acknowledged. */
   waitingCount: number;
+  /** Records that the server still has for this device. */
+  remainingCount: number;
   pendingFileCount: number;
   /** Files that another device has yet to upload. */
   unavailableFileCount: number;

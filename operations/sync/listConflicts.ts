@@ -66,14 +66,12 @@ function listDuplicateNumbers(reader: Reader): Collision[] {
 
 function listDoubleBillings(reader: Reader): Collision[] {
   const collisions = [...listInvoicesSharingRecord(reader)]
-    .map(
-      ([recordId, invoices]): Collision => ({
-        kind: 'doubleBilling',
-        invoiceIds: listSentIds(invoices),
-        records: listReferences(reader, recordId),
-        version: '',
-      }),
-    )
+    .map(([recordId, invoices]): Collision => ({
+      kind: 'doubleBilling',
+      invoiceIds: listSentIds(invoices),
+      records: listReferences(reader, recordId),
+      version: '',
+    }))
     .filter(({ invoiceIds }) => invoiceIds.length > 1);
   return combineCollisions(collisions);
 }

@@ -29,7 +29,10 @@ export function repairMisbilledDates(context: Context): void {
   context.database.write(transaction => {
     const drafts = listMisbilledDates(transaction).flatMap(({ invoices }) =>
       listYieldingDrafts(
-        invoices.map(invoice => ({ ...invoice, isSent: invoice.sent !== null })),
+        invoices.map(invoice => ({
+          ...invoice,
+          isSent: invoice.sent !== null,
+        })),
       ),
     );
     for (const id of new Set(drafts.map(draft => draft.id))) {

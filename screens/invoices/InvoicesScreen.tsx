@@ -6,6 +6,7 @@ import { useToday } from '../../context/useToday';
 import { useGetReceivablesQuery } from '../../store/invoicesApi';
 import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import QueryView from '../shared/QueryView';
+import SyncConflictsBanner from '../sync/SyncConflictsBanner';
 import InvoiceList from './list/InvoiceList';
 import ReceivablesCard from './list/ReceivablesCard';
 
@@ -40,7 +41,12 @@ export default function InvoicesScreen() {
           hasInvoices ? (
             <InvoiceList
               search={searchText.trim()}
-              hero={<ReceivablesCard {...receivables} />}
+              hero={
+                <>
+                  <SyncConflictsBanner />
+                  <ReceivablesCard {...receivables} />
+                </>
+              }
             />
           ) : (
             <EmptyState

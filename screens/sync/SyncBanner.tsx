@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Banner from '../../components/Banner';
-import { formatCount } from '../../data/format/text';
 import { describeSyncStatus, isFinalFailure } from '../../data/sync/syncStatus';
 import {
   useGetSyncStatusQuery,
-  useListSyncConflictsQuery,
   useRequestSyncMutation,
 } from '../../store/syncApi';
+import SyncConflictsBanner from './SyncConflictsBanner';
 
 /** Renders nothing unless sync needs the user's attention. */
 export default function SyncBanner() {
   const navigation = useNavigation();
   const { data: status } = useGetSyncStatusQuery();
-  const conflictCount = useListSyncConflictsQuery().data?.length ?? 0;
   const [requestSync] = useRequestSyncMutation();
 
   if (status?.phase === 'error') {
@@ -38,15 +36,5 @@ export default function SyncBanner() {
       <Banner tone="warning" icon="pause" {...describeSyncStatus(status)} />
     );
   }
-  return conflictCount > 0 ? (
-    <Banner
-      tone="warning"
-      title={`${formatCount(conflictCount, 'invoice conflict')} to resolve.`}
-      message="Changes from two devices disagree."
-      action={{
-        label: 'Resolve',
-        onPress: () => navigation.navigate('SyncConflicts'),
-      }}
-    />
-  ) : null;
+  return <SyncConflictsBanner />;
 }

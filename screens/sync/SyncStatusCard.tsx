@@ -23,6 +23,7 @@ export default function SyncStatusCard({ status }: Props) {
   const [requestSync] = useRequestSyncMutation();
   const { phase, failure, lastSyncedAtMs: timeMs, waitingCount } = status;
   const isFullSync = status.progress !== null;
+  const recordCount = waitingCount + (isFullSync ? status.remainingCount : 0);
   const hasButton = phase === 'error' || (phase !== 'paused' && !isFullSync);
   const figures = {
     'Last synced':
@@ -30,7 +31,7 @@ export default function SyncStatusCard({ status }: Props) {
         ? 'Not yet'
         : formatInstant(formatter, timeMs, clock.getUtcOffset(timeMs)),
     [isFullSync ? 'Records to check' : 'Waiting changes']:
-      waitingCount === 0 ? 'None' : formatter.formatNumber(waitingCount),
+      recordCount === 0 ? 'None' : formatter.formatNumber(recordCount),
   };
 
   return (

@@ -69,3 +69,12 @@ test('a shift clocked on one device appears on the other', async () => {
   await waitForText(tablet, '$213.75');
   await tablet.getByRole('button', { name: 'Clock In', exact: true }).waitFor();
 });
+
+test('per diem rates refresh from the sync server', async () => {
+  await openTab(phone, 'Settings');
+  await pressButton(phone, 'Per diem rates');
+
+  await pressButton(phone, 'Refresh rates');
+
+  await waitForText(phone, 'You have your server’s latest rates');
+});

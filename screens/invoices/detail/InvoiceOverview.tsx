@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Screen from '../../../components/Screen';
 import { isAwaitingPayment } from '../../../data/invoices/invoiceStatus';
-import InvoiceConflictBanner from '../../sync/InvoiceConflictBanner';
+import SyncConflictsBanner from '../../sync/SyncConflictsBanner';
 import BalanceCard from './BalanceCard';
 import DetailSection from './DetailSection';
 import DocumentTiles from './DocumentTiles';
@@ -32,7 +32,7 @@ export default function InvoiceOverview({ detail }: Props) {
       title={`Invoice ${invoice.number}`}
       textAction={state.status === 'draft' ? edit : undefined}
     >
-      <InvoiceConflictBanner invoiceId={invoice.id} />
+      <SyncConflictsBanner invoiceId={invoice.id} />
       <BalanceCard
         detail={detail}
         onRecordPayment={() => setSheet({ payment: null })}

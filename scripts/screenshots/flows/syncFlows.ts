@@ -1,6 +1,12 @@
 import { toAmount } from '../../../data/money/arithmetic';
+import { createAmountLine } from '../../../data/pay/createLine';
 import { formatPairingCode } from '../../../data/sync/pairingCode';
-import { fillField, pressButton, waitForText } from '../../../test/e2e/actions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  waitForText,
+} from '../../../test/e2e/actions';
 import { buildExpense, buildTimeEntry } from '../../../test/factories';
 import {
   dropRequest,
@@ -80,6 +86,24 @@ const CONFLICTING_INVOICES = [
   }),
 ];
 
+const SPLIT_DAY_ENTRIES = [
+  { id: 'morning', start: '07:00', end: '11:00' },
+  { id: 'evening', start: '16:00', end: '20:00' },
+].map(times =>
+  buildTimeEntry({ ...times, projectId: 'northlight', date: '2026-05-04' }),
+);
+const SPLIT_DAY_INVOICES = SPLIT_DAY_ENTRIES.map((entry, index) =>
+  buildSentInvoice({
+    id: entry.id,
+    number: 2002 + index,
+    content: {
+      total: toAmount(650_00),
+      recordIds: [entry.id],
+      payLines: [createAmountLine(entry, 'dayRate', toAmount(650_00))],
+    },
+  }),
+);
+
 export const flows: Flow[] = [
   {
     name: 'sync-status',
@@ -130,9 +154,10 @@ export const flows: Flow[] = [
       await turnOnSync(page);
       await pressButton(page, 'Conflicts');
       await capture('no-conflicts');
-      await saveRecords(page, 'timeEntries', [ENTRY]);
+      await saveRecords(page, 'timeEntries', [ENTRY, ...SPLIT_DAY_ENTRIES]);
       await saveRecords(page, 'expenses', [EXPENSE]);
       await saveRecords(page, 'invoices', CONFLICTING_INVOICES);
+      await saveRecords(page, 'invoices', SPLIT_DAY_INVOICES);
       await capture('conflicts', { isTall: true });
       await pressButton(page, 'Back');
       await pressButton(page, 'Replaced edits');
@@ -142,6 +167,10 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await pressButton(page, 'Delete the server’s copy');
       await capture('delete');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Back');
+      await openTab(page, 'Invoices');
+      await capture('invoices');
     },
   },
   {
