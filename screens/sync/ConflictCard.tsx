@@ -31,6 +31,15 @@ export default function ConflictCard({ conflict }: Props) {
   const [renumberInvoice] = useRenumberInvoiceMutation();
   const { title, message, dismissLabel } = describeConflict(conflict);
   const { invoices, records } = conflict;
+  // Entries of one project and date have the same label.
+  const recordLabels = [
+    ...new Set(
+      records.map(
+        record =>
+          `${describeRecord(record, formatter)}${record.isDeleted ? ' (deleted)' : ''}`,
+      ),
+    ),
+  ];
 
   const renumber = (invoiceId: string) =>
     run(() => renumberInvoice(invoiceId).unwrap(), {
@@ -67,15 +76,14 @@ export default function ConflictCard({ conflict }: Props) {
           <Text variant="secondary" color="muted">
             {message}
           </Text>
-          {records.slice(0, MAXIMUM_RECORD_COUNT).map(record => (
-            <Text key={record.id} variant="section" color="warning">
-              {describeRecord(record, formatter)}
-              {record.isDeleted && ' (deleted)'}
+          {recordLabels.slice(0, MAXIMUM_RECORD_COUNT).map(label => (
+            <Text key={label} variant="section" color="warning">
+              {label}
             </Text>
           ))}
-          {records.length > MAXIMUM_RECORD_COUNT && (
+          {recordLabels.length > MAXIMUM_RECORD_COUNT && (
             <Text variant="section" color="warning">
-              And {records.length - MAXIMUM_RECORD_COUNT} more
+              And {recordLabels.length - MAXIMUM_RECORD_COUNT} more
             </Text>
           )}
         </Stack>

@@ -89,6 +89,7 @@ test('pauses after Reset Sync until the app is reopened', async () => {
   await pressButton('Reset');
   expect(await screen.findByText('Paused')).toBeVisible();
 
+  await act(() => runtime.services.appState.setForeground(false));
   await act(() => runtime.services.appState.setForeground(true));
 
   expect(await screen.findByText('Synced')).toBeVisible();
