@@ -9,29 +9,40 @@ import { formatClockHours } from '../formatLine';
 import { formatShiftTimes } from '../formatShiftTimes';
 import { renderSectionTitle } from './renderSectionTitle';
 import type { InvoicePrintContext } from './types';
-import type { PayLine } from '../../../models/payLine';
+import type { PayLine, PayTier } from '../../../models/payLine';
 import type { TimeSheetEntry } from '../../../models/records/invoiceContent';
 import type { Formatter } from '../../format/createFormatter';
 import type { PrintBlock } from '../../print/paginateBlocks';
 import type { TableColumn, TableRow } from '../../print/renderTable';
 
-const COLUMNS: TableColumn[] = [
-  { title: 'Date' },
-  { title: 'In' },
-  { title: 'Out' },
-  ...['Breaks', ...PAY_TIERS.map(tier => LINE_LABELS[tier]), 'Hours'].map(
-    title => ({ title, align: 'right' as const }),
-  ),
-];
+function listColumns(tiers: readonly PayTier[]): TableColumn[] {
+  return [
+    { title: 'Date' },
+    { title: 'In' },
+    { title: 'Out' },
+    ...['Breaks', ...tiers.map(tier => LINE_LABELS[tier]), 'Hours'].map(
+      title => ({ title, align: 'right' as const }),
+    ),
+  ];
+}
+
+/** Empty when all time is regular, which the Hours column already shows. */
+function listPrintedTiers(payLines: PayLine[]): readonly PayTier[] {
+  const { overtime, doubleTime } = sumTierMinutes(payLines);
+  return overtime + doubleTime > 0 ? PAY_TIERS : [];
+}
 
 function formatMinutes(minutes: number): string {
   return minutes === 0 ? '–' : formatClockHours(minutes);
 }
 
-function listHourCells(payLines: PayLine[]): string[] {
+function listHourCells(
+  payLines: PayLine[],
+  tiers: readonly PayTier[],
+): string[] {
   const tierMinutes = sumTierMinutes(payLines);
   return [
-    ...PAY_TIERS.map(tier => tierMinutes[tier]),
+    ...tiers.map(tier => tierMinutes[tier]),
     sumBy(payLines, line => line.workedMinutes),
   ].map(formatMinutes);
 }
@@ -39,7 +50,7 @@ function listHourCells(payLines: PayLine[]): string[] {
 function createEntryRow(
   formatter: Formatter,
   { shift }: TimeSheetEntry,
-  payLines: PayLine[],
+  hourCells: string[],
 ): TableRow {
   const { start, end } = formatShiftTimes(formatter, shift);
   const breakMs = sumBy(shift.breaks, ({ startMs, endMs }) => endMs - startMs);
@@ -50,7 +61,7 @@ function createEntryRow(
       start,
       end,
       formatMinutes(Math.round(breakMs / MS_PER_MINUTE)),
-      ...listHourCells(payLines),
+      ...hourCells,
     ],
   };
 }
@@ -79,7 +90,9 @@ export function renderTimeSheet({
     if (!entries) {
       return [];
     }
-    const totalCells = listHourCells(entries.flatMap(listLines));
+    const projectLines = entries.flatMap(listLines);
+    const tiers = listPrintedTiers(projectLines);
+    const totalCells = listHourCells(projectLines, tiers);
     return [
       ...renderSectionTitle(
         width,
@@ -89,10 +102,14 @@ export function renderTimeSheet({
       ...renderTable({
         width,
         density: layout === 'compact' ? 'compact' : 'regular',
-        columns: COLUMNS,
+        columns: listColumns(tiers),
         rows: [
           ...entries.map(entry =>
-            createEntryRow(formatter, entry, listLines(entry)),
+            createEntryRow(
+              formatter,
+              entry,
+              listHourCells(listLines(entry), tiers),
+            ),
           ),
           { kind: 'total', cells: ['All hours', '', '', '', ...totalCells] },
         ],
