@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 
 const SECTION_TITLES: Record<SelectableItem['kind'], string> = {
   entry: 'Time',
-  flatItem: 'Flat items',
+  flatItem: 'Flat-rate items',
   expense: 'Expenses',
   trip: 'Mileage',
 };

@@ -4,7 +4,11 @@ import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
+import { useFormatter } from '../../../context/useFormatter';
 import { getInitials } from '../../../data/format/text';
+import { toAmount } from '../../../data/money/arithmetic';
+import { useListProjectSummariesQuery } from '../../../store/projectsApi';
+import { sumBy } from '../../../utils/arithmetic';
 import { sortBy } from '../../../utils/collections';
 import type { Client } from '../../../models/records/client';
 import type { ProjectColor } from '../../../models/records/project';
@@ -18,6 +22,18 @@ type Props = {
 
 export default function ClientChooser({ clients, onChoose }: Props) {
   const navigation = useNavigation();
+  const { formatAmount } = useFormatter();
+  const { data: projects = [] } = useListProjectSummariesQuery();
+  const describeClient = ({ id, isArchived, email }: Client): string => {
+    const amount = sumBy(
+      projects.filter(project => project.clientId === id),
+      project => project.unbilledAmount,
+    );
+    if (amount > 0) {
+      return `${formatAmount(toAmount(amount))} of work not invoiced`;
+    }
+    return isArchived ? 'Archived' : email;
+  };
   const newClient = {
     label: 'New client',
     icon: 'plus' as const,
@@ -41,7 +57,7 @@ export default function ClientChooser({ clients, onChoose }: Props) {
           <Row
             key={client.id}
             title={client.name}
-            subtitle={client.isArchived ? 'Archived' : client.email}
+            subtitle={describeClient(client)}
             glyph={{ initials: getInitials(client.name), color: client.color }}
             hasChevron
             onPress={() => onChoose(client)}

@@ -31,6 +31,7 @@ export default function PerDiemRows({
   const isMissingRate = price.status === 'missingRate';
   const description = [
     isMissingRate ? 'Needs a rate' : formatAmount(sumAmounts(price.charges)),
+    `${dayCount} marked on entries`,
     dayAdjustment > 0 && `${dayAdjustment} added`,
     dayAdjustment < 0 && `${Math.min(-dayAdjustment, dayCount)} taken off`,
   ];
