@@ -32,9 +32,11 @@ function containsName(letters: string, name: string): boolean {
         DESCRIPTOR_PATTERN.test(letters.slice(name.length));
 }
 
+/** The last letter must agree, so that "Marshall Hardware" is not Marshalls. */
 function startsWithMisreadName(letters: string, name: string): boolean {
   return (
     name.length >= MINIMUM_NEAR_MATCH_LENGTH &&
+    letters[name.length - 1] === name.at(-1) &&
     isNearMatch(letters.slice(0, name.length), name)
   );
 }

@@ -200,6 +200,11 @@ describe('merchant', () => {
       ['Pier Deli', 'Uber Eats'],
       'Pier Deli',
     ],
+    [
+      'no chain from a similar surname',
+      ['Marshall Hardware'],
+      'Marshall Hardware',
+    ],
     ['a chain with one misread letter', ['WALGRFENS'], 'Walgreens'],
     [
       'a common word with one misread letter',
