@@ -63,7 +63,7 @@ export function describeSyncStatus(status: SyncStatus): {
       return {
         title: 'Paused',
         message:
-          'Close and reopen the app to finish the reset. Timers, automatic clock-in and reminders wait until then.',
+          'Close and reopen the app to finish resetting sync. Timers, automatic clock-in and reminders wait until then.',
       };
     case 'syncing':
       return { title: 'Syncing', message: describeTransfer(status) };

@@ -13,6 +13,7 @@ import { getWeekRange } from '../../utils/calendarDate';
 import { MS_PER_MINUTE } from '../../utils/duration';
 import RecordingTripBanner from '../mileage/RecordingTripBanner';
 import ReviewBanner from '../time/ReviewBanner';
+import SyncPausedBanner from '../sync/SyncPausedBanner';
 import TimerBanner from '../timer/TimerBanner';
 import type { ProjectSummary } from '../../models/projectSummary';
 
@@ -33,6 +34,7 @@ export default function ProjectsHeader({ projects }: Props) {
 
   return (
     <>
+      <SyncPausedBanner />
       <TimerBanner />
       <RecordingTripBanner />
       <ReviewBanner />

@@ -6,6 +6,7 @@ import {
   useRequestSyncMutation,
 } from '../../store/syncApi';
 import SyncConflictsBanner from './SyncConflictsBanner';
+import SyncPausedBanner from './SyncPausedBanner';
 
 /** Renders nothing unless sync needs the user's attention. */
 export default function SyncBanner() {
@@ -31,10 +32,10 @@ export default function SyncBanner() {
       />
     );
   }
-  if (status?.phase === 'paused') {
-    return (
-      <Banner tone="warning" icon="pause" {...describeSyncStatus(status)} />
-    );
-  }
-  return <SyncConflictsBanner />;
+  return (
+    <>
+      <SyncPausedBanner />
+      <SyncConflictsBanner />
+    </>
+  );
 }

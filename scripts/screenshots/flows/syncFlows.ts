@@ -143,6 +143,9 @@ export const flows: Flow[] = [
       await capture('reset');
       await pressButton(page, 'Reset');
       await capture('paused');
+      await pressButton(page, 'Back');
+      await openTab(page, 'Projects');
+      await capture('projects-paused');
     },
   },
   {
