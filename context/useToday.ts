@@ -1,17 +1,24 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { MS_PER_MINUTE } from '../utils/duration';
 import { getToday } from '../utils/wallClock';
 import { useServices } from './useServices';
 import type { CalendarDate } from '../models/time';
-import type { Unsubscribe } from '../utils/createEmitter';
 
-function subscribeToMinutes(listener: () => void): Unsubscribe {
-  const intervalId = setInterval(listener, MS_PER_MINUTE);
-  return () => clearInterval(intervalId);
-}
-
-/** Returns the local date, and renders again when it changes. */
+/** Returns the local date, checked each minute and when the app returns to the foreground. */
 export function useToday(): CalendarDate {
-  const { clock } = useServices();
-  return useSyncExternalStore(subscribeToMinutes, () => getToday(clock));
+  const { appState, clock } = useServices();
+
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const intervalId = setInterval(listener, MS_PER_MINUTE);
+      const unsubscribe = appState.subscribe(listener);
+      return () => {
+        clearInterval(intervalId);
+        unsubscribe();
+      };
+    },
+    [appState],
+  );
+
+  return useSyncExternalStore(subscribe, () => getToday(clock));
 }
