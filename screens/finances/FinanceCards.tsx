@@ -31,7 +31,7 @@ export default function FinanceCards({ earnings, range }: Props) {
           title="No work in this period"
           message="Clock in or add an entry, and what you earn shows up here."
           secondaryAction={{
-            label: 'Go to projects',
+            label: 'Go to Projects',
             onPress: () => navigation.navigate('Home', { screen: 'Projects' }),
           }}
         />

@@ -73,7 +73,7 @@ test('lowers the next tax payment when one is recorded', async () => {
   await openTab('Finances');
   await pressButton('See the math');
 
-  await pressButton('Record a payment');
+  await pressButton('Record tax payment');
   await fillField('Amount', '15,000');
   await pressButton('Save tax payment');
 

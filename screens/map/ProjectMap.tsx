@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/Banner';
 import CardList from '../../components/CardList';
 import Row from '../../components/Row';
 import { useFormatter } from '../../context/useFormatter';
@@ -58,6 +59,15 @@ export default function ProjectMap({ projects }: Props) {
             items: otherProjects.filter(project => !project.location),
           },
         ]}
+        header={
+          region ? undefined : (
+            <Banner
+              tone="info"
+              title="No pins yet"
+              message="The map appears once a project has a location."
+            />
+          )
+        }
         getKey={project => project.id}
         renderItem={({
           id,

@@ -20,7 +20,7 @@ export default function ProjectMapScreen({
               title="Nothing to map yet"
               message="Give a project a location and log some time, and it gets a pin here."
               action={{
-                label: 'Go to projects',
+                label: 'Go to Projects',
                 onPress: () => navigation.popTo('Home', { screen: 'Projects' }),
               }}
             />

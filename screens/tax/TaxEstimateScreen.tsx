@@ -62,7 +62,7 @@ export default function TaxEstimateScreen({
             )}
           </Stack>
           <Button
-            label="Record a payment"
+            label="Record tax payment"
             onPress={() =>
               navigation.navigate('TaxRecordEdit', {
                 taxYear,

@@ -18,7 +18,7 @@ test('adds the entries of a backdated recurrence, as many as the form says', asy
 
   await fillField('First day', '2027-01-11');
   await screen.findByText(/^Saving adds 4 entries/);
-  await pressButton('Save');
+  await pressButton('Save recurring entry');
   await screen.findByText('Every weekday');
   await pressButton('Back');
 

@@ -83,7 +83,11 @@ export default function RecurrenceForm({
       variant="modal"
       title="Recurring entry"
       footer={
-        <Button label="Save" isLoading={isRunning} onPress={handleSave} />
+        <Button
+          label="Save recurring entry"
+          isLoading={isRunning}
+          onPress={handleSave}
+        />
       }
     >
       <TemplateField control={control} projectId={projectId} />

@@ -7,6 +7,7 @@ import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { groupEntriesByWeek } from '../../data/time/groupEntriesByWeek';
 import { useListProjectEntriesInfiniteQuery } from '../../store/entriesApi';
+import { useGetActiveTimerQuery } from '../../store/timerApi';
 import FlatItemSection from '../flatItems/FlatItemSection';
 import QueryView from '../shared/QueryView';
 import ProjectClock from '../timer/ProjectClock';
@@ -17,6 +18,17 @@ import ReviewBanner from './ReviewBanner';
 import { useEntryDeletion } from './useEntryDeletion';
 import type { WeekItem } from '../../data/time/groupEntriesByWeek';
 import type { Project } from '../../models/records/project';
+
+const NO_HOURS_TEXTS = {
+  title: 'No hours yet',
+  message:
+    'Clock in when you start, or add an entry for work you’ve already done.',
+};
+
+const FIRST_SHIFT_TEXTS = {
+  title: 'You’re on the clock',
+  message: 'This shift is saved here when you clock out.',
+};
 
 function getItemKey({ row }: WeekItem): string {
   return row.entry.id;
@@ -32,6 +44,7 @@ export default function ProjectDetail({ project }: Props) {
   const deleteEntry = useEntryDeletion();
   const projectId = project.id;
   const query = useListProjectEntriesInfiniteQuery(projectId);
+  const { data: timer } = useGetActiveTimerQuery();
   const sections = useMemo(
     () => groupEntriesByWeek(query.data?.pages.flat() ?? [], formatter, today),
     [query.data, formatter, today],
@@ -78,8 +91,9 @@ export default function ProjectDetail({ project }: Props) {
             {() => (
               <EmptyState
                 icon="clock"
-                title="No hours yet"
-                message="Clock in when you start, or add an entry for work you’ve already done."
+                {...(timer?.projectId === projectId
+                  ? FIRST_SHIFT_TEXTS
+                  : NO_HOURS_TEXTS)}
               />
             )}
           </QueryView>

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Banner from '../../components/Banner';
-import { useCountReviewEntriesQuery } from '../../store/entriesApi';
+import {
+  useCountReviewEntriesQuery,
+  useListReviewEntriesInfiniteQuery,
+} from '../../store/entriesApi';
 
 type Props = { projectId?: string; clientId?: string };
 
@@ -11,6 +14,21 @@ export default function ReviewBanner({ projectId, clientId }: Props) {
     projectId,
     clientId,
   });
+  const { data: rows } = useListReviewEntriesInfiniteQuery(undefined, {
+    skip: entryCount !== 1,
+  });
+
+  const handleReview = () => {
+    const [first, second] = rows?.pages.flat() ?? [];
+    if (entryCount === 1 && first && !second) {
+      navigation.navigate('EntryEdit', {
+        projectId: first.entry.projectId,
+        entryId: first.entry.id,
+      });
+    } else {
+      navigation.navigate('EntryReview');
+    }
+  };
 
   if (!entryCount) {
     return null;
@@ -26,7 +44,7 @@ export default function ReviewBanner({ projectId, clientId }: Props) {
       message="Left out of pay and invoices until you confirm."
       action={{
         label: 'Review',
-        onPress: () => navigation.navigate('EntryReview'),
+        onPress: handleReview,
       }}
     />
   );

@@ -25,9 +25,11 @@ export function listEntryTags(
   const terms = project && getTermsOnDate(project.terms, entry.shift.workDate);
   const hasLine = (kind: PayLine['kind']) =>
     lines.some(line => line.kind === kind);
-  const multiplier = terms?.turnaround
-    ? ` ${formatDecimal(terms.turnaround.multiplierPercent, 2)}×`
-    : '';
+  // A shortfall premium multiplies only the missed rest, not the entry.
+  const multiplier =
+    terms?.turnaround?.mode === 'wholeDay'
+      ? ` ${formatDecimal(terms.turnaround.multiplierPercent, 2)}×`
+      : '';
   const tags: (TagProps | false | null | undefined)[] = [
     entry.needsReview && {
       label: 'Needs review',

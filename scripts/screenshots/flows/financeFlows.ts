@@ -69,7 +69,7 @@ export const flows: Flow[] = [
       await capture('form-1099-errors');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Back');
-      await pressButton(page, 'Record a payment');
+      await pressButton(page, 'Record tax payment');
       await capture('payment');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Next year');

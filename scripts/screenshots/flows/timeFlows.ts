@@ -97,10 +97,17 @@ export const flows: Flow[] = [
       await capture('real-end');
       await pressButton(page, 'Later');
       await capture('waiting');
+      // Review opens a single entry directly, so the list needs a second one.
+      await pressButton(page, 'Clock In');
+      await advanceMinutes(page, 1500);
+      await pressButton(page, 'Clock Out');
+      await pressButton(page, 'Later');
       await pressButton(page, 'Review');
       await capture('list');
       await pressButton(page, /^Thu, Jan 14/);
       await fillField(page, 'End', '18:00');
+      await pressButton(page, 'Confirm entry');
+      await pressButton(page, /^Fri, Jan 15/);
       await pressButton(page, 'Confirm entry');
       await capture('done');
     },
@@ -167,7 +174,7 @@ export const flows: Flow[] = [
       await pressControl(page, 'Monday');
       await pressControl(page, 'Ends');
       await capture('recurring-edit', { isMainScreen: true });
-      await pressButton(page, 'Save');
+      await pressButton(page, 'Save recurring entry');
       await capture('recurring-list');
     },
   },
