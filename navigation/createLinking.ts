@@ -11,14 +11,14 @@ import type { Services } from '../models/services/services';
 /** A link only opens a screen; it never changes a record. */
 export function createLinking({
   links,
-  launcherLinks,
+  liveStatusLinks,
 }: Services): LinkingOptions<Routes> {
   return {
     prefixes: [LINK_PREFIX],
     getInitialURL: async () =>
-      (await links.getInitialUrl()) ?? launcherLinks.getInitialUrl(),
+      (await links.getInitialUrl()) ?? liveStatusLinks.getInitialUrl(),
     subscribe: listener => {
-      const subscriptions = [links, launcherLinks].map(source =>
+      const subscriptions = [links, liveStatusLinks].map(source =>
         source.subscribe(listener),
       );
       return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,5 +1,6 @@
 // Checks the ios/ and android/ directories that `expo prebuild --no-install` generates.
 import { readFileSync, readdirSync } from 'node:fs';
+import { ACTION_PATHS, LINK_PREFIX } from '../models/links';
 
 const APP_GROUP = 'group.app.straighttime.mobile';
 const INFO_PLIST = 'ios/StraightTime/Info.plist';
@@ -7,6 +8,7 @@ const ENTITLEMENTS = 'ios/StraightTime/StraightTime.entitlements';
 const XCODE_PROJECT = 'ios/StraightTime.xcodeproj/project.pbxproj';
 const WIDGET_TARGET = 'ios/ExpoWidgetsTarget';
 const ANDROID_MAIN = 'android/app/src/main';
+const DATABASE_BACKUP_RULE = '<include domain="file" path="SQLite"/>';
 
 const INTENTS = [
   'ClockIn',
@@ -63,7 +65,6 @@ function checkIos(): string[] {
     ...listMissing('ios/StraightTime/AppDelegate.swift', [
       'initializeReactHost',
     ]),
-    ...listMissing('ios/StraightTime/SceneDelegate.swift', ['openURLContexts']),
     ...listMissing(ENTITLEMENTS, [APP_GROUP]),
     ...(readText(ENTITLEMENTS).includes('aps-environment')
       ? [`${ENTITLEMENTS} must not request push notifications`]
@@ -109,6 +110,20 @@ function checkAndroid(): string[] {
       'android:scheme="straighttime"',
       ...ANDROID_PERMISSIONS.map(name => `"android.permission.${name}"/>`),
       ...ANDROID_WIDGETS.map(size => `${size}HoursWidgetProvider`),
+      '"@xml/shortcuts"',
+      '"@xml/backup_rules"',
+      '"@xml/data_extraction_rules"',
+    ]),
+    ...listMissing(
+      `${ANDROID_MAIN}/res/xml/shortcuts.xml`,
+      Object.values(ACTION_PATHS).map(path => `"${LINK_PREFIX}${path}"`),
+    ),
+    ...listMissing(`${ANDROID_MAIN}/res/xml/backup_rules.xml`, [
+      DATABASE_BACKUP_RULE,
+    ]),
+    ...listMissing(`${ANDROID_MAIN}/res/xml/data_extraction_rules.xml`, [
+      `<cloud-backup>${DATABASE_BACKUP_RULE}`,
+      `<device-transfer>${DATABASE_BACKUP_RULE}`,
     ]),
     ...(readText(`${ANDROID_MAIN}/AndroidManifest.xml`).includes(
       'usesCleartextTraffic="true"',

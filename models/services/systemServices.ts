@@ -35,7 +35,7 @@ export type QueuedVoiceAction = {
   timeMs: number;
 };
 
-/** App Intents on iOS, app shortcuts on Android. */
+/** App Intents on iOS. Android's app shortcuts are links, and need none of this. */
 export type Shortcuts = {
   setQueueHandler: (handler: () => Promise<void>) => void;
   /** An action is listed until it is removed, so it can be delivered twice. */
@@ -49,6 +49,6 @@ export type SystemServices = {
   liveStatus: LiveStatus;
   widgets: { publish: (snapshot: Snapshot) => Promise<void> };
   shortcuts: Shortcuts;
-  /** What `links` misses: Android's shortcuts and ongoing notifications, and an iOS URL after a background launch. */
-  launcherLinks: CoreServices['links'];
+  /** Taps on Android's ongoing notifications, which `links` does not receive. */
+  liveStatusLinks: CoreServices['links'];
 };

@@ -113,14 +113,14 @@ test('fills an entry from a link and stores it only once saved', async () => {
   );
 });
 
-test('shows the hours of the week from an app shortcut', async () => {
+test('opens a link of the live status while the app runs', async () => {
   const { services } = await launchWithLink(
     'projects',
     clockInAt(toTestTimeMs('07:00')),
   );
   await screen.findByLabelText('Projects tab');
 
-  await act(() => services.launcherLinks.open('straighttime://hours/week'));
+  await act(() => services.liveStatusLinks.open('straighttime://hours/week'));
 
   expect(await screen.findByText('Today 10h 42m')).toBeVisible();
 });

@@ -3,11 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 import { createExecuteSql } from './createExecuteSql';
+import { createLinks } from './createLinks';
 import { createNotifications } from './createNotifications';
 import { files } from './files';
 import { getDeviceLocale } from './getDeviceLocale';
 import { http } from './http';
-import { links } from './links';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import type { CoreServices } from '../../models/services/coreServices';
@@ -37,7 +37,7 @@ export function createCoreServices(): CoreServices {
         return () => subscription.remove();
       },
     },
-    links,
+    links: createLinks(),
     deviceStorage: AsyncStorage,
     secureStorage,
     files,

@@ -10,6 +10,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { NotificationContentInput } from 'expo-notifications';
+import { toTriggerTimeMs } from './toTriggerTimeMs';
 import type {
   LocalNotification,
   NotificationGroup,
@@ -100,7 +101,7 @@ export function createNotifications(): Notifications {
           content: toContent(notification),
           trigger: {
             type: SchedulableTriggerInputTypes.DATE,
-            date: notification.timeMs,
+            date: toTriggerTimeMs(notification.timeMs),
             channelId: group,
           },
         });

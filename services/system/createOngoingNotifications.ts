@@ -5,6 +5,7 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import type { Event, Notification } from 'react-native-notify-kit';
+import { toTriggerTimeMs } from '../core/toTriggerTimeMs';
 import {
   CHANNEL_ID,
   NOTIFICATION_IDS,
@@ -22,8 +23,6 @@ import type { Frame, TripView } from '../../models/snapshot';
 import type { Emitter } from '../../utils/createEmitter';
 
 const TIMER_COMMANDS: TimerCommand[] = ['startBreak', 'endBreak', 'clockOut'];
-/** A trigger that is not in the future is refused. */
-const MINIMUM_TRIGGER_DELAY_MS = 2000;
 
 function toLiveStatusEvent({ type, detail }: Event): LiveStatusEvent | null {
   const { timerId, isScheduled } = detail.notification?.data ?? {};
@@ -70,7 +69,7 @@ async function scheduleFrame(frame: Frame | undefined): Promise<void> {
     { ...notification, data: { ...notification.data, isScheduled: 'true' } },
     {
       type: TriggerType.TIMESTAMP,
-      timestamp: Math.max(frame.timeMs, Date.now() + MINIMUM_TRIGGER_DELAY_MS),
+      timestamp: toTriggerTimeMs(frame.timeMs),
       // Needs no permission for exact alarms.
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },

@@ -2,11 +2,9 @@ import { Platform } from 'react-native';
 import type { Event } from 'react-native-notify-kit';
 import { createEmitter } from '../../utils/createEmitter';
 import { createAppIntents } from './createAppIntents';
-import { createAppShortcuts } from './createAppShortcuts';
-import { createEarlyLinks } from './createEarlyLinks';
 import { createGeofences } from './createGeofences';
-import { createLauncherLinks } from './createLauncherLinks';
 import { createLiveActivities } from './createLiveActivities';
+import { createOngoingNotificationLinks } from './createOngoingNotificationLinks';
 import { createOngoingNotifications } from './createOngoingNotifications';
 import { createAndroidWidgets, createIosWidgets } from './createWidgets';
 import type { SystemServices } from '../../models/services/systemServices';
@@ -17,7 +15,11 @@ function createIosServices(): SystemServices {
     liveStatus: createLiveActivities(),
     widgets: createIosWidgets(),
     shortcuts: createAppIntents(),
-    launcherLinks: createEarlyLinks(),
+    // A Live Activity opens an ordinary link.
+    liveStatusLinks: {
+      getInitialUrl: async () => null,
+      subscribe: () => () => undefined,
+    },
   };
 }
 
@@ -28,8 +30,14 @@ function createAndroidServices(): SystemServices {
     geofences: createGeofences(),
     liveStatus: createOngoingNotifications(notificationEvents),
     widgets: createAndroidWidgets(),
-    shortcuts: createAppShortcuts(),
-    launcherLinks: createLauncherLinks(notificationEvents),
+    // The shortcuts of plugins/withAndroidShortcuts.js open links, so nothing is queued.
+    shortcuts: {
+      setQueueHandler: () => undefined,
+      listQueuedActions: async () => [],
+      removeQueuedAction: async () => undefined,
+      publish: async () => undefined,
+    },
+    liveStatusLinks: createOngoingNotificationLinks(notificationEvents),
   };
 }
 

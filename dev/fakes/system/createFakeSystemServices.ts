@@ -64,7 +64,7 @@ function createFakeShortcuts(environment: FakeEnvironment) {
   };
 }
 
-function createFakeLauncherLinks() {
+function createFakeLiveStatusLinks() {
   const urls = createEmitter<string>();
   return {
     getInitialUrl: async (): Promise<string | null> => null,
@@ -79,6 +79,6 @@ export function createFakeSystemServices(environment: FakeEnvironment) {
     liveStatus: createFakeLiveStatus(environment),
     widgets: createFakeTimeline(environment),
     shortcuts: createFakeShortcuts(environment),
-    launcherLinks: createFakeLauncherLinks(),
+    liveStatusLinks: createFakeLiveStatusLinks(),
   } satisfies SystemServices;
 }
