@@ -8,7 +8,7 @@ export default function WidgetSettingsRow() {
     <SettingsLinkRow
       icon="grid"
       color="blue"
-      title="Widgets and shortcuts"
+      title="Widgets and automation"
       onPress={() => navigation.navigate('WidgetSettings')}
     />
   );

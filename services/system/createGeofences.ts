@@ -1,4 +1,8 @@
-import { GeofencingEventType, startGeofencingAsync } from 'expo-location';
+import {
+  GeofencingEventType,
+  GeofencingRegionState,
+  startGeofencingAsync,
+} from 'expo-location';
 import {
   defineTask,
   isTaskRegisteredAsync,
@@ -15,7 +19,7 @@ const TASK_NAME = 'projectGeofences';
 
 type TaskData = {
   eventType: GeofencingEventType;
-  region: { identifier: string };
+  region: { identifier: string; state: GeofencingRegionState };
 };
 
 async function registerRegions(regions: GeofenceRegion[]): Promise<void> {
@@ -42,7 +46,8 @@ export function createGeofences(): Geofences {
   return {
     setEventHandler: handler =>
       defineTask<TaskData>(TASK_NAME, async ({ data, error }) => {
-        if (!error) {
+        // iOS reports a region whose state it cannot determine as an exit.
+        if (!error && data.region.state !== GeofencingRegionState.Unknown) {
           await handler({
             regionId: data.region.identifier,
             isInside: data.eventType === GeofencingEventType.Enter,
