@@ -23,7 +23,7 @@ const COLLECTION_LABELS: Partial<Record<Collection, string>> = {
   workDays: 'Day types and waivers',
   templates: 'Templates',
   recurrences: 'Recurring entries',
-  flatItems: 'Flat items',
+  flatItems: 'Flat-rate items',
   expenses: 'Expenses',
   trips: 'Trips',
   mileageRates: 'Mileage rates',

@@ -31,7 +31,7 @@ export const FORMAT_SECTIONS: FormatSection[] = [
       },
       {
         format: 'flat-items',
-        title: 'Flat items',
+        title: 'Flat-rate items',
         icon: 'tag',
         noun: ['item'],
       },

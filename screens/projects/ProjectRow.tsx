@@ -20,7 +20,7 @@ export default function ProjectRow({ project }: Props) {
   );
   const billingText =
     unbilledAmount === 0
-      ? 'nothing to invoice'
+      ? 'no work to invoice'
       : `${formatter.formatAmount(unbilledAmount)} to invoice`;
 
   return (

@@ -41,7 +41,7 @@ export default function InvoiceDefaultsScreen() {
     <Screen
       variant="pushed"
       title="Reminders and tax"
-      footer={<Button label="Save" onPress={handleSave} />}
+      footer={<Button label="Save defaults" onPress={handleSave} />}
     >
       <Section title="Payment reminders">
         <ReminderDaysPicker value={field.value} onChange={field.onChange} />

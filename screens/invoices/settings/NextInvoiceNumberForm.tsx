@@ -36,7 +36,7 @@ export default function NextInvoiceNumberForm({ initialNumber }: Props) {
   return (
     <Screen
       variant="pushed"
-      title="Numbering"
+      title="Next invoice number"
       footer={
         <Button
           label="Save number"

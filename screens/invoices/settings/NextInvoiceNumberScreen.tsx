@@ -6,7 +6,10 @@ export default function NextInvoiceNumberScreen() {
   const query = useGetNextInvoiceNumberQuery();
 
   return (
-    <QueryView query={query} screen={{ variant: 'pushed', title: 'Numbering' }}>
+    <QueryView
+      query={query}
+      screen={{ variant: 'pushed', title: 'Next invoice number' }}
+    >
       {number => <NextInvoiceNumberForm initialNumber={number} />}
     </QueryView>
   );
