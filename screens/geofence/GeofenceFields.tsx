@@ -33,7 +33,7 @@ export default function GeofenceFields({ location, value, onChange }: Props) {
       return 'Needs location access all the time.';
     }
     return deviceSettings?.isGeofencingEnabled === false
-      ? 'Off on this device. Turn it on in Settings, under Widgets and automation.'
+      ? 'Off on this device. Turn it on in Settings, under Automation.'
       : 'Works even when the app is closed.';
   };
 

@@ -8,7 +8,8 @@ export default function WidgetSettingsRow() {
     <SettingsLinkRow
       icon="grid"
       color="blue"
-      title="Widgets and automation"
+      title="Automation"
+      subtitle="Widgets, shortcuts, clock-in on arrival"
       onPress={() => navigation.navigate('WidgetSettings')}
     />
   );

@@ -11,7 +11,7 @@ export default function WidgetSettingsScreen() {
   const { widgets, shortcutsTitle, shortcuts } = GUIDES[useServices().platform];
 
   return (
-    <Screen variant="pushed" title="Widgets and automation">
+    <Screen variant="pushed" title="Automation">
       <GeofenceSection />
       <Section title="At a glance">
         <Card>
