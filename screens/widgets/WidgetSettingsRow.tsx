@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import SettingsLinkRow from '../settings/SettingsLinkRow';
+import Row from '../../components/Row';
 
 export default function WidgetSettingsRow() {
   const navigation = useNavigation();
 
   return (
-    <SettingsLinkRow
-      icon="grid"
-      color="blue"
+    <Row
+      glyph={{ icon: 'grid', color: 'blue', shape: 'square' }}
       title="Automation"
       subtitle="Widgets, shortcuts, clock-in on arrival"
+      hasChevron
       onPress={() => navigation.navigate('WidgetSettings')}
     />
   );
