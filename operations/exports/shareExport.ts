@@ -59,6 +59,8 @@ export async function shareExport(
             strToU8(text),
           ]),
         ),
+        // The parts total a few megabytes, and compressing them blocks the screen.
+        { level: 0 },
       )
     : strToU8(texts.join(''));
   const uri = services.files.getUri('cache', `${baseName}.${extension}`);
