@@ -55,6 +55,8 @@ export type BillableItem = {
 export type ProjectPerDiemPrice = PerDiemPrice & {
   projectId: string;
   projectName: string;
+  /** The selected work dates on which no entry has per diem. */
+  unmarkedDateCount: number;
 };
 
 /** The priced selection, without custom lines, discount and tax. */

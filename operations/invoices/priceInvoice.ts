@@ -6,6 +6,7 @@ import {
   createMileageLine,
   createPerDiemLine,
 } from '../../data/invoices/createLines';
+import { countUnmarkedDates } from '../../data/perDiem/countUnmarkedDates';
 import { getBillingFingerprint } from '../../data/sync/getBillingFingerprint';
 import { loadBillables } from '../../storage/invoices/billables';
 import { createPayLineDescriber } from '../../storage/invoices/createPayLineDescriber';
@@ -55,7 +56,12 @@ function listPerDiemPrices(
       price.status !== 'priced' ||
       price.days.length > 0 ||
       price.charges.length > 0;
-    return isRelevant ? [{ ...price, projectId, projectName: name }] : [];
+    const unmarkedDateCount = countUnmarkedDates(
+      entries.filter(entry => entry.projectId === projectId),
+    );
+    return isRelevant
+      ? [{ ...price, projectId, projectName: name, unmarkedDateCount }]
+      : [];
   });
 }
 

@@ -27,7 +27,7 @@ const NO_HOURS_TEXTS = {
 
 const FIRST_SHIFT_TEXTS = {
   title: 'You’re on the clock',
-  message: 'This shift is saved here when you clock out.',
+  message: 'Clock out to add this shift here.',
 };
 
 function getItemKey({ row }: WeekItem): string {

@@ -11,12 +11,27 @@ type Props = {
   prices: ProjectPerDiemPrice[];
 };
 
+function describeUnmarkedDates(
+  prices: ProjectPerDiemPrice[],
+): string | undefined {
+  const dateCount = prices.reduce(
+    (sum, price) => sum + price.unmarkedDateCount,
+    0,
+  );
+  if (dateCount === 0) {
+    return undefined;
+  }
+  return dateCount === 1
+    ? '1 work day on this invoice isn’t marked for per diem.'
+    : `${dateCount} work days on this invoice aren’t marked for per diem.`;
+}
+
 export default function PerDiemSection({ form, values, prices }: Props) {
   if (prices.length === 0) {
     return null;
   }
   return (
-    <Section title="Per diem">
+    <Section title="Per diem" footnote={describeUnmarkedDates(prices)}>
       {prices.map(price => {
         const index = values.perDiems.findIndex(
           ({ projectId }) => projectId === price.projectId,
