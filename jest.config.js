@@ -44,6 +44,7 @@ function createPlatformProject(platform, testPattern) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
