@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import Button from '../../components/Button';
 import StepScreen from '../../components/StepScreen';
 import { useSettings } from '../../context/useSettings';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';
-import type { PropsWithChildren } from 'react';
 
 const STEPS = [
   'OnboardingCurrency',

@@ -1,7 +1,7 @@
+import type { PropsWithChildren } from 'react';
 import Card from '../../components/Card';
 import OptionRow from '../../components/OptionRow';
 import type { Option, OptionValue } from '../../components/types';
-import type { PropsWithChildren } from 'react';
 
 type Props<Value> = PropsWithChildren<{
   options: readonly Option<Value>[];
