@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { useTheme } from '../context/useTheme';
-import { spacing } from '../styles/metrics';
+import { size, spacing } from '../styles/metrics';
 import Glyph from './Glyph';
 import Icon from './Icon';
 import RowFrame from './RowFrame';
@@ -11,6 +11,9 @@ import Text from './Text';
 import { useIsLargeText } from './useIsLargeText';
 import type { GlyphProps } from './Glyph';
 import type { TagProps } from './Tag';
+
+/** The length of `$9,999.99`. */
+const SHORT_VALUE_LENGTH = 9;
 
 const styles = StyleSheet.create({
   values: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xxs },
@@ -59,7 +62,10 @@ export default function Row({
   children,
 }: Props) {
   const { colors } = useTheme();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < size.narrowWindow;
+  const isLongValue = (value?.length ?? 0) > SHORT_VALUE_LENGTH;
+  const isStacked = isLargeText || (isNarrow && isLongValue);
   const valueTexts = [value, valueCaption, detail, tag?.label].filter(Boolean);
   const align = isStacked ? 'left' : 'right';
   const values = valueTexts.length > 0 && (

@@ -56,7 +56,6 @@ export const size = {
   dateColumn: 36,
   amountColumn: 76,
   tabBar: 54,
-  /** Clears the tab bar and a pinned footer. */
   /** Clears the tab bar and a row of buttons pinned above it. */
   toastOffset: 136,
   thumbnail: 56,
@@ -72,6 +71,8 @@ export const size = {
   messageWidth: 320,
   column: 640,
   wideColumn: 1040,
+  /** Below this window width, a row stacks a long amount under its title. */
+  narrowWindow: 360,
   /** The narrowest window that shows two columns. */
   twoColumnWindow: 768,
 } as const;
