@@ -15,3 +15,14 @@ export async function requestPermission(
   database.changes.emit([PERMISSIONS]);
   return status;
 }
+
+/** Asks only if the user has not answered yet. */
+export async function requestUndeterminedPermission(
+  context: Context,
+  permission: Permission,
+): Promise<PermissionStatus> {
+  const status = await context.services.permissions.getStatus(permission);
+  return status === 'undetermined'
+    ? requestPermission(context, permission)
+    : status;
+}

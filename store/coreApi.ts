@@ -4,7 +4,11 @@ import {
   saveDeviceSettings,
 } from '../operations/deviceSettings';
 import { MEDIA, readMediaDataUri } from '../operations/media';
-import { PERMISSIONS, requestPermission } from '../operations/permissions';
+import {
+  PERMISSIONS,
+  requestPermission,
+  requestUndeterminedPermission,
+} from '../operations/permissions';
 import { restoreRecord } from '../operations/restoreRecord';
 import { saveSettings } from '../operations/saveSettings';
 import { getSettings } from '../storage/settings';
@@ -23,6 +27,7 @@ export const {
   useSaveDeviceSettingsMutation,
   useGetPermissionStatusQuery,
   useRequestPermissionMutation,
+  useRequestUndeterminedPermissionMutation,
   useGetMediaDataUriQuery,
   useRestoreRecordMutation,
 } = api.injectEndpoints({
@@ -41,6 +46,9 @@ export const {
       ),
     ),
     requestPermission: build.mutation(defineMutation(requestPermission)),
+    requestUndeterminedPermission: build.mutation(
+      defineMutation(requestUndeterminedPermission),
+    ),
     getMediaDataUri: build.query(defineAsyncQuery([MEDIA], readMediaDataUri)),
     restoreRecord: build.mutation(defineMutation(restoreRecord)),
   }),

@@ -1,5 +1,6 @@
 import Banner from '../../components/Banner';
 import { useServices } from '../../context/useServices';
+import { useRequestUndeterminedPermissionMutation } from '../../store/coreApi';
 import { useListRecentProjectsQuery } from '../../store/systemApi';
 import {
   useClockInMutation,
@@ -21,6 +22,7 @@ export default function ClockInLinkScreen({
   const query = useListRecentProjectsQuery();
   const { data: timer } = useGetActiveTimerQuery();
   const [clockIn] = useClockInMutation();
+  const [requestPermission] = useRequestUndeterminedPermissionMutation();
   const { run } = useAction();
   const openProject = useOpenProject();
 
@@ -29,6 +31,7 @@ export default function ClockInLinkScreen({
       errorTitle: 'Couldn’t clock in',
       onSuccess: () => {
         haptics.play('impact');
+        requestPermission('notifications');
         openProject(projectId);
       },
     });

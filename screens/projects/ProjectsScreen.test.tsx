@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { clockIn } from '../../operations/timer/clockIn';
 import { findActiveTimer } from '../../storage/timer/activeTimer';
 import { buildProject, buildTimeEntry } from '../../test/factories';
@@ -19,6 +19,21 @@ test('offers Clock Out while sync has not delivered the timer’s project', asyn
   expect(
     await screen.findByRole('button', { name: 'Clock Out' }),
   ).toBeVisible();
+});
+
+test('asks for notifications after the first clock-in', async () => {
+  const { services } = await renderApp({
+    records: { projects: [buildProject()] },
+  });
+  services.permissions.setStatus('notifications', 'undetermined');
+
+  await pressButton('Clock in on Northlight Pilot');
+
+  await waitFor(async () =>
+    expect(await services.permissions.getStatus('notifications')).toBe(
+      'granted',
+    ),
+  );
 });
 
 test('ignores a second tap that lands on Clock Out as the timer starts', async () => {

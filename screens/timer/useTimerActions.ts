@@ -4,6 +4,7 @@ import { useServices } from '../../context/useServices';
 import { formatDuration } from '../../data/format/text';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { findRunningBreak } from '../../data/timer/timerDurations';
+import { useRequestUndeterminedPermissionMutation } from '../../store/coreApi';
 import {
   useClockInMutation,
   useClockOutMutation,
@@ -48,6 +49,7 @@ export function useTimerActions(): TimerActions {
   const [clockOut, { data: lastStopped }] = useClockOutMutation({
     fixedCacheKey: 'clockOut',
   });
+  const [requestPermission] = useRequestUndeterminedPermissionMutation();
   const [resumeTimer] = useResumeTimerMutation();
   const [undoSwitch] = useUndoSwitchMutation();
 
@@ -65,6 +67,8 @@ export function useTimerActions(): TimerActions {
       errorTitle: 'Couldn’t clock in',
       onSuccess: ({ timer, previous }) => {
         haptics.play('impact');
+        // Shift alerts and Android's live status are notifications.
+        requestPermission('notifications');
         if (previous?.entry?.needsReview) {
           askForEnd(previous.entry);
         } else if (previous) {
