@@ -3,7 +3,7 @@
 import './test/installNativeModules';
 import { isTaskDefined } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
-import ".";
+import '.';
 
 // jest-expo otherwise presents itself as Expo Go, which the app never runs in.
 jest.mock('expo', () => ({

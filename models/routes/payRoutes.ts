@@ -8,4 +8,3 @@ export type PayRoutes = {
     isPayShown: boolean;
   };
 };
-

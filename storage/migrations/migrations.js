@@ -10,4 +10,3 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 28edaa3d328d
