@@ -13,7 +13,7 @@ const COLLECTION_LABELS: Record<string, string> = {
   workDays: 'Work day',
   templates: 'Template',
   recurrences: 'Recurring entry',
-  flatItems: 'Flat item',
+  flatItems: 'Flat-rate item',
   expenses: 'Expense',
   trips: 'Trip',
   mileageRates: 'Mileage rate',

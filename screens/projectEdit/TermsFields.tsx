@@ -47,7 +47,7 @@ export default function TermsFields() {
       title="Pay"
       footnote={
         pricing === 'flat'
-          ? 'Entries record your hours and no pay. Add what you charge as flat items on the project.'
+          ? 'Entries record your hours and no pay. Add what you charge as flat-rate items on the project.'
           : undefined
       }
     >
