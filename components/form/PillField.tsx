@@ -1,9 +1,7 @@
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 import FilterPills from '../FilterPills';
-import RowFrame from '../RowFrame';
-import Stack from '../Stack';
-import Text from '../Text';
+import ChoiceRow from './ChoiceRow';
 import type { OptionFieldProps } from './fieldProps';
 
 export default function PillField<Values extends FieldValues, Output>({
@@ -15,21 +13,17 @@ export default function PillField<Values extends FieldValues, Output>({
 }: OptionFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <RowFrame error={fieldState.error?.message}>
-      <Stack gap="xs" isFlexible>
-        {!isLabelHidden && (
-          <Text variant="secondary" color="muted">
-            {label}
-          </Text>
-        )}
-        <FilterPills
-          accessibilityLabel={label}
-          options={options}
-          value={field.value}
-          isWrapping
-          onChange={field.onChange}
-        />
-      </Stack>
-    </RowFrame>
+    <ChoiceRow
+      label={isLabelHidden ? undefined : label}
+      error={fieldState.error?.message}
+    >
+      <FilterPills
+        accessibilityLabel={label}
+        options={options}
+        value={field.value}
+        isWrapping
+        onChange={field.onChange}
+      />
+    </ChoiceRow>
   );
 }
