@@ -26,7 +26,8 @@ def get_record_document(*, key: SyncKey, collection: str, record_id: str) -> byt
 
 
 def filter_by_sequence(*, key: SyncKey, after: int, through: int) -> QuerySet[Record]:
-    return key.records.filter(sequence__gt=after, sequence__lte=through).order_by("sequence")
+    records = Record.objects.filter(key_id=key.pk, sequence__range=(after + 1, through))
+    return records.order_by("sequence")
 
 
 def find_page_end(*, key: SyncKey, after: int, limit: int) -> int:
@@ -37,7 +38,11 @@ def find_page_end(*, key: SyncKey, after: int, limit: int) -> int:
     range_length = limit
     while True:
         through = min(after + range_length, key.sequence)
-        page = filter_by_sequence(key=key, after=after, through=through)[:limit].aggregate(
+        records = filter_by_sequence(key=key, after=after, through=through)
+        # A slice costs a subquery, and a range of at most limit sequences needs none.
+        if through - after > limit:
+            records = records[:limit]
+        page = records.aggregate(
             count=Count("*"), end=Max("sequence"), size_bytes=Sum(Length("document"), default=0)
         )
         if page["size_bytes"] > MAX_PULL_BYTES:
