@@ -8,6 +8,7 @@ import { addDemoData } from './demo/addDemoData';
 import { DEMO_SYNC_CREDENTIALS } from './demo/demoSyncCredentials';
 import DialogHost from './fakes/ui/DialogHost';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { simulateFontScale } from './preview/simulateFontScale';
 import type { Context } from '../operations/context';
 
 /** Each reset makes the same ids, so that syncing the demo data again doubles no record. */
@@ -21,11 +22,14 @@ function withSequentialIds({ database, services }: Context): Context {
 }
 
 // `?data=fresh` and `?data=demo` reset the simulated device, `now` sets its
-// clock, `sync=demo` syncs it through the development server, and
-// `fault=migration` makes the database fail to open.
+// clock, `fontScale` its text size, `sync=demo` syncs it through the development
+// server, and `fault=migration` makes the database fail to open.
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   window.history.replaceState(null, '', '/');
+  window.setFontScale = simulateFontScale(
+    Number(parameters.get('fontScale') ?? 1),
+  );
   const { services, saveSnapshot } = await createPreviewServices({
     isReset: parameters.has('data'),
     timeMs: new Date(parameters.get('now') ?? Date.now()).getTime(),

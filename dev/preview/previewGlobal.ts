@@ -6,5 +6,7 @@ declare global {
   interface Window {
     /** Lets browser tests and the console control the stand-ins. */
     preview: { services: FakeServices; runtime: Runtime };
+    /** Sets the simulated device's text size; 2 is 200%. */
+    setFontScale: (fontScale: number) => void;
   }
 }

@@ -1,42 +1,26 @@
-// Usage: npm run screenshots [-- FLOW_NAME_PREFIX...]
+// Usage: npm run screenshots [-- [--mode large-text|small] [--jobs COUNT] FLOW_NAME_PREFIX...]
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import type { Page, ViewportSize } from 'playwright-core';
-import {
-  PHONE_VIEWPORT,
-  startPreviewBrowser,
-} from '../../test/e2e/startPreviewBrowser';
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { startPreviewBrowser } from '../../test/e2e/startPreviewBrowser';
+import { FLOW_DEVICES, getCaptureDevices } from './devices';
+import type { PreviewBrowser } from '../../test/e2e/startPreviewBrowser';
+import type { Device, Mode } from './devices';
 import type { Capture, Flow } from './types';
 
 const FLOW_DIRECTORY = path.join(__dirname, 'flows');
 const TRANSITION_MS = 500;
-const TALL_VIEWPORT = { ...PHONE_VIEWPORT, height: 1700 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
-const TABLET_VIEWPORT = { width: 1024, height: 1366 };
 
-function createCapture(page: Page, flowName: string): Capture {
-  async function saveImage(
-    name: string,
-    colorScheme: 'light' | 'dark',
-    viewport: ViewportSize,
-  ): Promise<void> {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(TRANSITION_MS);
-    await page.screenshot({ path: `screenshots/${flowName}/${name}.png` });
-  }
-
-  return async (name, { isMainScreen = false, isTall = false } = {}) => {
-    const viewport = isTall ? TALL_VIEWPORT : PHONE_VIEWPORT;
-    await saveImage(`${name}-dark`, 'dark', viewport);
-    await saveImage(`${name}-light`, 'light', viewport);
-    if (isMainScreen) {
-      await saveImage(`${name}-small`, 'light', SMALL_VIEWPORT);
-      await saveImage(`${name}-tablet`, 'light', TABLET_VIEWPORT);
-    }
-    await page.setViewportSize(PHONE_VIEWPORT);
-  };
-}
+const optionsSchema = z.object({
+  mode: z.enum(['default', 'large-text', 'small']).default('default'),
+  jobs: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(Math.ceil(availableParallelism() / 2)),
+});
 
 async function loadFlows(prefixes: string[]): Promise<Flow[]> {
   const modules: { flows: Flow[] }[] = await Promise.all(
@@ -53,21 +37,61 @@ async function loadFlows(prefixes: string[]): Promise<Flow[]> {
     );
 }
 
-async function takeScreenshots(): Promise<void> {
-  const flows = await loadFlows(process.argv.slice(2));
-  const preview = await startPreviewBrowser();
-  for (const { name, run, ...options } of flows) {
-    const page = await preview.openApp(options);
-    try {
-      await run(page, createCapture(page, name));
-      console.log(`screenshots/${name}/`);
-    } catch (error) {
-      await page.screenshot({ path: `screenshots/${name}/failure.png` });
-      console.error(`Flow ${name} failed:`, error);
-      process.exitCode = 1;
-    }
-    await page.close();
+async function runFlow(
+  preview: PreviewBrowser,
+  { name: flowName, run, ...options }: Flow,
+  mode: Mode,
+): Promise<void> {
+  const directory = `screenshots/${flowName}`;
+  const page = await preview.openApp(options);
+  const session = await page.context().newCDPSession(page);
+
+  async function emulateDevice(device: Device): Promise<void> {
+    const { width, height, insets, fontScale, colorScheme } = device;
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(scale => window.setFontScale(scale), fontScale);
   }
+
+  const capture: Capture = async (name, captureOptions = {}) => {
+    const devices = getCaptureDevices(mode, captureOptions);
+    for (const [suffix, device] of Object.entries(devices)) {
+      await emulateDevice(device);
+      await page.waitForTimeout(TRANSITION_MS);
+      await page.screenshot({ path: `${directory}/${name}-${suffix}.png` });
+    }
+    await emulateDevice(FLOW_DEVICES[mode]);
+  };
+
+  try {
+    await emulateDevice(FLOW_DEVICES[mode]);
+    await run(page, capture);
+    console.log(`${directory}/`);
+  } catch (error) {
+    await page.screenshot({ path: `${directory}/failure.png` });
+    console.error(`Flow ${flowName} failed:`, error);
+    process.exitCode = 1;
+  }
+  await page.close();
+}
+
+async function takeScreenshots(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { mode: { type: 'string' }, jobs: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const { mode, jobs } = optionsSchema.parse(values);
+  // One iterator for all workers, so that each flow runs once.
+  const pendingFlows = (await loadFlows(positionals)).values();
+  const preview = await startPreviewBrowser();
+  await Promise.all(
+    Array.from({ length: jobs }, async () => {
+      for (const flow of pendingFlows) {
+        await runFlow(preview, flow, mode);
+      }
+    }),
+  );
   await preview.close();
 }
 

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import type { PreviewOptions } from '../../test/e2e/startPreviewBrowser';
 
 export type CaptureOptions = {
-  /** Also captures the screen at 320 points wide and on a tablet. */
+  /** Also captures the screen at 320 points wide, with 200% text and on a tablet. */
   isMainScreen?: boolean;
   /** Makes the phone tall, so that a long screen shows whole. */
   isTall?: boolean;
