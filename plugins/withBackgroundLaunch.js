@@ -10,10 +10,11 @@ const LAUNCH_CODE = `
     // Every launch reports the background state here, so wait to see whether a scene connects.
     DispatchQueue.main.asyncAfter(deadline: .now() + 0.5) {
       if application.connectedScenes.isEmpty {
+        // RCTDevMenuConfiguration.default() is nil in a release build, and the parameter is not optional.
         factory.rootViewFactory.initializeReactHost(
           launchOptions: launchOptions,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: RCTDevMenuConfiguration.default()
+          devMenuConfiguration: RCTDevMenuConfiguration()
         )
       }
     }
