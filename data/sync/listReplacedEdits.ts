@@ -8,6 +8,7 @@ import type { ReplacedEdit } from '../../models/records/replacedEdit';
 /** Values that the app sets by itself, so that there is nothing to restore. */
 const UNLISTED_COLLECTIONS = ['replacedEdits', 'dismissedConflicts'];
 const UNLISTED_FIELDS = [
+  'deviceId',
   'freePeriodStartMs',
   'isOnboarded',
   'lastGenerated',
