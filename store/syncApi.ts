@@ -5,6 +5,7 @@ import {
   countReplacedEdits,
   listReplacedEditViews,
 } from '../operations/sync/listReplacedEditViews';
+import { SYNC_REQUEST, refreshSync } from '../operations/sync/refreshSync';
 import {
   dismissConflict,
   renumberInvoice,
@@ -20,7 +21,7 @@ import { listSyncProblems } from '../storage/sync/listSyncProblems';
 import { loadCredentials } from '../sync/credentials';
 import { getSyncStatus } from '../sync/getSyncStatus';
 import { pairDevice } from '../sync/pairDevice';
-import { SYNC_REQUEST, refreshSync, requestSync } from '../sync/requestSync';
+import { requestSync } from '../sync/requestSync';
 import { resetSync } from '../sync/resetSync';
 import { deleteServerCopy, turnOffSync } from '../sync/turnOffSync';
 import { saveServerAddress, turnOnSync } from '../sync/turnOnSync';

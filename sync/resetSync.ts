@@ -1,13 +1,14 @@
 import { AppError } from '../data/errors/AppError';
+import { refreshSync } from '../operations/sync/refreshSync';
 import { getDeviceState, updateDeviceState } from '../storage/deviceState';
 import { findRecordingTrip } from '../storage/mileage/recordingTrip';
 import { queueFullSync } from '../storage/sync/queueFullSync';
 import { updateSyncState } from '../storage/sync/syncState';
-import { SYNC_REQUEST } from './requestSync';
 import type { Context } from '../operations/context';
 
 /** Pauses the app. Once it is reopened, everything is pulled and pushed again. */
-export function resetSync({ database, services }: Context): void {
+export function resetSync(context: Context): void {
+  const { database, services } = context;
   database.write(transaction => {
     const trip = findRecordingTrip(transaction);
     if (trip) {
@@ -17,7 +18,7 @@ export function resetSync({ database, services }: Context): void {
     updateSyncState(transaction, { sessionId: services.createId() });
     updateDeviceState(transaction, { isPaused: true });
   });
-  database.changes.emit([SYNC_REQUEST]);
+  refreshSync(context);
 }
 
 export function resumeAfterReset({ database }: Context): void {

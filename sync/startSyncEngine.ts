@@ -1,10 +1,10 @@
 import { toFailure } from '../data/errors/AppError';
 import { getRetryDelayMs } from '../data/sync/getRetryDelayMs';
 import { isFinalFailure } from '../data/sync/syncStatus';
+import { SYNC_IDLE, SYNC_REQUEST } from '../operations/sync/refreshSync';
 import { hasQueuedChanges } from '../storage/sync/hasQueuedChanges';
 import { countMediaTransfers } from '../storage/sync/mediaTransfers';
 import { createSignalListener } from './createSignalListener';
-import { SYNC_REQUEST } from './requestSync';
 import { resumeAfterReset } from './resetSync';
 import { DEFAULT_PAGE_SIZE, runSync } from './runSync';
 import { ServerError } from './server/ServerError';
@@ -15,8 +15,8 @@ import type { RunningListeners } from '../operations/listeners';
 const QUEUE_TABLE_NAMES = ['outbox', 'activeTimer', 'stoppedTimers'];
 
 /**
- * Syncs at start, after each write, on each return to the foreground and on the
- * server's signal, one sync at a time, and retries with backoff.
+ * Syncs after each write, on each entry into the foreground, on the server's
+ * signal and on request, one sync at a time, and retries with backoff.
  */
 export function startSyncEngine(context: Context): RunningListeners {
   const { database, services } = context;
@@ -99,6 +99,7 @@ export function startSyncEngine(context: Context): RunningListeners {
       }
     }
     activeLoop = null;
+    database.changes.emit([SYNC_IDLE]);
   }
 
   function scheduleSync(): void {

@@ -1,6 +1,6 @@
+import { refreshSync } from '../operations/sync/refreshSync';
 import { deleteSyncState } from '../storage/sync/syncState';
 import { loadCredentials, removeSyncKey } from './credentials';
-import { SYNC_REQUEST } from './requestSync';
 import { createServerClient } from './server/createServerClient';
 import { hasServerCode } from './server/ServerError';
 import type { Context } from '../operations/context';
@@ -8,7 +8,7 @@ import type { Context } from '../operations/context';
 /** Forgets the key. Records and their queued changes stay on the device. */
 export async function turnOffSync(context: Context): Promise<void> {
   context.database.write(deleteSyncState);
-  context.database.changes.emit([SYNC_REQUEST]);
+  refreshSync(context);
   await removeSyncKey(context);
 }
 

@@ -1,3 +1,4 @@
+import { refreshSync, syncInBackground } from '../operations/sync/refreshSync';
 import { applyVoiceActions } from '../operations/system/applyVoiceActions';
 import { handleGeofenceEvent } from '../operations/system/handleGeofenceEvent';
 import { handleTimerCommand } from '../operations/system/handleTimerCommand';
@@ -26,6 +27,7 @@ export function registerSystemTasks(
 
   services.geofences.setEventHandler(event =>
     runTask(async (context, timeMs) => {
+      await syncInBackground(context);
       // What was spoken earlier comes first.
       await applyVoiceActions(context).catch(services.logError);
       await handleGeofenceEvent(context, { ...event, timeMs });
@@ -37,6 +39,8 @@ export function registerSystemTasks(
         await handleTimerCommand(context, { ...event, timeMs });
       }
       context.database.changes.emit([FRAME_DUE]);
+      // Removes the status if another device has stopped the timer.
+      refreshSync(context);
     }),
   );
   services.shortcuts.setQueueHandler(() =>

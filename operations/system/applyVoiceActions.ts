@@ -5,6 +5,7 @@ import {
   markVoiceActionHandled,
 } from '../../storage/system/voiceActions';
 import { sortBy } from '../../utils/collections';
+import { syncInBackground } from '../sync/refreshSync';
 import { getClockFormatter } from './getClockFormatter';
 import { reportRefusal } from './reportRefusal';
 import { VOICE_ACTIONS } from './runVoiceAction';
@@ -43,6 +44,9 @@ function applyAction(
 export async function applyVoiceActions(context: Context): Promise<void> {
   const { database, services } = context;
   const actions = await services.shortcuts.listQueuedActions();
+  if (actions.length > 0 && !getDeviceState(database).isPaused) {
+    await syncInBackground(context);
+  }
   for (const action of sortBy(actions, ({ timeMs }) => timeMs)) {
     if (getDeviceState(database).isPaused) {
       return;
