@@ -1,6 +1,8 @@
+import { addDays } from '../../utils/calendarDate';
 import { MS_PER_MINUTE } from '../../utils/duration';
 import { toTimeMs, toWallClock } from '../../utils/wallClock';
 import { createShift } from './createShift';
+import { MAXIMUM_SHIFT_MS } from './findShiftProblem';
 import { isInDeviceZone, toMinuteOfDay, toShiftTimes } from './shiftTimes';
 import type { ClockInterval, ShiftTimes } from './createShift';
 import type { Shift } from '../../models/records/timeEntry';
@@ -18,6 +20,30 @@ function keepOccurrence(
   return isRepeated ? timeMs + repeatMs : timeMs;
 }
 
+/**
+ * When clocks go forward, an end up to an hour after the start on the clock fits
+ * on both dates. Returns the instant that changes the length of `original` less.
+ */
+function resolveEndMs(
+  shift: Shift,
+  times: ShiftTimes,
+  original: Shift,
+  getUtcOffset: GetUtcOffset,
+): number {
+  const nextDateMs = toTimeMs(
+    { date: addDays(times.date, 1), minuteOfDay: times.endMinuteOfDay },
+    getUtcOffset,
+  );
+  const isAmbiguous =
+    getUtcOffset(nextDateMs) > shift.startOffsetMinutes &&
+    nextDateMs - shift.startMs <= MAXIMUM_SHIFT_MS;
+  const getLengthChangeMs = (endMs: number) =>
+    Math.abs(endMs - shift.startMs - (original.endMs - original.startMs));
+  const isNearer =
+    getLengthChangeMs(nextDateMs) < getLengthChangeMs(shift.endMs);
+  return isAmbiguous && isNearer ? nextDateMs : shift.endMs;
+}
+
 /** Reads `times` in the device's time zone, in which `original` was worked. */
 function createShiftInZone(
   times: ShiftTimes,
@@ -26,7 +52,11 @@ function createShiftInZone(
 ): Shift {
   const shift = createShift(times, getUtcOffset);
   const startMs = keepOccurrence(shift.startMs, original.startMs, getUtcOffset);
-  const endMs = keepOccurrence(shift.endMs, original.endMs, getUtcOffset);
+  const endMs = keepOccurrence(
+    resolveEndMs(shift, times, original, getUtcOffset),
+    original.endMs,
+    getUtcOffset,
+  );
   return {
     ...shift,
     startMs,

@@ -232,3 +232,41 @@ test.each([
     expect(countMinutes(shift)).toBe(expectedMinutes);
   },
 );
+
+describe('on the night that clocks go forward', () => {
+  test.each([
+    ['07:45', 1425],
+    ['08:00', 1440],
+    ['07:00', 1380],
+    ['06:30', 1350],
+    ['08:01', 61],
+    ['18:00', 660],
+  ])(
+    'moves the end of an entry of 23.5 hours from 07:30 to %s',
+    (end, expectedMinutes) => {
+      const entry = buildEntryBetween(
+        '2027-03-13T07:00-08:00',
+        '2027-03-14T07:30-07:00',
+      );
+
+      const { shift } = editEntry(entry, {
+        endMinuteOfDay: parseMinuteOfDay(end),
+      });
+
+      expect(countMinutes(shift)).toBe(expectedMinutes);
+    },
+  );
+
+  test('shortens a night shift to an end on its first date', () => {
+    const entry = buildEntryBetween(
+      '2027-03-13T22:00-08:00',
+      '2027-03-14T06:00-07:00',
+    );
+
+    const { shift } = editEntry(entry, {
+      endMinuteOfDay: parseMinuteOfDay('22:30'),
+    });
+
+    expect(countMinutes(shift)).toBe(30);
+  });
+});
