@@ -1,5 +1,9 @@
 import type { PayLine } from './payLine';
 import type { Shift, TimeEntry } from './records/timeEntry';
+import type { WorkDayChanges } from './records/workDay';
+
+/** What the entry form saves. */
+export type EntryEdit = { entry: TimeEntry; workDayChanges: WorkDayChanges };
 
 export type Overlap = {
   /** `null` until sync delivers the project. */

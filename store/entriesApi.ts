@@ -1,7 +1,7 @@
 import { deleteTimeEntry } from '../operations/time/deleteTimeEntry';
 import { getEntryDraft } from '../operations/time/getEntryDraft';
 import { previewEntry } from '../operations/time/previewEntry';
-import { saveTimeEntry } from '../operations/time/saveTimeEntry';
+import { saveEntryWithWorkDay } from '../operations/time/saveEntryWithWorkDay';
 import { findContinuableEntry } from '../storage/time/entries';
 import {
   countReviewEntries,
@@ -15,6 +15,7 @@ import {
   definePagedQuery,
   defineQuery,
 } from './defineEndpoints';
+import type { EntryEdit } from '../models/entryPreview';
 import type { ContinuationRequest } from '../storage/time/entries';
 import type { ReviewScope } from '../storage/time/entryRows';
 
@@ -26,7 +27,7 @@ export const {
   useFindContinuableEntryQuery,
   useGetEntryDraftQuery,
   usePreviewEntryQuery,
-  useSaveTimeEntryMutation,
+  useSaveEntryWithWorkDayMutation,
   useDeleteTimeEntryMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -61,10 +62,12 @@ export const {
       keepUnusedDataFor: 0,
     }),
     previewEntry: build.query({
-      ...defineQuery(previewEntry),
+      ...defineQuery((context, { entry, workDayChanges }: EntryEdit) =>
+        previewEntry(context, entry, workDayChanges),
+      ),
       keepUnusedDataFor: 0,
     }),
-    saveTimeEntry: build.mutation(defineMutation(saveTimeEntry)),
+    saveEntryWithWorkDay: build.mutation(defineMutation(saveEntryWithWorkDay)),
     deleteTimeEntry: build.mutation(defineMutation(deleteTimeEntry)),
   }),
 });

@@ -1,11 +1,19 @@
 import { addDays, getYear } from '../../utils/calendarDate';
 import { groupBy } from '../../utils/collections';
 import { formatDuration } from '../format/text';
+import { isPayable } from '../pay/getPaidMinutes';
+import { suggestDayType } from '../pay/suggestDayType';
 import type { WeekEntryRow } from '../../models/entryRow';
+import type { DayType } from '../../models/records/workDay';
 import type { CalendarDate, DateRange } from '../../models/time';
 import type { Formatter } from '../format/createFormatter';
 
-export type WeekItem = { row: WeekEntryRow; isInvoiceInHeader: boolean };
+export type WeekItem = {
+  row: WeekEntryRow;
+  isInvoiceInHeader: boolean;
+  /** The sixth or seventh day, on an unbilled entry whose date has no day type. */
+  suggestedDayType: DayType | null;
+};
 
 export type WeekSection = {
   key: CalendarDate;
@@ -38,6 +46,15 @@ export function groupEntriesByWeek(
   formatter: Formatter,
   today: CalendarDate,
 ): WeekSection[] {
+  const workedDates = new Set(
+    rows
+      .filter(row => isPayable(row.entry))
+      .map(row => row.entry.shift.workDate),
+  );
+  const getSuggestion = ({ entry, invoice, workDay }: WeekEntryRow) =>
+    isPayable(entry) && !invoice && !workDay?.dayType
+      ? suggestDayType(entry.shift.workDate, workedDates)
+      : null;
   const weeks = [...groupBy(rows, row => row.week.range.from).values()];
   return weeks.flatMap(weekRows =>
     weekRows.slice(0, 1).map(({ week, invoice }) => {
@@ -54,7 +71,11 @@ export function groupEntriesByWeek(
         key: week.range.from,
         title: formatWeek(formatter, week.range, today),
         trailing: figures.join(' · '),
-        items: weekRows.map(row => ({ row, isInvoiceInHeader })),
+        items: weekRows.map(row => ({
+          row,
+          isInvoiceInHeader,
+          suggestedDayType: getSuggestion(row),
+        })),
       };
     }),
   );

@@ -21,3 +21,8 @@ export const workDaySchema = z.object({
   isKitFeeWaived: z.boolean().default(false),
 });
 export type WorkDay = z.infer<typeof workDaySchema>;
+
+/** The fields of a `WorkDay` that the user changed. */
+export type WorkDayChanges = Partial<
+  Omit<WorkDay, 'id' | 'projectId' | 'workDate'>
+>;

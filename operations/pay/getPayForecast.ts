@@ -2,7 +2,7 @@ import { getForecast } from '../../data/pay/getForecast';
 import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
 import { loadPayScope } from '../../storage/pay/loadProjectWork';
 import { addDays } from '../../utils/calendarDate';
-import { previewWorkDate } from './previewEntryPay';
+import { previewWorkDate } from './previewWorkDate';
 import type { PayForecast } from '../../data/pay/getForecast';
 import type { PricedLine } from '../../data/pay/types';
 import type { TimeEntry } from '../../models/records/timeEntry';

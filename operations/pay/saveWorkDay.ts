@@ -1,49 +1,18 @@
-import { and, eq } from 'drizzle-orm';
 import { getWorkDay } from '../../storage/pay/workDays';
-import { timeEntries } from '../../storage/tables/timeTables';
-import { findActiveTimer } from '../../storage/timer/activeTimer';
-import type { WorkDay } from '../../models/records/workDay';
+import type { WorkDayChanges } from '../../models/records/workDay';
 import type { ProjectDate } from '../../storage/pay/priceWeeks';
 import type { Context } from '../context';
 
-export type WorkDayChoices = Omit<WorkDay, 'id' | 'projectId' | 'workDate'>;
-
-const NO_CHOICES: WorkDayChoices = {
-  dayType: null,
-  isTurnaroundWaived: false,
-  isMealPenaltyWaived: false,
-  isKitFeeWaived: false,
-};
-
-/** Writes only the given choices, so that another device's other choices are kept. */
+/** Writes only `changes`, so that another device's changes of other fields are kept. */
 export function saveWorkDay(
   { database }: Context,
-  fields: ProjectDate & Partial<WorkDayChoices>,
+  { projectId, workDate, ...changes }: ProjectDate & WorkDayChanges,
 ): void {
-  database.write(transaction =>
-    transaction.update('workDays', getWorkDay(transaction, fields).id, fields),
-  );
-}
-
-/** Undoes choices made for an entry that was never saved, which would price later work. */
-export function resetUnusedWorkDay(
-  context: Context,
-  { projectId, workDate }: ProjectDate,
-): void {
-  const { database } = context;
-  const timer = findActiveTimer(database);
-  const entry = database.orm
-    .select({ id: timeEntries.id })
-    .from(timeEntries)
-    .where(
-      and(
-        eq(timeEntries.projectId, projectId),
-        eq(timeEntries.workDate, workDate),
-      ),
-    )
-    .get();
-  const isTimed = timer?.projectId === projectId && timer.workDate === workDate;
-  if (!entry && !isTimed) {
-    saveWorkDay(context, { projectId, workDate, ...NO_CHOICES });
+  if (Object.keys(changes).length === 0) {
+    return;
   }
+  database.write(transaction => {
+    const { id } = getWorkDay(transaction, { projectId, workDate });
+    transaction.update('workDays', id, { projectId, workDate, ...changes });
+  });
 }

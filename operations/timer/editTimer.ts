@@ -3,16 +3,25 @@ import { applyTimerValues, findTimerProblem } from '../../data/timer/timerForm';
 import { saveActiveTimer } from '../../storage/timer/activeTimer';
 import { addDays } from '../../utils/calendarDate';
 import { toWallClock } from '../../utils/wallClock';
+import { saveWorkDay } from '../pay/saveWorkDay';
 import { getActiveTimer } from './timerGuards';
 import type { TimerValues } from '../../data/timer/timerForm';
+import type { WorkDayChanges } from '../../models/records/workDay';
 import type { Context } from '../context';
 
-/** `timerId` keeps an edit off a timer that has replaced the edited one. */
+type TimerEdit = {
+  /** Keeps the edit off a timer that has replaced the edited one. */
+  timerId: string;
+  values: TimerValues;
+  workDayChanges?: WorkDayChanges;
+};
+
 export function editTimer(
-  { database, services: { clock } }: Context,
-  { timerId, values }: { timerId: string; values: TimerValues },
+  context: Context,
+  { timerId, values, workDayChanges }: TimerEdit,
 ): void {
-  database.write(transaction => {
+  const { clock } = context.services;
+  context.database.write(transaction => {
     const timer = getActiveTimer(transaction);
     if (timer.id !== timerId) {
       throw new AppError('recordNotFound', `timer ${timerId} has stopped`);
@@ -26,6 +35,8 @@ export function editTimer(
       );
     }
     saveActiveTimer(transaction, edited);
+    const { projectId, workDate } = edited;
+    saveWorkDay(context, { projectId, workDate, ...workDayChanges });
   });
 }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -9,20 +10,22 @@ import { useServices } from '../../context/useServices';
 import { applyEntryValues, entryFormSchema } from '../../data/time/entryForm';
 import { findShiftProblem } from '../../data/time/findShiftProblem';
 import { explainReview } from '../../data/time/shiftTexts';
-import { useSaveTimeEntryMutation } from '../../store/entriesApi';
-import WorkDayOptions from '../pay/WorkDayOptions';
+import { useSaveEntryWithWorkDayMutation } from '../../store/entriesApi';
+import DayTypeSuggestion from '../pay/DayTypeSuggestion';
+import WorkDayFields from '../pay/WorkDayFields';
 import PerDiemSwitchRow from '../perDiem/PerDiemSwitchRow';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useStoredValues } from '../shared/useStoredValues';
 import BreaksCard from './BreaksCard';
 import EntryActionsCard from './EntryActionsCard';
 import EntryOptions from './EntryOptions';
 import EntryPreviewCards from './EntryPreviewCards';
 import ShiftCard from './ShiftCard';
 import { useEntryDeletion } from './useEntryDeletion';
-import { useStoredValues } from '../shared/useStoredValues';
 import type { EntryBase, EntryValues } from '../../data/time/entryForm';
 import type { TimeEntry } from '../../models/records/timeEntry';
+import type { WorkDayChanges } from '../../models/records/workDay';
 
 type Props = {
   base: EntryBase;
@@ -43,24 +46,31 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
     control,
     compute: (all: EntryValues) => ({ ...all, notes: '' }),
   });
-  const [saveTimeEntry] = useSaveTimeEntryMutation();
+  const [workDayChanges, setWorkDayChanges] = useState<WorkDayChanges>({});
+  const isEdited = formState.isDirty || Object.keys(workDayChanges).length > 0;
+  const [saveEntry] = useSaveEntryWithWorkDayMutation();
   const deleteEntry = useEntryDeletion();
   const { run, isRunning } = useAction();
-  const { leave } = useDiscardGuard(formState.isDirty);
+  const { leave } = useDiscardGuard(isEdited);
 
   const entry = applyEntryValues(base, values, clock.getUtcOffset);
   const problem = findShiftProblem(entry.shift);
   const day = { projectId: entry.projectId, workDate: entry.shift.workDate };
+  const validEntry = problem ? undefined : entry;
+  const isPricedByTerms = entry.isBillable && !entry.imported;
   const review = storedEntry?.needsReview ? explainReview(storedEntry) : null;
 
   const handleChange = (fields: Partial<EntryValues>) =>
     setValues(fields, { shouldDirty: true });
 
   const handleSave = handleSubmit(({ notes }) =>
-    run(() => saveTimeEntry({ ...entry, notes }).unwrap(), {
-      errorTitle: 'Couldn’t save the entry',
-      onSuccess: () => leave(),
-    }),
+    run(
+      () => saveEntry({ entry: { ...entry, notes }, workDayChanges }).unwrap(),
+      {
+        errorTitle: 'Couldn’t save the entry',
+        onSuccess: () => leave(),
+      },
+    ),
   );
 
   const storedTitle = review ? 'Review entry' : 'Edit entry';
@@ -78,7 +88,14 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
       }
     >
       {review && <Banner tone="warning" {...review} />}
-      <EntryPreviewCards entry={entry} isValid={!problem} />
+      <EntryPreviewCards edit={{ entry, workDayChanges }} isValid={!problem} />
+      {isPricedByTerms && !workDayChanges.dayType && (
+        <DayTypeSuggestion
+          {...day}
+          entry={validEntry}
+          onApply={dayType => setWorkDayChanges({ ...workDayChanges, dayType })}
+        />
+      )}
       <ShiftCard
         entry={entry}
         values={values}
@@ -104,14 +121,19 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
           isMultiline
         />
       </Card>
-      {!entry.imported && (
-        <WorkDayOptions {...day} entry={problem ? undefined : entry} />
+      {isPricedByTerms && (
+        <WorkDayFields
+          {...day}
+          entry={validEntry}
+          changes={workDayChanges}
+          onChange={setWorkDayChanges}
+        />
       )}
       <EntryOptions control={control} values={values} />
       {storedEntry && (
         <EntryActionsCard
           entry={storedEntry}
-          isEdited={formState.isDirty}
+          isEdited={isEdited}
           onDelete={() => deleteEntry(storedEntry.id, () => leave())}
         />
       )}

@@ -16,6 +16,7 @@ import EntrySummary from './EntrySummary';
 import { listEntryTags } from './listEntryTags';
 import type { EntryRow } from '../../models/entryRow';
 import type { Project } from '../../models/records/project';
+import type { DayType } from '../../models/records/workDay';
 
 const styles = StyleSheet.create({
   date: { minWidth: size.dateColumn, alignItems: 'center' },
@@ -26,6 +27,7 @@ type Props = {
   project: Project | undefined;
   /** Set when the section's header already names the invoice. */
   isInvoiceHidden?: boolean;
+  suggestedDayType?: DayType | null;
   onDelete: (entryId: string) => void;
 };
 
@@ -33,6 +35,7 @@ export default function EntryListRow({
   row,
   project,
   isInvoiceHidden = false,
+  suggestedDayType = null,
   onDelete,
 }: Props) {
   const navigation = useNavigation();
@@ -47,6 +50,7 @@ export default function EntryListRow({
   const tags = listEntryTags(
     isInvoiceHidden ? { ...row, invoice: null } : row,
     project,
+    suggestedDayType,
   );
   const deleteAction = {
     label: 'Delete',

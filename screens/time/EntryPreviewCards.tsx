@@ -8,8 +8,7 @@ import { formatShift } from '../../data/time/shiftTexts';
 import { usePreviewEntryQuery } from '../../store/entriesApi';
 import EntryPayCard from './EntryPayCard';
 import type { Formatter } from '../../data/format/createFormatter';
-import type { Overlap } from '../../models/entryPreview';
-import type { TimeEntry } from '../../models/records/timeEntry';
+import type { EntryEdit, Overlap } from '../../models/entryPreview';
 
 function describeOverlaps(
   formatter: Formatter,
@@ -27,12 +26,12 @@ function describeOverlaps(
   return `Overlaps ${first}${others}.`;
 }
 
-type Props = { entry: TimeEntry; isValid: boolean };
+type Props = { edit: EntryEdit; isValid: boolean };
 
 /** The pay of the entry being edited, and the warning when it overlaps another. */
-export default function EntryPreviewCards({ entry, isValid }: Props) {
+export default function EntryPreviewCards({ edit, isValid }: Props) {
   const formatter = useFormatter();
-  const { data: preview, error } = usePreviewEntryQuery(entry, {
+  const { data: preview, error } = usePreviewEntryQuery(edit, {
     skip: !isValid,
   });
 

@@ -70,11 +70,12 @@ export default function ProjectDetail({ project }: Props) {
       <CardList
         sections={sections}
         getKey={getItemKey}
-        renderItem={({ row, isInvoiceInHeader }) => (
+        renderItem={({ row, isInvoiceInHeader, suggestedDayType }) => (
           <EntryListRow
             row={row}
             project={project}
             isInvoiceHidden={isInvoiceInHeader}
+            suggestedDayType={suggestedDayType}
             onDelete={deleteEntry}
           />
         )}

@@ -7,6 +7,7 @@ import type { EntryRow } from '../../models/entryRow';
 import type { PayLine } from '../../models/payLine';
 import type { Project } from '../../models/records/project';
 import type { TimeEntry } from '../../models/records/timeEntry';
+import type { DayType } from '../../models/records/workDay';
 
 const IMPORT_LABELS: Record<
   NonNullable<TimeEntry['imported']>['status'],
@@ -21,6 +22,7 @@ const IMPORT_LABELS: Record<
 export function listEntryTags(
   { entry, lines, invoice, hasOverlap, workDay }: EntryRow,
   project: Project | undefined,
+  suggestedDayType: DayType | null,
 ): TagProps[] {
   const terms = project && getTermsOnDate(project.terms, entry.shift.workDate);
   const hasLine = (kind: PayLine['kind']) =>
@@ -37,6 +39,12 @@ export function listEntryTags(
       icon: 'alert-circle',
     },
     hasOverlap && { label: 'Overlap', tone: 'warning', icon: 'alert-triangle' },
+    terms?.dayTypePercents &&
+      suggestedDayType && {
+        label: `${DAY_TYPE_LABELS[suggestedDayType]} not applied`,
+        tone: 'warning',
+        icon: 'calendar',
+      },
     hasLine('turnaround') && {
       label: LINE_LABELS.turnaround + multiplier,
       tone: 'accent',

@@ -1,9 +1,8 @@
-import Banner from '../../components/Banner';
 import EarliestCallBanner from '../pay/EarliestCallBanner';
 import QueryView from '../shared/QueryView';
 import ClockInCard from './ClockInCard';
-import ContinuationBanner from './ContinuationBanner';
 import TimerCard from './TimerCard';
+import TimerNotices from './TimerNotices';
 import { useTimerStatus } from './useTimerStatus';
 import type { Project } from '../../models/records/project';
 
@@ -31,14 +30,7 @@ export default function ProjectClock({ project }: Props) {
   return (
     <>
       <TimerCard status={status} />
-      {status.isOver24Hours && (
-        <Banner
-          tone="warning"
-          title="Forgot to clock out?"
-          message="Clock out now, then enter when you really finished."
-        />
-      )}
-      <ContinuationBanner runningEntry={status.entry} />
+      <TimerNotices status={status} />
     </>
   );
 }

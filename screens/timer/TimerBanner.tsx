@@ -11,9 +11,9 @@ import {
   formatTierCountdown,
 } from '../../data/timer/timerStatus';
 import { spacing } from '../../styles/metrics';
-import ContinuationBanner from './ContinuationBanner';
 import MealCountdown from './MealCountdown';
 import TimerBar from './TimerBar';
+import TimerNotices from './TimerNotices';
 import TimerTag from './TimerTag';
 import { useTimerActions } from './useTimerActions';
 import { useTimerStatus } from './useTimerStatus';
@@ -76,7 +76,7 @@ export default function TimerBanner() {
         <TimerBar status={status} />
         <MealCountdown status={status} />
       </HeroCard>
-      <ContinuationBanner runningEntry={status.entry} />
+      <TimerNotices status={status} />
     </>
   );
 }

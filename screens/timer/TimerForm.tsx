@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
@@ -24,6 +25,7 @@ import {
   useResumeTimerMutation,
 } from '../../store/timerApi';
 import { MS_PER_MINUTE } from '../../utils/duration';
+import WorkDayFields from '../pay/WorkDayFields';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import BreaksCard from '../time/BreaksCard';
@@ -31,6 +33,7 @@ import ContinuationRow from '../time/ContinuationRow';
 import { useStoredValues } from '../shared/useStoredValues';
 import type { TimerValues } from '../../data/timer/timerForm';
 import type { ActiveTimer } from '../../models/activeTimer';
+import type { WorkDayChanges } from '../../models/records/workDay';
 
 type Props = { timer: ActiveTimer };
 
@@ -44,11 +47,14 @@ export default function TimerForm({ timer }: Props) {
   useStoredValues(form, storedValues);
   const { control, formState, handleSubmit, setValues } = form;
   const values = useWatch({ control, compute: (all: TimerValues) => all });
+  const [workDayChanges, setWorkDayChanges] = useState<WorkDayChanges>({});
   const [editTimer] = useEditTimerMutation();
   const [discardTimer] = useDiscardTimerMutation();
   const [resumeTimer] = useResumeTimerMutation();
   const { run, isRunning } = useAction();
-  const { leave } = useDiscardGuard(formState.isDirty);
+  const { leave } = useDiscardGuard(
+    formState.isDirty || Object.keys(workDayChanges).length > 0,
+  );
 
   const nowMs = useClockTick(MS_PER_MINUTE);
   const edited = applyTimerValues(timer, values, clock.getUtcOffset);
@@ -60,10 +66,18 @@ export default function TimerForm({ timer }: Props) {
     setValues(fields, { shouldDirty: true });
 
   const handleSave = handleSubmit(saved =>
-    run(() => editTimer({ timerId: timer.id, values: saved }).unwrap(), {
-      errorTitle: 'Couldn’t save the timer',
-      onSuccess: () => leave(),
-    }),
+    run(
+      () =>
+        editTimer({
+          timerId: timer.id,
+          values: saved,
+          workDayChanges,
+        }).unwrap(),
+      {
+        errorTitle: 'Couldn’t save the timer',
+        onSuccess: () => leave(),
+      },
+    ),
   );
 
   const handleDiscard = async () => {
@@ -123,6 +137,13 @@ export default function TimerForm({ timer }: Props) {
           isMultiline
         />
       </Card>
+      <WorkDayFields
+        projectId={timer.projectId}
+        workDate={edited.workDate}
+        entry={problem ? undefined : entry}
+        changes={workDayChanges}
+        onChange={setWorkDayChanges}
+      />
       <Card>
         <ActionRow
           label="Discard timer"
