@@ -30,7 +30,11 @@ export function createFlatItemFormSchema(formatter: Formatter) {
           minimum: 1,
           maximum: 10_000_00,
         }),
-        unitRate: createRateField(formatter),
+        unitRate: z
+          .string()
+          .trim()
+          .min(1, 'Enter the price.')
+          .pipe(createRateField(formatter)),
       })
       .transform(({ quantity, unitRate }) => priceFlatItem(quantity, unitRate)),
   });

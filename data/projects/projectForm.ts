@@ -23,12 +23,15 @@ export type ProjectSubmission = NewParents & {
   typedTerms: PayTerms;
 };
 
-export function createNewProjectFields(hasClients: boolean): ProjectFields {
+export function createNewProjectFields(
+  hasClients: boolean,
+  color: Project['color'],
+): ProjectFields {
   return {
     name: '',
     clientId: hasClients ? '' : NEW_RECORD_ID,
     groupId: null,
-    color: 'blue',
+    color,
     icon: 'briefcase',
     terms: [],
     perDiem: null,

@@ -17,6 +17,11 @@ export function formatClockInterval(
   return `${formatTime(startMinuteOfDay)} – ${formatTime(endMinuteOfDay)}`;
 }
 
+/** Lets `7:00 AM – 6:30 PM` wrap only after the dash. */
+export function preventBreaksInTimes(times: string): string {
+  return times.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
+}
+
 /** The clock times at which `shift` was worked. */
 export function formatShift(formatter: DateFormatter, shift: Shift): string {
   const start = toWallClock(shift.startMs, shift.startOffsetMinutes);

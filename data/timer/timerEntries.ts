@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '../../utils/duration';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/duration';
 import { floorToMinute } from '../../utils/wallClock';
 import { createTimeEntry } from '../time/createTimeEntry';
 import { MAXIMUM_SHIFT_MS } from '../time/findShiftProblem';
@@ -6,6 +6,13 @@ import { getLastRecordedMs } from './timerDurations';
 import type { ActiveTimer } from '../../models/activeTimer';
 import type { Interval, TimeEntry } from '../../models/records/timeEntry';
 import type { GetUtcOffset } from '../../models/time';
+
+/** From this span on, a timer was more likely forgotten than worked. */
+const FORGOTTEN_TIMER_MS = 18 * MINUTES_PER_HOUR * MS_PER_MINUTE;
+
+export function isLikelyForgotten({ startMs, endMs }: Interval): boolean {
+  return endMs - startMs >= FORGOTTEN_TIMER_MS;
+}
 
 /** Why the end of a stopped timer is only a guess. */
 export type ReviewReason = 'over24Hours' | 'clockSetBack';

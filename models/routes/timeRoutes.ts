@@ -1,3 +1,5 @@
+import type { CalendarDate } from '../time';
+
 export type TimeRoutes = {
   ProjectDetail: { projectId: string };
   /** Without `entryId`, a new entry that starts from a template or another entry, if given. */
@@ -6,6 +8,8 @@ export type TimeRoutes = {
     entryId?: string;
     templateId?: string;
     copiedEntryId?: string;
+    /** The date of a new entry; the default is today. */
+    date?: CalendarDate;
   };
   EntryReview: undefined;
   TimerEdit: undefined;

@@ -1,7 +1,9 @@
+import { PROJECT_COLORS } from '../../models/records/project';
 import { listClients } from '../../storage/clients';
 import { listGroups } from '../../storage/groups';
 import { getProjectUsage } from '../../storage/pay/getProjectUsage';
-import { findRecord } from '../../storage/records';
+import { findRecord, listRecords } from '../../storage/records';
+import { sortBy } from '../../utils/collections';
 import type { Client } from '../../models/records/client';
 import type { Group } from '../../models/records/group';
 import type { Project } from '../../models/records/project';
@@ -14,7 +16,15 @@ export type ProjectEditData = {
   /** Those that are not archived, and the project's own. */
   clients: Client[];
   groups: Group[];
+  /** The color of a new project. */
+  leastUsedColor: Project['color'];
 };
+
+function getLeastUsedColor(projects: Project[]): Project['color'] {
+  const countProjects = (color: Project['color']) =>
+    projects.filter(it => it.color === color && !it.isArchived).length;
+  return sortBy(PROJECT_COLORS, countProjects)[0] ?? 'blue';
+}
 
 /** Returns `null` when `projectId` names no project. */
 export function loadProjectEdit(
@@ -36,5 +46,6 @@ export function loadProjectEdit(
       client => !client.isArchived || client.id === project?.clientId,
     ),
     groups: listGroups(database),
+    leastUsedColor: getLeastUsedColor(listRecords(database, 'projects')),
   };
 }

@@ -1,5 +1,6 @@
 import { NEW_RECORD_ID } from '../../data/projects/projectForm';
 import { getRecord, listRecords } from '../../storage/records';
+import { getSettings } from '../../storage/settings';
 import { createTestContext } from '../../test/createTestContext';
 import {
   buildClient,
@@ -9,6 +10,7 @@ import {
 } from '../../test/factories';
 import { clockIn } from '../timer/clockIn';
 import { deleteProject } from './deleteProject';
+import { loadProjectEdit } from './loadProjectEdit';
 import { saveProject } from './saveProject';
 
 const withNewClient = buildProject({ clientId: NEW_RECORD_ID });
@@ -55,4 +57,23 @@ test.each([
   expect(() => deleteProject(context, 'project')).toThrow(
     expect.objectContaining({ code: 'projectHasRecords' }),
   );
+});
+
+test('lists projects by group once the first group is created with one', async () => {
+  const context = await createTestContext();
+
+  saveProject(context, {
+    fields: buildProject({ groupId: NEW_RECORD_ID }),
+    newGroupName: 'On set',
+  });
+
+  expect(getSettings(context.database).projectGrouping).toBe('group');
+});
+
+test('gives a new project a color that no other has', async () => {
+  const context = await createTestContext({
+    projects: [buildProject({ color: 'blue' })],
+  });
+
+  expect(loadProjectEdit(context, {})?.leastUsedColor).toBe('purple');
 });

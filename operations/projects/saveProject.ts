@@ -2,6 +2,7 @@ import { AppError } from '../../data/errors/AppError';
 import { NEW_RECORD_ID } from '../../data/projects/projectForm';
 import { getProjectUsage } from '../../storage/pay/getProjectUsage';
 import { getRecord, listRecords } from '../../storage/records';
+import { updateSettings } from '../../storage/settings';
 import { saveClient } from '../clients/saveClient';
 import { saveGroup } from '../groups/saveGroup';
 import type { Project } from '../../models/records/project';
@@ -55,6 +56,10 @@ export function saveProject(
       );
     }
     if (fields.groupId === NEW_RECORD_ID) {
+      // A first group would not be visible in a list by client.
+      if (listRecords(transaction, 'groups').length === 0) {
+        updateSettings(transaction, { projectGrouping: 'group' });
+      }
       savedFields.groupId =
         findIdByName(context, 'groups', newGroupName) ??
         saveGroup(context, { name: newGroupName });

@@ -7,12 +7,14 @@ import { findLatestEntry } from '../../storage/time/entries';
 import { MINUTES_PER_HOUR } from '../../utils/duration';
 import { getToday } from '../../utils/wallClock';
 import type { EntryValues } from '../../data/time/entryForm';
+import type { CalendarDate } from '../../models/time';
 import type { Context } from '../context';
 
 export type EntryDraftRequest = {
   projectId: string;
   templateId?: string;
   copiedEntryId?: string;
+  date?: CalendarDate;
 };
 
 const OFFICE_HOURS = {
@@ -69,7 +71,7 @@ export function getEntryDraft(
     notes: '',
     ...getSourceValues(context, request),
     projectId: request.projectId,
-    date: getToday(context.services.clock),
+    date: request.date ?? getToday(context.services.clock),
     isContinuation: false,
     roundingMinutes: getSettings(context.database).roundingMinutes,
   };

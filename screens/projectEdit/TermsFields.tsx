@@ -19,7 +19,7 @@ import type { Preset } from '../../data/pay/forms/presets';
 import type { TermsValues } from '../../data/pay/forms/termsForm';
 
 const PRESETS: Option<Preset>[] = [
-  { value: 'hourly', label: 'Hourly, no overtime' },
+  { value: 'hourly', label: 'Hourly' },
   { value: 'hourlyWithOvertime', label: 'Hourly with overtime' },
   { value: 'dayRate', label: 'Day rate' },
   { value: 'filmCrew', label: 'Film crew' },

@@ -25,6 +25,8 @@ export default function TermsHistory() {
     return `${index === 0 ? 'Before' : 'From'} ${formatter.formatDate(date, 'full')}`;
   };
 
+  const rules = history.map(terms => describeTerms(terms, formatter));
+
   const handleRemove = (index: number) => {
     const terms = removeTerms(history, index);
     const newLatest = index === history.length - 1 && terms.at(-1);
@@ -54,7 +56,9 @@ export default function TermsHistory() {
               }
             >
               <Text variant="caption" color="muted">
-                {describeTerms(terms, formatter)}
+                {rules[index] === rules[index - 1]
+                  ? 'Other terms unchanged'
+                  : rules[index]}
               </Text>
             </Row>
           ))

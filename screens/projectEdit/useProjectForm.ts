@@ -29,11 +29,13 @@ type ProjectFormState = {
 export function useProjectForm({
   project,
   clients,
+  leastUsedColor,
 }: ProjectEditData): ProjectFormState {
   const formatter = useFormatter();
   const { defaultPayRules } = useSettings();
   const storedValues = useMemo((): ProjectValues => {
-    const fields = project ?? createNewProjectFields(clients.length > 0);
+    const fields =
+      project ?? createNewProjectFields(clients.length > 0, leastUsedColor);
     const latestTerms = fields.terms.at(-1);
     return {
       ...fields,
@@ -43,7 +45,7 @@ export function useProjectForm({
         ? toTermsValues(latestTerms, formatter)
         : createNewTermsValues(defaultPayRules, formatter)),
     };
-  }, [project, clients, defaultPayRules, formatter]);
+  }, [project, clients, leastUsedColor, defaultPayRules, formatter]);
   const resolver = useMemo(
     () => zodResolver(createProjectSchema(formatter)),
     [formatter],

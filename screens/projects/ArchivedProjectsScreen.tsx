@@ -18,7 +18,7 @@ export default function ArchivedProjectsScreen() {
               projects.filter(project => project.isArchived),
             )}
             getKey={project => project.id}
-            renderItem={project => <ProjectRow project={project} />}
+            renderItem={project => <ProjectRow project={project} isTagHidden />}
             empty={
               <EmptyState
                 icon="archive"

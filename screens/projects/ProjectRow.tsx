@@ -7,9 +7,13 @@ import { summarizeTerms } from '../../data/pay/labels';
 import ClockInButton from '../timer/ClockInButton';
 import type { ProjectSummary } from '../../models/projectSummary';
 
-type Props = { project: ProjectSummary };
+type Props = {
+  project: ProjectSummary;
+  /** Set in a list that holds only archived projects. */
+  isTagHidden?: boolean;
+};
 
-export default function ProjectRow({ project }: Props) {
+export default function ProjectRow({ project, isTagHidden = false }: Props) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
@@ -28,7 +32,11 @@ export default function ProjectRow({ project }: Props) {
       glyph={{ icon, color }}
       title={name}
       subtitle={`${termsText} · ${billingText}`}
-      tag={isArchived ? { label: 'Archived', tone: 'neutral' } : undefined}
+      tag={
+        isArchived && !isTagHidden
+          ? { label: 'Archived', tone: 'neutral' }
+          : undefined
+      }
       trailing={
         !isArchived && <ClockInButton projectId={id} projectName={name} />
       }

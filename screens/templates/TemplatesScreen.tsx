@@ -84,7 +84,7 @@ export default function TemplatesScreen({
             <EmptyState
               icon="copy"
               title="No templates yet"
-              message="Save the hours you usually work, and add a day in two taps."
+              message="Save the hours you usually work, and add a day without typing them."
               action={createAction}
             />
           ) : (

@@ -4,6 +4,7 @@ import Text from '../../components/Text';
 import TierBar from '../../components/TierBar';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { sumTierMinutes } from '../../data/pay/tiers';
+import { preventBreaksInTimes } from '../../data/time/shiftTexts';
 import { PAY_TIERS } from '../../models/payLine';
 import { size } from '../../styles/metrics';
 import type { PayLine } from '../../models/payLine';
@@ -15,11 +16,6 @@ const styles = StyleSheet.create({
 
 /** The paid minutes that fill the bar. */
 const BAR_MINUTES = 840;
-
-/** Lets `7:00 AM – 6:30 PM` wrap only after the dash. */
-function preventBreaksInTimes(times: string): string {
-  return times.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
-}
 
 type Props = {
   times: string;

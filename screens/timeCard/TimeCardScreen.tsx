@@ -12,6 +12,7 @@ import { isPaidWork } from '../../data/pay/listBreakdownRows';
 import { useLoadTimeCardQuery } from '../../store/timeCardApi';
 import { addDays, getYear } from '../../utils/calendarDate';
 import PayBreakdown from '../pay/PayBreakdown';
+import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import QueryView from '../shared/QueryView';
 import ReviewBanner from '../time/ReviewBanner';
 import MissingNameBanner from './MissingNameBanner';
@@ -29,6 +30,7 @@ export default function TimeCardScreen({
   const { projectId } = route.params;
   const { businessName } = useSettings();
   const { formatDateRange } = useFormatter();
+  const requireUnlock = useRequireUnlock();
   const [date, setDate] = useState<CalendarDate>();
   const [isPayShown, setIsPayShown] = useState(true);
   const query = useLoadTimeCardQuery({ projectId, date });
@@ -67,7 +69,12 @@ export default function TimeCardScreen({
                   label: 'Add entry',
                   icon: 'plus',
                   onPress: () =>
-                    navigation.navigate('EntryEdit', { projectId }),
+                    requireUnlock(() =>
+                      navigation.navigate('EntryEdit', {
+                        projectId,
+                        date: week.from,
+                      }),
+                    ),
                 }}
               />
             ) : (

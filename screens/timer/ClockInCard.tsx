@@ -7,7 +7,9 @@ import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
 import { summarizeTerms } from '../../data/pay/labels';
+import { useSaveProjectMutation } from '../../store/projectEditApi';
 import { useListProjectSummariesQuery } from '../../store/projectsApi';
+import { useAction } from '../shared/useAction';
 import { useTimerActions } from './useTimerActions';
 import type { Project } from '../../models/records/project';
 
@@ -21,9 +23,18 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
   const formatter = useFormatter();
   const terms = getTermsOnDate(project.terms, useToday());
   const { handleClockIn } = useTimerActions();
+  const [saveProject] = useSaveProjectMutation();
+  const { run } = useAction();
   const summary = useListProjectSummariesQuery().data?.find(
     ({ id }) => id === project.id,
   );
+
+  const handleUnarchive = () =>
+    run(
+      () =>
+        saveProject({ id: project.id, fields: { isArchived: false } }).unwrap(),
+      { errorTitle: 'Couldn’t unarchive the project' },
+    );
 
   return (
     <HeroCard>
@@ -41,9 +52,16 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
           <Text variant="secondary">not invoiced yet</Text>
         </Stack>
         {project.isArchived ? (
-          <Text variant="secondary" align="center">
-            This project is archived. Unarchive it under Edit to clock in.
-          </Text>
+          <Stack gap="sm">
+            <Button
+              label="Unarchive"
+              icon="archive"
+              onPress={handleUnarchive}
+            />
+            <Text variant="caption" align="center">
+              An archived project takes no clock-ins
+            </Text>
+          </Stack>
         ) : (
           <Stack gap="sm">
             <Button

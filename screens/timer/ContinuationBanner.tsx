@@ -44,9 +44,9 @@ export default function ContinuationBanner({ runningEntry }: Props) {
       tone="info"
       icon="moon"
       title="Continues yesterday’s shift?"
-      message={`It ended at ${formatTime(end.minuteOfDay)}. Otherwise this is a new work day.`}
+      message={`It ended at ${formatTime(end.minuteOfDay)}. If so, these hours count toward that day.`}
       action={{
-        label: 'Continue',
+        label: 'Yes',
         onPress: () => run(() => continuePreviousShift().unwrap()),
       }}
     />

@@ -109,6 +109,14 @@ test('asks for the real end after more than 24 hours', async () => {
   expect(within(row).getByText('$400.00')).toBeVisible();
 });
 
+test('opens the entry of a timer that ran for 18 hours', async () => {
+  await openRunningProject(parseTestTime('23:42', '2027-01-13'));
+
+  await pressButton('Clock Out');
+
+  expect(await screen.findByText('Edit entry')).toBeVisible();
+});
+
 test('continues yesterday’s shift only when asked to', async () => {
   const yesterday = buildTimeEntry({
     date: '2027-01-13',
@@ -118,9 +126,7 @@ test('continues yesterday’s shift only when asked to', async () => {
   await openRunningProject(parseTestTime('09:42'), [yesterday]);
   expect(screen.getByText('$600.00 so far')).toBeVisible();
 
-  await fireEvent.press(
-    await screen.findByRole('button', { name: 'Continue' }),
-  );
+  await fireEvent.press(await screen.findByRole('button', { name: 'Yes' }));
 
   expect(await screen.findByText('$700.00 so far')).toBeVisible();
 });

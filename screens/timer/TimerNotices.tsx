@@ -1,4 +1,5 @@
 import Banner from '../../components/Banner';
+import { isLikelyForgotten } from '../../data/timer/timerEntries';
 import { useSaveWorkDayMutation } from '../../store/payApi';
 import DayTypeSuggestion from '../pay/DayTypeSuggestion';
 import { useAction } from '../shared/useAction';
@@ -15,7 +16,7 @@ export default function TimerNotices({ status }: Props) {
 
   return (
     <>
-      {status.isOver24Hours && (
+      {isLikelyForgotten(status.entry.shift) && (
         <Banner
           tone="warning"
           title="Forgot to clock out?"

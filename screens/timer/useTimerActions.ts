@@ -4,6 +4,7 @@ import { useServices } from '../../context/useServices';
 import { formatDuration } from '../../data/format/text';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { findRunningBreak } from '../../data/timer/timerDurations';
+import { isLikelyForgotten } from '../../data/timer/timerEntries';
 import { useRequestUndeterminedPermissionMutation } from '../../store/coreApi';
 import {
   useClockInMutation,
@@ -23,6 +24,10 @@ type TimerActions = {
   handleClockIn: (projectId: string) => void;
   handleClockOut: () => void;
 };
+
+function isEndDoubtful(entry: TimeEntry): boolean {
+  return entry.needsReview || isLikelyForgotten(entry.shift);
+}
 
 function describeClockOut(timer: ActiveTimer, entry: TimeEntry | null): string {
   if (!entry) {
@@ -69,7 +74,7 @@ export function useTimerActions(): TimerActions {
         haptics.play('impact');
         // Shift alerts and Android's live status are notifications.
         requestPermission('notifications');
-        if (previous?.entry?.needsReview) {
+        if (previous?.entry && isEndDoubtful(previous.entry)) {
           askForEnd(previous.entry);
         } else if (previous) {
           offerUndo(describeSwitch(previous.entry), () =>
@@ -89,7 +94,7 @@ export function useTimerActions(): TimerActions {
       errorTitle: 'Couldn’t clock out',
       onSuccess: stopped => {
         haptics.play(stopped?.entry?.needsReview ? 'warning' : 'success');
-        if (stopped?.entry?.needsReview) {
+        if (stopped?.entry && isEndDoubtful(stopped.entry)) {
           askForEnd(stopped.entry);
         } else if (stopped) {
           offerUndo(describeClockOut(stopped.timer, stopped.entry), () =>

@@ -40,7 +40,7 @@ export const flows: Flow[] = [
       await fillField(page, 'Client name', 'Alder & Finch');
       await fillField(page, 'Rate per hour', '95');
       await capture('overtime', { isMainScreen: true });
-      await pressControl(page, 'Hourly, no overtime');
+      await pressControl(page, 'Hourly');
       await capture('no-overtime', { isTall: true });
       await pressControl(page, 'Flat rate');
       await capture('flat');
