@@ -7,7 +7,7 @@ import type { Context } from './context';
 import type { RecordOf } from '../models/collections';
 import type { BillingInvoice } from '../storage/invoices/billedRecords';
 
-type BillableCollection = 'expenses' | 'trips';
+type BillableCollection = 'expenses' | 'flatItems' | 'trips';
 
 /** A record to save, which is new when it has no `id`. */
 type Draft<C extends BillableCollection> = Omit<RecordOf<C>, 'id'> & {

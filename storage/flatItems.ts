@@ -1,6 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
 import { findBillingInvoice } from './invoices/billedRecords';
-import { findRecord } from './records';
 import { flatItems } from './tables/projectTables';
 import type { Reader } from './database/types';
 import type { BillingInvoice } from './invoices/billedRecords';
@@ -8,14 +7,6 @@ import type { Page } from '../models/page';
 import type { FlatItem } from '../models/records/flatItem';
 
 export type FlatItemRow = { item: FlatItem; invoice: BillingInvoice | null };
-
-export function findFlatItemRow(
-  reader: Reader,
-  id: string,
-): FlatItemRow | null {
-  const item = findRecord(reader, 'flatItems', id);
-  return item && { item, invoice: findBillingInvoice(reader, id) };
-}
 
 /** Newest first. */
 export function listFlatItemRows(

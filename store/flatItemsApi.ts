@@ -1,6 +1,9 @@
-import { deleteFlatItem } from '../operations/flatItems/deleteFlatItem';
-import { saveFlatItem } from '../operations/flatItems/saveFlatItem';
-import { findFlatItemRow, listFlatItemRows } from '../storage/flatItems';
+import {
+  deleteFlatItem,
+  findFlatItem,
+  saveFlatItem,
+} from '../operations/flatItems/editFlatItems';
+import { listFlatItemRows } from '../storage/flatItems';
 import { api } from './api';
 import {
   defineMutation,
@@ -22,11 +25,7 @@ export const {
         listFlatItemRows(database, projectId, page),
       ),
     ),
-    findFlatItem: build.query(
-      defineQuery(({ database }, flatItemId: string) =>
-        findFlatItemRow(database, flatItemId),
-      ),
-    ),
+    findFlatItem: build.query(defineQuery(findFlatItem)),
     saveFlatItem: build.mutation(defineMutation(saveFlatItem)),
     deleteFlatItem: build.mutation(defineMutation(deleteFlatItem)),
   }),

@@ -4,8 +4,7 @@ import { listProjectSummaries } from '../../storage/projectSummaries';
 import { createTestContext } from '../../test/createTestContext';
 import { buildProject, buildTimeEntry } from '../../test/factories';
 import { buildDraftInvoice } from '../../test/invoiceFactories';
-import { deleteFlatItem } from './deleteFlatItem';
-import { saveFlatItem } from './saveFlatItem';
+import { deleteFlatItem, saveFlatItem } from './editFlatItems';
 
 const item = {
   id: 'item',

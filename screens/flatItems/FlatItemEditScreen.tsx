@@ -19,9 +19,14 @@ export default function FlatItemEditScreen({
       query={query}
       screen={{ variant: 'modal', title: 'Flat-rate item' }}
     >
-      {row => (
+      {({ record, invoice }) => (
         // The key drops unsaved edits when another device bills the item.
-        <FlatItemForm key={row.invoice?.id} projectId={projectId} {...row} />
+        <FlatItemForm
+          key={invoice?.id}
+          projectId={projectId}
+          item={record}
+          invoice={invoice}
+        />
       )}
     </QueryView>
   );
