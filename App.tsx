@@ -9,17 +9,24 @@ import ThemeProvider from './context/ThemeProvider';
 import RootNavigator from './navigation/RootNavigator';
 import RecoveryScreen from './screens/startup/RecoveryScreen';
 import { fontSources } from './styles/fonts';
+import type { NavigationRef } from './navigation/RootNavigator';
 import type { Services } from './models/services/services';
 import type { AppStore } from './store/createStore';
 
 type AppProps = {
   services: Services;
   loadRuntime: () => Promise<{ store: AppStore }>;
+  navigationRef?: NavigationRef;
   /** Called when there is a screen to show in place of the splash screen. */
   onReady?: () => void;
 };
 
-export default function App({ services, loadRuntime, onReady }: AppProps) {
+export default function App({
+  services,
+  loadRuntime,
+  navigationRef,
+  onReady,
+}: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const [store, setStore] = useState<AppStore | null>(null);
   const [startupError, setStartupError] = useState<string | null>(null);
@@ -60,7 +67,7 @@ export default function App({ services, loadRuntime, onReady }: AppProps) {
           >
             {store ? (
               <Provider store={store}>
-                <RootNavigator />
+                <RootNavigator ref={navigationRef} />
               </Provider>
             ) : (
               <RecoveryScreen

@@ -1,3 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import App from '../App';
 import { createRuntime } from '../createRuntime';
@@ -7,6 +8,7 @@ import { memoizeAsync } from '../utils/memoizeAsync';
 import { addDemoData } from './demo/addDemoData';
 import { DEMO_SYNC_CREDENTIALS } from './demo/demoSyncCredentials';
 import DialogHost from './fakes/ui/DialogHost';
+import { breakQueries } from './preview/breakQueries';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { simulateFontScale } from './preview/simulateFontScale';
 import type { Context } from '../operations/context';
@@ -21,9 +23,7 @@ function withSequentialIds({ database, services }: Context): Context {
   return { database, services: { ...services, createId } };
 }
 
-// `?data=fresh` and `?data=demo` reset the simulated device, `now` sets its
-// clock, `fontScale` its text size, `sync=demo` syncs it through the development
-// server, and `fault=migration` makes the database fail to open.
+// docs/architecture.md lists the URL parameters.
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   window.history.replaceState(null, '', '/');
@@ -35,6 +35,7 @@ async function startPreview(): Promise<void> {
     timeMs: new Date(parameters.get('now') ?? Date.now()).getTime(),
   });
 
+  const navigation = createNavigationContainerRef();
   const loadRuntime = memoizeAsync(async () => {
     if (parameters.get('fault') === 'migration') {
       throw new Error('database disk image is malformed');
@@ -51,14 +52,22 @@ async function startPreview(): Promise<void> {
     runtime.database.changes.subscribe(() => {
       setTimeout(saveSnapshot);
     });
-    window.preview = { services, runtime };
+    const queryState = parameters.get('queries');
+    if (queryState === 'loading' || queryState === 'error') {
+      breakQueries(queryState);
+    }
+    window.preview = { services, runtime, navigation };
     return runtime;
   });
 
   registerTasks(services, loadRuntime);
   registerRootComponent(() => (
     <>
-      <App services={services} loadRuntime={loadRuntime} />
+      <App
+        services={services}
+        loadRuntime={loadRuntime}
+        navigationRef={navigation}
+      />
       <DialogHost services={services} />
     </>
   ));

@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import type { NavigationContainerRef } from '@react-navigation/native';
+import type { Ref } from 'react';
 import { useServices } from '../context/useServices';
 import { useTheme } from '../context/useTheme';
 import SettingsProvider from '../screens/startup/SettingsProvider';
@@ -17,14 +19,22 @@ import { systemScreens } from './systemScreens';
 import { timeScreens } from './timeScreens';
 import { transferScreens } from './transferScreens';
 
-export default function RootNavigator() {
+export type NavigationRef = Ref<
+  NavigationContainerRef<ReactNavigation.RootParamList>
+>;
+
+export default function RootNavigator({ ref }: { ref?: NavigationRef }) {
   const services = useServices();
   const theme = useTheme();
   const linking = useMemo(() => createLinking(services), [services]);
 
   return (
     <SettingsProvider>
-      <NavigationContainer linking={linking} theme={getNavigationTheme(theme)}>
+      <NavigationContainer
+        ref={ref}
+        linking={linking}
+        theme={getNavigationTheme(theme)}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeNavigator} />
           {projectScreens}

@@ -1,3 +1,4 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
 import type { Runtime } from '../../createRuntime';
 import type { FakeServices } from '../fakes/createFakeServices';
 
@@ -5,7 +6,11 @@ import type { FakeServices } from '../fakes/createFakeServices';
 declare global {
   interface Window {
     /** Lets browser tests and the console control the stand-ins. */
-    preview: { services: FakeServices; runtime: Runtime };
+    preview: {
+      services: FakeServices;
+      runtime: Runtime;
+      navigation: NavigationContainerRef<ReactNavigation.RootParamList>;
+    };
     /** Sets the simulated device's text size; 2 is 200%. */
     setFontScale: (fontScale: number) => void;
   }

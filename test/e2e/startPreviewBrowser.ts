@@ -18,6 +18,8 @@ export type PreviewOptions = {
   now?: string;
   locale?: string;
   fault?: 'migration';
+  /** Makes the screens' queries stay pending or fail. */
+  queries?: 'loading' | 'error';
 };
 
 export type PreviewBrowser = {
@@ -65,7 +67,11 @@ export async function startPreviewBrowser(): Promise<PreviewBrowser> {
       page.on('pageerror', error => console.error(error));
       const query = new URLSearchParams({ now, ...parameters });
       await page.goto(`http://127.0.0.1:${port}/?${query}`);
-      await page.getByRole('button').first().waitFor({ timeout: 90_000 });
+      await page
+        .getByRole('button')
+        .or(page.getByRole('heading'))
+        .first()
+        .waitFor({ timeout: 90_000 });
       return page;
     },
     close: async () => {

@@ -1,59 +1,57 @@
 import type { Page } from 'playwright-core';
-import { pressControl } from '../../../test/e2e/actions';
-import type { Flow } from '../types';
+import { openTab, pressButton } from '../../../test/e2e/actions';
+import {
+  MISSING_ID,
+  ROUTE_PARAMETERS,
+  TAB_PARAMETERS,
+} from '../routeParameters';
+import type { Capture, Flow } from '../types';
 
-type QueryState = 'loading' | 'error';
+type Route = [name: string, parameters: object | undefined];
 
-/** The screens that read records: the controls that lead to each, and the one that opens it. */
-const SCREEN_GROUPS: Record<string, { path: string[]; controls: string[] }> = {
-  tabs: {
-    path: [],
-    controls: ['Receipts tab', 'Invoices tab', 'Finances tab'],
-  },
-  projects: { path: [], controls: ['Coffee Spot'] },
-  project: {
-    path: ['Coffee Spot'],
-    controls: ['Edit', 'Add entry', 'Templates', 'Recurring', 'New invoice'],
-  },
-  finances: {
-    path: ['Finances tab'],
-    controls: ['Project map', 'Tax records'],
-  },
-  settings: {
-    path: ['Settings tab'],
-    controls: ['Clients', 'Export'],
-  },
-};
+const ROUTES: Route[] = Object.entries(ROUTE_PARAMETERS);
 
-/** Makes every later query hang or fail. */
-async function breakQueries(page: Page, state: QueryState): Promise<void> {
-  // A string, because the page lacks the helper that tsx wraps nested functions in.
-  const body =
-    state === 'loading'
-      ? 'return new Promise(() => {})'
-      : 'throw new Error("disk I/O error")';
-  await page.evaluate(
-    `window.preview.runtime.database.trackReads = () => { ${body} }; undefined`,
-  );
+/** Fails for a route that has no button to leave it. */
+async function captureRoutes(
+  page: Page,
+  capture: Capture,
+  routes: Route[],
+): Promise<void> {
+  for (const route of routes) {
+    await page.evaluate(([name, params]) => {
+      window.preview.navigation.dispatch({
+        type: 'PUSH',
+        payload: { name, params },
+      });
+    }, route);
+    await capture(route[0]);
+    await pressButton(page, /^(Back|Cancel|Close|Done|Not now)$/);
+  }
 }
 
-export const flows: Flow[] = (['loading', 'error'] as const).flatMap(state =>
-  Object.entries(SCREEN_GROUPS).map(([group, { path, controls }]) => ({
-    name: `states-${state}-${group}`,
+export const flows: Flow[] = [
+  ...(['loading', 'error'] as const).map((state): Flow => ({
+    name: `states-${state}`,
     data: 'demo',
+    queries: state,
     run: async (page, capture) => {
-      for (const label of path) {
-        await pressControl(page, label);
+      for (const name of Object.keys(TAB_PARAMETERS)) {
+        await openTab(page, name);
+        await capture(name);
       }
-      await page.waitForTimeout(500);
-      await breakQueries(page, state);
-      for (const label of controls) {
-        await pressControl(page, label);
-        await capture(label.toLowerCase().replaceAll(' ', '-'));
-        if (!label.endsWith(' tab')) {
-          await pressControl(page, /^(Back|Cancel)$/);
-        }
-      }
+      await captureRoutes(page, capture, ROUTES);
     },
   })),
-);
+  {
+    name: 'states-not-found',
+    data: 'demo',
+    run: (page, capture) =>
+      captureRoutes(
+        page,
+        capture,
+        ROUTES.filter(([, parameters = {}]) =>
+          Object.values(parameters).includes(MISSING_ID),
+        ),
+      ),
+  },
+];
