@@ -12,6 +12,8 @@ export const EXPENSE_ERROR_TEXTS = {
   mileageRateDuplicate: 'Another rate already starts on that date.',
   perDiemAddressMissing:
     'New rates come from your own server. Add its address first.',
+  perDiemAddressInsecure:
+    'Your server needs an https:// address. Your current rates are still in use.',
   perDiemServerUnreachable:
     'Your server didn’t answer. Check your connection and its address. Your current rates are still in use.',
   perDiemServerRefused:

@@ -85,6 +85,17 @@ test('explains a missing address', async () => {
   ).rejects.toMatchObject({ code: 'perDiemAddressMissing' });
 });
 
+test('sends no request to a stored HTTP address', async () => {
+  const context = await setUp(respond(NEXT_FILE));
+  await saveDeviceSettings(context, { serverAddress: 'http://sync.example' });
+
+  await expect(refreshPerDiemRates(context)).rejects.toMatchObject({
+    code: 'perDiemAddressInsecure',
+  });
+
+  expect(context.requests).toEqual([]);
+});
+
 test.each<[string, HttpResult, string]>([
   ['a timeout', { outcome: 'timeout' }, 'perDiemServerUnreachable'],
   ['a 404', respond({ code: 'not_found' }, 404), 'perDiemServerRefused'],

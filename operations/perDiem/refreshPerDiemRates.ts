@@ -1,5 +1,6 @@
 import { AppError } from '../../data/errors/AppError';
 import { parsePerDiemFile } from '../../data/perDiem/parsePerDiemFile';
+import { isAddressAllowed } from '../../data/sync/serverAddress';
 import { replacePerDiemDownload } from '../../storage/perDiem/perDiemFiles';
 import { loadDeviceSettings } from '../deviceSettings';
 import type { Context } from '../context';
@@ -11,7 +12,14 @@ async function downloadRateFile(context: Context): Promise<string> {
   if (!serverAddress) {
     throw new AppError('perDiemAddressMissing', 'serverAddress is not set');
   }
-  const url = `${serverAddress.replace(/\/+$/, '')}/per-diem`;
+  // A release build can be installed over a development build.
+  if (!isAddressAllowed(serverAddress, context.services.isDevelopmentBuild)) {
+    throw new AppError(
+      'perDiemAddressInsecure',
+      `serverAddress must use HTTPS; received ${serverAddress}`,
+    );
+  }
+  const url = `${serverAddress}/per-diem`;
   const result = await context.services.http.send({
     method: 'GET',
     url,
