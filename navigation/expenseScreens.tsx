@@ -15,8 +15,13 @@ export const expenseScreens = (
     <Stack.Group screenOptions={MODAL}>
       <Stack.Screen name="ReceiptScan" component={ReceiptScanScreen} />
       <Stack.Screen name="ExpenseEdit" component={ExpenseEditScreen} />
-      <Stack.Screen name="ReceiptImage" component={ReceiptImageScreen} />
       <Stack.Screen name="TripEdit" component={TripEditScreen} />
     </Stack.Group>
+    <Stack.Screen
+      name="ReceiptImage"
+      component={ReceiptImageScreen}
+      // The drag that dismisses an iOS sheet would compete with moving the photo.
+      options={{ presentation: 'fullScreenModal' }}
+    />
   </>
 );
