@@ -3,7 +3,20 @@ import type { Rate } from './money';
 import type { Trip } from './records/trip';
 import type { CalendarDate } from './time';
 
-export type GpsPoint = Coordinates & { timeMs: number; accuracyMeters: number };
+export type GpsPoint = Coordinates & {
+  timeMs: number;
+  accuracyMeters: number;
+  /** The receiver's own measurement. Without one, iOS reports -1 and Android 0. */
+  metersPerSecond?: number;
+};
+
+/** The distance that the reported speeds add up to. */
+export type SpeedIntegral = {
+  /** `null` once speeds were missing while the vehicle moved. */
+  meters: number | null;
+  /** The latest point whose speed showed movement, or else the first of the step. */
+  sample: GpsPoint;
+};
 
 /** What the GPS filter keeps between points. */
 export type Odometer = {
@@ -15,6 +28,8 @@ export type Odometer = {
   trail: GpsPoint[];
   /** The newest point, which its successor may still show to be an outlier. */
   candidate: GpsPoint | null;
+  /** From `vertex` to the end of `trail`. */
+  speedIntegral: SpeedIntegral | null;
   /** The part of the route that bridges a loss of signal in a straight line. */
   gapMeters: number;
 };

@@ -20,12 +20,21 @@ const STRAIGHT: Leg[] = [
   { seconds: 100, metersPerSecond: 20, headingDegrees: 0 },
 ];
 
-function measure(points: GpsPoint[]): number {
+/** 8,000 m, with a right-angle turn after each `blockMeters`. */
+function buildZigzag(blockMeters: number): Leg[] {
+  return Array.from({ length: 8000 / blockMeters }, (_, index) => ({
+    seconds: blockMeters / 10,
+    metersPerSecond: 10,
+    headingDegrees: index % 2 === 0 ? 0 : 90,
+  }));
+}
+
+function measureMeters(points: GpsPoint[]): number {
   return getOdometerMeters(points.reduce(advanceOdometer, INITIAL_ODOMETER));
 }
 
 function getErrorPercent(points: GpsPoint[], expectedMeters: number): number {
-  return Math.abs(measure(points) / expectedMeters - 1) * 100;
+  return Math.abs(measureMeters(points) / expectedMeters - 1) * 100;
 }
 
 /** Moves the points at `indexes` east. */
@@ -54,27 +63,64 @@ describe.each([4, 8, 20])('with an accuracy of %d m', accuracyMeters => {
   );
 
   test.each(SEEDS)('measures thirty minutes parked as zero (seed %d)', seed => {
-    expect(measure(generateDrive(PARKED, { ...options, seed }))).toBe(0);
+    expect(measureMeters(generateDrive(PARKED, { ...options, seed }))).toBe(0);
   });
 });
 
-test('measures a city drive with a turn every 400 m within 2%', () => {
-  const blocks = Array.from({ length: 20 }, (_, index) => ({
-    seconds: 40,
-    metersPerSecond: 10,
-    headingDegrees: index % 2 === 0 ? 0 : 90,
-  }));
+test.each(SEEDS)(
+  'measures a turn every 100 m within 2%% at an accuracy of 45 m (seed %d)',
+  seed => {
+    const options = {
+      startMs: 0,
+      accuracyMeters: 45,
+      intervalSeconds: 1,
+      seed,
+    };
 
-  expect(
-    getErrorPercent(
-      generateDrive(blocks, {
-        startMs: 0,
-        accuracyMeters: 5,
-        intervalSeconds: 1,
-      }),
-      8000,
-    ),
-  ).toBeLessThan(2);
+    const points = generateDrive(buildZigzag(100), options);
+
+    expect(getErrorPercent(points, 8000)).toBeLessThan(2);
+  },
+);
+
+describe('with a turn every 400 m at an accuracy of 5 m', () => {
+  const points = generateDrive(buildZigzag(400), {
+    startMs: 0,
+    accuracyMeters: 5,
+    intervalSeconds: 1,
+  });
+
+  test.each<[string, (index: number) => number | undefined]>([
+    ['absent', () => undefined],
+    ['-1, as on iOS', () => -1],
+    ['0, as on Android', () => 0],
+    ['0 in every third point', index => (index % 3 === 0 ? 0 : 10)],
+    ['0 for 8 seconds in every 20', index => (index % 20 < 8 ? 0 : 10)],
+    ['0 in every other minute', index => (index % 120 < 60 ? 0 : 10)],
+  ])('measures within 2%% when the speed is %s', (_name, getSpeed) => {
+    const changedPoints = points.map((point, index) => ({
+      ...point,
+      metersPerSecond: getSpeed(index),
+    }));
+
+    expect(getErrorPercent(changedPoints, 8000)).toBeLessThan(2);
+  });
+});
+
+test('measures thirty minutes parked as zero despite false speeds', () => {
+  const points = generateDrive(PARKED, { startMs: 0, speedDeviation: 3 });
+
+  expect(measureMeters(points)).toBe(0);
+});
+
+test('adds none of the false speeds of a long stop between two drives', () => {
+  const points = generateDrive([...STRAIGHT, ...PARKED, ...STRAIGHT], {
+    startMs: 0,
+    intervalSeconds: 1,
+    speedDeviation: 1,
+  });
+
+  expect(getErrorPercent(points, 4000)).toBeLessThan(2);
 });
 
 test.each([
@@ -82,11 +128,13 @@ test.each([
   [51, 0],
   [-1, 0],
 ])('with every accuracy at %d m, measures %d m', (accuracyMeters, expected) => {
-  const points = generateDrive(STRAIGHT, { startMs: 0, accuracyMeters: 0 }).map(
-    point => ({ ...point, accuracyMeters }),
-  );
+  const points = generateDrive(STRAIGHT, {
+    startMs: 0,
+    accuracyMeters: 0,
+    speedDeviation: 0,
+  }).map(point => ({ ...point, accuracyMeters }));
 
-  expect(measure(points)).toBeCloseTo(expected, 0);
+  expect(measureMeters(points)).toBeCloseTo(expected, 0);
 });
 
 test.each<[string, number[], number]>([
@@ -106,7 +154,7 @@ test.each<[string, number[], number]>([
 test('ignores points that are delivered twice', () => {
   const points = generateDrive(STRAIGHT, { startMs: 0 });
 
-  expect(measure([...points, ...points])).toBe(measure(points));
+  expect(measureMeters([...points, ...points])).toBe(measureMeters(points));
 });
 
 test('reports the length of a tunnel as a gap', () => {

@@ -1,7 +1,15 @@
 import { sumBy } from '../../utils/arithmetic';
-import { MS_PER_SECOND } from '../../utils/duration';
 import { getDistanceMeters } from '../../utils/geodesy';
-import type { GpsPoint, Odometer } from '../../models/recordingTrip';
+import {
+  advanceSpeedIntegral,
+  getSeconds,
+  isAwaitingSpeed,
+} from './speedIntegral';
+import type {
+  GpsPoint,
+  Odometer,
+  SpeedIntegral,
+} from '../../models/recordingTrip';
 
 const MAXIMUM_ACCURACY_METERS = 50;
 /** About 135 mph. */
@@ -15,22 +23,22 @@ const DETOUR_ACCURACY_FACTOR = 1.5;
 const TRAIL_LENGTH = 12;
 /** A longer interval between points is a loss of signal. */
 const GAP_SECONDS = 30;
+/** A step this long at this mean speed is parking or walking, whose speeds are not mileage. */
+const PARKING_SECONDS = 300;
+const WALKING_METERS_PER_SECOND = 2;
 
 export const INITIAL_ODOMETER: Odometer = {
   routeMeters: 0,
   vertex: null,
   trail: [],
   candidate: null,
+  speedIntegral: null,
   gapMeters: 0,
 };
 
 /** iOS reports an invalid position with a negative accuracy. */
 export function isAccurate({ accuracyMeters }: GpsPoint): boolean {
   return accuracyMeters >= 0 && accuracyMeters <= MAXIMUM_ACCURACY_METERS;
-}
-
-function getSeconds(from: GpsPoint, to: GpsPoint): number {
-  return (to.timeMs - from.timeMs) / MS_PER_SECOND;
 }
 
 function getStepMeters(from: GpsPoint, to: GpsPoint): number {
@@ -64,7 +72,11 @@ function isOutlier(
 }
 
 /** The straight distance, or the distance by way of a corner that stands out from the jitter. */
-function measureStep(from: GpsPoint, trail: GpsPoint[], to: GpsPoint): number {
+function measureByPosition(
+  from: GpsPoint,
+  trail: GpsPoint[],
+  to: GpsPoint,
+): number {
   const straightMeters = getDistanceMeters(from, to);
   const cornerDistances = trail.flatMap(corner => {
     const legs = [from, to].map(end => getDistanceMeters(end, corner));
@@ -77,23 +89,61 @@ function measureStep(from: GpsPoint, trail: GpsPoint[], to: GpsPoint): number {
   return Math.max(straightMeters, ...cornerDistances);
 }
 
+/** Returns `null` unless the speeds cover the step and its positions bear them out. */
+function measureBySpeed(
+  from: GpsPoint,
+  { meters }: SpeedIntegral,
+  to: GpsPoint,
+): number | null {
+  if (meters === null) {
+    return null;
+  }
+  const seconds = getSeconds(from, to);
+  const isParking =
+    seconds > PARKING_SECONDS && meters < WALKING_METERS_PER_SECOND * seconds;
+  const jitterMeters = getStepMeters(from, to) / 2;
+  const isTooShort = meters < getDistanceMeters(from, to) - jitterMeters;
+  return isParking || isTooShort ? null : meters;
+}
+
+function startStep(
+  vertex: GpsPoint,
+): Pick<Odometer, 'vertex' | 'trail' | 'speedIntegral'> {
+  return {
+    vertex,
+    trail: [vertex],
+    speedIntegral: { meters: 0, sample: vertex },
+  };
+}
+
+/** Positions decide whether the vehicle has moved, and speeds, where usable, how far. */
 function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
   const { vertex, trail } = odometer;
   const previous = trail.at(-1);
-  if (!vertex || !previous) {
-    return { ...odometer, vertex: point, trail: [point] };
+  if (!vertex || !previous || !odometer.speedIntegral) {
+    return { ...odometer, ...startStep(point) };
   }
-  if (getDistanceMeters(vertex, point) < getStepMeters(vertex, point)) {
-    return { ...odometer, trail: [...trail, point].slice(-TRAIL_LENGTH) };
+  const speedIntegral = advanceSpeedIntegral(odometer.speedIntegral, point);
+  if (
+    getDistanceMeters(vertex, point) < getStepMeters(vertex, point) ||
+    isAwaitingSpeed(speedIntegral, point)
+  ) {
+    return {
+      ...odometer,
+      trail: [...trail, point].slice(-TRAIL_LENGTH),
+      speedIntegral,
+    };
   }
+  const stepMeters =
+    measureBySpeed(vertex, speedIntegral, point) ??
+    measureByPosition(vertex, trail, point);
   const isGap = getSeconds(previous, point) > GAP_SECONDS;
   return {
     ...odometer,
-    routeMeters: odometer.routeMeters + measureStep(vertex, trail, point),
+    ...startStep(point),
+    routeMeters: odometer.routeMeters + stepMeters,
     gapMeters:
       odometer.gapMeters + (isGap ? getDistanceMeters(previous, point) : 0),
-    vertex: point,
-    trail: [point],
   };
 }
 
@@ -120,13 +170,17 @@ export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
 
 /** Includes the unfinished last step, unless the vehicle has never moved. */
 export function getOdometerMeters(odometer: Odometer): number {
-  const { routeMeters, vertex, trail } = odometer.candidate
+  const { routeMeters, vertex, trail, speedIntegral } = odometer.candidate
     ? confirmPoint(odometer, odometer.candidate)
     : odometer;
   const last = trail.at(-1);
-  return routeMeters > 0 && vertex && last
-    ? routeMeters + getDistanceMeters(vertex, last)
-    : routeMeters;
+  if (routeMeters === 0 || !vertex || !last || !speedIntegral) {
+    return 0;
+  }
+  const stepMeters =
+    measureBySpeed(vertex, speedIntegral, last) ??
+    getDistanceMeters(vertex, last);
+  return routeMeters + stepMeters;
 }
 
 export function hasPosition({ candidate, vertex }: Odometer): boolean {

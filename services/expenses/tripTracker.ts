@@ -12,7 +12,8 @@ const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.Highest,
   activityType: Location.ActivityType.AutomotiveNavigation,
   timeInterval: 1000,
-  distanceInterval: 15,
+  // The odometer needs the speeds of slowing down and pulling away.
+  distanceInterval: 0,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
@@ -29,6 +30,7 @@ function toGpsPoint({ timestamp, coords }: Location.LocationObject): GpsPoint {
     latitude: coords.latitude,
     longitude: coords.longitude,
     accuracyMeters: coords.accuracy ?? UNKNOWN_ACCURACY,
+    metersPerSecond: coords.speed ?? undefined,
   };
 }
 

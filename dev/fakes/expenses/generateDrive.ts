@@ -20,6 +20,8 @@ type DriveOptions = {
   startMs: number;
   accuracyMeters?: number;
   intervalSeconds?: number;
+  /** The standard deviation of the reported speed, in meters per second. */
+  speedDeviation?: number;
   seed?: number;
 };
 
@@ -43,6 +45,7 @@ export function generateDrive(
     startMs,
     accuracyMeters = 8,
     intervalSeconds = 2,
+    speedDeviation = 0.3,
     seed = 7919,
   }: DriveOptions,
 ): GpsPoint[] {
@@ -65,6 +68,9 @@ export function generateDrive(
           latitude,
           longitude: ORIGIN.longitude + addJitter(east) / metersPerLongitude,
           accuracyMeters,
+          metersPerSecond: Math.abs(
+            leg.metersPerSecond + getNormal() * speedDeviation,
+          ),
         });
       }
     }

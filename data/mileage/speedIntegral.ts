@@ -1,0 +1,71 @@
+import { MS_PER_SECOND } from '../../utils/duration';
+import { getDistanceMeters } from '../../utils/geodesy';
+import type { GpsPoint, SpeedIntegral } from '../../models/recordingTrip';
+
+// A receiver measures speed by Doppler shift, far more accurately than position,
+// and speed follows the corners that a line between positions cuts.
+
+/** A lower speed is noise at a standstill, or stands for a missing one. */
+const MINIMUM_METERS_PER_SECOND = 1.5;
+const MAXIMUM_INTERPOLATION_SECONDS = 10;
+/** A short interval without speeds is a stop when the speeds at its ends are this low. */
+const STOPPING_METERS_PER_SECOND = 4;
+const MINIMUM_STOP_SECONDS = 2.5;
+/** A long one is a stop when its ends are within this multiple of their summed accuracy. */
+const STOP_ACCURACY_FACTOR = 2;
+/** Of a stop, the time spent coming to rest and pulling away. */
+const ROLLING_SECONDS = 1;
+
+function getMetersPerSecond({ metersPerSecond = 0 }: GpsPoint): number {
+  return Math.max(metersPerSecond, 0);
+}
+
+function isMoving(point: GpsPoint): boolean {
+  return getMetersPerSecond(point) >= MINIMUM_METERS_PER_SECOND;
+}
+
+export function getSeconds(from: GpsPoint, to: GpsPoint): number {
+  return (to.timeMs - from.timeMs) / MS_PER_SECOND;
+}
+
+/** Returns `null` when the vehicle moved at a speed that cannot be interpolated. */
+function findMovingSeconds(from: GpsPoint, to: GpsPoint): number | null {
+  const seconds = getSeconds(from, to);
+  if (seconds > MAXIMUM_INTERPOLATION_SECONDS) {
+    const jitterMeters =
+      STOP_ACCURACY_FACTOR * (from.accuracyMeters + to.accuracyMeters);
+    return getDistanceMeters(from, to) <= jitterMeters ? ROLLING_SECONDS : null;
+  }
+  const topMetersPerSecond = Math.max(...[from, to].map(getMetersPerSecond));
+  if (topMetersPerSecond <= STOPPING_METERS_PER_SECOND) {
+    return seconds >= MINIMUM_STOP_SECONDS ? ROLLING_SECONDS : seconds;
+  }
+  return isMoving(from) ? seconds : null;
+}
+
+export function advanceSpeedIntegral(
+  { meters, sample }: SpeedIntegral,
+  point: GpsPoint,
+): SpeedIntegral {
+  const seconds = findMovingSeconds(sample, point);
+  if (meters === null || seconds === null) {
+    return { meters: null, sample: isMoving(point) ? point : sample };
+  }
+  const meanMetersPerSecond =
+    (getMetersPerSecond(sample) + getMetersPerSecond(point)) / 2;
+  return isMoving(point)
+    ? { meters: meters + meanMetersPerSecond * seconds, sample: point }
+    : { meters, sample };
+}
+
+/** Whether `point` lacks a speed that a later point can still interpolate. */
+export function isAwaitingSpeed(
+  { sample }: SpeedIntegral,
+  point: GpsPoint,
+): boolean {
+  return (
+    !isMoving(point) &&
+    isMoving(sample) &&
+    getSeconds(sample, point) <= MAXIMUM_INTERPOLATION_SECONDS
+  );
+}
