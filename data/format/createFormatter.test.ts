@@ -36,3 +36,11 @@ test.each([
 ])('writes the range %s to %s', (from, to, expected) => {
   expect(testFormatter.formatDateRange({ from, to })).toBe(expected);
 });
+
+test('shows a negative amount with a minus sign', () => {
+  expect(testFormatter.formatAmount(toAmount(-12_50))).toBe('−$12.50');
+});
+
+test('shows no sign on an amount that rounds to zero', () => {
+  expect(testFormatter.formatWholeAmount(toAmount(-20))).toBe('$0');
+});

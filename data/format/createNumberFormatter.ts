@@ -23,6 +23,14 @@ export type NumberFormatter = {
   formatRateInput: (rate: Rate) => string;
 };
 
+/** Intl prints a hyphen, and keeps the sign of a value that rounds to zero. */
+function formatSigned(format: Intl.NumberFormat, value: number): string {
+  const magnitudeText = format.format(Math.abs(value));
+  return value < 0 && magnitudeText !== format.format(0)
+    ? format.format(value).replace('-', '\u2212')
+    : magnitudeText;
+}
+
 export function createNumberFormatter(
   languageTag: string,
   currency: string,
@@ -44,7 +52,7 @@ export function createNumberFormatter(
   const decimalSeparator = numberFormat.format(1.5).includes(',') ? ',' : '.';
 
   const formatRate = (rate: Rate) =>
-    exactFormat.format(rate / 10 ** rateDigits);
+    formatSigned(exactFormat, rate / 10 ** rateDigits);
   const formatMoneyInput = (value: number, scale: number) =>
     formatDecimal(
       value,
@@ -59,16 +67,17 @@ export function createNumberFormatter(
       .replace(numberFormat.format(0), '')
       .trim(),
     decimalSeparator,
-    formatAmount: amount => exactFormat.format(amount / 10 ** amountDigits),
+    formatAmount: amount =>
+      formatSigned(exactFormat, amount / 10 ** amountDigits),
     formatWholeAmount: amount =>
-      wholeFormat.format(amount / 10 ** amountDigits),
+      formatSigned(wholeFormat, amount / 10 ** amountDigits),
     formatRate,
     formatShortRate: rate =>
       rate % 10 ** rateDigits === 0
-        ? wholeFormat.format(rate / 10 ** rateDigits)
+        ? formatSigned(wholeFormat, rate / 10 ** rateDigits)
         : formatRate(rate),
     formatNumber: (value, scale = 0) =>
-      numberFormat.format(value / 10 ** scale),
+      formatSigned(numberFormat, value / 10 ** scale),
     formatInput: (value, scale) =>
       formatDecimal(value, scale).replace('.', decimalSeparator),
     formatAmountInput: amount => formatMoneyInput(amount, amountDigits),
