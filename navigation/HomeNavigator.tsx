@@ -10,6 +10,7 @@ import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
 import ProjectsScreen from '../screens/projects/ProjectsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import { getTabOptions } from '../styles/navigation';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from '../models/routes/routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -32,6 +33,7 @@ export default function HomeNavigator() {
   }
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={({ route }) => ({
         ...getTabOptions(theme, insets),
         headerShown: false,

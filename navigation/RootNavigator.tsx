@@ -13,6 +13,7 @@ import HomeNavigator from './HomeNavigator';
 import { invoiceScreens } from './invoiceScreens';
 import { payScreens } from './payScreens';
 import { projectScreens } from './projectScreens';
+import { renderScreenLayout } from './renderScreenLayout';
 import { Stack } from './stack';
 import { syncScreens } from './syncScreens';
 import { systemScreens } from './systemScreens';
@@ -35,7 +36,10 @@ export default function RootNavigator({ ref }: { ref?: NavigationRef }) {
         linking={linking}
         theme={getNavigationTheme(theme)}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenLayout={renderScreenLayout}
+          screenOptions={{ headerShown: false }}
+        >
           <Stack.Screen name="Home" component={HomeNavigator} />
           {projectScreens}
           {timeScreens}

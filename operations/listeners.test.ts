@@ -57,3 +57,31 @@ test('runs the other listeners after one fails', async () => {
 
   expect(run).toHaveBeenCalledTimes(1);
 });
+
+describe('with timers stopped', () => {
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  test('does not run in the frame of the commit', async () => {
+    const { database, run } = await startCountingListener(['clients']);
+    jest.useFakeTimers();
+
+    saveRecords(database, { clients: [buildClient()] });
+    await jest.advanceTimersByTimeAsync(16);
+
+    expect(run).not.toHaveBeenCalled();
+  });
+
+  test('runs when the app enters the background right after the commit', async () => {
+    const { database, services, run, waitUntilIdle } =
+      await startCountingListener(['clients']);
+    jest.useFakeTimers();
+
+    saveRecords(database, { clients: [buildClient()] });
+    services.appState.setForeground(false);
+    await waitUntilIdle();
+
+    expect(run).toHaveBeenCalledTimes(1);
+  });
+});

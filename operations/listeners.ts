@@ -1,3 +1,4 @@
+import { waitForRender } from './waitForRender';
 import type { Context } from './context';
 
 /**
@@ -25,11 +26,7 @@ export function startListeners(
   let activeLoop: Promise<void> | null = null;
 
   async function runDueListeners(): Promise<void> {
-    // The screen updates first. Android runs no timers in the background.
-    await (services.appState.isForeground() &&
-      new Promise(resolve => {
-        setTimeout(resolve);
-      }));
+    await waitForRender(services);
     // A listener added during the loop is visited by it.
     for (const listener of dueListeners) {
       dueListeners.delete(listener);

@@ -1,5 +1,17 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import {
+  buildCreateApi,
+  coreModule,
+  fakeBaseQuery,
+  reactHooksModule,
+} from '@reduxjs/toolkit/query/react';
+import { pausableHooksModule } from './pausableHooksModule';
 import type { Failure } from '../data/errors/AppError';
+
+const createApi = buildCreateApi(
+  coreModule(),
+  reactHooksModule(),
+  pausableHooksModule,
+);
 
 /** Each area adds its endpoints with `injectEndpoints`. A tag's id is a table name. */
 export const api = createApi({

@@ -15,10 +15,16 @@ export function createStore(context: Context) {
       }).concat(api.middleware),
   });
 
+  const changedNames = new Set<string>();
   context.database.changes.subscribe(async tableNames => {
-    // A running query may have read before the commit, and ignores invalidation.
-    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
-    store.dispatch(api.util.invalidateTags(toTags(tableNames)));
+    tableNames.forEach(name => changedNames.add(name));
+    // The commits of one operation cause one refetch.
+    await Promise.resolve();
+    if (changedNames.size > 0) {
+      const tags = toTags([...changedNames]);
+      changedNames.clear();
+      store.dispatch(api.util.invalidateTags(tags));
+    }
   });
   return store;
 }

@@ -54,16 +54,19 @@ export function definePagedQuery<Row, Argument = void>(
 ) {
   return {
     ...defineQuery(
-      (context, request: { queryArg: NoInfer<Argument>; pageParam: number }) =>
-        read(context, request.queryArg, {
-          offset: request.pageParam,
-          limit: PAGE_SIZE,
-        }),
+      (context, request: { queryArg: NoInfer<Argument>; pageParam: Page }) =>
+        read(context, request.queryArg, request.pageParam),
     ),
     infiniteQueryOptions: {
-      initialPageParam: 0,
-      getNextPageParam: (lastPage: Row[], _pages: Row[][], offset: number) =>
-        lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+      initialPageParam: { offset: 0, limit: PAGE_SIZE },
+      getNextPageParam: (
+        rows: Row[],
+        _pages: Row[][],
+        { offset, limit }: Page,
+      ) =>
+        rows.length < limit
+          ? undefined
+          : { offset: offset + limit, limit: PAGE_SIZE },
     },
   };
 }
