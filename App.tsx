@@ -1,21 +1,22 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 import UiProvider from './components/UiProvider';
 import ErrorBoundary from './context/ErrorBoundary';
 import { ServicesContext } from './context/ServicesContext';
 import ThemeProvider from './context/ThemeProvider';
 import RootNavigator from './navigation/RootNavigator';
+import RebuildScreen from './screens/startup/RebuildScreen';
 import RecoveryScreen from './screens/startup/RecoveryScreen';
+import { useStartup } from './screens/startup/useStartup';
 import { fontSources } from './styles/fonts';
 import type { NavigationRef } from './navigation/RootNavigator';
 import type { Services } from './models/services/services';
-import type { AppStore } from './store/createStore';
+import type { StartupOptions } from './screens/startup/useStartup';
 
-type AppProps = {
+type AppProps = StartupOptions & {
   services: Services;
-  loadRuntime: () => Promise<{ store: AppStore }>;
   navigationRef?: NavigationRef;
   /** Called when there is a screen to show in place of the splash screen. */
   onReady?: () => void;
@@ -23,25 +24,15 @@ type AppProps = {
 
 export default function App({
   services,
-  loadRuntime,
   navigationRef,
   onReady,
+  ...options
 }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
-  const [store, setStore] = useState<AppStore | null>(null);
-  const [startupError, setStartupError] = useState<string | null>(null);
-
-  const start = useCallback(() => {
-    loadRuntime().then(
-      runtime => setStore(runtime.store),
-      (error: unknown) => setStartupError(String(error)),
-    );
-  }, [loadRuntime]);
-  useEffect(start, [start]);
+  const { state, retry } = useStartup(options);
 
   const isReady =
-    (areFontsLoaded || fontError !== null) &&
-    (store !== null || startupError !== null);
+    (areFontsLoaded || fontError !== null) && state.phase !== 'opening';
   useEffect(() => {
     if (isReady) {
       onReady?.();
@@ -65,16 +56,20 @@ export default function App({
               />
             )}
           >
-            {store ? (
-              <Provider store={store}>
-                <RootNavigator ref={navigationRef} />
-              </Provider>
-            ) : (
+            {state.phase === 'rebuilding' && (
+              <RebuildScreen fraction={state.fraction} />
+            )}
+            {state.phase === 'failed' && (
               <RecoveryScreen
                 variant="migration"
-                detail={startupError ?? ''}
-                onRetry={start}
+                detail={state.detail}
+                onRetry={retry}
               />
+            )}
+            {state.phase === 'ready' && (
+              <Provider store={state.store}>
+                <RootNavigator ref={navigationRef} />
+              </Provider>
             )}
           </ErrorBoundary>
         </UiProvider>

@@ -14,11 +14,15 @@ import type { Services } from './models/services/services';
 import type { Context } from './operations/context';
 import type { RunningListeners } from './operations/listeners';
 import type { AppStore } from './store/createStore';
+import type { OnProgress } from './utils/progress';
 
 export type Runtime = Context & RunningListeners & { store: AppStore };
 
-export async function createRuntime(services: Services): Promise<Runtime> {
-  const database = await openDatabase(services);
+export async function createRuntime(
+  services: Services,
+  onRebuildProgress?: OnProgress,
+): Promise<Runtime> {
+  const database = await openDatabase(services, onRebuildProgress);
   const context = { database, services };
   const store = createStore(context);
   const syncEngine = startSyncEngine(context);

@@ -1,4 +1,5 @@
-import { RECORD_SCHEMAS, isKnownCollection } from '../../models/collections';
+import { isKnownCollection } from '../../models/collections';
+import { getRecordSchema } from '../../models/getRecordSchema';
 import { isDeleted } from './envelopes';
 import type { Collection, RecordOf } from '../../models/collections';
 import type { Envelope } from '../../models/envelope';
@@ -9,5 +10,5 @@ export function readRecord(envelope: Envelope): RecordOf<Collection> | null {
   if (!isKnownCollection(collection) || isDeleted(envelope)) {
     return null;
   }
-  return RECORD_SCHEMAS[collection].safeParse({ ...fields, id }).data ?? null;
+  return getRecordSchema(collection).safeParse({ ...fields, id }).data ?? null;
 }

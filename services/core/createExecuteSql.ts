@@ -16,16 +16,17 @@ export function createExecuteSql(): ExecuteSql {
   return createStatementCache({
     prepare: source => {
       connection ??= openConnection();
-      return connection.prepareSync(source);
+      const statement = connection.prepareSync(source);
+      return { statement, columnNames: statement.getColumnNamesSync() };
     },
-    execute: (statement, parameters) => {
+    execute: ({ statement, columnNames }, parameters) => {
       const result = statement.executeForRawResultSync(parameters);
       return {
-        columnNames: statement.getColumnNamesSync(),
+        columnNames,
         rows: result.getAllSync(),
         changeCount: result.changes,
       };
     },
-    finalize: statement => statement.finalizeSync(),
+    finalize: ({ statement }) => statement.finalizeSync(),
   });
 }

@@ -30,7 +30,7 @@ export function createEnvelopeWriter(
 ): EnvelopeWriter {
   const { executeSql } = reader;
 
-  function updateCollectionTable(envelope: Envelope): void {
+  function indexEnvelope(envelope: Envelope): void {
     const { collection, id } = envelope;
     if (!isKnownCollection(collection)) {
       return;
@@ -59,7 +59,7 @@ export function createEnvelopeWriter(
     const { collection, id } = envelope;
     clockSource.observe(getLatestClock(envelope));
     executeSql(PUT_ENVELOPE, [collection, id, JSON.stringify(envelope)]);
-    updateCollectionTable(envelope);
+    indexEnvelope(envelope);
     if (isQueued) {
       const baseClocks = previous && JSON.stringify(getClocks(previous));
       const queuedAt = clockSource.createClock();
@@ -68,6 +68,7 @@ export function createEnvelopeWriter(
   }
 
   return {
+    indexEnvelope,
     createClock: clockSource.createClock,
     observeClock: clockSource.observe,
     putEnvelope: (envelope, { isQueued }) => {

@@ -1,6 +1,6 @@
 import { createMinimumClock } from '../../data/merge/clocks';
 import { isDeleted, isSameValue } from '../../data/merge/envelopes';
-import { RECORD_SCHEMAS } from '../../models/collections';
+import { getRecordSchema } from '../../models/getRecordSchema';
 import { findEnvelope, findRecord } from '../records';
 import type { EnvelopeWriter, Reader, RecordWriter } from './types';
 import type { Collection } from '../../models/collections';
@@ -40,7 +40,7 @@ export function createRecordWriter(
     fields: Fields,
   ): Fields {
     const current: Fields | null = findRecord(reader, collection, id);
-    const next: Fields = RECORD_SCHEMAS[collection].parse({
+    const next: Fields = getRecordSchema(collection).parse({
       ...current,
       ...fields,
       id,
@@ -50,7 +50,7 @@ export function createRecordWriter(
         ([name, value]) =>
           name !== 'id' &&
           name in fields &&
-          !isSameValue(value, current?.[name]),
+          (current ? !isSameValue(value, current[name]) : value !== undefined),
       ),
     );
   }

@@ -1,8 +1,9 @@
+import { runSteps } from '../../utils/steps';
 import { createChangeLog } from './createChangeLog';
 import { createClockSource } from './createClockSource';
 import { createEnvelopeWriter } from './createEnvelopeWriter';
 import { createRecordWriter } from './createRecordWriter';
-import { DERIVED_INDEXES } from './derivedIndexes';
+import { updateDerivedIndexes } from './derivedIndexes';
 import type { Transaction } from './types';
 
 type TransactionOptions = Pick<Transaction, 'orm' | 'executeSql'> & {
@@ -25,10 +26,9 @@ export function createTransaction({
     ...reader,
     ...envelopeWriter,
     ...createRecordWriter(reader, envelopeWriter, deviceId),
-    updateIndexes: () => {
-      const changes = changeLog.takeChanges();
-      DERIVED_INDEXES.forEach(index => index.update(transaction, changes));
-    },
+    updateIndexesInSteps: () =>
+      updateDerivedIndexes(transaction, changeLog.takeChanges()),
+    updateIndexes: () => runSteps(transaction.updateIndexesInSteps()),
   };
   return {
     transaction,

@@ -8,6 +8,8 @@ import type {
 import type { Clock, Envelope } from '../../models/envelope';
 import type { ExecuteSql } from '../../models/services/coreServices';
 import type { Emitter } from '../../utils/createEmitter';
+import type { OnProgress } from '../../utils/progress';
+import type { Steps } from '../../utils/steps';
 
 /** What repositories read through. Both `Database` and `Transaction` are one. */
 export type Reader = {
@@ -25,7 +27,8 @@ export type ChangeSet = {
 /** Local tables computed from records, in the transaction that changes them. */
 export type DerivedIndex = {
   tables: SQLiteTable[];
-  update: (transaction: Transaction, changes: ChangeSet) => void;
+  /** Returns steps if a restore or an import would make it run long. */
+  update: (transaction: Transaction, changes: ChangeSet) => Steps | void;
 };
 
 /** Stamps field clocks, keeps tombstones and fills the outbox. */
@@ -56,6 +59,8 @@ export type EnvelopeWriter = {
   ) => boolean;
   /** Replaces the stored envelope. */
   putEnvelope: (envelope: Envelope, options: { isQueued: boolean }) => void;
+  /** Writes the record of a stored envelope to its collection table. */
+  indexEnvelope: (envelope: Envelope) => void;
 };
 
 export type Transaction = RecordWriter &
@@ -65,6 +70,7 @@ export type Transaction = RecordWriter &
     executeSql: ExecuteSql;
     /** Runs before the commit. Call it earlier to read derived tables after a write. */
     updateIndexes: () => void;
+    updateIndexesInSteps: () => Steps;
   };
 
 type Synchronous<Result> = Result extends Promise<unknown> ? never : unknown;
@@ -79,6 +85,15 @@ export type Database = Reader & {
   write: <Result>(
     callback: (transaction: Transaction) => Result & Synchronous<Result>,
   ) => Result;
+  /**
+   * A long `write` that pauses between steps, so that the screen keeps drawing.
+   * Any other use of the database during a pause first runs the remaining steps
+   * and commits. End the steps with those of `updateIndexesInSteps`.
+   */
+  writeInSteps: <Result>(
+    createSteps: (transaction: Transaction) => Steps<Result>,
+    onProgress?: OnProgress,
+  ) => Promise<Result>;
   /** Emits the names of the tables that each commit changed. */
   changes: Emitter<string[]>;
   /** Returns the result of `read` with the names of the tables that it read. */

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
+import { forEachInSteps } from '../../utils/steps';
 import { listVersions } from '../database/listVersions';
 import {
   billedRecords,
@@ -8,24 +8,25 @@ import {
 } from '../tables/invoiceTables';
 import type { DerivedIndex } from '../database/types';
 
+const DELETE_BILLED_RECORDS = 'delete from "billedRecords" where invoiceId = ?';
+const INSERT_BILLED_RECORDS =
+  'insert into "billedRecords" (recordId, invoiceId) select distinct value, ? from json_each(?)';
+
 const billedRecordIndex: DerivedIndex = {
   tables: [billedRecords],
-  update: ({ orm, executeSql }, changes) => {
-    for (const { before, after } of changes.list('invoices')) {
+  update: ({ executeSql }, changes) =>
+    forEachInSteps(changes.list('invoices'), ({ before, after }) => {
       if (before) {
-        orm
-          .delete(billedRecords)
-          .where(eq(billedRecords.invoiceId, before.id))
-          .run();
+        executeSql(DELETE_BILLED_RECORDS, [before.id]);
       }
       if (after && !after.isVoid) {
-        executeSql(
-          'insert into "billedRecords" (recordId, invoiceId) select distinct value, ? from json_each(?)',
-          [after.id, JSON.stringify(getInvoiceContent(after).recordIds)],
-        );
+        const { recordIds } = getInvoiceContent(after);
+        executeSql(INSERT_BILLED_RECORDS, [
+          after.id,
+          JSON.stringify(recordIds),
+        ]);
       }
-    }
-  },
+    }),
 };
 
 const IN_ID_LIST = 'in (select value from json_each(?))';

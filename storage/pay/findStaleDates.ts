@@ -69,7 +69,10 @@ export function listBillingChanges(
 ): RecordChange<'invoices'>[] {
   return changes
     .list('invoices')
-    .filter(it => getBilledContent(it.before) !== getBilledContent(it.after));
+    .filter(
+      ({ before, after }) =>
+        !before || getBilledContent(before) !== getBilledContent(after),
+    );
 }
 
 export function findInvoiceDates(

@@ -1,10 +1,13 @@
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
+import { groupBy, splitIntoChunks } from '../../utils/collections';
+import { forEachInSteps } from '../../utils/steps';
 import { updateMisbilledDates } from '../sync/misbilledDates';
 import { billedPayLines, payLines } from '../tables/payTables';
 import { misbilledDates } from '../tables/syncTables';
 import { findStaleDates, listBillingChanges } from './findStaleDates';
 import { priceWeeks } from './priceWeeks';
-import type { DerivedIndex } from '../database/types';
+import type { ProjectDate } from './priceWeeks';
+import type { DerivedIndex, Transaction } from '../database/types';
 
 const LINE_COLUMNS = [
   'entryId',
@@ -17,9 +20,9 @@ const LINE_COLUMNS = [
   'rate',
   'amount',
   'isUnbilled',
-];
+] as const;
 const INSERT_LINES = `insert into "payLines" (${LINE_COLUMNS.join()})
-  select ${LINE_COLUMNS.map(name => `value ->> '${name}'`).join()} from json_each(?)`;
+  select ${LINE_COLUMNS.map((_, index) => `value ->> ${index}`).join()} from json_each(?)`;
 const DELETE_LINES =
   'delete from "payLines" where projectId = ? and workDate between ? and ?';
 const INSERT_BILLED_LINES = `insert into "billedPayLines" (invoiceId, entryId, projectId, workDate, line)
@@ -28,8 +31,8 @@ const DELETE_BILLED_LINES = 'delete from "billedPayLines" where invoiceId = ?';
 
 const billedPayLineIndex: DerivedIndex = {
   tables: [billedPayLines],
-  update: ({ executeSql }, changes) => {
-    for (const { before, after } of listBillingChanges(changes)) {
+  update: ({ executeSql }, changes) =>
+    forEachInSteps(listBillingChanges(changes), ({ before, after }) => {
       if (before) {
         executeSql(DELETE_BILLED_LINES, [before.id]);
       }
@@ -39,24 +42,43 @@ const billedPayLineIndex: DerivedIndex = {
         const lines = content.payLines.filter(it => recordIds.has(it.entryId));
         executeSql(INSERT_BILLED_LINES, [after.id, JSON.stringify(lines)]);
       }
-    }
-  },
+    }),
 };
+
+/** Bounds the work of one step. A week that spans two batches is priced in both. */
+const DATES_PER_BATCH = 60;
+
+function splitIntoBatches(dates: ProjectDate[]): ProjectDate[][] {
+  return [...groupBy(dates, it => it.projectId)].flatMap(
+    ([projectId, projectDates]) => {
+      const workDates = [
+        ...new Set(projectDates.map(it => it.workDate)),
+      ].sort();
+      return splitIntoChunks(
+        workDates.map(workDate => ({ projectId, workDate })),
+        DATES_PER_BATCH,
+      );
+    },
+  );
+}
+
+function updatePayLines(transaction: Transaction, dates: ProjectDate[]): void {
+  const { executeSql } = transaction;
+  for (const { projectId, weeks, lines } of priceWeeks(transaction, dates)) {
+    executeSql(DELETE_LINES, [projectId, weeks.from, weeks.to]);
+    const rows = lines.map(line => LINE_COLUMNS.map(name => line[name]));
+    executeSql(INSERT_LINES, [JSON.stringify(rows)]);
+  }
+  updateMisbilledDates(transaction, dates);
+}
 
 const payLineIndex: DerivedIndex = {
   tables: [payLines, misbilledDates],
-  update: (transaction, changes) => {
-    const staleDates = findStaleDates(transaction, changes);
-    const { executeSql } = transaction;
-    for (const { projectId, weeks, lines } of priceWeeks(
-      transaction,
-      staleDates,
-    )) {
-      executeSql(DELETE_LINES, [projectId, weeks.from, weeks.to]);
-      executeSql(INSERT_LINES, [JSON.stringify(lines)]);
-    }
-    updateMisbilledDates(transaction, staleDates);
-  },
+  update: (transaction, changes) =>
+    forEachInSteps(
+      splitIntoBatches(findStaleDates(transaction, changes)),
+      dates => updatePayLines(transaction, dates),
+    ),
 };
 
 export const PAY_INDEXES: DerivedIndex[] = [billedPayLineIndex, payLineIndex];

@@ -4,6 +4,7 @@ import {
   getBillingFingerprint,
 } from '../../data/sync/getBillingFingerprint';
 import { groupBy } from '../../utils/collections';
+import { forEachInSteps } from '../../utils/steps';
 import { findRecord, getRecord } from '../records';
 import { isOneOf } from '../sqlExpressions';
 import { billedRecords } from '../tables/invoiceTables';
@@ -34,7 +35,7 @@ function findFingerprint(reader: Reader, recordId: string): string | null {
 /** A billed record is locked, so only a merge can make it differ from its invoice. */
 export const changedBilledRecordIndex: DerivedIndex = {
   tables: [changedBilledRecords],
-  update: (transaction, changes) => {
+  *update(transaction, changes) {
     const recordIds = listAffectedRecordIds(changes);
     if (recordIds.length === 0) {
       return;
@@ -49,7 +50,8 @@ export const changedBilledRecordIndex: DerivedIndex = {
       .from(billedRecords)
       .where(isOneOf(billedRecords.recordId, recordIds))
       .all();
-    for (const [invoiceId, rows] of groupBy(billings, row => row.invoiceId)) {
+    const billingsByInvoice = groupBy(billings, row => row.invoiceId);
+    yield* forEachInSteps([...billingsByInvoice], ([invoiceId, rows]) => {
       const invoice = getRecord(transaction, 'invoices', invoiceId);
       const { recordFingerprints } = getInvoiceContent(invoice);
       for (const { recordId } of rows) {
@@ -61,6 +63,6 @@ export const changedBilledRecordIndex: DerivedIndex = {
           );
         }
       }
-    }
+    });
   },
 };
