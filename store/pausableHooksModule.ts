@@ -5,7 +5,7 @@ import type { UseQuery } from './usePausableQuery';
 const MODULE_NAME = Symbol('pausableHooks');
 
 declare module '@reduxjs/toolkit/query' {
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- A merged declaration repeats the type parameters.
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions, @typescript-eslint/no-unused-vars -- Only an interface with the same type parameters merges.
   interface ApiModules<BaseQuery, Definitions, ReducerPath, TagTypes> {
     [MODULE_NAME]: object;
   }
