@@ -10,7 +10,7 @@ export type SyncStatus = {
   deviceCount: number;
   /** Changes that the server has not acknowledged. */
   waitingCount: number;
-  /** Records that the server still has for this device. */
+  /** At most this many records are left to pull. */
   remainingCount: number;
   pendingFileCount: number;
   /** Files that another device has yet to upload. */
@@ -44,7 +44,7 @@ function describeTransfer(status: SyncStatus): string {
     return `${formatCount(pendingFileCount, 'file')} to go.`;
   }
   if (progress !== null) {
-    return 'Bringing your records together. You can keep working.';
+    return 'Comparing your records with your server’s.';
   }
   return waitingCount > 0
     ? `Sending ${formatCount(waitingCount, 'change')}.`
@@ -61,9 +61,9 @@ export function describeSyncStatus(status: SyncStatus): {
       return { title: 'Sync is off', message: 'Nothing leaves this device.' };
     case 'paused':
       return {
-        title: 'Paused',
+        title: 'Paused to reset sync',
         message:
-          'Close and reopen the app to finish resetting sync. Timers, automatic clock-in and reminders wait until then.',
+          'Close and reopen the app to finish. Until then, you can’t clock in and reminders are off.',
       };
     case 'syncing':
       return { title: 'Syncing', message: describeTransfer(status) };

@@ -47,7 +47,7 @@ export default function GeofenceFields({ location, value, onChange }: Props) {
         isDisabled={!geofence && !(location && isGranted)}
         onChange={isOn => onChange(isOn ? DEFAULT_GEOFENCE : null)}
       />
-      {location && status && !isGranted && <BackgroundLocationRow />}
+      {location && status && !isGranted && <BackgroundLocationRow onGranted={() => onChange(value ?? DEFAULT_GEOFENCE)} />}
       {geofence && (
         <>
           <Stepper

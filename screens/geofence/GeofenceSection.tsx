@@ -46,7 +46,7 @@ export default function GeofenceSection() {
   return (
     <Section
       title="Clock in when you arrive"
-      footnote="To use it, edit a project, set its location and turn on “Clock in when I arrive”."
+      footnote="To add a project, edit it, set its location and turn on “Clock in when I arrive”."
     >
       <Card>
         <SwitchRow

@@ -46,3 +46,18 @@ test('stops monitoring with the switch of this device', async () => {
 
   await waitFor(() => expect(services.geofences.listRegions()).toEqual([]));
 });
+
+test('turns the geofence on when background location is allowed beside it', async () => {
+  await renderApp({
+    records: {
+      clients: [buildClient()],
+      projects: [buildProject({ location: STUDIO })],
+    },
+  });
+  await openProject();
+  await pressButton('Edit');
+
+  await pressButton('Allow Location all the time');
+
+  expect(await screen.findByText('200 m')).toBeVisible();
+});

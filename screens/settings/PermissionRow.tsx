@@ -15,13 +15,19 @@ type Props = {
   glyph: GlyphProps;
   title: string;
   subtitle: string;
+  onGranted?: () => void;
 };
 
-export default function PermissionRow({ permission, ...rowProps }: Props) {
+export default function PermissionRow({ permission, onGranted, ...rowProps }: Props) {
   const { permissions } = useServices();
   const { data: status } = useGetPermissionStatusQuery(permission);
   const [requestPermission] = useRequestPermissionMutation();
   const { run } = useAction();
+
+  const handleAllow = () =>
+    run(() => requestPermission(permission).unwrap(), {
+      onSuccess: newStatus => newStatus === 'granted' && onGranted?.(),
+    });
 
   const controls = {
     granted: <Tag label="On" tone="success" icon="check" />,
@@ -31,7 +37,7 @@ export default function PermissionRow({ permission, ...rowProps }: Props) {
         isCompact
         label="Allow"
         accessibilityLabel={`Allow ${rowProps.title}`}
-        onPress={() => run(() => requestPermission(permission).unwrap())}
+        onPress={handleAllow}
       />
     ),
     denied: (

@@ -1,8 +1,23 @@
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import { useServices } from '../../context/useServices';
+
+const PLATFORM_TEXTS = {
+  ios: {
+    receipts: 'Neither your photo nor its text is sent anywhere to be read.',
+    mapProvider: 'Apple',
+  },
+  android: {
+    receipts:
+      'Google’s text reader may send Google usage statistics, but never your photo or its text.',
+    mapProvider: 'Google',
+  },
+};
 
 export default function PrivacyScreen() {
+  const { receipts, mapProvider } = PLATFORM_TEXTS[useServices().platform];
+
   return (
     <Screen variant="pushed" title="Privacy">
       <Card>
@@ -19,12 +34,12 @@ export default function PrivacyScreen() {
         <Row
           glyph={{ icon: 'camera', color: 'purple' }}
           title="Receipts are read on this device"
-          subtitle="On Android, Google’s text reader may send Google usage statistics, but never your photo or its text."
+          subtitle={receipts}
         />
         <Row
           glyph={{ icon: 'map', color: 'orange' }}
-          title="Maps come from Apple or Google"
-          subtitle="Opening a map tells them which area you’re looking at."
+          title={`Maps come from ${mapProvider}`}
+          subtitle={`Opening a map tells ${mapProvider} which area you’re looking at.`}
         />
       </Card>
     </Screen>

@@ -6,6 +6,7 @@ type Props = {
   icon: IconName;
   color: ProjectColor;
   title: string;
+  subtitle?: string;
   detail?: string;
   onPress: () => void;
 };

@@ -41,8 +41,9 @@ export default function ConflictCard({ conflict }: Props) {
     ),
   ];
 
-  const renumber = (invoiceId: string) =>
+  const renumberAndOpen = (invoiceId: string) =>
     run(() => renumberInvoice(invoiceId).unwrap(), {
+      successMessage: 'Renumbered. Now send it again.',
       onSuccess: () => navigation.navigate('InvoiceDetail', { invoiceId }),
     });
 
@@ -57,7 +58,7 @@ export default function ConflictCard({ conflict }: Props) {
           label: `${clientName}, ${formatter.formatAmount(total)}`,
         })),
       })
-      .then(invoiceId => invoiceId !== null && renumber(invoiceId));
+      .then(invoiceId => invoiceId !== null && renumberAndOpen(invoiceId));
   };
 
   const handleDismiss = () =>

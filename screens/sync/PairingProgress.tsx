@@ -1,9 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
-import CompletionState from '../../components/CompletionState';
-import Screen from '../../components/Screen';
 import StepScreen from '../../components/StepScreen';
 import { useGetSyncStatusQuery } from '../../store/syncApi';
+import PairingSuccess from './PairingSuccess';
 import SyncStatusCard from './SyncStatusCard';
 
 export default function PairingProgress() {
@@ -14,17 +13,7 @@ export default function PairingProgress() {
     navigation.dispatch(StackActions.popTo('Home', { screen: 'Projects' }));
 
   if (status?.phase === 'synced') {
-    return (
-      <Screen
-        variant="plain"
-        footer={<Button label="Done" onPress={handleDone} />}
-      >
-        <CompletionState
-          title="Your devices are paired"
-          message="What you change on one now appears on the other."
-        />
-      </Screen>
-    );
+    return <PairingSuccess onDone={handleDone} />;
   }
   return (
     <StepScreen

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -6,11 +7,12 @@ import Card from '../../components/Card';
 import StepScreen from '../../components/StepScreen';
 import Text from '../../components/Text';
 import { useServices } from '../../context/useServices';
-import { useGetPairingCodeQuery } from '../../store/syncApi';
+import { useGetPairingCodeQuery, useGetSyncStatusQuery } from '../../store/syncApi';
 import { radius, spacing } from '../../styles/metrics';
 import { qrCodeColors } from '../../styles/sync';
 import QueryView from '../shared/QueryView';
 import { useAction } from '../shared/useAction';
+import PairingSuccess from './PairingSuccess';
 import QrCode from './QrCode';
 
 const styles = StyleSheet.create({
@@ -27,10 +29,16 @@ export default function SyncCodeScreen() {
   const { clipboard } = useServices();
   const { run } = useAction();
   const codeQuery = useGetPairingCodeQuery();
+  // The Sync screen, which opens this one, has already loaded the status.
+  const deviceCount = useGetSyncStatusQuery().data?.deviceCount ?? Infinity;
+  const [initialDeviceCount] = useState(deviceCount);
 
   const handleCopy = (code: string) =>
     run(() => clipboard.setText(code), { successMessage: 'Code copied' });
 
+  if (deviceCount > initialDeviceCount) {
+    return <PairingSuccess onDone={() => navigation.goBack()} />;
+  }
   return (
     <StepScreen
       title="Pair another device"

@@ -26,7 +26,7 @@ export default function SyncConflictsBanner({ invoiceId }: Props) {
           ? describeConflict(firstConflict).title
           : `${formatCount(conflicts.length, 'invoice conflict')} to resolve`
       }
-      message="Changes from two devices disagree."
+      message="Found when your devices synced."
       action={{
         label: 'Resolve',
         onPress: () => navigation.navigate('SyncConflicts'),

@@ -51,7 +51,7 @@ export default function SyncManagementSection({ status }: Props) {
       {
         title: 'Reset sync?',
         message:
-          'Timers, automatic clock-in and reminders pause until you reopen the app. Then every record is compared with your server. Nothing is deleted.',
+          'Clocking in and reminders pause until you reopen the app. Then every record is compared with your server. Nothing is deleted.',
         confirmLabel: 'Reset',
       },
       () => run(() => resetSync().unwrap()),

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../data/format/text';
-import { useGetSyncStatusQuery } from '../../store/syncApi';
+import {
+  useCountReplacedEditsQuery,
+  useGetSyncStatusQuery,
+} from '../../store/syncApi';
 import SettingsLinkRow from '../settings/SettingsLinkRow';
 import type { SyncStatus } from '../../data/sync/syncStatus';
 
@@ -17,12 +20,14 @@ function getDetail({ phase, deviceCount }: SyncStatus): string {
 export default function SyncRow() {
   const navigation = useNavigation();
   const { data: status } = useGetSyncStatusQuery();
+  const { data: editCount = 0 } = useCountReplacedEditsQuery();
 
   return (
     <SettingsLinkRow
       icon="refresh-cw"
       color="blue"
       title="Sync"
+      subtitle={editCount > 0 ? formatCount(editCount, 'replaced edit') : undefined}
       detail={status && getDetail(status)}
       onPress={() => navigation.navigate('Sync')}
     />

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { toAmount } from '../../data/money/arithmetic';
 import { formatPairingCode } from '../../data/sync/pairingCode';
+import { refreshSync } from '../../operations/sync/refreshSync';
 import { loadCredentials } from '../../sync/credentials';
 import { dropRequest } from '../../test/fakeBackend';
 import { buildSentInvoice } from '../../test/invoiceFactories';
@@ -14,6 +15,7 @@ import { connectContext, renderSyncedApp } from '../../test/renderSyncedApp';
 import {
   createPairedDevices,
   editRecord,
+  joinDevice,
   readRecord,
   syncDevices,
 } from '../../test/syncDevices';
@@ -63,6 +65,21 @@ test('pairs from the welcome screen by a scan, and ends on the projects', async 
   expect(await screen.findByText('Northlight Pilot')).toBeVisible();
 });
 
+test('replaces the pairing code with a confirmation once a device has joined', async () => {
+  const { runtime, phone, addDevice } = await renderSyncedApp();
+  await openSync();
+  await pressButton('Pair another device');
+  await screen.findByLabelText('Pairing QR code');
+
+  await joinDevice(await addDevice('spare'), phone);
+  await act(async () => {
+    refreshSync(runtime);
+    await runtime.waitUntilIdle();
+  });
+
+  expect(await screen.findByText('Your devices are paired')).toBeVisible();
+});
+
 test('shows an error in Settings until a retry succeeds', async () => {
   const { runtime, connection } = await renderSyncedApp();
   await openTab('Settings');
@@ -87,7 +104,7 @@ test('pauses after Reset Sync until the app is reopened', async () => {
   await openSync();
   await pressButton('Reset Sync');
   await pressButton('Reset');
-  expect(await screen.findByText('Paused')).toBeVisible();
+  expect(await screen.findByText('Paused to reset sync')).toBeVisible();
 
   await act(() => runtime.services.appState.setForeground(false));
   await act(() => runtime.services.appState.setForeground(true));

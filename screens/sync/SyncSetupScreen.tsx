@@ -15,7 +15,7 @@ export default function SyncSetupScreen() {
   return (
     <StepScreen
       title="Where is your server?"
-      message="Enter the address of the Straight Time server that you, or someone you trust, run."
+      message="Enter the address of your Straight Time server, or of one run by someone you trust."
       footer={
         <Button
           label="Start syncing"

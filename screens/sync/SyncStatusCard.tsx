@@ -23,7 +23,8 @@ export default function SyncStatusCard({ status }: Props) {
   const [requestSync] = useRequestSyncMutation();
   const { phase, failure, lastSyncedAtMs: timeMs, waitingCount } = status;
   const isFullSync = status.progress !== null;
-  const recordCount = waitingCount + (isFullSync ? status.remainingCount : 0);
+  // After Reset Sync, the queued records are the ones that are being pulled.
+  const recordCount = Math.max(waitingCount, isFullSync ? status.remainingCount : 0);
   const hasButton = phase === 'error' || (phase !== 'paused' && !isFullSync);
   const figures = {
     'Last synced':

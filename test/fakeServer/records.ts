@@ -94,14 +94,15 @@ export function pullRecords(
     row => row.sequence > getSequence(since),
   );
   const page = rows.slice(0, Number(query.get('limit') ?? 1000));
-  const remainingCount = rows.length - page.length;
+  const head = formatCheckpoint(store);
+  const cursor =
+    page.length < rows.length
+      ? formatCheckpoint(store, page.at(-1)?.sequence)
+      : head;
   return {
     records: page.map(row => row.envelope),
-    cursor: formatCheckpoint(
-      store,
-      remainingCount > 0 ? page.at(-1)?.sequence : undefined,
-    ),
-    remainingCount,
+    cursor,
+    remainingCount: getSequence(head) - getSequence(cursor),
     timer: store.runningTimer,
     serverTime,
   };

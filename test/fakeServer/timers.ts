@@ -33,11 +33,11 @@ export function updateTimer(
     return null;
   }
   if (!endedTimers.has(timer.id)) {
-    const rival = store.runningTimer ?? timer;
-    if (rival.id === timer.id) {
-      store.runningTimer = mergeTimers(rival, timer);
-    } else if (isEarlier(timer, rival)) {
-      endedTimers.set(rival.id, 'superseded');
+    const competitor = store.runningTimer ?? timer;
+    if (competitor.id === timer.id) {
+      store.runningTimer = mergeTimers(competitor, timer);
+    } else if (isEarlier(timer, competitor)) {
+      endedTimers.set(competitor.id, 'superseded');
       store.runningTimer = mergeTimers(timer, timer);
     } else {
       endedTimers.set(timer.id, 'superseded');
