@@ -46,7 +46,7 @@ export function createLinking({
         ClockOutLink: ACTION_PATHS.clockOut,
         AddEntryLink: ACTION_PATHS.addEntry,
         Hours: 'hours/:period',
-        WidgetSettings: 'settings/widgets',
+        Automation: 'settings/automation',
         TimerUndo: 'undo/:timerId',
       },
     },

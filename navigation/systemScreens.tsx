@@ -4,7 +4,7 @@ import ClockOutLinkScreen from '../screens/links/ClockOutLinkScreen';
 import CurrentShiftScreen from '../screens/links/CurrentShiftScreen';
 import HoursScreen from '../screens/links/HoursScreen';
 import TimerUndoScreen from '../screens/links/TimerUndoScreen';
-import WidgetSettingsScreen from '../screens/widgets/WidgetSettingsScreen';
+import AutomationScreen from '../screens/automation/AutomationScreen';
 import { MODAL, Stack } from './stack';
 
 // A link with other parameters gets its own screen, so that none shows an earlier link's values.
@@ -13,7 +13,7 @@ const getLinkId = ({ params }: { params?: object }) =>
 
 export const systemScreens = (
   <>
-    <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
+    <Stack.Screen name="Automation" component={AutomationScreen} />
     <Stack.Screen name="CurrentShift" component={CurrentShiftScreen} />
     <Stack.Screen name="Hours" component={HoursScreen} />
     <Stack.Screen

@@ -1,6 +1,7 @@
 import { refreshSync } from '../operations/sync/refreshSync';
 import { deleteSyncState } from '../storage/sync/syncState';
 import { loadCredentials, removeSyncKey } from './credentials';
+import { resumeAfterReset } from './resetSync';
 import { createServerClient } from './server/createServerClient';
 import { hasServerCode } from './server/ServerError';
 import type { Context } from '../operations/context';
@@ -8,6 +9,7 @@ import type { Context } from '../operations/context';
 /** Forgets the key. Records and their queued changes stay on the device. */
 export async function turnOffSync(context: Context): Promise<void> {
   context.database.write(deleteSyncState);
+  resumeAfterReset(context);
   refreshSync(context);
   await removeSyncKey(context);
 }

@@ -8,7 +8,7 @@ export type AddEntryParameters = {
 };
 
 export type SystemRoutes = {
-  WidgetSettings: undefined;
+  Automation: undefined;
   CurrentShift: undefined;
   ClockInLink: { projectId?: string } | undefined;
   ClockOutLink: undefined;

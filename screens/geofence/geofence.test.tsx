@@ -34,7 +34,7 @@ test('stops monitoring with the switch of this device', async () => {
     setUp: context => {
       context.services.permissions.setStatus('backgroundLocation', 'granted');
       Object.assign(context.services.links, {
-        initialUrl: 'straighttime://settings/widgets',
+        initialUrl: 'straighttime://settings/automation',
       });
     },
   });

@@ -10,7 +10,7 @@ import InvoiceSettingsSection from '../invoices/settings/InvoiceSettingsSection'
 import UnlockRow from '../purchase/UnlockRow';
 import SyncBanner from '../sync/SyncBanner';
 import SyncRow from '../sync/SyncRow';
-import WidgetSettingsRow from '../widgets/WidgetSettingsRow';
+import AutomationRow from '../automation/AutomationRow';
 import PaySettingsSection from './PaySettingsSection';
 import SettingsLinkRow from './SettingsLinkRow';
 
@@ -49,7 +49,7 @@ export default function SettingsScreen() {
       </Section>
       <Section title="This device">
         <Card>
-          <WidgetSettingsRow />
+          <AutomationRow />
           <SettingsLinkRow
             icon="bell"
             color="pink"

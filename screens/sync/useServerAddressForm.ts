@@ -6,10 +6,9 @@ import { createServerAddressSchema } from '../../data/sync/serverAddress';
 import { useGetDeviceSettingsQuery } from '../../store/coreApi';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 
-/** A failure of `save` stands at the field. On success the screen closes, or `navigate` runs. */
+/** A failure of `save` stands at the field. On success the screen closes. */
 export function useServerAddressForm(
   save: (address: string) => Promise<unknown>,
-  navigate?: () => void,
 ) {
   const { isDevelopmentBuild } = useServices();
   const { data: deviceSettings } = useGetDeviceSettingsQuery();
@@ -21,7 +20,7 @@ export function useServerAddressForm(
 
   const submit = handleSubmit(({ address }) =>
     save(address).then(
-      () => leave(navigate),
+      () => leave(),
       (error: unknown) => setError('address', { message: getErrorText(error) }),
     ),
   );

@@ -72,7 +72,7 @@ export const flows: Flow[] = [
     name: 'system-geofence',
     data: 'demo',
     run: async (page, capture) => {
-      await openLink(page, 'settings/widgets');
+      await openLink(page, 'settings/automation');
       await capture('settings-no-permission', { isTall: true });
       await addGeofences(page, 0);
       await pressButton(page, 'Allow Location all the time');
@@ -94,7 +94,7 @@ export const flows: Flow[] = [
       await addGeofences(page, 18);
       await openLink(page, 'undo/earlier');
       await capture('nothing-to-undo');
-      await openLink(page, 'settings/widgets');
+      await openLink(page, 'settings/automation');
       await capture('settings-over-limit');
     },
   },

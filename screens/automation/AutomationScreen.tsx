@@ -7,7 +7,7 @@ import GeofenceSection from '../geofence/GeofenceSection';
 import PermissionRow from '../settings/PermissionRow';
 import { GUIDES } from './guides';
 
-export default function WidgetSettingsScreen() {
+export default function AutomationScreen() {
   const { widgets, shortcutsTitle, shortcuts } = GUIDES[useServices().platform];
 
   return (
