@@ -1,5 +1,6 @@
 import { loadDeviceSettings } from '../operations/deviceSettings';
 import { saveSettings } from '../operations/saveSettings';
+import { getDeviceState } from '../storage/deviceState';
 import { listRecords } from '../storage/records';
 import { getSettings } from '../storage/settings';
 import { saveRecords } from '../test/createTestContext';
@@ -20,6 +21,7 @@ import {
 import { loadCredentials } from './credentials';
 import { getSyncStatus } from './getSyncStatus';
 import { pairDevice } from './pairDevice';
+import { resetSync } from './resetSync';
 import { runSync } from './runSync';
 import { deleteServerCopy, turnOffSync } from './turnOffSync';
 import { saveServerAddress, turnOnSync } from './turnOnSync';
@@ -195,6 +197,15 @@ describe('turning off', () => {
 
     expect(await tablet.services.secureStorage.getItem('syncKey')).toBeNull();
     expect(listRecords(tablet.database, 'projects')).toHaveLength(2);
+  });
+
+  test('ends the pause of Reset Sync', async () => {
+    const { tablet } = await createPairedDevices();
+    resetSync(tablet);
+
+    await turnOffSync(tablet);
+
+    expect(getDeviceState(tablet.database).isPaused).toBe(false);
   });
 
   test('sends the changes made meanwhile after pairing again', async () => {

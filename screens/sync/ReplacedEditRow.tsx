@@ -5,9 +5,10 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { useServices } from '../../context/useServices';
-import { formatFieldValue, getFieldLabel } from '../../data/sync/describeField';
 import { describeRecord } from '../../data/sync/describeRecord';
+import { formatFieldValue } from '../../data/sync/formatFieldValue';
 import { formatInstant } from '../../data/sync/formatInstant';
+import { getFieldLabel } from '../../data/sync/getFieldLabel';
 import { useRestoreRecordMutation } from '../../store/coreApi';
 import {
   useDismissReplacedEditMutation,

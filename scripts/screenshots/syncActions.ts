@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { fillField, openTab, pressButton } from '../../test/e2e/actions';
 import { createFakeBackend, FAKE_SERVER_ADDRESS } from '../../test/fakeBackend';
 import type { Collection, RecordOf } from '../../models/collections';
+import type { Envelope } from '../../models/envelope';
 import type { PermissionStatus } from '../../models/services/coreServices';
 import type { HttpRequest } from '../../models/services/http';
 import type { FakeBackend, FakeConnection } from '../../test/fakeBackend';
@@ -40,6 +41,41 @@ export async function connectPage(
       : route.abort());
   });
   return connection;
+}
+
+/** Pushes `records` as a second device, which the server then counts. */
+export function pushRecords(backend: FakeBackend, records: Envelope[]): void {
+  backend.handleRequest({
+    method: 'POST',
+    url: `${FAKE_SERVER_ADDRESS}/sync/push`,
+    headers: { Authorization: `Bearer ${backend.listKeys()[0]}` },
+    body: JSON.stringify({
+      deviceId: 'tablet',
+      cursor: '0',
+      acknowledgement: '0',
+      records,
+    }),
+    responseType: 'text',
+    timeoutMs: 0,
+  });
+}
+
+/** Holds the second request to `route` until `capture` has resolved. */
+export function captureSecondRequest(
+  connection: FakeConnection,
+  route: string,
+  capture: () => Promise<void>,
+): Promise<void> {
+  return new Promise(resolve => {
+    connection.interceptNext(route, forwardFirst => {
+      connection.interceptNext(route, async forwardSecond => {
+        await capture();
+        resolve();
+        return forwardSecond();
+      });
+      return forwardFirst();
+    });
+  });
 }
 
 export async function openSync(page: Page): Promise<void> {

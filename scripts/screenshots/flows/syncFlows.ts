@@ -15,9 +15,11 @@ import {
 } from '../../../test/fakeBackend';
 import { buildSentInvoice } from '../../../test/invoiceFactories';
 import {
+  captureSecondRequest,
   connectPage,
   createPreviewBackend,
   openSync,
+  pushRecords,
   saveRecords,
   setCameraPermission,
   turnOnSync,
@@ -109,7 +111,8 @@ export const flows: Flow[] = [
     name: 'sync-status',
     data: 'demo',
     run: async (page, capture) => {
-      const connection = await connectPage(page);
+      const backend = createPreviewBackend();
+      const connection = await connectPage(page, backend);
       await openSync(page);
       await capture('off');
       await pressButton(page, 'Turn on sync');
@@ -117,11 +120,19 @@ export const flows: Flow[] = [
       await pressButton(page, 'Start syncing');
       await capture('setup');
       await fillField(page, 'Server address', FAKE_SERVER_ADDRESS);
+      const firstSync = captureSecondRequest(connection, 'POST /sync/push', () => capture('first-sync'));
       await pressButton(page, 'Start syncing');
+      await firstSync;
       await waitForText(page, SYNCED_TEXT);
       await capture('synced', { isMainScreen: true });
       await pressButton(page, 'Pair another device');
       await capture('code', { isMainScreen: true });
+      pushRecords(backend, []);
+      await page.evaluate(() =>
+        window.preview.services.appState.setForeground(true),
+      );
+      await waitForText(page, 'Your devices are paired');
+      await capture('code-used');
       await pressButton(page, 'Done');
       await pressButton(page, 'Server');
       await capture('address');
@@ -152,7 +163,7 @@ export const flows: Flow[] = [
     name: 'sync-review',
     data: 'demo',
     run: async (page, capture) => {
-      await connectPage(page);
+      const connection = await connectPage(page);
       await openSync(page);
       await turnOnSync(page);
       await pressButton(page, 'Conflicts');
@@ -171,7 +182,12 @@ export const flows: Flow[] = [
       await pressButton(page, 'Delete the server’s copy');
       await capture('delete');
       await pressButton(page, 'Cancel');
+      connection.interceptAll(() => respondWith(401, { code: 'key_deleted' }));
+      await pressButton(page, 'Sync now');
+      await waitForText(page, 'Pair again');
+      await capture('deleted-elsewhere');
       await pressButton(page, 'Back');
+      await capture('settings', { isTall: true });
       await openTab(page, 'Invoices');
       await capture('invoices');
     },
@@ -193,19 +209,7 @@ export const flows: Flow[] = [
         fieldUpdatedAt: {},
         deletedAt: null,
       }));
-      backend.handleRequest({
-        method: 'POST',
-        url: `${FAKE_SERVER_ADDRESS}/sync/push`,
-        headers: { Authorization: `Bearer ${KEY}` },
-        body: JSON.stringify({
-          deviceId: 'tablet',
-          cursor: '0',
-          acknowledgement: '0',
-          records,
-        }),
-        responseType: 'text',
-        timeoutMs: 0,
-      });
+      pushRecords(backend, records);
       const connection = await connectPage(page, backend);
       await pressButton(page, 'I already use Straight Time');
       await pressButton(page, 'Pair with my other device');
@@ -217,19 +221,14 @@ export const flows: Flow[] = [
       await pressButton(page, 'Pair');
       await capture('scan', { isMainScreen: true });
 
-      connection.interceptNext('GET /sync/pull', firstPage => {
-        connection.interceptNext('GET /sync/pull', async secondPage => {
-          await capture('progress');
-          return secondPage();
-        });
-        return firstPage();
-      });
+      const firstSync = captureSecondRequest(connection, 'GET /sync/pull', () => capture('progress'));
       await fillField(
         page,
         'Pairing code',
         formatPairingCode({ address: FAKE_SERVER_ADDRESS, key: KEY }),
       );
       await pressButton(page, 'Pair');
+      await firstSync;
       await waitForText(page, 'Your devices are paired');
       await capture('paired');
     },

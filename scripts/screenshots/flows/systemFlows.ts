@@ -54,13 +54,13 @@ export const flows: Flow[] = [
     data: 'demo',
     run: async (page, capture) => {
       await openLink(page, 'hours/week');
-      await capture('hours');
+      await capture('hours', { isMainScreen: true });
       await openLink(page, 'clock-in');
       await capture('clock-in-running');
       await openLink(page, 'clock-in?projectId=missing');
       await capture('clock-in-unknown');
       await openLink(page, 'clock-out');
-      await capture('clock-out');
+      await capture('clock-out', { isMainScreen: true });
       await pressButton(page, 'Clock Out');
       await openLink(page, 'clock-out');
       await capture('not-clocked-in');
@@ -104,6 +104,20 @@ export const flows: Flow[] = [
     run: async (page, capture) => {
       await openLink(page, 'clock-in');
       await capture('no-projects');
+    },
+  },
+  {
+    name: 'system-android',
+    data: 'demo',
+    run: async (page, capture) => {
+      await page.evaluate(() => {
+        window.preview.services.platform = 'android';
+      });
+      await openLink(page, 'settings/automation');
+      await capture('automation', { isTall: true });
+      await openLink(page, 'settings');
+      await pressButton(page, 'Privacy');
+      await capture('privacy');
     },
   },
 ];

@@ -1,19 +1,9 @@
 import { buildTimeEntry, getTestUtcOffset } from '../../test/factories';
 import { testFormatter } from '../../test/testFormatter';
-import { formatFieldValue, getFieldLabel } from './describeField';
+import { formatFieldValue } from './formatFieldValue';
 
 const { shift } = buildTimeEntry({
   breaks: [{ start: '12:00', end: '12:30' }],
-});
-
-test.each([
-  ['hasPerDiem', 'Per diem'],
-  ['businessName', 'Business name'],
-  ['projectId', 'Project'],
-  ['logoMediaId', 'Logo'],
-  ['shift', 'Times'],
-])('labels %s as %s', (name, label) => {
-  expect(getFieldLabel(name)).toBe(label);
 });
 
 test.each([
@@ -24,6 +14,17 @@ test.each([
   ['notes', '', 'None'],
   ['filingStatus', 'marriedJoint', 'Married joint'],
   ['defaultSalesTaxThousandths', 8250, '8.25%'],
+  ['incomeTaxBasisPoints', 1250, '12.5%'],
+  ['weekStartDay', 1, 'Monday'],
+  ['weekdays', [1, 5], 'Mon, Fri'],
+  ['reminderDays', [1, 7], 'Days past due: 1, 7'],
+  ['expectedProfits', { 2026: null, 2027: 90_000_00 }, '$90,000.00 in 2027'],
+  ['geofence', { radiusMeters: 200, isAutoClockOutEnabled: true }, 'Within 200 m, with clock-out'],
+  [
+    'defaultPayRules',
+    { overtimeAfterMinutes: 600, doubleTimeAfterMinutes: null, turnaround: null },
+    'Overtime after 10h, no double time, no turnaround',
+  ],
   ['shift', { unknown: true }, 'Custom settings'],
 ])('shows %s (%#) as text', (name, value, text) => {
   const locale = { formatter: testFormatter, getUtcOffset: getTestUtcOffset };

@@ -1,47 +1,30 @@
 import { z } from 'zod';
 import { activeTimerSchema } from '../../models/activeTimer';
+import { coordinatesSchema } from '../../models/coordinates';
 import { mediaIdSchema } from '../../models/media';
 import { amountSchema, rateSchema } from '../../models/money';
 import { projectSchema } from '../../models/records/project';
+import { projectPerDiemSchema } from '../../models/records/projectPerDiem';
+import { settingsSchema } from '../../models/records/settings';
 import { timeEntrySchema } from '../../models/records/timeEntry';
 import { tripSchema } from '../../models/records/trip';
-import { calendarDateSchema } from '../../models/time';
+import { calendarDateSchema, weekdaySchema } from '../../models/time';
 import { sumBy } from '../../utils/arithmetic';
+import { addDays } from '../../utils/calendarDate';
 import { toWallClock } from '../../utils/wallClock';
 import { formatCount, formatDuration } from '../format/text';
+import { formatCoordinates } from '../map/coordinates';
 import { formatMiles } from '../mileage/formatMiles';
 import { countMinutes } from '../pay/getPaidMinutes';
 import { summarizeTerms } from '../pay/labels';
 import { formatInstant } from './formatInstant';
+import { toWords } from './getFieldLabel';
 import type { Shift } from '../../models/records/timeEntry';
 import type { GetUtcOffset } from '../../models/time';
 import type { Formatter } from '../format/createFormatter';
 
-/** Labels that differ from the field's name in words. */
-const FIELD_LABELS: Record<string, string> = {
-  shift: 'Times',
-  terms: 'Pay terms',
-  draftContent: 'Lines',
-  sent: 'Sent version',
-  imageMediaId: 'Receipt',
-  pdfMediaId: 'PDF',
-  roundingMinutes: 'Rounding',
-  defaultTermsDays: 'Days to pay',
-  startMinuteOfDay: 'Start',
-  geofence: 'Automatic clock-in',
-};
-
-/** `Married joint` for `marriedJoint` */
-function toWords(identifier: string): string {
-  const words = identifier.replace(/\B[A-Z]/g, ' $&').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
-
-/** `Per diem` for `hasPerDiem` */
-export function getFieldLabel(name: string): string {
-  const affixes = /^(is|has)(?=[A-Z])|((Media)?Id|Minutes|Thousandths)$/g;
-  return FIELD_LABELS[name] ?? toWords(name.replace(affixes, ''));
-}
+/** Any Sunday, which is weekday 0. */
+const SUNDAY = '2023-01-01';
 
 type Locale = { formatter: Formatter; getUtcOffset: GetUtcOffset };
 type FormatValue = (value: unknown, locale: Locale) => string | undefined;
@@ -94,6 +77,35 @@ const formatMinutes = defineFormat(z.int(), minutes =>
 
 const formatChoice = defineFormat(z.string(), toWords);
 
+const formatBasisPoints = defineFormat(
+  z.int(),
+  (basisPoints, formatter) => `${formatter.formatNumber(basisPoints, 2)}%`,
+);
+
+const formatReminderDays = defineFormat(z.array(z.int()), dayCounts =>
+  dayCounts.length === 0 ? 'None' : `Days past due: ${dayCounts.join(', ')}`,
+);
+
+function formatThreshold(name: string, minutes: number | null): string {
+  return minutes === null
+    ? `no ${name}`
+    : `${name} after ${formatDuration(minutes)}`;
+}
+
+const formatPayRules = defineFormat(
+  settingsSchema.shape.defaultPayRules,
+  ({ overtimeAfterMinutes, doubleTimeAfterMinutes, turnaround }) =>
+    toWords(
+      [
+        formatThreshold('overtime', overtimeAfterMinutes),
+        formatThreshold('double time', doubleTimeAfterMinutes),
+        turnaround
+          ? `${formatDuration(turnaround.minimumMinutes)} turnaround`
+          : 'no turnaround',
+      ].join(', '),
+    ),
+);
+
 const FORMATS_BY_FIELD: Record<string, FormatValue> = {
   amount: defineFormat(amountSchema, (amount, formatter) =>
     formatter.formatAmount(amount),
@@ -135,6 +147,49 @@ const FORMATS_BY_FIELD: Record<string, FormatValue> = {
     z.int(),
     (thousandths, formatter) => `${formatter.formatNumber(thousandths, 3)}%`,
   ),
+  perDiem: defineFormat(
+    projectPerDiemSchema,
+    ({ agreedAmount, zip }, formatter) =>
+      agreedAmount === null
+        ? `GSA rate for ${zip}`
+        : `${formatter.formatAmount(agreedAmount)} a day`,
+  ),
+  location: defineFormat(coordinatesSchema, formatCoordinates),
+  geofence: defineFormat(
+    projectSchema.shape.geofence.unwrap(),
+    ({ radiusMeters, isAutoClockOutEnabled }, formatter) =>
+      `Within ${formatter.formatNumber(radiusMeters)} m${isAutoClockOutEnabled ? ', with clock-out' : ''}`,
+  ),
+  gapMilesTenths: defineFormat(z.int(), (milesTenths, formatter) =>
+    formatMiles(formatter, milesTenths),
+  ),
+  weekStartDay: defineFormat(weekdaySchema, (weekday, formatter) =>
+    formatter.formatDate(addDays(SUNDAY, weekday), 'longWeekday'),
+  ),
+  weekdays: defineFormat(z.array(weekdaySchema).min(1), (weekdays, formatter) =>
+    weekdays
+      .map(weekday => formatter.formatDate(addDays(SUNDAY, weekday), 'weekday'))
+      .join(', '),
+  ),
+  expectedProfits: defineFormat(
+    settingsSchema.shape.expectedProfits,
+    (amountsByYear, formatter) =>
+      Object.entries(amountsByYear)
+        .flatMap(([year, amount]) =>
+          amount === null ? [] : `${formatter.formatAmount(amount)} in ${year}`,
+        )
+        .join(', ') || 'None',
+  ),
+  defaultPayRules: formatPayRules,
+  incomeTaxBasisPoints: formatBasisPoints,
+  stateTaxBasisPoints: formatBasisPoints,
+  reminderDays: formatReminderDays,
+  defaultReminderDays: formatReminderDays,
+  invoiceColor: formatChoice,
+  invoiceLayout: formatChoice,
+  paperSize: formatChoice,
+  projectGrouping: formatChoice,
+  rule: formatChoice,
   category: formatChoice,
   color: formatChoice,
   dayType: formatChoice,
@@ -143,6 +198,7 @@ const FORMATS_BY_FIELD: Record<string, FormatValue> = {
   roundingMinutes: formatMinutes,
   durationMinutes: formatMinutes,
   breakMinutes: formatMinutes,
+  breakAfterMinutes: formatMinutes,
 };
 
 const FORMATS_BY_TYPE: FormatValue[] = [
