@@ -19,10 +19,18 @@ test.each([
   ['weekdays', [1, 5], 'Mon, Fri'],
   ['reminderDays', [1, 7], 'Days past due: 1, 7'],
   ['expectedProfits', { 2026: null, 2027: 90_000_00 }, '$90,000.00 in 2027'],
-  ['geofence', { radiusMeters: 200, isAutoClockOutEnabled: true }, 'Within 200 m, with clock-out'],
+  [
+    'geofence',
+    { radiusMeters: 200, isAutoClockOutEnabled: true },
+    'Within 200 m, with clock-out',
+  ],
   [
     'defaultPayRules',
-    { overtimeAfterMinutes: 600, doubleTimeAfterMinutes: null, turnaround: null },
+    {
+      overtimeAfterMinutes: 600,
+      doubleTimeAfterMinutes: null,
+      turnaround: null,
+    },
     'Overtime after 10h, no double time, no turnaround',
   ],
   ['shift', { unknown: true }, 'Custom settings'],

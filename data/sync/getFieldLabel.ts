@@ -27,6 +27,7 @@ export function toWords(identifier: string): string {
 
 /** `Per diem` for `hasPerDiem` */
 export function getFieldLabel(name: string): string {
-  const affixes = /^(is|has)(?=[A-Z])|((Media)?Id|Minutes|Thousandths|BasisPoints)$/g;
+  const affixes =
+    /^(is|has)(?=[A-Z])|((Media)?Id|Minutes|Thousandths|BasisPoints)$/g;
   return FIELD_LABELS[name] ?? toWords(name.replace(affixes, ''));
 }

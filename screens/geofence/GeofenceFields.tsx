@@ -47,7 +47,11 @@ export default function GeofenceFields({ location, value, onChange }: Props) {
         isDisabled={!geofence && !(location && isGranted)}
         onChange={isOn => onChange(isOn ? DEFAULT_GEOFENCE : null)}
       />
-      {location && status && !isGranted && <BackgroundLocationRow onGranted={() => onChange(value ?? DEFAULT_GEOFENCE)} />}
+      {location && status && !isGranted && (
+        <BackgroundLocationRow
+          onGranted={() => onChange(value ?? DEFAULT_GEOFENCE)}
+        />
+      )}
       {geofence && (
         <>
           <Stepper

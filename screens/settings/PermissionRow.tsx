@@ -18,7 +18,11 @@ type Props = {
   onGranted?: () => void;
 };
 
-export default function PermissionRow({ permission, onGranted, ...rowProps }: Props) {
+export default function PermissionRow({
+  permission,
+  onGranted,
+  ...rowProps
+}: Props) {
   const { permissions } = useServices();
   const { data: status } = useGetPermissionStatusQuery(permission);
   const [requestPermission] = useRequestPermissionMutation();

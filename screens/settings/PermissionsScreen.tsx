@@ -9,7 +9,9 @@ export default function PermissionsScreen() {
     <Screen variant="pushed" title="Permissions">
       <Section footnote="Without these you can still type in your hours, expenses and trips.">
         <PermissionCard />
-<Card><BackgroundLocationRow /></Card>
+        <Card>
+          <BackgroundLocationRow />
+        </Card>
       </Section>
     </Screen>
   );

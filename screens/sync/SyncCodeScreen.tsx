@@ -7,7 +7,10 @@ import Card from '../../components/Card';
 import StepScreen from '../../components/StepScreen';
 import Text from '../../components/Text';
 import { useServices } from '../../context/useServices';
-import { useGetPairingCodeQuery, useGetSyncStatusQuery } from '../../store/syncApi';
+import {
+  useGetPairingCodeQuery,
+  useGetSyncStatusQuery,
+} from '../../store/syncApi';
 import { radius, spacing } from '../../styles/metrics';
 import { qrCodeColors } from '../../styles/sync';
 import QueryView from '../shared/QueryView';

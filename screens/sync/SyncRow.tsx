@@ -27,7 +27,9 @@ export default function SyncRow() {
       icon="refresh-cw"
       color="blue"
       title="Sync"
-      subtitle={editCount > 0 ? formatCount(editCount, 'replaced edit') : undefined}
+      subtitle={
+        editCount > 0 ? formatCount(editCount, 'replaced edit') : undefined
+      }
       detail={status && getDetail(status)}
       onPress={() => navigation.navigate('Sync')}
     />

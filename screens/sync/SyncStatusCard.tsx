@@ -24,7 +24,10 @@ export default function SyncStatusCard({ status }: Props) {
   const { phase, failure, lastSyncedAtMs: timeMs, waitingCount } = status;
   const isFullSync = status.progress !== null;
   // After Reset Sync, the queued records are the ones that are being pulled.
-  const recordCount = Math.max(waitingCount, isFullSync ? status.remainingCount : 0);
+  const recordCount = Math.max(
+    waitingCount,
+    isFullSync ? status.remainingCount : 0,
+  );
   const hasButton = phase === 'error' || (phase !== 'paused' && !isFullSync);
   const figures = {
     'Last synced':

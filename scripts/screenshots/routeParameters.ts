@@ -79,7 +79,7 @@ export const ROUTE_PARAMETERS: Omit<Routes, 'Home'> = {
   ReplacedEdits: undefined,
   ServerAddress: undefined,
 
-  WidgetSettings: undefined,
+  Automation: undefined,
   CurrentShift: undefined,
   ClockInLink: { projectId },
   ClockOutLink: undefined,

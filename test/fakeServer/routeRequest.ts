@@ -106,7 +106,11 @@ export function routeRequest(request: HttpRequest, server: Server): HttpResult {
   const key = request.headers?.Authorization?.replace('Bearer ', '') ?? '';
   const store = getStore(server, key);
   const getVersion = () =>
-    JSON.stringify([formatCheckpoint(store), store.runningTimer, store.deviceIds.size]);
+    JSON.stringify([
+      formatCheckpoint(store),
+      store.runningTimer,
+      store.deviceIds.size,
+    ]);
 
   function respondAndSignal(change: () => object): HttpResult {
     const version = getVersion();

@@ -120,7 +120,11 @@ export const flows: Flow[] = [
       await pressButton(page, 'Start syncing');
       await capture('setup');
       await fillField(page, 'Server address', FAKE_SERVER_ADDRESS);
-      const firstSync = captureSecondRequest(connection, 'POST /sync/push', () => capture('first-sync'));
+      const firstSync = captureSecondRequest(
+        connection,
+        'POST /sync/push',
+        () => capture('first-sync'),
+      );
       await pressButton(page, 'Start syncing');
       await firstSync;
       await waitForText(page, SYNCED_TEXT);
@@ -221,7 +225,9 @@ export const flows: Flow[] = [
       await pressButton(page, 'Pair');
       await capture('scan', { isMainScreen: true });
 
-      const firstSync = captureSecondRequest(connection, 'GET /sync/pull', () => capture('progress'));
+      const firstSync = captureSecondRequest(connection, 'GET /sync/pull', () =>
+        capture('progress'),
+      );
       await fillField(
         page,
         'Pairing code',
