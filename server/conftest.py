@@ -53,3 +53,9 @@ def server(
     """One uvicorn process without Redis."""
     with Server(live_environment, directory=tmp_path_factory.mktemp("server")) as process:
         yield process
+
+
+@pytest.fixture
+def phone(server: Server) -> Device:
+    """A device with a new key on the live server."""
+    return Device.register(server.http)

@@ -1,23 +1,23 @@
 import gc
 import os
 
-import django
+from django.core.wsgi import get_wsgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 # This call loads the apps, which the imports below need.
-django.setup(set_prefix=False)
+django_application = get_wsgi_application()
 
 from channels.routing import ProtocolTypeRouter, URLRouter  # noqa: E402
 from django.urls import path  # noqa: E402
 
-from core.asgi_handler import SynchronousChainHandler  # noqa: E402
 from core.body_limit import BodyLimitMiddleware  # noqa: E402
+from core.wsgi_adapter import WsgiAdapter  # noqa: E402
 from sync.consumers import SignalConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(SynchronousChainHandler()),
+        "http": BodyLimitMiddleware(WsgiAdapter(django_application)),
         "websocket": URLRouter([path("sync/signals", SignalConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )

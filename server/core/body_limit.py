@@ -1,7 +1,6 @@
-"""ASGI middleware, because Django spools a whole request body before any of its own code runs."""
+"""ASGI middleware, because the whole request body is received before Django runs."""
 
 from asgiref.typing import (
-    ASGI3Application,
     ASGIReceiveCallable,
     ASGIReceiveEvent,
     ASGISendCallable,
@@ -11,25 +10,19 @@ from asgiref.typing import (
 from core.errors import ApiError
 from core.json_codec import encode_json
 from core.limits import MAX_JSON_BODY_BYTES, MAX_MEDIA_BYTES
+from core.wsgi_adapter import BufferedResponse, WsgiAdapter, send_response
 
 
 async def send_refusal(send: ASGISendCallable, *, max_bytes: int) -> None:
     error = ApiError("too_large", f"body must have at most {max_bytes} bytes")
-    await send(
-        {
-            "type": "http.response.start",
-            "status": error.status_code,
-            "headers": [(b"content-type", b"application/json")],
-            "trailers": False,
-        }
-    )
-    await send(
-        {"type": "http.response.body", "body": encode_json(error.build_body()), "more_body": False}
+    headers = [(b"content-type", b"application/json")]
+    await send_response(
+        send, BufferedResponse(error.status_code, headers, encode_json(error.build_body()))
     )
 
 
 class BodyLimitMiddleware:
-    def __init__(self, application: ASGI3Application) -> None:
+    def __init__(self, application: WsgiAdapter) -> None:
         self.application = application
 
     async def __call__(
