@@ -467,7 +467,8 @@ components:
           type: string
         remainingCount:
           type: integer
-          description: The records after this page.
+          description: An upper bound of the records after this page; 0 on the last
+            page.
         timer:
           oneOf:
           - $ref: '#/components/schemas/SyncTimer'

@@ -75,6 +75,8 @@ DATABASES = {"default": read_database()}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 # Quoting the arrays of a bulk insert on the client would double the time of a push.
 DATABASES["default"].setdefault("OPTIONS", {})["server_side_binding"] = True
+# Planning is otherwise two fifths of PostgreSQL's time on a small push or pull.
+DATABASES["default"]["OPTIONS"]["prepare_threshold"] = 5
 DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
     "max_size": read_positive_integer("DATABASE_POOL_SIZE", default=10),

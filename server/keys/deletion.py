@@ -1,5 +1,6 @@
 from django.db import transaction
 
+from keys.models import NO_TIMER_DOCUMENT
 from keys.services import lock_key
 from media.tasks import remove_key_media
 from sync.signals import send_change_signal
@@ -13,7 +14,7 @@ def delete_key(*, key_id: int) -> None:
         key.ended_timers.all().delete()
         key.is_deleted = True
         key.device_ids = []
-        key.running_timer = "null"
+        key.running_timer = NO_TIMER_DOCUMENT
         key.sequence, key.token, key.record_bytes = 0, "", 0
         send_change_signal(key_id=key_id, device_id=None)
         # If the broker is down, the daily remove_deleted_media removes the files.

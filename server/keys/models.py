@@ -1,6 +1,8 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
+NO_TIMER_DOCUMENT = "null"
+
 
 class SyncKey(models.Model):
     """One user's data set. Its row lock serializes every write under the key.
@@ -16,7 +18,7 @@ class SyncKey(models.Model):
     sequence = models.BigIntegerField(default=0)
     token = models.CharField(max_length=16, default="")
     # JSON: the running timer's envelope, or null. In this row, it costs a pull no query.
-    running_timer = models.TextField(default="null")
+    running_timer = models.TextField(default=NO_TIMER_DOCUMENT)
     record_bytes = models.BigIntegerField(default=0)
     media_bytes = models.BigIntegerField(default=0)
 

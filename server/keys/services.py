@@ -37,9 +37,12 @@ def lock_key(*, key_id: int) -> Iterator[SyncKey]:
         key.save()
 
 
-def add_device(*, key: SyncKey, device_id: str) -> None:
-    if device_id not in key.device_ids:
-        key.device_ids = [*key.device_ids, device_id][-MAX_COUNTED_DEVICES:]
+def add_device(*, key: SyncKey, device_id: str) -> bool:
+    """Returns whether device_id is new to a locked key."""
+    if device_id in key.device_ids:
+        return False
+    key.device_ids = [*key.device_ids, device_id][-MAX_COUNTED_DEVICES:]
+    return True
 
 
 def reserve_record_bytes(*, key: SyncKey, document_bytes: int, new_row_count: int) -> None:

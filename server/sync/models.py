@@ -1,6 +1,5 @@
 from django.db import models
 
-from core.fields import Utf8BytesField
 from keys.models import SyncKey
 
 
@@ -19,7 +18,7 @@ class Record(models.Model):
     sequence = models.BigIntegerField()
     device_id = models.TextField()
     # The envelope as JSON. A pull copies it unparsed, and jsonb would refuse NUL.
-    document = Utf8BytesField()
+    document = models.TextField()
     # Server time, so that a device with a slow clock cannot shorten the retention of media.
     deleted_since = models.DateTimeField(null=True)
 

@@ -1,18 +1,18 @@
 from dataclasses import dataclass
 
 from django.db.models import Count, Max, QuerySet, Sum
-from django.db.models.functions import Length
 
 from core.errors import ApiError
+from core.expressions import OctetLength
 from core.limits import MAX_PULL_BYTES, MAX_RECORD_BYTES
 from keys.models import SyncKey
-from sync.checkpoints import Checkpoint, find_checkpoint, get_head, verify_checkpoints
+from sync.checkpoints import Checkpoint, find_checkpoint, verify_checkpoints
 from sync.models import Record, build_record_path
 
 
 @dataclass(frozen=True)
 class PullPage:
-    documents: list[bytes]
+    documents: list[str]
     cursor: Checkpoint
     remaining_count: int
 
@@ -20,7 +20,7 @@ class PullPage:
 def get_record_document(*, key: SyncKey, collection: str, record_id: str) -> bytes:
     path = build_record_path(key_id=key.pk, collection=collection, record_id=record_id)
     try:
-        return bytes(Record.objects.get(path=path).document)
+        return Record.objects.get(path=path).document.encode()
     except Record.DoesNotExist:
         raise ApiError("not_found", f"{collection} has no record {record_id}") from None
 
@@ -43,7 +43,9 @@ def find_page_end(*, key: SyncKey, after: int, limit: int) -> int:
         if through - after > limit:
             records = records[:limit]
         page = records.aggregate(
-            count=Count("*"), end=Max("sequence"), size_bytes=Sum(Length("document"), default=0)
+            count=Count("*"),
+            end=Max("sequence"),
+            size_bytes=Sum(OctetLength("document"), default=0),
         )
         if page["size_bytes"] > MAX_PULL_BYTES:
             limit = page["count"] // 2
@@ -65,12 +67,10 @@ def get_pull_page(
     verify_checkpoints(key=key, checkpoints={since, acknowledgement})
     end = find_page_end(key=key, after=since.sequence, limit=limit)
     records = filter_by_sequence(key=key, after=since.sequence, through=end)
-    documents = list(records.values_list("document", flat=True))
-    if end == key.sequence:
-        return PullPage(documents, get_head(key), remaining_count=0)
     return PullPage(
-        documents,
+        documents=list(records.values_list("document", flat=True)),
         # The checkpoint is absent only if the key was deleted during the read.
-        find_checkpoint(key=key, sequence=end) or since,
-        remaining_count=filter_by_sequence(key=key, after=end, through=key.sequence).count(),
+        cursor=find_checkpoint(key=key, sequence=end) or since,
+        # An upper bound, because a count on every page would make a full pull quadratic.
+        remaining_count=key.sequence - end,
     )

@@ -92,7 +92,9 @@ class PullQuerySerializer(Serializer):
 class PullResponseSerializer(Serializer):
     records = SyncRecordSerializer(many=True)
     cursor = serializers.CharField()
-    remainingCount = serializers.IntegerField(help_text="The records after this page.")
+    remainingCount = serializers.IntegerField(
+        help_text="An upper bound of the records after this page; 0 on the last page."
+    )
     timer = SyncTimerSerializer(allow_null=True, help_text="The running timer.")
     serverTime = serializers.IntegerField(help_text="Epoch milliseconds.")
 

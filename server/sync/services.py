@@ -6,9 +6,9 @@ from typing import Any, TypedDict
 from django.db.models import F
 from django.utils import timezone
 
+from core.expressions import EqualsAny
 from core.json_codec import decode_json
 from core.limits import MAX_RECORD_BYTES
-from core.lookups import EqualsAny
 from core.server_time import get_server_time
 from keys.models import SyncKey
 from keys.services import add_device, lock_key, reserve_record_bytes
@@ -50,6 +50,10 @@ def build_rejection(*, index: int, value: Any, error: RejectionError) -> Rejecti
 
 def get_record_path(*, key: SyncKey, record: Envelope) -> str:
     return build_record_path(key_id=key.pk, collection=record["collection"], record_id=record["id"])
+
+
+def count_document_bytes(rows: Iterable[Record]) -> int:
+    return sum(len(row.document.encode()) for row in rows)
 
 
 class PushBatch:
@@ -105,11 +109,12 @@ class PushBatch:
         key, rows = self.key, self.changed_rows.values()
         new_rows = [row for row in rows if row.path not in self.stored_rows]
         updated_rows = [row for row in rows if row.path in self.stored_rows]
-        written_bytes = sum(len(row.document) for row in rows)
-        replaced_bytes = sum(len(self.stored_rows[row.path].document) for row in updated_rows)
-        # The push has a row too.
+        replaced_rows = [self.stored_rows[row.path] for row in updated_rows]
         reserve_record_bytes(
-            key=key, document_bytes=written_bytes - replaced_bytes, new_row_count=len(new_rows) + 1
+            key=key,
+            document_bytes=count_document_bytes(rows) - count_document_bytes(replaced_rows),
+            # The push has a row too.
+            new_row_count=len(new_rows) + 1,
         )
         Record.objects.bulk_create(new_rows)
         # An upsert, because bulk_update builds a CASE branch per row and column.
@@ -121,7 +126,6 @@ class PushBatch:
         )
         key.token = secrets.token_hex(TOKEN_BYTES)
         Push.objects.create(key=key, last_sequence=key.sequence, token=key.token)
-        send_change_signal(key_id=key.pk, device_id=self.device_id)
 
 
 def push_records(
@@ -144,7 +148,7 @@ def push_records(
     with lock_key(key_id=key_id) as key:
         verify_checkpoints(key=key, checkpoints={cursor, acknowledgement})
         was_up_to_date = cursor == get_head(key)
-        add_device(key=key, device_id=device_id)
+        is_new_device = add_device(key=key, device_id=device_id)
         batch = PushBatch(key=key, device_id=device_id, cursor=cursor, records=records.values())
         for index, record in records.items():
             try:
@@ -152,6 +156,8 @@ def push_records(
             except RejectionError as error:
                 errors[index] = error
         batch.save_changes()
+        if batch.changed_rows or is_new_device:
+            send_change_signal(key_id=key_id, device_id=device_id)
 
     return PushResult(
         cursor=get_head(key) if was_up_to_date and not batch.has_unseen_merge else cursor,

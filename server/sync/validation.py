@@ -96,10 +96,10 @@ def parse_record(value: Any, *, server_time: int) -> Envelope:
     return record
 
 
-def encode_envelope(envelope: Envelope, *, max_bytes: int) -> bytes:
+def encode_envelope(envelope: Envelope, *, max_bytes: int) -> str:
     document = encode_json(envelope)
     if len(document) > max_bytes:
         raise RejectionError(
             "too_large", f"the envelope must have at most {max_bytes} bytes; it has {len(document)}"
         )
-    return document
+    return document.decode()

@@ -5,7 +5,7 @@ from core.errors import ApiError
 from core.json_codec import decode_json
 from core.limits import MAX_TIMER_BYTES
 from core.server_time import get_server_time
-from keys.models import SyncKey
+from keys.models import NO_TIMER_DOCUMENT, SyncKey
 from keys.services import lock_key, reserve_record_bytes
 from sync.checkpoints import Checkpoint, verify_checkpoints
 from sync.merge import Envelope, merge_envelopes
@@ -38,7 +38,7 @@ def end_timers(*, key: SyncKey, timer_ids: set[str], status: TimerStatus) -> Non
     )
     running_timer = get_running_timer(key)
     if running_timer and running_timer["id"] in timer_ids:
-        key.running_timer = "null"
+        key.running_timer = NO_TIMER_DOCUMENT
 
 
 def get_precedence(timer: Envelope) -> tuple[int, str]:
@@ -58,7 +58,7 @@ def submit_timer(*, key: SyncKey, timer: Envelope) -> str:
         end_timers(key=key, timer_ids={later_timer["id"]}, status=TimerStatus.SUPERSEDED)
         if later_timer is timer:
             return TimerStatus.SUPERSEDED
-    key.running_timer = encode_envelope(timer, max_bytes=MAX_TIMER_BYTES).decode()
+    key.running_timer = encode_envelope(timer, max_bytes=MAX_TIMER_BYTES)
     return TimerStatus.RUNNING
 
 

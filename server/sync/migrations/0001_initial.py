@@ -1,8 +1,6 @@
 import django.db.models.deletion
 from django.db import migrations, models
 
-import core.fields
-
 
 class Migration(migrations.Migration):
     initial = True
@@ -45,7 +43,7 @@ class Migration(migrations.Migration):
                 ("path", models.TextField(db_collation="C", primary_key=True, serialize=False)),
                 ("sequence", models.BigIntegerField()),
                 ("device_id", models.TextField()),
-                ("document", core.fields.Utf8BytesField()),
+                ("document", models.TextField()),
                 ("deleted_since", models.DateTimeField(null=True)),
                 (
                     "key",

@@ -32,6 +32,20 @@ def test_pages_hold_at_most_4_mebibytes(device: Device) -> None:
     assert get_ids(tablet.pull_records()) == ["a", "b", "c", "d", "e"]
 
 
+def test_measures_a_page_in_bytes_not_characters(device: Device) -> None:
+    for record_id in "abc":
+        device.push_records([build_record(record_id, fields={"notes": "€" * 500_000})])
+
+    assert len(device.pair_device("tablet").request_page().content) < 4 * MEBIBYTE
+
+
+def test_the_remaining_count_includes_replaced_versions(device: Device) -> None:
+    device.push_records([build_record("a"), build_record("b")])
+    device.push_records([build_record("b", updatedAt=build_clock(2))])
+
+    assert device.pair_device("tablet").request_page(limit=1).json()["remainingCount"] == 2
+
+
 def test_fills_a_page_across_the_gaps_that_edits_leave(device: Device) -> None:
     device.push_records([build_record("a")])
     for milliseconds in range(1, 10):

@@ -138,6 +138,13 @@ def test_refuses_a_whole_push_over_the_storage_limit(device: Device, settings: S
     assert (Record.objects.count(), device.get_status()["recordBytes"]) == (0, 0)
 
 
+def test_counts_storage_in_bytes_not_characters(device: Device, stranger: Device) -> None:
+    device.push_records([build_record(fields={"notes": "€"})])
+    stranger.push_records([build_record(fields={"notes": "xxx"})])
+
+    assert device.get_status()["recordBytes"] == stranger.get_status()["recordBytes"]
+
+
 def test_accepts_a_shrinking_edit_over_the_storage_limit(
     device: Device, settings: Settings
 ) -> None:

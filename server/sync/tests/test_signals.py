@@ -12,11 +12,6 @@ from testing.processes import Server
 from testing.signal_client import open_signal_socket, receive_signal, subscribe_to_signals
 
 
-@pytest.fixture
-def phone(server: Server) -> Device:
-    return Device.register(server.http)
-
-
 def receive_close_frame(connection: ClientConnection) -> Close | None:
     """Fails if a message arrives first."""
     with pytest.raises(ConnectionClosed) as closure:
@@ -24,7 +19,14 @@ def receive_close_frame(connection: ClientConnection) -> Close | None:
     return closure.value.rcvd
 
 
+def assert_no_pending_signal(connection: ClientConnection) -> None:
+    # A second message closes the socket, after any signal that was sent to it.
+    connection.send("{}")
+    assert receive_close_frame(connection) == Close(4400, "")
+
+
 def test_signals_a_push_to_the_other_device(server: Server, phone: Device) -> None:
+    phone.push_records([])
     with subscribe_to_signals(server, phone.pair_device("tablet")) as connection:
         phone.push_records([build_record()])
 
@@ -36,6 +38,21 @@ def test_signals_a_timer_to_the_other_device(server: Server, phone: Device) -> N
         phone.put_timer(build_timer())
 
         assert receive_signal(connection) == "changed"
+
+
+def test_signals_the_first_push_of_a_device_even_if_empty(server: Server, phone: Device) -> None:
+    with subscribe_to_signals(server, phone) as connection:
+        phone.pair_device("tablet").push_records([])
+
+        assert receive_signal(connection) == "changed"
+
+
+def test_does_not_signal_a_later_empty_push(server: Server, phone: Device) -> None:
+    phone.push_records([])
+    with subscribe_to_signals(server, phone.pair_device("tablet")) as connection:
+        phone.push_records([])
+
+        assert_no_pending_signal(connection)
 
 
 def test_signals_the_deletion_of_the_key(server: Server, phone: Device) -> None:
@@ -55,10 +72,8 @@ def test_does_not_signal_the_sender_or_another_key(server: Server, phone: Device
         phone.push_records([build_record()])
         assert receive_signal(tablet_connection) == "changed"
 
-        # A second message closes a socket, behind any signal that was sent to it.
-        for connection in (phone_connection, stranger_connection):
-            connection.send("{}")
-            assert receive_close_frame(connection) == Close(4400, "")
+        assert_no_pending_signal(phone_connection)
+        assert_no_pending_signal(stranger_connection)
 
 
 def test_closes_on_an_unknown_key(server: Server) -> None:
