@@ -1,7 +1,6 @@
 import { EXPENSE_ERROR_TEXTS } from './expenseErrorTexts';
 import { FINANCE_ERROR_TEXTS } from './financeErrorTexts';
 import { INVOICE_ERROR_TEXTS } from './invoiceErrorTexts';
-import { PAY_ERROR_TEXTS } from './payErrorTexts';
 import { PROJECT_ERROR_TEXTS } from './projectErrorTexts';
 import { SYNC_ERROR_TEXTS } from './syncErrorTexts';
 import { SYSTEM_ERROR_TEXTS } from './systemErrorTexts';
@@ -18,7 +17,6 @@ export const ERROR_TEXTS = {
     'This is on invoice {invoiceNumber}. Void or delete that invoice to change it.',
   ...PROJECT_ERROR_TEXTS,
   ...TIME_ERROR_TEXTS,
-  ...PAY_ERROR_TEXTS,
   ...INVOICE_ERROR_TEXTS,
   ...EXPENSE_ERROR_TEXTS,
   ...FINANCE_ERROR_TEXTS,

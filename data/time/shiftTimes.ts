@@ -10,7 +10,7 @@ export function getBreakMinutes(shift: Shift): number {
   return sumBy(shift.breaks, countMinutes);
 }
 
-/** Brings any number of minutes onto the clock, from 0 to 1439. */
+/** Wraps `minutes` into the range 0 to 1439. */
 export function toMinuteOfDay(minutes: number): number {
   return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }

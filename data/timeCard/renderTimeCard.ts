@@ -1,4 +1,5 @@
 import { getYear } from '../../utils/calendarDate';
+import { formatDuration } from '../format/text';
 import { sumAmounts } from '../money/arithmetic';
 import { summarizeTerms } from '../pay/labels';
 import { isPaidWork, listBreakdownRows } from '../pay/listBreakdownRows';
@@ -29,19 +30,18 @@ type TimeCardOptions = {
 
 /** Equal columns of a label above its value. */
 function renderFacts(facts: [string, string][], width: number): PrintBlock[] {
+  const shownFacts = facts.filter(([, value]) => value !== '');
   return renderRow(
-    facts
-      .filter(([, value]) => value !== '')
-      .flatMap(([label, value]) => [
-        {
-          width: width / facts.length - COLUMN_GAP,
-          paragraphs: [
-            { text: label, style: 'label' as const },
-            { text: value, style: 'name' as const },
-          ],
-        },
-        { width: COLUMN_GAP },
-      ]),
+    shownFacts.flatMap(([label, value]) => [
+      {
+        width: width / shownFacts.length - COLUMN_GAP,
+        paragraphs: [
+          { text: label, style: 'label' as const },
+          { text: value, style: 'name' as const },
+        ],
+      },
+      { width: COLUMN_GAP },
+    ]),
   );
 }
 
@@ -121,15 +121,18 @@ export function renderTimeCard(
       [
         ['Project', card.projectName],
         ['Client', card.clientName],
+        ['Rounding', card.roundingSteps.map(formatDuration).join(', ')],
         ['Rate', hasPay ? [...rates].join(', then ') : ''],
       ],
       width,
     ),
     createSpacer(SECTION_GAP),
     ...renderDaysTable(card.days, { width, hasPay, formatter }),
-    createSpacer(SECTION_GAP),
-    ...(hasPay ? renderPayTable(lines, width, formatter) : []),
+    // Before the pay table, so that they stay on the page of the hours that they approve.
     ...renderSignatures(width),
+    ...(hasPay
+      ? [createSpacer(SECTION_GAP), ...renderPayTable(lines, width, formatter)]
+      : []),
   ];
   return renderDocument({
     title: `Time card ${card.week.from} ${card.projectName}`,

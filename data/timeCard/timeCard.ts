@@ -9,5 +9,7 @@ export type TimeCard = {
   clientName: string;
   /** The different terms of the days, in date order. */
   terms: PayTerms[];
+  /** The different rounding steps of the entries, in minutes, without 0. */
+  roundingSteps: number[];
   days: TimeCardDay[];
 };

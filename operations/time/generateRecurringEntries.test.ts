@@ -96,7 +96,7 @@ test('writes nothing the second time on one date', () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
-test('catches up on later dates without bringing back a deleted entry', () => {
+test('catches up on later dates without restoring a deleted entry', () => {
   generateRecurringEntries(context);
   deleteTimeEntry(context, FIRST_ID);
   setClock(context, '08:00', '2027-01-16');
@@ -118,7 +118,7 @@ test('waits for a template that has not arrived', () => {
   expect(listDays(context)).toEqual([11, 12, 13, 14]);
 });
 
-test('passes over the dates on which the project was archived', () => {
+test('skips the dates on which the project was archived', () => {
   saveRecords(context.database, {
     projects: [buildProject({ isArchived: true })],
   });
@@ -131,7 +131,7 @@ test('passes over the dates on which the project was archived', () => {
   expect(listDays(context)).toEqual([15]);
 });
 
-test('holds the entries back until the unlock is bought', () => {
+test('defers the entries until the unlock is bought', () => {
   lockApp(context);
   generateRecurringEntries(context);
   expect(listDays(context)).toEqual([]);

@@ -26,7 +26,7 @@ function generateEntries(
   if (!template || !project) {
     return;
   }
-  // An archived project's dates are passed over, so unarchiving adds none of them.
+  // An archived project's dates are skipped, so unarchiving adds none of them.
   const dates = project.isArchived ? [] : listDueDates(recurrence, lastDate);
   database.write(transaction => {
     const { roundingMinutes } = getSettings(transaction);

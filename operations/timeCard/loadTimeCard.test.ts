@@ -52,7 +52,7 @@ test('names a break that is too short for a meal', async () => {
   expect(card?.days).toMatchObject([{ meals: [], remarks: ['15 min break'] }]);
 });
 
-test('shows the clock times of the place where the day was worked', async () => {
+test('shows the clock times of the time zone in which the day was worked', async () => {
   const card = await loadCard([
     buildTimeEntry({ getUtcOffset: createGetUtcOffset('America/New_York') }),
   ]);
@@ -69,6 +69,15 @@ test('leaves out non-billable entries and those that need review', async () => {
   ]);
 
   expect(card?.days).toEqual([]);
+});
+
+test('names the rounding step that makes hours differ from the times', async () => {
+  const card = await loadCard([
+    buildTimeEntry({ roundingMinutes: 15 }),
+    buildTimeEntry({ date: '2027-01-05' }),
+  ]);
+
+  expect(card?.roundingSteps).toEqual([15]);
 });
 
 test('prints no amount when pay is hidden', async () => {

@@ -76,6 +76,9 @@ export function loadTimeCard(
     projectName: project.name,
     clientName: findRecord(database, 'clients', project.clientId)?.name ?? '',
     terms: [...new Set(days.map(it => getTermsOnDate(project.terms, it.date)))],
+    roundingSteps: [...new Set(entries.map(it => it.roundingMinutes))].filter(
+      minutes => minutes > 0,
+    ),
     days,
   };
 }

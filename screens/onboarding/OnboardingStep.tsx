@@ -17,13 +17,13 @@ type Props = PropsWithChildren<{
   name: (typeof STEPS)[number];
   title: string;
   message: string;
-  /** Saves the step's form, then calls `proceed`. */
-  onContinue?: (proceed: () => void) => void;
+  /** Saves the step's form, then calls `openNextStep`. */
+  onContinue?: (openNextStep: () => void) => void;
 }>;
 
 export default function OnboardingStep({
   name,
-  onContinue = proceed => proceed(),
+  onContinue = openNextStep => openNextStep(),
   ...screenProps
 }: Props) {
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export default function OnboardingStep({
   const index = steps.indexOf(name);
   const nextStep = steps[index + 1];
 
-  const proceed = () => {
+  const openNextStep = () => {
     if (nextStep) {
       navigation.navigate(nextStep);
     } else {
@@ -52,7 +52,7 @@ export default function OnboardingStep({
       footer={
         <Button
           label={nextStep ? 'Continue' : 'Start tracking'}
-          onPress={() => onContinue(proceed)}
+          onPress={() => onContinue(openNextStep)}
         />
       }
       {...screenProps}

@@ -1,4 +1,5 @@
 import Banner from '../../components/Banner';
+import { useClockTick } from '../../context/useClockTick';
 import { useFormatter } from '../../context/useFormatter';
 import { useServices } from '../../context/useServices';
 import { useToday } from '../../context/useToday';
@@ -15,12 +16,11 @@ export default function EarliestCallBanner({ projectId }: Props) {
   const { clock } = useServices();
   const { formatDate, formatTime } = useFormatter();
   const today = useToday();
-  // Polled, because the rest ends with time and not with a write.
-  const { currentData: call } = useFindEarliestCallQuery(projectId, {
-    pollingInterval: MS_PER_MINUTE,
-    refetchOnMountOrArgChange: true,
-  });
-  if (!call) {
+  const nowMs = useClockTick(MS_PER_MINUTE);
+  const { currentData: call } = useFindEarliestCallQuery(projectId);
+
+  // The rest ends with time, which does not run the query again.
+  if (!call || call.timeMs <= nowMs) {
     return null;
   }
 

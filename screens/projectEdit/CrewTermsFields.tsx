@@ -21,7 +21,7 @@ const TYPED_FIELDS: (keyof TermsValues)[] = [
 
 type Props = { values: TermsValues };
 
-/** Starts folded away unless one of its terms is on. */
+/** Starts collapsed unless one of its terms is on. */
 export default function CrewTermsFields({ values }: Props) {
   const { currencySymbol } = useFormatter();
   const { control } = useProjectFields();

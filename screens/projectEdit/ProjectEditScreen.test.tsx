@@ -76,7 +76,7 @@ test('shows an hourly worker a sample day and no crew option', async () => {
   expect(screen.queryByText(/meal|kit fee|day type/i)).toBeNull();
 });
 
-test('unfolds a crew term that cannot be read', async () => {
+test('expands the crew terms when one cannot be parsed', async () => {
   await openProjectEdit();
   await pressButton('More pay terms');
   await fireEvent.press(screen.getByRole('switch', { name: 'Kit fee' }));

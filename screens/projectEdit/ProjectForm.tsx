@@ -14,7 +14,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import AppearanceFields from './AppearanceFields';
 import EffectiveDateSheet from './EffectiveDateSheet';
 import IdentityFields from './IdentityFields';
-import PlaceFields from './PlaceFields';
+import LocationFields from './LocationFields';
 import RemovalSection from './RemovalSection';
 import TermsFields from './TermsFields';
 import TermsHistory from './TermsHistory';
@@ -35,7 +35,7 @@ export default function ProjectForm({ title, ...data }: Props) {
   const [saveProject] = useSaveProjectMutation();
   const [undated, setUndated] = useState<ProjectSubmission | null>(null);
 
-  const save = (submission: ProjectSubmission, terms: PayTerms[]) => {
+  const saveWithTerms = (submission: ProjectSubmission, terms: PayTerms[]) => {
     const { newClientName, newGroupName } = submission;
     const edited = { ...submission.fields, terms };
     const fields = project ? pickChangedFields(storedValues, edited) : edited;
@@ -60,11 +60,11 @@ export default function ProjectForm({ title, ...data }: Props) {
     const shownTerms =
       latest && parseTerms(toTermsValues(latest, formatter), formatter);
     if (shownTerms && areTermsEqual(shownTerms, typedTerms)) {
-      save(submission, fields.terms);
+      saveWithTerms(submission, fields.terms);
     } else if (project?.hasEntries) {
       setUndated(submission);
     } else {
-      save(submission, [typedTerms]);
+      saveWithTerms(submission, [typedTerms]);
     }
   };
 
@@ -91,7 +91,7 @@ export default function ProjectForm({ title, ...data }: Props) {
         <IdentityFields clients={clients} groups={groups} isNew={!project} />
         <TermsFields />
         <TermsHistory />
-        <PlaceFields />
+        <LocationFields />
         <AppearanceFields />
         {project && (
           <RemovalSection
@@ -109,7 +109,10 @@ export default function ProjectForm({ title, ...data }: Props) {
             onConfirm={date => {
               setUndated(null);
               const { fields, typedTerms } = undated;
-              save(undated, applyTerms(fields.terms, typedTerms, date));
+              saveWithTerms(
+                undated,
+                applyTerms(fields.terms, typedTerms, date),
+              );
             }}
             onClose={() => setUndated(null)}
           />

@@ -97,7 +97,7 @@ export default function TermsFields() {
         <>
           <SampleDay terms={terms} />
           <PayRuleFields isDayRate={pricing === 'dayRate'} />
-          {/* Mounted anew, and so unfolded, when the crew preset is chosen. */}
+          {/* Remounted, and so expanded, when the crew preset is chosen. */}
           <CrewTermsFields
             key={String(preset === 'filmCrew')}
             values={values}

@@ -25,19 +25,23 @@ test('adds the entries of a backdated recurrence, as many as the form says', asy
   expect(await screen.findByText('30h · $1,500.00')).toBeVisible();
 });
 
-test('selects the first template once it is created from the form', async () => {
+test('selects a template that is created from the form', async () => {
   await renderApp({
-    records: { clients: [buildClient()], projects: [buildProject()] },
+    records: {
+      clients: [buildClient()],
+      projects: [buildProject()],
+      templates: [buildTemplate()],
+    },
   });
   await openProject();
   await pressButton('Recurring');
   await pressButton('New recurring entry');
 
   await pressButton('New template');
-  await fillField('Name', 'Desk day');
+  await fillField('Name', 'Shoot day');
   await pressButton('Save template');
 
   expect(
-    await screen.findByRole('radio', { name: 'Desk day', checked: true }),
+    await screen.findByRole('radio', { name: 'Shoot day', checked: true }),
   ).toBeVisible();
 });

@@ -57,8 +57,7 @@ export default function RecurrenceForm({
     resolver: zodResolver(createRecurrenceFormSchema(today)),
     defaultValues: initialValues,
   });
-  // On a new recurrence, this selects a first template as soon as it is created.
-  useStoredValues(form, initialValues);
+  useStoredValues(form, recurrence && initialValues);
   const { control, formState, handleSubmit } = form;
   const values = useWatch({ control, compute: (all: RecurrenceValues) => all });
   const [saveRecurrence] = useSaveRecurrenceMutation();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
 import ActionRow from '../../components/ActionRow';
@@ -17,18 +18,31 @@ export default function TemplateField({ control, projectId }: Props) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { field, fieldState } = useController({ control, name: 'templateId' });
-  const { data: templates = [] } = useListTemplatesQuery(projectId);
+  const { data: templates } = useListTemplatesQuery(projectId);
+  const { onChange } = field;
+  const previousTemplatesRef = useRef(templates);
+
+  // Selects a template that is created from this form.
+  useEffect(() => {
+    const previousIds = previousTemplatesRef.current?.map(({ id }) => id);
+    const created =
+      previousIds && templates?.find(({ id }) => !previousIds.includes(id));
+    previousTemplatesRef.current = templates;
+    if (created) {
+      onChange(created.id);
+    }
+  }, [templates, onChange]);
 
   return (
     <Section title="Hours">
       <Card>
-        {templates.map(template => (
+        {templates?.map(template => (
           <OptionRow
             key={template.id}
             label={template.name}
             description={formatTemplateTimes(formatter, template)}
             isSelected={template.id === field.value}
-            onPress={() => field.onChange(template.id)}
+            onPress={() => onChange(template.id)}
           />
         ))}
         <ActionRow

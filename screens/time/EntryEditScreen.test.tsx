@@ -89,7 +89,7 @@ test('pays a continuation at the overtime of the previous date', async () => {
   expect(await screen.findByText('2 h × $75')).toBeVisible();
 });
 
-test('brings a deleted entry back with Undo', async () => {
+test('restores a deleted entry with Undo', async () => {
   await openProjectWithEntry();
   await pressButton(ROW_NAME);
   await pressButton('Delete entry');
@@ -98,6 +98,18 @@ test('brings a deleted entry back with Undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: ROW_NAME })).toBeVisible();
+});
+
+test('deletes a recovered timer from its review banner', async () => {
+  await openProjectWithEntry({
+    timeEntries: [{ ...ENTRY, source: 'recoveredTimer', needsReview: true }],
+  });
+  await pressButton('Review');
+  await screen.findByText('Two devices were clocked in');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No hours yet')).toBeVisible();
 });
 
 test('shows a billed entry read-only, with its invoice', async () => {

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TextField from '../../components/form/TextField';
@@ -9,7 +8,6 @@ import Screen from '../../components/Screen';
 import { useServices } from '../../context/useServices';
 import { applyEntryValues, entryFormSchema } from '../../data/time/entryForm';
 import { findShiftProblem } from '../../data/time/findShiftProblem';
-import { explainReview } from '../../data/time/shiftTexts';
 import { useSaveEntryWithWorkDayMutation } from '../../store/entriesApi';
 import DayTypeSuggestion from '../pay/DayTypeSuggestion';
 import WorkDayFields from '../pay/WorkDayFields';
@@ -19,6 +17,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { useStoredValues } from '../shared/useStoredValues';
 import BreaksCard from './BreaksCard';
 import EntryActionsCard from './EntryActionsCard';
+import EntryNotice from './EntryNotice';
 import EntryOptions from './EntryOptions';
 import EntryPreviewCards from './EntryPreviewCards';
 import ShiftCard from './ShiftCard';
@@ -58,7 +57,7 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
   const day = { projectId: entry.projectId, workDate: entry.shift.workDate };
   const validEntry = problem ? undefined : entry;
   const isPricedByTerms = entry.isBillable && !entry.imported;
-  const review = storedEntry?.needsReview ? explainReview(storedEntry) : null;
+  const isReview = !!storedEntry?.needsReview;
 
   const handleChange = (fields: Partial<EntryValues>) =>
     setValues(fields, { shouldDirty: true });
@@ -73,21 +72,25 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
     ),
   );
 
-  const storedTitle = review ? 'Review entry' : 'Edit entry';
+  const handleDelete = () => deleteEntry(base.id, () => leave());
+
+  const storedTitle = isReview ? 'Review entry' : 'Edit entry';
   return (
     <Screen
       variant="modal"
       title={storedEntry ? storedTitle : 'New entry'}
-      cancelLabel={review ? 'Later' : undefined}
+      cancelLabel={isReview ? 'Later' : undefined}
       footer={
         <Button
-          label={review ? 'Confirm entry' : 'Save entry'}
+          label={isReview ? 'Confirm entry' : 'Save entry'}
           isLoading={isRunning}
           onPress={handleSave}
         />
       }
     >
-      {review && <Banner tone="warning" {...review} />}
+      {storedEntry && (
+        <EntryNotice entry={storedEntry} onDelete={handleDelete} />
+      )}
       <EntryPreviewCards edit={{ entry, workDayChanges }} isValid={!problem} />
       {isPricedByTerms && !workDayChanges.dayType && (
         <DayTypeSuggestion
@@ -134,7 +137,7 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
         <EntryActionsCard
           entry={storedEntry}
           isEdited={isEdited}
-          onDelete={() => deleteEntry(storedEntry.id, () => leave())}
+          onDelete={handleDelete}
         />
       )}
     </Screen>

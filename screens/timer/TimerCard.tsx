@@ -17,6 +17,7 @@ import { useAction } from '../shared/useAction';
 import ElapsedText from './ElapsedText';
 import MealCountdown from './MealCountdown';
 import TimerBar from './TimerBar';
+import TimerPayTags from './TimerPayTags';
 import TimerStartButton from './TimerStartButton';
 import TimerTag from './TimerTag';
 import { useTimerActions } from './useTimerActions';
@@ -62,7 +63,10 @@ export default function TimerCard({ status }: Props) {
               {paySoFar}
             </Text>
           )}
-          <MealCountdown status={status} />
+          <Stack direction="row" justify="center" gap="xs" isWrapping>
+            <TimerPayTags status={status} />
+            <MealCountdown status={status} />
+          </Stack>
         </Stack>
         {runningBreak ? (
           <Stack direction="row" justify="center" gap="sm">

@@ -25,7 +25,7 @@ export function listRecurrences(
 }
 
 /**
- * Advances the field's clock by the least step. A current clock would bring back
+ * Advances the field's clock by the least step. A current clock would restore
  * a recurrence that another device has deleted since the last sync.
  */
 export function saveLastGenerated(

@@ -29,6 +29,9 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await pressButton(page, 'Groups');
       await capture('groups-empty');
+      await pressButton(page, 'Add group');
+      await pressButton(page, 'Save group');
+      await capture('group-errors');
     },
   },
   {
@@ -59,9 +62,7 @@ export const flows: Flow[] = [
       await pressButton(page, 'Archived projects');
       await capture('list');
       await pressButton(page, 'Coffee Spot');
-      await pressButton(page, 'Edit');
-      await pressControl(page, 'Archived');
-      await pressButton(page, /^Save/);
+      await pressButton(page, 'Unarchive');
       await pressButton(page, 'Back');
       await capture('empty');
     },

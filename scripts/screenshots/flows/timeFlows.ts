@@ -1,3 +1,4 @@
+import { listDates } from '../../../utils/calendarDate';
 import type { Page } from 'playwright-core';
 import {
   fillField,
@@ -5,6 +6,7 @@ import {
   pressControl,
   waitForText,
 } from '../../../test/e2e/actions';
+import { fillCrewProject } from '../../../test/e2e/crewActions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
 import type { Flow } from '../types';
@@ -30,6 +32,9 @@ export const flows: Flow[] = [
       await page.keyboard.press('Escape');
       await pressButton(page, 'Edit timer');
       await capture('edit');
+      await fillField(page, 'Start', '23:00');
+      await capture('edit-errors');
+      await fillField(page, 'Start', '06:00');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Break');
       await advanceMinutes(page, 12);
@@ -152,12 +157,49 @@ export const flows: Flow[] = [
     },
   },
   {
+    name: 'time-sixth-day',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await pressButton(page, 'Create project');
+      await fillCrewProject(page);
+      await fillField(page, 'Client name', 'Harbor Light Films');
+      await pressButton(page, 'Create project');
+      for (const date of listDates({ from: '2027-01-08', to: '2027-01-13' })) {
+        await fillNewEntry(page, { date, start: '22:00', end: '09:00' });
+        await saveEntry(page);
+      }
+      await pressButton(page, 'Clock In');
+      await advanceMinutes(page, 90);
+      await waitForText(page, 'Short turnaround');
+      await capture('suggested', { isMainScreen: true });
+      await pressButton(page, 'Apply');
+      await capture('applied');
+      await pressButton(page, 'Edit timer');
+      await capture('timer-edit');
+      await pressButton(page, 'Cancel');
+      await advanceMinutes(page, 1080);
+      await pressButton(page, 'Clock Out');
+      await capture('forgotten');
+    },
+  },
+  {
     name: 'time-templates',
     data: 'demo',
     run: async (page, capture) => {
       await pressButton(page, 'Coffee Spot');
       await pressButton(page, 'Templates');
       await capture('empty');
+      await pressButton(page, 'New template');
+      await pressButton(page, 'Save template');
+      await capture('errors');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Recurring');
+      await pressButton(page, 'New recurring entry');
+      await pressButton(page, 'Save recurring entry');
+      await capture('recurring-errors');
+      await pressButton(page, 'Cancel');
       await pressButton(page, 'Back');
       await pressButton(page, 'Back');
       await pressButton(page, 'Northlight Pilot');

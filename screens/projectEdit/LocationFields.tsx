@@ -6,7 +6,7 @@ import ProjectLocationRow from '../map/ProjectLocationRow';
 import ProjectPerDiemRow from '../perDiem/ProjectPerDiemRow';
 import { useProjectFields } from './useProjectFields';
 
-export default function PlaceFields() {
+export default function LocationFields() {
   const { control, setValues } = useProjectFields();
   const [perDiem, location, geofence] = useWatch({
     control,
