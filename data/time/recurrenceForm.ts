@@ -14,9 +14,7 @@ const MAXIMUM_BACKDATED_DAYS = 366;
 const valuesSchema = recurrenceSchema
   .pick({ rule: true, weekdays: true, startDate: true, lastGenerated: true })
   .extend({
-    templateId: z
-      .string()
-      .min(1, 'Choose a template with the hours to repeat.'),
+    templateId: z.string().min(1, 'Add a template with the hours to repeat.'),
     hasEnd: z.boolean(),
     until: calendarDateSchema,
   });

@@ -57,7 +57,13 @@ export default function GroupSheet({
       onClose={onClose}
     >
       <Card>
-        <TextField control={control} name="name" label="Name" autoFocus={!id} />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="On set"
+          autoFocus={!id}
+        />
       </Card>
       <Button label="Save group" onPress={handleSave} />
       {!!id && (

@@ -26,7 +26,7 @@ export default function DayTypeSuggestion({ onApply, ...request }: Props) {
       tone="info"
       icon="calendar"
       title={`${DAY_TYPE_LABELS[dayType]} in a row`}
-      message={`Your terms pay ${data.terms.dayTypePercents?.[dayType]}% for it.`}
+      message={`Your terms pay ${data.terms.dayTypePercents?.[dayType]}%.`}
       action={{ label: 'Apply', onPress: () => onApply(dayType) }}
     />
   );

@@ -72,6 +72,7 @@ export default function IdentityFields({ clients, groups, isNew }: Props) {
           control={control}
           name="newGroupName"
           label="Group name"
+          placeholder="On set"
           kind="name"
           autoFocus
         />

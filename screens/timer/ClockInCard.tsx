@@ -59,7 +59,7 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
               onPress={handleUnarchive}
             />
             <Text variant="caption" align="center">
-              An archived project takes no clock-ins
+              Unarchive this project to clock in again
             </Text>
           </Stack>
         ) : (

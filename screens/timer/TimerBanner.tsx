@@ -6,6 +6,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useFormatter } from '../../context/useFormatter';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import {
   formatPaySoFar,
   formatTierCountdown,
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
 export default function TimerBanner() {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { data: status } = useTimerStatus();
   const { handleClockOut } = useTimerActions();
 
@@ -46,7 +48,12 @@ export default function TimerBanner() {
   return (
     <>
       <HeroCard>
-        <Stack direction="row" justify="space-between" gap="sm">
+        <Stack
+          direction="row"
+          justify="space-between"
+          gap="sm"
+          isWrapping={isLargeText}
+        >
           <Text variant="label" numberOfLines={1}>
             {projectName}
           </Text>

@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: size.touchTarget,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,5 +1,5 @@
-import { listDates } from '../../../utils/calendarDate';
 import type { Page } from 'playwright-core';
+import { listDates } from '../../../utils/calendarDate';
 import {
   fillField,
   pressButton,
