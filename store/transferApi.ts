@@ -15,7 +15,7 @@ import {
 import { previewImport } from '../operations/imports/planImport';
 import { runImport } from '../operations/imports/runImport';
 import { undoImport } from '../operations/imports/undoImport';
-import { countExportRecords } from '../storage/exports/exportConditions';
+import { countExportRecords } from '../storage/exports/exportSources';
 import { listPastImports } from '../storage/imports/importedEntries';
 import { api } from './api';
 import {

@@ -28,6 +28,12 @@ import type { ImportResult } from '../operations/imports/runImport';
 const PICKED_URI = 'file:///picked/document';
 const DIRECTORIES: AppDirectory[] = ['media', 'backups', 'downloads', 'cache'];
 
+export const EVERYTHING: ExportScope = {
+  range: ALL_DATES,
+  clientId: null,
+  projectId: null,
+};
+
 export function writeMedia(
   { services: { files } }: TestContext,
   mediaId: string,
@@ -122,17 +128,18 @@ export async function captureDeviceState({
   return state;
 }
 
-/** Returns the shared file's text, with its byte order mark. */
+/** Keeps the byte order mark. */
+export function getSharedText(context: TestContext): string {
+  return Buffer.from(getSharedFile(context).bytes).toString('utf8');
+}
+
 export async function exportText(
   context: TestContext,
   format: ExportFormat,
   scope: Partial<ExportScope> = {},
 ): Promise<string> {
-  await shareExport(context, {
-    format,
-    scope: { range: ALL_DATES, clientId: null, projectId: null, ...scope },
-  });
-  return Buffer.from(getSharedFile(context).bytes).toString('utf8');
+  await shareExport(context, { format, scope: { ...EVERYTHING, ...scope } });
+  return getSharedText(context);
 }
 
 export async function previewText(

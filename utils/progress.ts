@@ -1,9 +1,8 @@
-import { splitIntoChunks } from './collections';
-
 /** Receives the completed share of a task, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 
-const CHUNK_SIZE = 500;
+/** About one frame. Each yield can itself wait for a frame, so a shorter slice wastes time. */
+const SLICE_MS = 16;
 
 /** Maps the progress of one stage onto the part from `start` to `end` of the whole. */
 export function scaleProgress(
@@ -15,25 +14,29 @@ export function scaleProgress(
 }
 
 /** Lets pending renders and touches run. */
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => {
     setTimeout(resolve);
   });
 }
 
-/** Like `map`, but reports progress and yields between chunks. */
-export async function mapInChunks<Item, Result>(
+/** Like `map`, but reports progress and yields to the event loop after each `SLICE_MS`. */
+export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result,
   onProgress?: OnProgress,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const chunk of splitIntoChunks(items, CHUNK_SIZE)) {
-    results.push(...chunk.map(item => mapItem(item)));
-    onProgress?.(results.length / items.length);
-    if (results.length < items.length) {
+  let sliceStartMs = performance.now();
+  for (const item of items) {
+    results.push(mapItem(item));
+    const isLast = results.length === items.length;
+    if (!isLast && performance.now() - sliceStartMs >= SLICE_MS) {
+      onProgress?.(results.length / items.length);
       await yieldToEventLoop();
+      sliceStartMs = performance.now();
     }
   }
+  onProgress?.(1);
   return results;
 }

@@ -43,8 +43,8 @@ function hasSameContent(first: Envelope, second: Envelope): boolean {
 
 /** Returns `null` when the user would see no difference. */
 export function findRecordChange(
-  before: Envelope | undefined,
-  after: Envelope | undefined,
+  before: Envelope | null,
+  after: Envelope | null,
 ): RecordChange | null {
   const liveBefore = before && !isDeleted(before) ? before : null;
   const liveAfter = after && !isDeleted(after) ? after : null;

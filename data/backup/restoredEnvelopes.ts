@@ -5,15 +5,15 @@ import { readRecord } from '../merge/readRecord';
 import type { Clock, Envelope } from '../../models/envelope';
 import type { Settings } from '../../models/records/settings';
 
-export function getEnvelopeKey({ collection, id }: Envelope): string {
+export function getEnvelopeKey({
+  collection,
+  id,
+}: Pick<Envelope, 'collection' | 'id'>): string {
   return `${collection}/${id}`;
 }
 
-/** Returns the defaults when `envelopes` holds no readable settings. */
-export function readBackupSettings(envelopes: readonly Envelope[]): Settings {
-  const fields = envelopes.find(
-    ({ collection }) => collection === 'settings',
-  )?.fields;
+/** Returns the defaults when `fields` are missing or unreadable. */
+export function readBackupSettings(fields?: Envelope['fields']): Settings {
   return (
     settingsSchema.safeParse({ ...fields, id: SETTINGS_ID }).data ??
     settingsSchema.parse({ id: SETTINGS_ID })

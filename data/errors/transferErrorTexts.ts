@@ -9,6 +9,8 @@ export const TRANSFER_ERROR_TEXTS = {
   fileMissing: 'That file is no longer there. Choose it again.',
   notEnoughSpace:
     'This device is out of storage. Free at least {megabytes} MB and try again.',
+  recordsChanging:
+    'Your records are still changing. Wait for sync to finish, then try again.',
   notABackup:
     'This isn’t a Straight Time backup. Look for a file named like straight-time-backup-2027-01-14.zip.',
   backupIncomplete:
@@ -58,7 +60,7 @@ export const TRANSFER_ERROR_TEXTS = {
   importRowAmbiguousAmount:
     '“{value}” could be thousands or decimals. Write it with two decimals.',
   importRowAmountWithoutHours:
-    'It has an amount, {value}, but no hours. Add it as a flat item.',
+    'It has an amount, {value}, but no hours. Add it as a flat-rate item.',
   importRowFlag: '“{value}” should be Yes or No.',
   importRowText: '“{value}” is too long.',
   importRowExtraCells:

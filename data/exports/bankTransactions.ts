@@ -1,7 +1,8 @@
-import { groupBy, sortBy, splitIntoChunks } from '../../utils/collections';
+import { groupBy, sortBy } from '../../utils/collections';
 import { sumAmounts } from '../money/arithmetic';
 import {
-  formatCsv,
+  QUICKBOOKS_ROW_LIMIT,
+  createCsvWriter,
   formatPlainAmount,
   formatUsDate,
   toAmountCell,
@@ -10,10 +11,8 @@ import {
 import { formatIdentifier } from './labels';
 
 import type { Column } from './csv';
-import type { ExportData } from './types';
+import type { ExportOptions, ExportRecords, ExportWriter } from './types';
 import type { CalendarDate } from '../../models/time';
-
-const QUICKBOOKS_ROW_LIMIT = 1000;
 
 /** Money in is positive and money out negative. */
 type BankTransaction = {
@@ -26,9 +25,11 @@ type BankTransaction = {
 };
 
 /** Imported history that was paid is income on its work date: one sum per client and date. */
-export function listPaidHistory({ entries }: ExportData): BankTransaction[] {
+export function listPaidHistory({
+  paidImportedEntries,
+}: ExportRecords): BankTransaction[] {
   const groups = groupBy(
-    entries.filter(({ record }) => record.imported?.status === 'paid'),
+    paidImportedEntries,
     ({ record, clientName }) => `${record.shift.workDate} ${clientName}`,
   );
   return [...groups.values()]
@@ -45,8 +46,8 @@ export function listPaidHistory({ entries }: ExportData): BankTransaction[] {
     .filter(({ amount }) => amount !== 0);
 }
 
-function listBankTransactions(data: ExportData): BankTransaction[] {
-  const payments = data.payments.map(
+function listBankTransactions(records: ExportRecords): BankTransaction[] {
+  const payments = records.payments.map(
     ({ record, clientName, invoiceNumber }) => ({
       date: record.date,
       amount: record.amount,
@@ -56,7 +57,7 @@ function listBankTransactions(data: ExportData): BankTransaction[] {
       category: 'Income',
     }),
   );
-  const expenses = data.expenses.map(({ record, projectName }) => ({
+  const expenses = records.expenses.map(({ record, projectName }) => ({
     date: record.date,
     amount: -record.amount,
     payee: record.merchant || formatIdentifier(record.category),
@@ -65,12 +66,14 @@ function listBankTransactions(data: ExportData): BankTransaction[] {
     category: formatIdentifier(record.category),
   }));
   return sortBy<BankTransaction>(
-    [...payments, ...listPaidHistory(data), ...expenses],
+    [...payments, ...listPaidHistory(records), ...expenses],
     ({ date }) => date,
   );
 }
 
-export function formatQuickBooksBankCsvs(data: ExportData): string[] {
+export function createQuickBooksBankWriter({
+  currency,
+}: ExportOptions): ExportWriter {
   const columns: Column<BankTransaction>[] = [
     ['Date', ({ date }) => formatUsDate(date)],
     [
@@ -78,28 +81,40 @@ export function formatQuickBooksBankCsvs(data: ExportData): string[] {
       ({ payee, memo }) =>
         toSingleLine([payee, memo].filter(Boolean).join(' - ')),
     ],
-    ['Amount', ({ amount }) => toAmountCell(amount, data.currency)],
+    ['Amount', ({ amount }) => toAmountCell(amount, currency)],
   ];
-  // The limit counts the header row.
-  return splitIntoChunks(
-    listBankTransactions(data),
-    QUICKBOOKS_ROW_LIMIT - 1,
-  ).map(rows => formatCsv(columns, rows));
+  return {
+    ...createCsvWriter(columns, records =>
+      listBankTransactions(records).map(transaction => [transaction]),
+    ),
+    limits: { blockCount: Infinity, rowCount: QUICKBOOKS_ROW_LIMIT },
+  };
 }
 
-export function formatQif(data: ExportData): string {
-  const lines = listBankTransactions(data).flatMap(transaction => [
-    ...Object.entries({
-      D: formatUsDate(transaction.date),
-      T: formatPlainAmount(transaction.amount, data.currency),
-      N: String(transaction.invoiceNumber ?? ''),
-      P: toSingleLine(transaction.payee),
-      M: toSingleLine(transaction.memo),
-      L: transaction.category,
-    })
-      .filter(([, value]) => value !== '')
-      .map(([code, value]) => code + value),
-    '^',
-  ]);
-  return `${['!Type:Bank', ...lines].join('\n')}\n`;
+function formatQifRecord(
+  transaction: BankTransaction,
+  currency: string,
+): string {
+  const fields = Object.entries({
+    D: formatUsDate(transaction.date),
+    T: formatPlainAmount(transaction.amount, currency),
+    N: String(transaction.invoiceNumber ?? ''),
+    P: toSingleLine(transaction.payee),
+    M: toSingleLine(transaction.memo),
+    L: transaction.category,
+  })
+    .filter(([, value]) => value !== '')
+    .map(([code, value]) => code + value);
+  return `${fields.join('\n')}\n^\n`;
+}
+
+export function createQifWriter({ currency }: ExportOptions): ExportWriter {
+  return {
+    header: '!Type:Bank\n',
+    formatRecords: records =>
+      listBankTransactions(records).map(transaction => ({
+        text: formatQifRecord(transaction, currency),
+        rowCount: 1,
+      })),
+  };
 }

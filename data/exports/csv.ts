@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { formatDecimal } from '../format/decimal';
 import { getMinorUnitDigits, getRateDigits } from '../money/currencies';
 
+import type { ExportRecords, ExportWriter } from './types';
 import type { CalendarDate } from '../../models/time';
 
 /** A number as text, marked so that a minus sign is not escaped as a formula. */
@@ -11,7 +12,10 @@ type Cell = string | number | NumericCell | null;
 export type Column<Row> = [header: string, getCell: (row: Row) => Cell];
 
 /** Makes Excel read the file as UTF-8. */
-export const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** QuickBooks takes 1,000 rows in a file, of which one is the header. */
+export const QUICKBOOKS_ROW_LIMIT = 999;
 
 const FORMULA_START = /^[=+\-@\t\r]/;
 
@@ -31,12 +35,33 @@ function formatCell(cell: Cell): string {
   return typeof cell === 'number' ? String(cell) : (cell?.numeric ?? '');
 }
 
-export function formatCsv<Row>(columns: Column<Row>[], rows: Row[]): string {
-  const table = [
-    columns.map(([header]) => header),
-    ...rows.map(row => columns.map(([, getCell]) => formatCell(getCell(row)))),
-  ];
-  return `${Papa.unparse(table)}\r\n`;
+function formatRows(rows: string[][]): string {
+  return rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '';
+}
+
+/** Each group that `listRowGroups` returns stays in one file. */
+export function createCsvWriter<Row>(
+  columns: Column<Row>[],
+  listRowGroups: (records: ExportRecords) => Row[][],
+): ExportWriter {
+  const listCells = (row: Row) =>
+    columns.map(([, getCell]) => formatCell(getCell(row)));
+  return {
+    header: formatRows([columns.map(([header]) => header)]),
+    formatRecords: records =>
+      listRowGroups(records).map(rows => ({
+        text: formatRows(rows.map(listCells)),
+        rowCount: rows.length,
+      })),
+  };
+}
+
+export function createSpreadsheetWriter<Row>(
+  columns: Column<Row>[],
+  listRows: (records: ExportRecords) => Row[],
+): ExportWriter {
+  const writer = createCsvWriter(columns, records => [listRows(records)]);
+  return { ...writer, header: BYTE_ORDER_MARK + writer.header };
 }
 
 /** `-1234.50` */

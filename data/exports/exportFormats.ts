@@ -1,19 +1,27 @@
 import { sumBy } from '../../utils/arithmetic';
-import { formatQif, formatQuickBooksBankCsvs } from './bankTransactions';
-import { formatCalendar } from './formatCalendar';
-import { formatEntriesCsv } from './formatEntriesCsv';
-import { formatLedger } from './formatLedger';
-import { formatQuickBooksInvoiceCsvs } from './formatQuickBooksInvoiceCsvs';
-import { formatXeroCsvs } from './formatXeroCsvs';
 import {
-  formatExpensesCsv,
-  formatFlatItemsCsv,
-  formatInvoicesCsv,
-  formatPaymentsCsv,
-  formatTripsCsv,
-} from './recordCsvs';
+  createQifWriter,
+  createQuickBooksBankWriter,
+} from './bankTransactions';
+import { createCalendarWriter } from './createCalendarWriter';
+import { createEntriesWriter } from './createEntriesWriter';
+import { createLedgerWriter } from './createLedgerWriter';
+import { createQuickBooksInvoiceWriter } from './createQuickBooksInvoiceWriter';
+import { createXeroWriter } from './createXeroWriter';
+import {
+  createExpensesWriter,
+  createFlatItemsWriter,
+  createInvoicesWriter,
+  createPaymentsWriter,
+  createTripsWriter,
+} from './recordWriters';
 
-import type { ExportCounts, ExportData, XeroOptions } from './types';
+import type {
+  ExportCounts,
+  ExportOptions,
+  ExportSource,
+  ExportWriter,
+} from './types';
 
 export const MIME_TYPES = {
   csv: 'text/csv',
@@ -23,74 +31,89 @@ export const MIME_TYPES = {
   zip: 'application/zip',
 };
 
-type Writer = {
+type FormatDefinition = {
   extension: keyof typeof MIME_TYPES;
   /** The records that the format holds. With none of them there is nothing to export. */
-  sources: (keyof ExportCounts)[];
-  /** Returns several texts when the receiving software limits the size of a file. */
-  format: (data: ExportData, xeroOptions: XeroOptions) => string | string[];
+  sources: ExportSource[];
+  createWriter: (options: ExportOptions) => ExportWriter;
 };
 
-const BANK_SOURCES: Writer['sources'] = [
+const BANK_SOURCES: ExportSource[] = [
   'payments',
   'paidImportedEntries',
   'expenses',
 ];
 
 /** Each key is also part of the file name. */
-export const EXPORT_WRITERS = {
-  entries: { extension: 'csv', sources: ['entries'], format: formatEntriesCsv },
+export const EXPORT_FORMATS = {
+  entries: {
+    extension: 'csv',
+    sources: ['entries'],
+    createWriter: createEntriesWriter,
+  },
   'flat-items': {
     extension: 'csv',
     sources: ['flatItems'],
-    format: formatFlatItemsCsv,
+    createWriter: createFlatItemsWriter,
   },
   expenses: {
     extension: 'csv',
     sources: ['expenses'],
-    format: formatExpensesCsv,
+    createWriter: createExpensesWriter,
   },
-  mileage: { extension: 'csv', sources: ['trips'], format: formatTripsCsv },
+  mileage: {
+    extension: 'csv',
+    sources: ['trips'],
+    createWriter: createTripsWriter,
+  },
   invoices: {
     extension: 'csv',
     sources: ['invoices'],
-    format: formatInvoicesCsv,
+    createWriter: createInvoicesWriter,
   },
   payments: {
     extension: 'csv',
     sources: ['payments'],
-    format: formatPaymentsCsv,
+    createWriter: createPaymentsWriter,
   },
   ledger: {
     extension: 'journal',
     sources: [...BANK_SOURCES, 'issuedInvoices', 'trips'],
-    format: formatLedger,
+    createWriter: createLedgerWriter,
   },
   'quickbooks-invoices': {
     extension: 'csv',
     sources: ['issuedInvoices'],
-    format: formatQuickBooksInvoiceCsvs,
+    createWriter: createQuickBooksInvoiceWriter,
   },
   'quickbooks-bank': {
     extension: 'csv',
     sources: BANK_SOURCES,
-    format: formatQuickBooksBankCsvs,
+    createWriter: createQuickBooksBankWriter,
   },
   'xero-invoices': {
     extension: 'csv',
     sources: ['issuedInvoices'],
-    format: formatXeroCsvs,
+    createWriter: createXeroWriter,
   },
-  transactions: { extension: 'qif', sources: BANK_SOURCES, format: formatQif },
-  calendar: { extension: 'ics', sources: ['entries'], format: formatCalendar },
-} satisfies Record<string, Writer>;
+  transactions: {
+    extension: 'qif',
+    sources: BANK_SOURCES,
+    createWriter: createQifWriter,
+  },
+  calendar: {
+    extension: 'ics',
+    sources: ['entries'],
+    createWriter: createCalendarWriter,
+  },
+} satisfies Record<string, FormatDefinition>;
 
-export type ExportFormat = keyof typeof EXPORT_WRITERS;
+export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
 export function countExportedRecords(
   format: ExportFormat,
   counts: ExportCounts,
 ): number {
-  const { sources }: Writer = EXPORT_WRITERS[format];
+  const { sources }: FormatDefinition = EXPORT_FORMATS[format];
   return sumBy(sources, source => counts[source]);
 }

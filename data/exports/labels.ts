@@ -4,7 +4,7 @@ import type { InvoiceLine } from '../../models/records/invoice';
 
 export const INVOICE_LINE_LABELS: Record<InvoiceLine['kind'], string> = {
   ...LINE_LABELS,
-  flatItem: 'Flat items',
+  flatItem: 'Flat-rate items',
   custom: 'Other items',
   perDiem: 'Per diem',
   mileage: 'Mileage',

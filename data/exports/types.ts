@@ -15,18 +15,6 @@ export type ExportScope = {
   projectId: string | null;
 };
 
-export type ExportCounts = Record<
-  | 'entries'
-  | 'paidImportedEntries'
-  | 'flatItems'
-  | 'expenses'
-  | 'trips'
-  | 'invoices'
-  | 'issuedInvoices'
-  | 'payments',
-  number
->;
-
 /** The names are empty for a record with no project. */
 export type NamedRecord<Value> = {
   record: Value;
@@ -61,19 +49,41 @@ export type XeroOptions = {
   taxedType: string;
 };
 
+export type Receivable = { clientName: string; amount: number };
+
 /** Each list is in date order and within the scope. */
-export type ExportData = {
-  currency: string;
-  range: DateRange;
-  nowMs: number;
-  today: CalendarDate;
+export type ExportRecords = {
   entries: ExportedEntry[];
+  paidImportedEntries: ExportedEntry[];
   flatItems: NamedRecord<FlatItem>[];
   expenses: NamedRecord<Expense>[];
   trips: NamedRecord<Trip>[];
   invoices: ExportedInvoice[];
+  issuedInvoices: ExportedInvoice[];
   payments: ExportedPayment[];
-  /** Dated before `range`, for opening balances. */
-  earlierInvoices: ExportedInvoice[];
-  earlierPayments: ExportedPayment[];
+};
+
+export type ExportSource = keyof ExportRecords;
+export type ExportCounts = Record<ExportSource, number>;
+
+export type ExportOptions = {
+  currency: string;
+  range: DateRange;
+  nowMs: number;
+  today: CalendarDate;
+  xeroOptions: XeroOptions;
+  /** What was owed as `range` begins. */
+  openingReceivables: Receivable[];
+};
+
+/** Text that must stay in one file, such as the rows of one invoice. */
+export type TextBlock = { text: string; rowCount: number };
+
+export type ExportWriter = {
+  header: string;
+  footer?: string;
+  /** The most that the receiving software takes in one file, besides the header. */
+  limits?: { blockCount: number; rowCount: number };
+  /** Is called with consecutive periods, so its blocks must be in date order. */
+  formatRecords: (records: ExportRecords) => TextBlock[];
 };

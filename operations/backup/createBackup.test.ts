@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { saveRecords } from '../../test/createTestContext';
+import { createTestContext, saveRecords } from '../../test/createTestContext';
 import { buildExpense } from '../../test/factories';
 import {
   captureDeviceState,
   createBackupBytes,
   createPopulatedContext,
   getSharedFile,
+  getSharedText,
   restoreBytes,
   writeMedia,
 } from '../../test/transferFactories';
@@ -72,6 +73,27 @@ test('counts the media files that have not reached the device', async () => {
     mediaCount: 1,
     missingMediaCount: 1,
   });
+});
+
+test('holds a record that was saved while the records were written', async () => {
+  const context = await createPopulatedContext();
+  const lateExpense = buildExpense({ id: 'late', merchant: 'Late Diner' });
+
+  await createBackup(context, {
+    onProgress: () =>
+      saveRecords(context.database, { expenses: [lateExpense] }),
+  });
+
+  expect(getSharedText(context)).toContain('Late Diner');
+});
+
+test('does not count the missing receipt of a deleted expense', async () => {
+  const context = await createTestContext({
+    expenses: [buildExpense({ id: 'deleted', imageMediaId: 'absent.jpg' })],
+  });
+  context.database.write(({ remove }) => remove('expenses', 'deleted'));
+
+  expect((await createBackup(context, {})).missingMediaCount).toBe(0);
 });
 
 test('reports progress that rises to 1', async () => {

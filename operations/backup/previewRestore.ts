@@ -2,29 +2,30 @@ import {
   countChanges,
   findRecordChange,
 } from '../../data/backup/restoreChanges';
-import {
-  getEnvelopeKey,
-  readBackupSettings,
-} from '../../data/backup/restoredEnvelopes';
 import { isDeleted, mergeEnvelopes } from '../../data/merge/envelopes';
 import { readRecord } from '../../data/merge/readRecord';
 import {
   hasUserRecords,
-  listEnvelopeJson,
+  listEnvelopePages,
 } from '../../storage/backup/envelopes';
+import { findEnvelope } from '../../storage/records';
 import { findSyncState } from '../../storage/sync/syncState';
 import { sumBy } from '../../utils/arithmetic';
-import { mapInChunks, scaleProgress } from '../../utils/progress';
-import { isRemovedByReplace } from './applyBackup';
+import { mapInSlices, scaleProgress } from '../../utils/progress';
+import { listRemovedByReplace } from './applyBackup';
 import { readBackup } from './readBackup';
 
 import type {
   ChangeCounts,
+  RecordChange,
   RestoreMode,
 } from '../../data/backup/restoreChanges';
 import type { Envelope } from '../../models/envelope';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
+
+/** The share of the progress bar that reading takes. The rest finds what a replace removes. */
+const READING_SHARE = 0.95;
 
 export type RestorePreview = {
   createdAtMs: number;
@@ -41,58 +42,59 @@ export type RestorePreview = {
   changes: Record<RestoreMode, ChangeCounts[]>;
 };
 
+type Outcome = Record<RestoreMode | 'deletedSince', RecordChange | null> & {
+  isUnreadable: boolean;
+};
+
+function findOutcome(
+  stored: Envelope | null,
+  incoming: Envelope,
+  isInstallEmpty: boolean,
+): Outcome {
+  const isTakenWhole =
+    !stored || (isInstallEmpty && incoming.collection === 'settings');
+  const merged = isTakenWhole ? incoming : mergeEnvelopes(stored, incoming);
+  return {
+    merge: findRecordChange(stored, merged),
+    replace: findRecordChange(stored, incoming),
+    deletedSince: isDeleted(merged) ? findRecordChange(null, incoming) : null,
+    isUnreadable: !isDeleted(incoming) && !readRecord(incoming),
+  };
+}
+
 /** Verifies the backup and returns what each mode would change. Changes nothing. */
 export async function previewRestore(
   context: Context,
   { uri, onProgress }: { uri: string; onProgress?: OnProgress },
 ): Promise<RestorePreview> {
   const { database } = context;
-  const { createdAtMs, envelopes, mediaCount } = await readBackup(
-    context,
-    uri,
-    { onProgress: scaleProgress(onProgress, 0, 0.7) },
-  );
   const isInstallEmpty = !hasUserRecords(database);
-  const stored = await mapInChunks(
-    listEnvelopeJson(database),
-    json => JSON.parse(json) as Envelope,
-  );
-  const storedByKey = new Map(stored.map(item => [getEnvelopeKey(item), item]));
-  const backupKeys = new Set(envelopes.map(getEnvelopeKey));
-
-  const outcomes = await mapInChunks(
-    envelopes,
-    incoming => {
-      const before = storedByKey.get(getEnvelopeKey(incoming));
-      const isTakenWhole =
-        !before || (isInstallEmpty && incoming.collection === 'settings');
-      const merged = isTakenWhole ? incoming : mergeEnvelopes(before, incoming);
-      return {
-        merge: findRecordChange(before, merged),
-        replace: findRecordChange(before, incoming),
-        deletedSince: isDeleted(merged)
-          ? findRecordChange(undefined, incoming)
-          : null,
-        isUnreadable: !isDeleted(incoming) && !readRecord(incoming),
-      };
+  const outcomes: Outcome[] = [];
+  const backup = await readBackup(context, uri, {
+    onProgress: scaleProgress(onProgress, 0, READING_SHARE),
+    onEnvelope: incoming => {
+      const stored = findEnvelope(database, incoming.collection, incoming.id);
+      outcomes.push(findOutcome(stored, incoming, isInstallEmpty));
     },
-    scaleProgress(onProgress, 0.7, 1),
+  });
+  const removals = await mapInSlices(
+    listEnvelopePages(database),
+    page =>
+      listRemovedByReplace(database, page, backup).map(stored =>
+        findRecordChange(stored, null),
+      ),
+    scaleProgress(onProgress, READING_SHARE, 1),
   );
-  const removals = stored
-    .filter(envelope => isRemovedByReplace(envelope, backupKeys))
-    .map(envelope => findRecordChange(envelope, undefined));
-
   const deletedSinceCount = sumBy(
     countChanges(outcomes.map(outcome => outcome.deletedSince)),
     counts => counts.added,
   );
 
-  const { currency, businessName } = readBackupSettings(envelopes);
   return {
-    createdAtMs,
-    currency,
-    businessName,
-    mediaCount,
+    createdAtMs: backup.createdAtMs,
+    currency: backup.settings.currency,
+    businessName: backup.settings.businessName,
+    mediaCount: backup.mediaCount,
     unreadableCount: outcomes.filter(outcome => outcome.isUnreadable).length,
     deletedSinceCount,
     isFreshInstall: isInstallEmpty && deletedSinceCount === 0,
@@ -101,7 +103,7 @@ export async function previewRestore(
       merge: countChanges(outcomes.map(outcome => outcome.merge)),
       replace: countChanges([
         ...outcomes.map(outcome => outcome.replace),
-        ...removals,
+        ...removals.flat(),
       ]),
     },
   };

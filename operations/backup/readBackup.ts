@@ -8,33 +8,44 @@ import {
   parseManifest,
 } from '../../data/backup/manifest';
 import { matchManifest } from '../../data/backup/matchManifest';
+import {
+  getEnvelopeKey,
+  readBackupSettings,
+} from '../../data/backup/restoredEnvelopes';
 import { computeCrc32 } from '../../data/backup/zipHeaders';
 import { AppError } from '../../data/errors/AppError';
 import { envelopeSchema } from '../../models/envelope';
 import { sumBy } from '../../utils/arithmetic';
-import { mapInChunks, scaleProgress } from '../../utils/progress';
+import { scaleProgress } from '../../utils/progress';
+import { withTemporaryFiles } from '../transfer/withTemporaryFiles';
 import { assertFreeSpace } from './assertFreeSpace';
+import { readLines } from './readLines';
 import { extractZipEntry, listZipEntries } from './readZip';
 
 import type { Manifest } from '../../data/backup/manifest';
 import type { ListedEntry } from '../../data/backup/matchManifest';
 import type { ZipEntry } from '../../data/backup/zipHeaders';
 import type { Envelope } from '../../models/envelope';
+import type { Settings } from '../../models/records/settings';
 import type { FileReader, Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
 
-/** The share of the progress bar that parsing the records takes. */
-const RECORDS_SHARE = 0.4;
+/** For the progress bar: how much longer a byte of records takes than a byte of media. */
+const RECORDS_WEIGHT = 20;
 
 export type Backup = {
   createdAtMs: number;
-  envelopes: Envelope[];
+  settings: Settings;
+  /** The `getEnvelopeKey` of each record. */
+  keys: Set<string>;
   mediaCount: number;
 };
 
 type ReadOptions = {
   onProgress?: OnProgress;
+  /** Receives each record after the checksum of all has matched, and before the media is verified. */
+  onEnvelope: (envelope: Envelope) => void;
   /** Receives each verified media file that this device lacks, and may move it. */
   onNewMedia?: (mediaId: string, uri: string) => Promise<void>;
 };
@@ -80,14 +91,33 @@ async function readManifest(
   return parseManifest(strFromU8(bytes));
 }
 
-function parseEnvelope(line: string): Envelope {
-  return parseEntry(RECORDS_PATH, () => envelopeSchema.parse(JSON.parse(line)));
+async function readRecords(
+  archive: Archive,
+  entry: ListedEntry,
+  onEnvelope: ReadOptions['onEnvelope'],
+  onProgress: OnProgress,
+): Promise<Pick<Backup, 'settings' | 'keys'>> {
+  const keys = new Set<string>();
+  let settings = readBackupSettings();
+  function readLine(json: string): void {
+    const envelope = parseEntry(RECORDS_PATH, () =>
+      envelopeSchema.parse(JSON.parse(json)),
+    );
+    keys.add(getEnvelopeKey(envelope));
+    if (envelope.collection === 'settings') {
+      settings = readBackupSettings(envelope.fields);
+    }
+    onEnvelope(envelope);
+  }
+  await extractVerifiedEntry(archive, entry);
+  await readLines(archive.files, archive.scratchUri, readLine, onProgress);
+  return { settings, keys };
 }
 
 async function readArchive(
   archive: Archive,
   entries: ZipEntry[],
-  { onProgress, onNewMedia }: ReadOptions,
+  { onProgress, onEnvelope, onNewMedia }: ReadOptions,
 ): Promise<Backup> {
   const { files, scratchUri } = archive;
   assertWithinLimits(entries);
@@ -100,13 +130,16 @@ async function readArchive(
     sumBy([records, ...newMedia], entry => entry.sizeBytes),
   );
 
-  await extractVerifiedEntry(archive, records);
-  const envelopes = await mapInChunks(
-    (await files.readText(scratchUri)).split('\n').filter(Boolean),
-    parseEnvelope,
-    scaleProgress(onProgress, 0, RECORDS_SHARE),
+  const recordsCost = records.sizeBytes * RECORDS_WEIGHT;
+  const mediaCost = sumBy(media, entry => entry.sizeBytes);
+  const recordsShare = recordsCost / (recordsCost + mediaCost || 1);
+  const content = await readRecords(
+    archive,
+    records,
+    onEnvelope,
+    scaleProgress(onProgress, 0, recordsShare),
   );
-  const onMediaProgress = scaleProgress(onProgress, RECORDS_SHARE, 1);
+  const onMediaProgress = scaleProgress(onProgress, recordsShare, 1);
   for (const [index, entry] of media.entries()) {
     await extractVerifiedEntry(archive, entry);
     if (!storedIds.has(entry.mediaId)) {
@@ -115,26 +148,31 @@ async function readArchive(
     onMediaProgress((index + 1) / media.length);
   }
   const { createdAtMs } = manifest;
-  return { createdAtMs, envelopes, mediaCount: media.length };
+  return { ...content, createdAtMs, mediaCount: media.length };
 }
 
 /** Reads the backup at `uri` and verifies every file in it. */
 export async function readBackup(
-  { services: { files, createId } }: Context,
+  context: Context,
   uri: string,
   options: ReadOptions,
 ): Promise<Backup> {
+  const { files } = context.services;
   const archiveBytes = files.getSizeBytes(uri);
   if (archiveBytes === null) {
     throw new AppError('fileMissing', `uri ${uri} does not exist`);
   }
-  const scratchUri = files.getUri('cache', `${createId()}.tmp`);
   const reader = files.openReader(uri);
   try {
     const entries = await listZipEntries(reader, archiveBytes);
-    return await readArchive({ files, reader, scratchUri }, entries, options);
+    return await withTemporaryFiles(context, createTemporaryUri =>
+      readArchive(
+        { files, reader, scratchUri: createTemporaryUri() },
+        entries,
+        options,
+      ),
+    );
   } finally {
     reader.close();
-    files.remove(scratchUri);
   }
 }

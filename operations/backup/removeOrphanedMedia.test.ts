@@ -5,7 +5,10 @@ import {
   writeMedia,
 } from '../../test/transferFactories';
 import { MINUTES_PER_DAY } from '../../utils/duration';
-import { removeOrphanedMedia } from './removeOrphanedMedia';
+import {
+  forgetOrphanedMedia,
+  removeOrphanedMedia,
+} from './removeOrphanedMedia';
 
 import type { TestContext } from '../../test/createTestContext';
 
@@ -14,6 +17,18 @@ async function createScannedContext(): Promise<TestContext> {
   await writeMedia(context, 'orphan.jpg', 'orphan pixels');
   await removeOrphanedMedia(context);
   return context;
+}
+
+/** Calls `interrupt` as the scan lists the media directory. */
+function interruptScan(
+  { services: { files } }: TestContext,
+  interrupt: () => void,
+): void {
+  const { listNames } = files;
+  jest.spyOn(files, 'listNames').mockImplementationOnce(directory => {
+    interrupt();
+    return listNames(directory);
+  });
 }
 
 async function scanAfterDays(
@@ -49,6 +64,22 @@ test('keeps an orphan that a record has named since', async () => {
   saveRecords(context.database, {
     expenses: [buildExpense({ id: 'late', imageMediaId: 'orphan.jpg' })],
   });
+
+  expect(await scanAfterDays(context, 7)).toContain('orphan.jpg');
+});
+
+test('removes nothing when a record changes during the scan', async () => {
+  const context = await createScannedContext();
+  interruptScan(context, () =>
+    saveRecords(context.database, { expenses: [buildExpense({ id: 'late' })] }),
+  );
+
+  expect(await scanAfterDays(context, 7)).toContain('orphan.jpg');
+});
+
+test('removes nothing when a restore starts during the scan', async () => {
+  const context = await createScannedContext();
+  interruptScan(context, () => forgetOrphanedMedia(context));
 
   expect(await scanAfterDays(context, 7)).toContain('orphan.jpg');
 });

@@ -181,13 +181,15 @@ describe('replace', () => {
     const { context, bytes } = await createChangedContext();
     const pulledEntry = buildTimeEntry({ id: 'pulled', date: '2027-01-08' });
 
-    const restore = restoreBackup(context, {
-      uri: await writePickedFile(context, bytes),
-      mode: 'replace',
-      onProgress: fraction =>
-        fraction === 1 &&
-        saveRecords(context.database, { timeEntries: [pulledEntry] }),
-    });
+    const { files } = context.services;
+    const { move } = files;
+    // The safety backup is moved to its URI once it is complete.
+    files.move = (sourceUri, targetUri) => {
+      saveRecords(context.database, { timeEntries: [pulledEntry] });
+      return move(sourceUri, targetUri);
+    };
+
+    const restore = restoreBytes(context, bytes, 'replace');
 
     await expect(restore).rejects.toMatchObject({ code: 'restoreInterrupted' });
     expect(listEntryIds(context)).toEqual(['later', 'pulled']);

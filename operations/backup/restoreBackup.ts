@@ -1,7 +1,8 @@
 import { AppError } from '../../data/errors/AppError';
 import { findActiveTimer } from '../../storage/timer/activeTimer';
-import { scaleProgress, yieldToEventLoop } from '../../utils/progress';
+import { scaleProgress } from '../../utils/progress';
 import { MEDIA } from '../media';
+import { watchRecords } from '../transfer/watchRecords';
 import { mergeBackup, replaceWithBackup } from './applyBackup';
 import { readBackup } from './readBackup';
 import { forgetOrphanedMedia } from './removeOrphanedMedia';
@@ -12,15 +13,19 @@ import {
 } from './safetyBackups';
 import { writeBackup } from './writeBackup';
 
+import type { LoadedBackup } from './applyBackup';
 import type { RestoreMode } from '../../data/backup/restoreChanges';
-import type { Envelope } from '../../models/envelope';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
+
+/** The share of the progress bar that reading the file takes. */
+const READING_SHARE = 0.25;
+/** The share of the rest that a replace's safety backup takes. */
+const SAFETY_BACKUP_SHARE = 0.3;
 
 type RestoreRequest = {
   uri: string;
   mode: RestoreMode;
-  /** Reaches 1 just before the transaction. */
   onProgress?: OnProgress;
 };
 
@@ -31,31 +36,32 @@ function assertNoTimer({ database }: Context): void {
   }
 }
 
-async function replaceAfterSafetyBackup(
+function replaceAfterSafetyBackup(
   context: Context,
-  envelopes: Envelope[],
+  backup: LoadedBackup,
   safetyUri: string,
   onProgress: OnProgress,
 ): Promise<void> {
-  // A pull or a geofence can write a record after the safety backup has read them.
-  let isSafetyBackupStale = false;
-  const unsubscribe = context.database.changes.subscribe(tableNames => {
-    isSafetyBackupStale ||= tableNames.includes('envelopes');
-  });
-  try {
-    await writeBackup(context, safetyUri, onProgress);
-    await yieldToEventLoop();
-  } finally {
-    unsubscribe();
-  }
-  if (isSafetyBackupStale) {
-    throw new AppError(
-      'restoreInterrupted',
-      'records changed while the safety backup was written',
+  return watchRecords(context, async hasChanged => {
+    await writeBackup(
+      context,
+      safetyUri,
+      scaleProgress(onProgress, 0, SAFETY_BACKUP_SHARE),
     );
-  }
-  assertNoTimer(context);
-  replaceWithBackup(context, envelopes);
+    // A pull or a geofence can write a record after the safety backup has read them.
+    if (hasChanged()) {
+      throw new AppError(
+        'restoreInterrupted',
+        'records changed while the safety backup was written',
+      );
+    }
+    assertNoTimer(context);
+    await replaceWithBackup(
+      context,
+      backup,
+      scaleProgress(onProgress, SAFETY_BACKUP_SHARE, 1),
+    );
+  });
 }
 
 /**
@@ -68,33 +74,34 @@ export async function restoreBackup(
 ): Promise<void> {
   const { files } = context.services;
   const createdUris: string[] = [];
-  const readingShare = mode === 'replace' ? 0.5 : 1;
   if (mode === 'replace') {
     assertNoTimer(context);
   }
   await forgetOrphanedMedia(context);
   try {
-    const { envelopes } = await readBackup(context, uri, {
-      onProgress: scaleProgress(onProgress, 0, readingShare),
+    const envelopeJson: string[] = [];
+    const content = await readBackup(context, uri, {
+      onProgress: scaleProgress(onProgress, 0, READING_SHARE),
+      onEnvelope: envelope => envelopeJson.push(JSON.stringify(envelope)),
       onNewMedia: async (mediaId, verifiedUri) => {
         const mediaUri = files.getUri('media', mediaId);
         createdUris.push(mediaUri);
         await files.move(verifiedUri, mediaUri);
       },
     });
+    const backup = { ...content, envelopeJson };
+    const onWriteProgress = scaleProgress(onProgress, READING_SHARE, 1);
     if (mode === 'replace') {
       const safetyUri = createSafetyBackupUri(context);
       createdUris.push(safetyUri);
       await replaceAfterSafetyBackup(
         context,
-        envelopes,
+        backup,
         safetyUri,
-        scaleProgress(onProgress, readingShare, 1),
+        onWriteProgress,
       );
     } else {
-      onProgress?.(1);
-      await yieldToEventLoop();
-      mergeBackup(context, envelopes);
+      await mergeBackup(context, backup, onWriteProgress);
     }
   } catch (error) {
     createdUris.forEach(createdUri => files.remove(createdUri));

@@ -20,6 +20,7 @@ import { readBackup } from './readBackup';
 import { restoreBackup } from './restoreBackup';
 
 import type { RestoreMode } from '../../data/backup/restoreChanges';
+import type { Envelope } from '../../models/envelope';
 import type { TestContext } from '../../test/createTestContext';
 
 const MODES: RestoreMode[] = ['merge', 'replace'];
@@ -182,16 +183,24 @@ test('says how much space to free on a full disk', async () => {
 test('refuses each flipped byte with a cause, unless the content is unaffected', async () => {
   const bytes = await createSourceBytes();
   const target = await createTarget();
-  const readBytes = async (content: Uint8Array) =>
-    readBackup(target, await writePickedFile(target, content), {});
-  const expectedJson = JSON.stringify(await readBytes(bytes));
+  async function readAsJson(content: Uint8Array): Promise<string> {
+    const envelopes: Envelope[] = [];
+    const backup = await readBackup(
+      target,
+      await writePickedFile(target, content),
+      {
+        onEnvelope: envelope => envelopes.push(envelope),
+      },
+    );
+    return JSON.stringify({ backup, envelopes });
+  }
+  const expectedJson = await readAsJson(bytes);
   const outcomes = new Set<string>();
 
   for (const index of bytes.keys()) {
     outcomes.add(
-      await readBytes(flipByte(bytes, index)).then(
-        backup =>
-          JSON.stringify(backup) === expectedJson ? 'same' : 'misread',
+      await readAsJson(flipByte(bytes, index)).then(
+        json => (json === expectedJson ? 'same' : 'misread'),
         error => toFailure(error).code,
       ),
     );

@@ -5,7 +5,6 @@ import * as fc from 'fast-check';
 
 import { toAmount } from '../../data/money/arithmetic';
 import { RECORD_SCHEMAS } from '../../models/collections';
-import { listEnvelopeJson } from '../../storage/backup/envelopes';
 import { listRecords } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { createTestContext, saveRecords } from '../../test/createTestContext';
@@ -85,6 +84,13 @@ async function createSource(days: Days): Promise<TestContext> {
   return source;
 }
 
+function listEnvelopeJson({ database }: TestContext): unknown[] {
+  return database.executeSql(
+    'select envelope from "envelopes" order by collection, id',
+    [],
+  ).rows;
+}
+
 async function readContent(
   { database, services: { files } }: TestContext,
   mediaIds: string[],
@@ -109,9 +115,7 @@ test('a merge into a new install reproduces every envelope and file', async () =
 
       await restoreBytes(target, await createBackupBytes(source), 'merge');
 
-      expect(listEnvelopeJson(target.database)).toEqual(
-        listEnvelopeJson(source.database),
-      );
+      expect(listEnvelopeJson(target)).toEqual(listEnvelopeJson(source));
       expect(await readContent(target, mediaIds)).toEqual(
         await readContent(source, mediaIds),
       );
@@ -137,6 +141,20 @@ test('a replace of other data reproduces every record and file', async () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('keeps characters that straddle the chunks in which records are read', async () => {
+  const notes = '撮影🎬'.repeat(30_000);
+  const source = await createTestContext({
+    timeEntries: [buildTimeEntry({ notes })],
+  });
+  const target = await createTestContext();
+
+  await restoreBytes(target, await createBackupBytes(source), 'merge');
+
+  expect(listRecords(target.database, 'timeEntries')).toMatchObject([
+    { notes },
+  ]);
 });
 
 test('restores the backup that format version 1 wrote', async () => {

@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 import {
   MANIFEST_PATH,
   MEDIA_PATH_PREFIX,
@@ -7,21 +9,26 @@ import {
 } from '../../data/backup/manifest';
 import {
   listEnvelopeJson,
-  listReferencedMediaIds,
+  listEnvelopePages,
+  listMediaReferences,
 } from '../../storage/backup/envelopes';
 import { sumBy } from '../../utils/arithmetic';
-import { scaleProgress } from '../../utils/progress';
+import { mapInSlices, scaleProgress } from '../../utils/progress';
+import { readConsistently } from '../transfer/watchRecords';
+import { withTemporaryFiles } from '../transfer/withTemporaryFiles';
+import { createZipSource, writeZip } from '../transfer/writeZip';
 import { assertFreeSpace } from './assertFreeSpace';
-import { writeZip } from './writeZip';
 
-import type { ZipSource } from './writeZip';
 import type { ManifestFile } from '../../data/backup/manifest';
 import type { Files } from '../../models/services/files';
+import type { MediaReference } from '../../storage/backup/envelopes';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
+import type { ZipSource } from '../transfer/writeZip';
 
-/** The share of the progress bar that hashing takes. */
-const HASHING_SHARE = 0.15;
+// The fractions of the progress bar at which the first two stages end.
+const RECORDS_END = 0.1;
+const HASHING_END = 0.2;
 
 export type WrittenBackup = {
   sizeBytes: number;
@@ -30,14 +37,32 @@ export type WrittenBackup = {
   missingMediaCount: number;
 };
 
-function createSource(files: Files, path: string, uri: string): ZipSource {
-  return {
-    path,
-    uri,
-    sizeBytes: files.getSizeBytes(uri) ?? 0,
-    // Images and PDFs are already compressed.
-    isCompressed: !path.startsWith(MEDIA_PATH_PREFIX),
-  };
+/** Writes each envelope as a line, a page at a time, and returns the media that they name. */
+async function writeRecords(
+  { database, services }: Context,
+  uri: string,
+  onProgress: OnProgress,
+): Promise<MediaReference[]> {
+  const pages = listEnvelopePages(database);
+  const references: MediaReference[] = [];
+  const writer = services.files.openWriter(uri);
+  try {
+    for (const [index, page] of pages.entries()) {
+      const lines = listEnvelopeJson(database, page);
+      if (lines.length > 0) {
+        references.push(...listMediaReferences(database, page));
+        await writer.append(strToU8(`${lines.join('\n')}\n`));
+      }
+      onProgress((index + 1) / pages.length);
+    }
+  } finally {
+    writer.close();
+  }
+  return references;
+}
+
+function listDistinctIds(references: MediaReference[]): string[] {
+  return [...new Set(references.map(({ mediaId }) => mediaId))];
 }
 
 async function hashSources(
@@ -55,31 +80,33 @@ async function hashSources(
 }
 
 /** Writes all envelopes and their media to `targetUri`, which appears only when complete. */
-export async function writeBackup(
-  { database, services }: Context,
+export function writeBackup(
+  context: Context,
   targetUri: string,
   onProgress?: OnProgress,
 ): Promise<WrittenBackup> {
-  const { files, clock, createId } = services;
-  const createTemporaryUri = () => files.getUri('cache', `${createId()}.tmp`);
-  const recordsUri = createTemporaryUri();
-  const manifestUri = createTemporaryUri();
-  const archiveUri = createTemporaryUri();
-
-  // No await separates these reads, so they see one state of the database.
-  const recordsText = listEnvelopeJson(database).join('\n');
-  const mediaIds = listReferencedMediaIds(database);
-  const storedIds = new Set(files.listNames('media'));
-  const mediaSources = [...mediaIds.all]
-    .filter(id => storedIds.has(id))
-    .map(id =>
-      createSource(files, MEDIA_PATH_PREFIX + id, files.getUri('media', id)),
+  const { files, clock } = context.services;
+  return withTemporaryFiles(context, async createTemporaryUri => {
+    const recordsUri = createTemporaryUri();
+    const references = await readConsistently(context, () =>
+      writeRecords(
+        context,
+        recordsUri,
+        scaleProgress(onProgress, 0, RECORDS_END),
+      ),
     );
-
-  try {
-    await files.write(recordsUri, recordsText);
+    const storedIds = new Set(files.listNames('media'));
+    const mediaSources = await mapInSlices(
+      listDistinctIds(references).filter(id => storedIds.has(id)),
+      id =>
+        createZipSource(
+          files,
+          MEDIA_PATH_PREFIX + id,
+          files.getUri('media', id),
+        ),
+    );
     const sources = [
-      createSource(files, RECORDS_PATH, recordsUri),
+      createZipSource(files, RECORDS_PATH, recordsUri),
       ...mediaSources,
     ];
     assertWithinLimits(sources);
@@ -87,29 +114,33 @@ export async function writeBackup(
       files,
       sumBy(sources, source => source.sizeBytes),
     );
-    const manifest = createManifest(
-      clock.getTimeMs(),
-      await hashSources(
-        files,
-        sources,
-        scaleProgress(onProgress, 0, HASHING_SHARE),
-      ),
+
+    const hashedFiles = await hashSources(
+      files,
+      sources,
+      scaleProgress(onProgress, RECORDS_END, HASHING_END),
     );
-    await files.write(manifestUri, JSON.stringify(manifest));
+    const manifestUri = createTemporaryUri();
+    await files.write(
+      manifestUri,
+      JSON.stringify(createManifest(clock.getTimeMs(), hashedFiles)),
+    );
+    const archiveUri = createTemporaryUri();
     await writeZip(
       files,
       archiveUri,
-      [createSource(files, MANIFEST_PATH, manifestUri), ...sources],
-      scaleProgress(onProgress, HASHING_SHARE, 1),
+      [createZipSource(files, MANIFEST_PATH, manifestUri), ...sources],
+      scaleProgress(onProgress, HASHING_END, 1),
     );
     await files.move(archiveUri, targetUri);
-  } finally {
-    [recordsUri, manifestUri, archiveUri].forEach(uri => files.remove(uri));
-  }
-  return {
-    sizeBytes: files.getSizeBytes(targetUri) ?? 0,
-    mediaCount: mediaSources.length,
-    missingMediaCount: [...mediaIds.live].filter(id => !storedIds.has(id))
-      .length,
-  };
+
+    const missingReferences = references.filter(
+      ({ mediaId, isLive }) => isLive && !storedIds.has(mediaId),
+    );
+    return {
+      sizeBytes: files.getSizeBytes(targetUri) ?? 0,
+      mediaCount: mediaSources.length,
+      missingMediaCount: listDistinctIds(missingReferences).length,
+    };
+  });
 }

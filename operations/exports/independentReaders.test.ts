@@ -2,11 +2,14 @@ import { execFileSync } from 'node:child_process';
 
 import ICAL from 'ical.js';
 
+import { createTestContext } from '../../test/createTestContext';
 import {
   AWKWARD_NOTES,
   createBooksContext,
   parseCsv,
 } from '../../test/exportFactories';
+import { buildClient } from '../../test/factories';
+import { buildPayment, buildSentInvoice } from '../../test/invoiceFactories';
 import { exportText } from '../../test/transferFactories';
 
 const JANUARY = { range: { from: '2027-01-01', to: '2027-01-31' } };
@@ -77,6 +80,21 @@ describe('hledger', () => {
       'assets:bank': '800.00 USD',
       'equity:opening balances': '-750.00 USD',
       'liabilities:overpayments:=Alder "Finch" Co West': '-50.00 USD',
+      total: '0',
+    });
+  });
+
+  test('opens with a deposit that was paid before the period and its invoice', async () => {
+    const context = await createTestContext({
+      clients: [buildClient()],
+      invoices: [buildSentInvoice({ id: 'invoice' })],
+      payments: [buildPayment({ invoiceId: 'invoice', date: '2026-12-15' })],
+    });
+
+    expect(readBalances(await exportText(context, 'ledger', JANUARY))).toEqual({
+      'assets:receivable:Harbor Light Films': '600.00 USD',
+      'equity:opening balances': '400.00 USD',
+      'income:other items': '-1000.00 USD',
       total: '0',
     });
   });

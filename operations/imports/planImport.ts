@@ -11,7 +11,7 @@ import { isTimeOff } from '../../data/imports/readRow';
 import { listRecords } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { sortBy } from '../../utils/collections';
-import { mapInChunks, scaleProgress } from '../../utils/progress';
+import { mapInSlices, scaleProgress } from '../../utils/progress';
 
 import type { ImportSummary } from '../../data/imports/importPlan';
 import type {
@@ -61,7 +61,7 @@ export async function planImport(
     return readRow;
   }
   const workRows = table.rows.filter(row => !isTimeOff(row));
-  const results = await mapInChunks(
+  const results = await mapInSlices(
     workRows,
     readRow,
     scaleProgress(onProgress, 0, 0.5),
@@ -80,7 +80,7 @@ export async function planImport(
   const storedEntries = listRecords(database, 'timeEntries');
   const detectDuplicate = createDuplicateDetector(storedEntries, getUtcOffset);
   const placeShift = createShiftPlacer(rows, getUtcOffset);
-  const planned = await mapInChunks(
+  const planned = await mapInSlices(
     rows,
     row => {
       const project = matchProject(row);

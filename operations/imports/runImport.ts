@@ -7,14 +7,21 @@ import {
 import { findRecord } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { groupBy } from '../../utils/collections';
-import { yieldToEventLoop } from '../../utils/progress';
+import { scaleProgress } from '../../utils/progress';
+import { forEachInSteps, scaleSteps } from '../../utils/steps';
 import { assertUnlocked } from '../purchase/assertUnlocked';
 import { planImport } from './planImport';
 
 import type { ImportRequest } from './planImport';
 import type { ImportBilling, PlannedEntry } from '../../data/imports/types';
 import type { Transaction } from '../../storage/database/types';
+import type { Steps } from '../../utils/steps';
 import type { Context } from '../context';
+
+/** The share of the progress bar that reading the file takes. */
+const PLANNING_SHARE = 0.4;
+/** The share of the transaction that writing entries takes. Indexing takes the rest. */
+const WRITING_SHARE = 0.7;
 
 export type ImportResult = {
   importId: string;
@@ -49,27 +56,41 @@ function addMissingProjects(
   return unratedProjectCount;
 }
 
-/** Adds the file's new entries in one transaction, which starts when progress reaches 1. */
+/** Adds the file's new entries in one transaction. */
 export async function runImport(
   context: Context,
-  { billing, ...request }: ImportRequest & { billing: ImportBilling },
+  {
+    billing,
+    onProgress,
+    ...request
+  }: ImportRequest & { billing: ImportBilling },
 ): Promise<ImportResult> {
   assertUnlocked(context);
-  const plan = await planImport(context, request);
+  const plan = await planImport(context, {
+    ...request,
+    onProgress: scaleProgress(onProgress, 0, PLANNING_SHARE),
+  });
   if ('kind' in plan) {
     throw new Error(`answers must include ${plan.kind}`);
   }
-  await yieldToEventLoop();
   const { database, services } = context;
   const importId = formatImportId(plan.source, services.clock.getTimeMs());
-  return database.write(transaction => {
-    const unratedProjectCount = addMissingProjects(transaction, plan.entries);
-    for (const entry of plan.entries) {
+
+  const { entries } = plan;
+  function* addEntries(transaction: Transaction): Steps<ImportResult> {
+    const unratedProjectCount = addMissingProjects(transaction, entries);
+    const writes = forEachInSteps(entries, entry =>
       transaction.save(
         'timeEntries',
         createImportedEntry(entry, importId, billing),
-      );
-    }
-    return { importId, entryCount: plan.entries.length, unratedProjectCount };
-  });
+      ),
+    );
+    yield* scaleSteps(writes, 0, WRITING_SHARE);
+    yield* scaleSteps(transaction.updateIndexesInSteps(), WRITING_SHARE, 1);
+    return { importId, entryCount: entries.length, unratedProjectCount };
+  }
+  return database.writeInSteps(
+    addEntries,
+    scaleProgress(onProgress, PLANNING_SHARE, 1),
+  );
 }

@@ -7,10 +7,14 @@ import {
 } from '../../storage/imports/importedEntries';
 import { getProjectUsage } from '../../storage/pay/getProjectUsage';
 import { findRecord } from '../../storage/records';
-import { yieldToEventLoop } from '../../utils/progress';
+import { forEachInSteps, scaleSteps } from '../../utils/steps';
 
 import type { Transaction } from '../../storage/database/types';
+import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
+
+/** The share of the progress bar that removing entries takes. Indexing takes the rest. */
+const REMOVING_SHARE = 0.8;
 
 /** Removes a project that an import created and nothing uses, and likewise its client. */
 function removeUnusedProject(transaction: Transaction, id: string): void {
@@ -29,12 +33,11 @@ function removeUnusedProject(transaction: Transaction, id: string): void {
   }
 }
 
-export async function undoImport(
+export function undoImport(
   { database }: Context,
-  importId: string,
+  { importId, onProgress }: { importId: string; onProgress?: OnProgress },
 ): Promise<void> {
-  await yieldToEventLoop();
-  database.write(transaction => {
+  return database.writeInSteps(function* removeEntries(transaction) {
     const invoiceNumber = findImportInvoiceNumber(transaction, importId);
     if (invoiceNumber !== null) {
       throw new AppError(
@@ -44,9 +47,13 @@ export async function undoImport(
       );
     }
     const entries = listImportedEntries(transaction, importId);
-    entries.forEach(({ id }) => transaction.remove('timeEntries', id));
+    const removals = forEachInSteps(entries, ({ id }) =>
+      transaction.remove('timeEntries', id),
+    );
+    yield* scaleSteps(removals, 0, REMOVING_SHARE);
+    yield* scaleSteps(transaction.updateIndexesInSteps(), REMOVING_SHARE, 1);
     new Set(entries.map(({ projectId }) => projectId)).forEach(projectId =>
       removeUnusedProject(transaction, projectId),
     );
-  });
+  }, onProgress);
 }

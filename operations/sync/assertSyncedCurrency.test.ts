@@ -2,22 +2,13 @@ import { getSettings } from '../../storage/settings';
 import { runSync } from '../../sync/runSync';
 import { turnOffSync } from '../../sync/turnOffSync';
 import { turnOnSync } from '../../sync/turnOnSync';
+import { createTestContext } from '../../test/createTestContext';
 import { FAKE_SERVER_ADDRESS } from '../../test/fakeBackend';
 import { hasErrorCode } from '../../test/invoiceHelpers';
 import { createSyncNetwork } from '../../test/syncDevices';
-import { mergeBackup, replaceWithBackup } from '../backup/applyBackup';
+import { createBackupBytes, restoreBytes } from '../../test/transferFactories';
 import { saveSettings } from '../saveSettings';
-import type { Envelope } from '../../models/envelope';
 import type { SyncDevice } from '../../test/syncDevices';
-
-const YEN_SETTINGS: Envelope = {
-  collection: 'settings',
-  id: 'settings',
-  fields: { currency: 'JPY' },
-  updatedAt: '1799600000000-00000-old',
-  fieldUpdatedAt: {},
-  deletedAt: null,
-};
 
 async function createSyncedDevice(): Promise<SyncDevice> {
   const device = await createSyncNetwork().addDevice('phone');
@@ -35,14 +26,16 @@ test('a syncing device with no amounts cannot change the currency', async () => 
   );
 });
 
-test.each([mergeBackup, replaceWithBackup])(
-  'a syncing device refuses a backup in another currency: %p',
-  async applyBackup => {
-    const device = await createSyncedDevice();
+test.each(['merge', 'replace'] as const)(
+  'a syncing device refuses the %s of a backup in another currency',
+  async mode => {
+    const source = await createTestContext();
+    saveSettings(source, { currency: 'JPY' });
+    const bytes = await createBackupBytes(source);
 
-    expect(() => applyBackup(device, [YEN_SETTINGS])).toThrow(
-      hasErrorCode('currencySynced'),
-    );
+    await expect(
+      restoreBytes(await createSyncedDevice(), bytes, mode),
+    ).rejects.toMatchObject({ code: 'currencySynced' });
   },
 );
 

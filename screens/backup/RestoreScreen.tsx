@@ -57,7 +57,6 @@ export default function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
       {
         title: 'Restoring',
         message: 'Keep the app open until this finishes.',
-        finalMessage: 'Saving your records…',
         errorTitle: 'Couldn’t restore',
         isRetryable: true,
       },

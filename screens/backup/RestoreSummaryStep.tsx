@@ -75,7 +75,7 @@ export default function RestoreSummaryStep({
       {mode === 'replace' && (lostCount > 0 || isSyncEnabled) && (
         <Banner
           tone="danger"
-          title={`Changes since the backup will be lost ${devices}`}
+          title={`Newer changes will be lost ${devices}`}
           message={`${formatCount(lostCount, 'record')} here will be removed or changed back. A safety copy of this device is saved first.`}
         />
       )}
@@ -93,11 +93,11 @@ export default function RestoreSummaryStep({
           message="A merge keeps deletions made after the backup. To undo them, go back and choose Replace."
         />
       )}
-      {changes.length + keptDeletedCount === 0 && (
+      {changes.length === 0 && (
         <Banner
           tone="success"
           title="No record will change"
-          message="This device already has everything in the backup."
+          message="This device already has everything in the backup, or something newer."
         />
       )}
       {changes.length + mediaCount > 0 && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import Card from '../../components/Card';
@@ -8,11 +9,14 @@ import { countExportedRecords } from '../../data/exports/exportFormats';
 import { ALL_DATES } from '../../data/exports/exportPeriods';
 import { useCountExportRecordsQuery } from '../../store/transferApi';
 import QueryView from '../shared/QueryView';
+import { useAction } from '../shared/useAction';
 import FormatRow from './FormatRow';
 import { FORMAT_SECTIONS } from './formatSections';
 import ScopeCard from './ScopeCard';
+import { EXPORT_ERROR, useShareExport } from './useShareExport';
 
 import type { ScopeChoice } from './ScopeCard';
+import type { ExportFormat } from '../../data/exports/exportFormats';
 import type { ExportCounts } from '../../data/exports/types';
 
 const EVERYTHING: ScopeChoice = {
@@ -23,10 +27,21 @@ const EVERYTHING: ScopeChoice = {
 };
 
 export default function ExportScreen() {
+  const navigation = useNavigation();
+  const { run } = useAction();
+  const { progress, shareExport } = useShareExport();
   const [choice, setChoice] = useState(EVERYTHING);
   const { period, ...scope } = choice;
   const query = useCountExportRecordsQuery(scope);
   const isEverything = period === 'all' && !scope.clientId && !scope.projectId;
+
+  const handleExport = (format: ExportFormat) => {
+    if (format === 'xero-invoices') {
+      navigation.navigate('XeroExport', scope);
+    } else {
+      run(() => shareExport(format, scope), EXPORT_ERROR);
+    }
+  };
 
   const emptyState = isEverything ? (
     <EmptyState
@@ -56,8 +71,11 @@ export default function ExportScreen() {
               key={option.format}
               option={option}
               color={color}
-              scope={scope}
               recordCount={countExportedRecords(option.format, counts)}
+              percent={
+                progress?.format === option.format ? progress.percent : null
+              }
+              onPress={() => handleExport(option.format)}
             />
           ))}
         </Card>

@@ -1,56 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
-import { useTheme } from '../../context/useTheme';
-import { useShareExportMutation } from '../../store/transferApi';
-import { useAction } from '../shared/useAction';
+import { spacing } from '../../styles/metrics';
 import { useTransferTexts } from '../transfer/useTransferTexts';
 
 import type { FormatOption } from './formatSections';
-import type { ExportScope } from '../../data/exports/types';
 import type { ProjectColor } from '../../models/records/project';
+
+const styles = StyleSheet.create({ bar: { marginTop: spacing.xxs } });
 
 type Props = {
   option: FormatOption;
   color: ProjectColor;
-  scope: ExportScope;
   recordCount: number;
+  /** `null` unless this format is being written. */
+  percent: number | null;
+  onPress: () => void;
 };
 
 export default function FormatRow({
-  option,
+  option: { title, icon, noun },
   color,
-  scope,
   recordCount,
+  percent,
+  onPress,
 }: Props) {
-  const navigation = useNavigation();
-  const { colors } = useTheme();
   const { formatCount } = useTransferTexts();
-  const { run, isRunning } = useAction();
-  const [shareExport] = useShareExportMutation();
-  const { format, title, icon, noun } = option;
   const isEmpty = recordCount === 0;
-
-  const handlePress = () => {
-    if (format === 'xero-invoices') {
-      navigation.navigate('XeroExport', scope);
-    } else {
-      run(() => shareExport({ format, scope }).unwrap(), {
-        errorTitle: 'Couldn’t export',
-      });
-    }
-  };
+  const countText = isEmpty ? 'None' : formatCount(recordCount, ...noun);
 
   return (
     <Row
       glyph={{ icon, color, shape: 'square' }}
       title={title}
-      detail={isEmpty ? 'None' : formatCount(recordCount, ...noun)}
-      hasChevron={!isEmpty && !isRunning}
-      trailing={isRunning ? <ActivityIndicator color={colors.link} /> : null}
+      detail={percent === null ? countText : undefined}
+      hasChevron={!isEmpty && percent === null}
       isDisabled={isEmpty}
-      onPress={handlePress}
-    />
+      onPress={onPress}
+    >
+      {percent !== null && (
+        <View style={styles.bar}>
+          <ProgressBar
+            fraction={percent / 100}
+            color={color}
+            accessibilityLabel={`Exporting ${title}`}
+          />
+        </View>
+      )}
+    </Row>
   );
 }

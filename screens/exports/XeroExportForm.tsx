@@ -7,11 +7,9 @@ import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { xeroOptionsSchema } from '../../data/exports/xeroOptions';
-import {
-  useSaveXeroOptionsMutation,
-  useShareExportMutation,
-} from '../../store/transferApi';
+import { useSaveXeroOptionsMutation } from '../../store/transferApi';
 import { useAction } from '../shared/useAction';
+import { EXPORT_ERROR, useShareExport } from './useShareExport';
 
 import type { ExportScope, XeroOptions } from '../../data/exports/types';
 
@@ -20,20 +18,17 @@ type Props = { scope: ExportScope; options: XeroOptions };
 export default function XeroExportForm({ scope, options }: Props) {
   const { run, isRunning } = useAction();
   const [saveOptions] = useSaveXeroOptionsMutation();
-  const [shareExport] = useShareExportMutation();
+  const { progress, shareExport } = useShareExport();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(xeroOptionsSchema),
     defaultValues: options,
   });
 
   const handleExport = handleSubmit(values =>
-    run(
-      async () => {
-        await saveOptions(values).unwrap();
-        await shareExport({ format: 'xero-invoices', scope }).unwrap();
-      },
-      { errorTitle: 'Couldn’t export' },
-    ),
+    run(async () => {
+      await saveOptions(values).unwrap();
+      await shareExport('xero-invoices', scope);
+    }, EXPORT_ERROR),
   );
 
   return (
@@ -42,7 +37,9 @@ export default function XeroExportForm({ scope, options }: Props) {
       title="Xero invoices"
       footer={
         <Button
-          label="Export for Xero"
+          label={
+            progress ? `Exporting… ${progress.percent}%` : 'Export for Xero'
+          }
           icon="share"
           isLoading={isRunning}
           onPress={handleExport}

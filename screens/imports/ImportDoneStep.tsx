@@ -1,22 +1,14 @@
 import CompletionState from '../../components/CompletionState';
 import Screen from '../../components/Screen';
 import { useTransferTexts } from '../transfer/useTransferTexts';
-import { useUndoImport } from './useUndoImport';
 
 import type { ImportResult } from '../../store/transferApi';
 
-type Props = { result: ImportResult; onDone: () => void; onUndone: () => void };
+type Props = { result: ImportResult; onDone: () => void; onUndo: () => void };
 
-export default function ImportDoneStep({ result, onDone, onUndone }: Props) {
+export default function ImportDoneStep({ result, onDone, onUndo }: Props) {
   const { formatCount } = useTransferTexts();
-  const { undo, pendingId } = useUndoImport();
   const { entryCount, unratedProjectCount } = result;
-
-  const handleUndo = async () => {
-    if (await undo(result)) {
-      onUndone();
-    }
-  };
 
   return (
     <Screen variant="plain">
@@ -28,10 +20,7 @@ export default function ImportDoneStep({ result, onDone, onUndone }: Props) {
             : 'Your history is in Projects and Finances now.'
         }
         action={{ label: 'Go to Projects', onPress: onDone }}
-        secondaryAction={{
-          label: pendingId ? 'Undoing…' : 'Undo this import',
-          onPress: handleUndo,
-        }}
+        secondaryAction={{ label: 'Undo this import', onPress: onUndo }}
       />
     </Screen>
   );

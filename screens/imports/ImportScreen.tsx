@@ -25,7 +25,12 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {
 
   switch (step?.name) {
     case undefined:
-      return <ImportStartStep onChooseFile={() => requireUnlock(chooseFile)} />;
+      return (
+        <ImportStartStep
+          onChooseFile={() => requireUnlock(chooseFile)}
+          onUndo={flow.undoImport}
+        />
+      );
     case 'working':
       return <ProgressStep {...step} />;
     case 'failed':
@@ -77,7 +82,7 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         <ImportDoneStep
           result={step.result}
           onDone={() => navigation.popTo('Home', { screen: 'Projects' })}
-          onUndone={flow.reset}
+          onUndo={() => flow.undoImport(step.result)}
         />
       );
   }

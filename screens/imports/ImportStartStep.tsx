@@ -6,6 +6,8 @@ import StepScreen from '../../components/StepScreen';
 import { SOURCE_LABELS } from '../../data/imports/columns';
 import PastImportSection from './PastImportSection';
 
+import type { PastImport } from '../../store/transferApi';
+
 const SOURCES = [
   ['toggl', 'T', 'pink', 'Export the Detailed report as CSV'],
   ['clockify', 'C', 'blue', 'Export the Detailed report as CSV'],
@@ -14,9 +16,12 @@ const SOURCES = [
   ['straightTime', 'ST', 'gray', 'Export Time entries from Settings'],
 ] as const;
 
-type Props = { onChooseFile: () => void };
+type Props = {
+  onChooseFile: () => void;
+  onUndo: (pastImport: PastImport) => void;
+};
 
-export default function ImportStartStep({ onChooseFile }: Props) {
+export default function ImportStartStep({ onChooseFile, onUndo }: Props) {
   return (
     <StepScreen
       title="Bring your hours along"
@@ -25,7 +30,7 @@ export default function ImportStartStep({ onChooseFile }: Props) {
         <Button label="Choose CSV file" icon="folder" onPress={onChooseFile} />
       }
     >
-      <PastImportSection />
+      <PastImportSection onUndo={onUndo} />
       <Section
         title="Works with"
         footnote="The app is recognized from the file. Importing a file twice adds nothing."

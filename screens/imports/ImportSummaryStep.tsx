@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type { ComponentProps } from 'react';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
@@ -8,12 +9,17 @@ import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { formatDuration } from '../../data/format/text';
 import { SOURCE_LABELS } from '../../data/imports/columns';
+import { spacing } from '../../styles/metrics';
 import { useTransferTexts } from '../transfer/useTransferTexts';
 import ImportNotices from './ImportNotices';
 import ImportTotalsCard from './ImportTotalsCard';
 
 import type { ImportSummary } from '../../data/imports/importPlan';
 import type { ImportBilling } from '../../data/imports/types';
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm, paddingVertical: spacing.md },
+});
 
 type Item = { id: string; rowProps: ComponentProps<typeof Row> };
 
@@ -61,7 +67,7 @@ export default function ImportSummaryStep({
 
   const header = (
     <Stack>
-      <Stack gap="sm">
+      <View style={styles.introduction}>
         <Text role="heading" variant="title">
           {range ? 'Ready to import' : 'Nothing new to import'}
         </Text>
@@ -70,7 +76,7 @@ export default function ImportSummaryStep({
             ? `${sourceLabel}, ${formatRange(range)}.`
             : 'None of this file’s rows would be added.'}
         </Text>
-      </Stack>
+      </View>
       {range && <ImportTotalsCard summary={summary} billing={billing} />}
       <ImportNotices summary={summary} />
     </Stack>

@@ -5,14 +5,14 @@ import Section from '../../components/Section';
 import { parseImportId } from '../../data/imports/importIds';
 import { useListPastImportsQuery } from '../../store/transferApi';
 import { useTransferTexts } from '../transfer/useTransferTexts';
-import { useUndoImport } from './useUndoImport';
 
 import type { PastImport } from '../../store/transferApi';
 
-export default function PastImportSection() {
+type Props = { onUndo: (pastImport: PastImport) => void };
+
+export default function PastImportSection({ onUndo }: Props) {
   const { formatInstant, formatCount } = useTransferTexts();
   const { data: pastImports = [] } = useListPastImportsQuery();
-  const { undo, pendingId } = useUndoImport();
 
   const renderRow = (pastImport: PastImport) => {
     const { importId, entryCount } = pastImport;
@@ -28,8 +28,7 @@ export default function PastImportSection() {
             accessibilityLabel={`Undo the import from ${sourceLabel}`}
             variant="secondary"
             isCompact
-            isLoading={pendingId === importId}
-            onPress={() => undo(pastImport)}
+            onPress={() => onUndo(pastImport)}
           />
         }
       />

@@ -6,6 +6,7 @@ import {
   useRunImportMutation,
 } from '../../store/transferApi';
 import { useSteps } from '../transfer/useSteps';
+import { useUndoImport } from './useUndoImport';
 
 import type { ImportSummary } from '../../data/imports/importPlan';
 import type {
@@ -27,7 +28,8 @@ type Step =
   | { name: 'done'; result: ImportResult };
 
 export function useImportFlow() {
-  const { runTask, push, ...steps } = useSteps<Step>();
+  const { step, push, reset, showWork, runTask } = useSteps<Step>();
+  const undoImport = useUndoImport(showWork, reset);
   const [billing, setBilling] = useState<ImportBilling>({
     billedThrough: null,
     isPaid: false,
@@ -86,7 +88,6 @@ export function useImportFlow() {
       {
         title: 'Importing',
         message: 'Keep the app open until this finishes.',
-        finalMessage: 'Saving your entries…',
         errorTitle: 'Couldn’t import',
         isRetryable: true,
       },
@@ -97,7 +98,8 @@ export function useImportFlow() {
     );
 
   return {
-    ...steps,
+    step,
+    reset,
     billing,
     rates,
     readFile,
@@ -105,5 +107,6 @@ export function useImportFlow() {
     answerBilled,
     answerPaid,
     commitImport,
+    undoImport,
   };
 }

@@ -3,31 +3,44 @@ import { useUndoImportMutation } from '../../store/transferApi';
 import { useAction } from '../shared/useAction';
 import { useTransferTexts } from '../transfer/useTransferTexts';
 
-type UndoImport = {
-  /** Asks first. Resolves to whether the import was undone. */
-  undo: (target: { importId: string; entryCount: number }) => Promise<boolean>;
-  /** The import that is being undone. */
-  pendingId: string | null;
+import type { PastImport } from '../../store/transferApi';
+import type { ShowWork } from '../transfer/useSteps';
+
+const WORK = {
+  title: 'Undoing the import',
+  message: 'Keep the app open until this finishes.',
 };
 
-export function useUndoImport(): UndoImport {
+/** Returns a function that asks, and then undoes an import. */
+export function useUndoImport(
+  showWork: ShowWork,
+  onUndone: () => void,
+): (pastImport: PastImport) => Promise<void> {
   const { dialogs } = useServices();
   const { formatCount } = useTransferTexts();
   const { run } = useAction();
-  const [undoImport, { isLoading, originalArgs }] = useUndoImportMutation();
+  const [undoImport] = useUndoImportMutation();
 
-  return {
-    pendingId: isLoading ? (originalArgs ?? null) : null,
-    undo: async ({ importId, entryCount }) =>
-      (await dialogs.confirm({
-        title: 'Undo this import?',
-        message: `This removes its ${formatCount(entryCount, 'entry', 'entries')}, with any edits you made to them, and the projects that only it used.`,
-        confirmLabel: 'Undo import',
-        isDestructive: true,
-      })) &&
-      run(() => undoImport(importId).unwrap(), {
+  return async ({ importId, entryCount }) => {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Undo this import?',
+      message: `This removes its ${formatCount(entryCount, 'entry', 'entries')}, with any edits you made to them, and the projects that only it used.`,
+      confirmLabel: 'Undo import',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    await run(
+      () =>
+        showWork(WORK, onProgress =>
+          undoImport({ importId, onProgress }).unwrap(),
+        ),
+      {
         successMessage: 'Import undone',
         errorTitle: 'Couldn’t undo the import',
-      }),
+        onSuccess: onUndone,
+      },
+    );
   };
 }

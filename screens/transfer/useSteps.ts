@@ -1,28 +1,36 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import type { OnProgress } from '../../utils/progress';
+import { useProgress } from './useProgress';
 
-export type Work = {
+import type { Task } from './useProgress';
+
+export type Work = { title: string; message: string };
+
+/** Shows the progress screen while `task` runs. */
+export type ShowWork = <Result>(
+  work: Work,
+  task: Task<Result>,
+) => Promise<Result>;
+
+type FailedStep = {
+  name: 'failed';
   title: string;
-  message: string;
-  /** Shown once progress reaches 1, while the transaction runs. */
-  finalMessage?: string;
+  error: unknown;
+  onRetry?: () => void;
 };
-
-type CommonStep =
-  | ({ name: 'working'; percent: number } & Work)
-  | { name: 'failed'; title: string; error: unknown; onRetry?: () => void };
+type WorkingStep = Work & { name: 'working'; percent: number };
 
 type Steps<Step> = {
   /** `undefined` on the flow's first screen. */
-  step: Step | CommonStep | undefined;
+  step: Step | FailedStep | WorkingStep | undefined;
   push: (step: Step) => void;
   reset: () => void;
+  showWork: ShowWork;
   /** Shows progress, and then the step that `task` returns or its error. */
   runTask: (
     options: Work & { errorTitle: string; isRetryable?: boolean },
-    task: (onProgress: OnProgress) => Promise<Step>,
+    task: Task<Step>,
   ) => Promise<void>;
 };
 
@@ -34,17 +42,19 @@ const BACK_ACTIONS = ['GO_BACK', 'POP'];
  */
 export function useSteps<Step extends { name: string }>(): Steps<Step> {
   const navigation = useNavigation();
-  const [history, setHistory] = useState<(Step | CommonStep)[]>([]);
-  const [work, setWork] = useState<CommonStep | null>(null);
+  const { progress, trackProgress } = useProgress<Work>();
+  const [history, setHistory] = useState<(Step | FailedStep)[]>([]);
   // State updates too late to stop a second tap in the same frame.
-  const isWorkingRef = useRef(false);
-  const step = work ?? history.at(-1);
-  const push = (next: Step | CommonStep) =>
+  const isTaskRunningRef = useRef(false);
+  const step = progress
+    ? { name: 'working' as const, ...progress }
+    : history.at(-1);
+  const push = (next: Step | FailedStep) =>
     setHistory(steps => [...steps, next]);
   const goBack = () => setHistory(steps => steps.slice(0, -1));
 
   usePreventRemove(step !== undefined && step.name !== 'done', ({ data }) => {
-    if (work) {
+    if (progress) {
       return;
     }
     if (BACK_ACTIONS.includes(data.action.type)) {
@@ -55,33 +65,31 @@ export function useSteps<Step extends { name: string }>(): Steps<Step> {
   });
 
   const runTask: Steps<Step>['runTask'] = async (options, task) => {
-    const { errorTitle, isRetryable, ...texts } = options;
-    if (isWorkingRef.current) {
+    const { errorTitle, isRetryable, ...work } = options;
+    if (isTaskRunningRef.current) {
       return;
     }
-    isWorkingRef.current = true;
-    let shownPercent = -1;
-    const showProgress = (fraction: number) => {
-      const percent = Math.floor(fraction * 100);
-      if (percent !== shownPercent) {
-        shownPercent = percent;
-        setWork({ name: 'working', percent, ...texts });
-      }
+    const retry = () => {
+      goBack();
+      runTask(options, task);
     };
-    showProgress(0);
-    try {
-      push(await task(showProgress));
-    } catch (error) {
-      const retry = () => {
-        goBack();
-        runTask(options, task);
-      };
-      const onRetry = isRetryable ? retry : undefined;
-      push({ name: 'failed', title: errorTitle, error, onRetry });
-    }
-    isWorkingRef.current = false;
-    setWork(null);
+    isTaskRunningRef.current = true;
+    await trackProgress(work, async onProgress => {
+      try {
+        push(await task(onProgress));
+      } catch (error) {
+        const onRetry = isRetryable ? retry : undefined;
+        push({ name: 'failed', title: errorTitle, error, onRetry });
+      }
+    });
+    isTaskRunningRef.current = false;
   };
 
-  return { step, push, reset: () => setHistory([]), runTask };
+  return {
+    step,
+    push,
+    reset: () => setHistory([]),
+    showWork: trackProgress,
+    runTask,
+  };
 }

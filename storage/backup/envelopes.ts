@@ -1,35 +1,69 @@
 import { isDeleted } from '../../data/merge/envelopes';
-import { listMediaIds } from '../../data/merge/listMediaIds';
 import { hasStoredAmounts } from '../hasStoredAmounts';
 import { listRecords } from '../records';
 
-import type { Envelope } from '../../models/envelope';
+import type { EnvelopeClocks } from '../../models/envelope';
 import type { Reader } from '../database/types';
 
-/** Returns every envelope as stored, without parsing it. */
-export function listEnvelopeJson({ executeSql }: Reader): string[] {
+/** A page of invoices, the largest records, then holds about 1 MB. */
+const ROWIDS_PER_PAGE = 50;
+
+// A property named `…MediaId` at any depth. `like` ignores case, and its first
+// use only narrows the envelopes that SQLite parses.
+const SELECT_MEDIA_REFERENCES = `select node.value, json_remove(envelope, '$.fields')
+  from "envelopes", json_tree(envelope, '$.fields') as node
+  where envelopes.rowid between ? and ? and envelope like '%mediaId":"%'
+    and node.key like '%mediaId' and node.type = 'text'`;
+
+/** The first and last rowid. Rowids can have gaps, so a page can be empty. */
+export type EnvelopePage = [number, number];
+
+/** `isLive` is false when the record is deleted. */
+export type MediaReference = { mediaId: string; isLive: boolean };
+
+export function listEnvelopePages({ executeSql }: Reader): EnvelopePage[] {
+  const { rows } = executeSql('select max(rowid) from "envelopes"', []);
+  const pageCount = Math.ceil(Number(rows[0]?.[0]) / ROWIDS_PER_PAGE);
+  return Array.from({ length: pageCount }, (_, index) => [
+    index * ROWIDS_PER_PAGE + 1,
+    (index + 1) * ROWIDS_PER_PAGE,
+  ]);
+}
+
+/** Returns the envelopes as stored, without parsing them. */
+export function listEnvelopeJson(
+  { executeSql }: Reader,
+  page: EnvelopePage,
+): string[] {
   return executeSql(
-    'select envelope from "envelopes" order by collection, id',
-    [],
+    'select envelope from "envelopes" where rowid between ? and ?',
+    page,
   ).rows.map(([json]) => String(json));
 }
 
-/** `all` also has the media ids that only tombstones name. */
-export function listReferencedMediaIds({ executeSql }: Reader): {
-  all: Set<string>;
-  live: Set<string>;
-} {
-  // `like` ignores case. It only narrows the rows that are parsed.
-  const envelopes = executeSql(
-    `select envelope from "envelopes" where envelope like '%mediaId":"%'`,
-    [],
-  ).rows.map(([json]) => JSON.parse(String(json)) as Envelope);
-  const collectIds = (items: Envelope[]) =>
-    new Set(items.flatMap(({ fields }) => listMediaIds(fields)));
-  return {
-    all: collectIds(envelopes),
-    live: collectIds(envelopes.filter(envelope => !isDeleted(envelope))),
-  };
+export function listEnvelopeIds(
+  { executeSql }: Reader,
+  page: EnvelopePage,
+): { collection: string; id: string }[] {
+  return executeSql(
+    'select collection, id from "envelopes" where rowid between ? and ?',
+    page,
+  ).rows.map(([collection, id]) => ({
+    collection: String(collection),
+    id: String(id),
+  }));
+}
+
+export function listMediaReferences(
+  { executeSql }: Reader,
+  page: EnvelopePage,
+): MediaReference[] {
+  return executeSql(SELECT_MEDIA_REFERENCES, page).rows.map(
+    ([mediaId, clocksJson]) => ({
+      mediaId: String(mediaId),
+      isLive: !isDeleted(JSON.parse(String(clocksJson)) as EnvelopeClocks),
+    }),
+  );
 }
 
 /** False on an install that holds only settings and generated records. */

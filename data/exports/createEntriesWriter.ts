@@ -7,15 +7,14 @@ import { sumAmounts } from '../money/arithmetic';
 import { LINE_LABELS } from '../pay/labels';
 import { sumTierMinutes } from '../pay/tiers';
 import {
-  BYTE_ORDER_MARK,
-  formatCsv,
+  createSpreadsheetWriter,
   formatYesNo,
   toAmountCell,
   toDecimalCell,
 } from './csv';
 
 import type { Column, NumericCell } from './csv';
-import type { ExportData, ExportedEntry } from './types';
+import type { ExportOptions, ExportWriter, ExportedEntry } from './types';
 import type { Shift } from '../../models/records/timeEntry';
 import type { WallClock } from '../../utils/wallClock';
 
@@ -57,7 +56,7 @@ function isInvoiced({ record, invoiceNumber }: ExportedEntry): boolean {
   );
 }
 
-export function formatEntriesCsv({ entries, currency }: ExportData): string {
+export function createEntriesWriter({ currency }: ExportOptions): ExportWriter {
   const tierColumns = PAY_TIERS.map((tier): Column<ExportedEntry> => [
     `${LINE_LABELS[tier]} hours`,
     ({ lines }) => toHoursCell(sumTierMinutes(lines)[tier]),
@@ -96,5 +95,5 @@ export function formatEntriesCsv({ entries, currency }: ExportData): string {
     ['Invoice', entry => entry.invoiceNumber],
     ['Notes', ({ record }) => record.notes],
   ];
-  return BYTE_ORDER_MARK + formatCsv(columns, entries);
+  return createSpreadsheetWriter(columns, ({ entries }) => entries);
 }

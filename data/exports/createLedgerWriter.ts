@@ -5,7 +5,13 @@ import { listPaidHistory } from './bankTransactions';
 import { formatPlainAmount, toSingleLine } from './csv';
 import { INVOICE_LINE_LABELS } from './labels';
 
-import type { ExportData, ExportedInvoice, ExportedPayment } from './types';
+import type {
+  ExportOptions,
+  ExportRecords,
+  ExportWriter,
+  ExportedInvoice,
+  ExportedPayment,
+} from './types';
 import type { CalendarDate } from '../../models/time';
 
 const BANK = 'assets:bank';
@@ -66,17 +72,15 @@ function postPayment(payment: ExportedPayment): Transaction {
   };
 }
 
-function postOpeningBalances(data: ExportData): Transaction {
-  const receivables = [
-    ...data.earlierInvoices
-      .filter(({ isIssued }) => isIssued)
-      .map(({ client, content }) => postReceivable(client.name, content.total)),
-    ...data.earlierPayments.map(({ clientName, applied }) =>
-      postReceivable(clientName, -applied),
-    ),
-  ];
+function postOpeningBalances({
+  range,
+  openingReceivables,
+}: ExportOptions): Transaction {
+  const receivables = openingReceivables.map(({ clientName, amount }) =>
+    postReceivable(clientName, amount),
+  );
   return {
-    date: data.range.from,
+    date: range.from,
     description: 'Opening receivables',
     postings: [
       ...receivables,
@@ -96,17 +100,16 @@ function postTransfer(
   ];
 }
 
-function listTransactions(data: ExportData): Transaction[] {
+function listTransactions(records: ExportRecords): Transaction[] {
   return [
-    postOpeningBalances(data),
-    ...data.invoices.filter(({ isIssued }) => isIssued).map(postInvoice),
-    ...data.payments.map(postPayment),
-    ...listPaidHistory(data).map(({ date, payee, amount }) => ({
+    ...records.issuedInvoices.map(postInvoice),
+    ...records.payments.map(postPayment),
+    ...listPaidHistory(records).map(({ date, payee, amount }) => ({
       date,
       description: `Imported history for ${payee}`,
       postings: postTransfer(BANK, 'income:imported hours', amount),
     })),
-    ...data.expenses.map(({ record }) => ({
+    ...records.expenses.map(({ record }) => ({
       date: record.date,
       description: `Expense ${record.merchant}`,
       postings: postTransfer(
@@ -116,7 +119,7 @@ function listTransactions(data: ExportData): Transaction[] {
       ),
     })),
     // The standard rate is an allowance for the owner's car, so no cash moves.
-    ...data.trips.map(({ record: { date, purpose, mileage } }) => ({
+    ...records.trips.map(({ record: { date, purpose, mileage } }) => ({
       date,
       description: `Trip of ${formatDecimal(mileage.milesTenths, 1)} miles ${purpose}`,
       postings: postTransfer(
@@ -138,19 +141,31 @@ function combinePostings(postings: Posting[]): Posting[] {
     .filter(([, amount]) => amount !== 0);
 }
 
-/** An hledger journal on the accrual basis. */
-export function formatLedger(data: ExportData): string {
-  const { currency } = data;
-  const blocks = sortBy(listTransactions(data), ({ date }) => date).flatMap(
-    ({ date, description, postings }) => {
-      const lines = combinePostings(postings).map(
-        ([account, amount]) =>
-          `    ${account}  ${formatPlainAmount(amount, currency)} ${currency}`,
-      );
-      return lines.length > 0
-        ? [`${date} ${removeSyntax(description)}`, ...lines].join('\n')
-        : [];
-    },
+/** Returns no text for a transaction that moves nothing. */
+function formatTransaction(
+  { date, description, postings }: Transaction,
+  currency: string,
+): string {
+  const lines = combinePostings(postings).map(
+    ([account, amount]) =>
+      `    ${account}  ${formatPlainAmount(amount, currency)} ${currency}\n`,
   );
-  return `${['decimal-mark .', ...blocks].join('\n\n')}\n`;
+  return lines.length > 0
+    ? `\n${date} ${removeSyntax(description)}\n${lines.join('')}`
+    : '';
+}
+
+/** An hledger journal on the accrual basis. */
+export function createLedgerWriter(options: ExportOptions): ExportWriter {
+  const { currency } = options;
+  return {
+    header: `decimal-mark .\n${formatTransaction(postOpeningBalances(options), currency)}`,
+    formatRecords: records =>
+      sortBy(listTransactions(records), ({ date }) => date).map(
+        transaction => ({
+          text: formatTransaction(transaction, currency),
+          rowCount: 1,
+        }),
+      ),
+  };
 }

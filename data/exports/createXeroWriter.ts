@@ -1,11 +1,15 @@
 import { scaleHalfUp, sumBy } from '../../utils/arithmetic';
-import { splitIntoChunks } from '../../utils/collections';
-import { formatCsv, toAmountCell, toDecimalCell, toSingleLine } from './csv';
+import {
+  createCsvWriter,
+  toAmountCell,
+  toDecimalCell,
+  toSingleLine,
+} from './csv';
 import { listAccountingRows } from './listAccountingRows';
 
 import type { Column } from './csv';
 import type { AccountingRow } from './listAccountingRows';
-import type { ExportData, ExportedInvoice, XeroOptions } from './types';
+import type { ExportOptions, ExportWriter, ExportedInvoice } from './types';
 
 const INVOICE_LIMIT = 500;
 const ADDRESS_LINE_COUNT = 4;
@@ -48,10 +52,11 @@ function createEmptyColumns(...headers: string[]): Column<XeroRow>[] {
   return headers.map(header => [header, () => null]);
 }
 
-export function formatXeroCsvs(
-  { invoices, currency }: ExportData,
-  { accountCode, taxedType, untaxedType }: XeroOptions,
-): string[] {
+export function createXeroWriter({
+  currency,
+  xeroOptions,
+}: ExportOptions): ExportWriter {
+  const { accountCode, taxedType, untaxedType } = xeroOptions;
   const columns: Column<XeroRow>[] = [
     ['*ContactName', ({ source }) => toSingleLine(source.client.name)],
     ['EmailAddress', ({ source }) => source.client.email],
@@ -77,13 +82,10 @@ export function formatXeroCsvs(
     ['Currency', () => currency],
     ...createEmptyColumns('BrandingTheme'),
   ];
-  return splitIntoChunks(
-    invoices.filter(({ isIssued }) => isIssued),
-    INVOICE_LIMIT,
-  ).map(chunk =>
-    formatCsv(
-      columns,
-      chunk.flatMap(invoice => listRows(invoice, currency)),
+  return {
+    ...createCsvWriter(columns, ({ issuedInvoices }) =>
+      issuedInvoices.map(invoice => listRows(invoice, currency)),
     ),
-  );
+    limits: { blockCount: INVOICE_LIMIT, rowCount: Infinity },
+  };
 }

@@ -1,8 +1,7 @@
 import { getInvoiceState } from '../invoices/invoiceStatus';
 import { sumAmounts } from '../money/arithmetic';
 import {
-  BYTE_ORDER_MARK,
-  formatCsv,
+  createSpreadsheetWriter,
   formatYesNo,
   toAmountCell,
   toDecimalCell,
@@ -11,14 +10,21 @@ import {
 import { INVOICE_LINE_LABELS, formatIdentifier } from './labels';
 
 import type { Column } from './csv';
-import type { ExportData, ExportedInvoice, NamedRecord } from './types';
+import type {
+  ExportOptions,
+  ExportRecords,
+  ExportWriter,
+  ExportedInvoice,
+  ExportedPayment,
+  NamedRecord,
+} from './types';
 import type { CalendarDate } from '../../models/time';
 
-function formatProjectRecords<Value extends { date: CalendarDate }>(
-  rows: NamedRecord<Value>[],
+function createProjectRecordWriter<Value extends { date: CalendarDate }>(
+  listRows: (records: ExportRecords) => NamedRecord<Value>[],
   currency: string,
   recordColumns: Column<Value>[],
-): string {
+): ExportWriter {
   const columns: Column<NamedRecord<Value>>[] = [
     ['Date', ({ record }) => record.date],
     ['Client', row => row.clientName],
@@ -30,14 +36,13 @@ function formatProjectRecords<Value extends { date: CalendarDate }>(
     ['Currency', () => currency],
     ['Invoice', row => row.invoiceNumber],
   ];
-  return BYTE_ORDER_MARK + formatCsv(columns, rows);
+  return createSpreadsheetWriter(columns, listRows);
 }
 
-export function formatFlatItemsCsv({
-  flatItems,
+export function createFlatItemsWriter({
   currency,
-}: ExportData): string {
-  return formatProjectRecords(flatItems, currency, [
+}: ExportOptions): ExportWriter {
+  return createProjectRecordWriter(({ flatItems }) => flatItems, currency, [
     ['Description', item => item.description],
     ['Quantity', ({ price }) => toDecimalCell(price.quantityHundredths, 2)],
     ['Unit price', ({ price }) => toRateCell(price.unitRate, currency)],
@@ -45,8 +50,10 @@ export function formatFlatItemsCsv({
   ]);
 }
 
-export function formatExpensesCsv({ expenses, currency }: ExportData): string {
-  return formatProjectRecords(expenses, currency, [
+export function createExpensesWriter({
+  currency,
+}: ExportOptions): ExportWriter {
+  return createProjectRecordWriter(({ expenses }) => expenses, currency, [
     ['Merchant', expense => expense.merchant],
     ['Category', expense => formatIdentifier(expense.category)],
     ['Reimbursable', expense => formatYesNo(expense.isReimbursable)],
@@ -56,8 +63,8 @@ export function formatExpensesCsv({ expenses, currency }: ExportData): string {
   ]);
 }
 
-export function formatTripsCsv({ trips, currency }: ExportData): string {
-  return formatProjectRecords(trips, currency, [
+export function createTripsWriter({ currency }: ExportOptions): ExportWriter {
+  return createProjectRecordWriter(({ trips }) => trips, currency, [
     ['Purpose', trip => trip.purpose],
     ['Recorded by', trip => (trip.route ? 'GPS' : 'Hand')],
     ['Reimbursable', trip => formatYesNo(trip.isReimbursable)],
@@ -67,11 +74,10 @@ export function formatTripsCsv({ trips, currency }: ExportData): string {
   ]);
 }
 
-export function formatInvoicesCsv({
-  invoices,
+export function createInvoicesWriter({
   currency,
   today,
-}: ExportData): string {
+}: ExportOptions): ExportWriter {
   const getState = ({ invoice, paid }: ExportedInvoice) =>
     getInvoiceState(invoice, paid, today);
   const createAmountColumn = (
@@ -105,22 +111,19 @@ export function formatInvoicesCsv({
     ),
     ['Currency', () => currency],
   ];
-  return BYTE_ORDER_MARK + formatCsv(columns, invoices);
+  return createSpreadsheetWriter(columns, ({ invoices }) => invoices);
 }
 
-export function formatPaymentsCsv({ payments, currency }: ExportData): string {
-  return (
-    BYTE_ORDER_MARK +
-    formatCsv(
-      [
-        ['Date', ({ record }) => record.date],
-        ['Invoice', payment => payment.invoiceNumber],
-        ['Client', payment => payment.clientName],
-        ['Method', ({ record }) => formatIdentifier(record.method)],
-        ['Amount', ({ record }) => toAmountCell(record.amount, currency)],
-        ['Currency', () => currency],
-      ],
-      payments,
-    )
-  );
+export function createPaymentsWriter({
+  currency,
+}: ExportOptions): ExportWriter {
+  const columns: Column<ExportedPayment>[] = [
+    ['Date', ({ record }) => record.date],
+    ['Invoice', payment => payment.invoiceNumber],
+    ['Client', payment => payment.clientName],
+    ['Method', ({ record }) => formatIdentifier(record.method)],
+    ['Amount', ({ record }) => toAmountCell(record.amount, currency)],
+    ['Currency', () => currency],
+  ];
+  return createSpreadsheetWriter(columns, ({ payments }) => payments);
 }

@@ -1,25 +1,36 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 
 import { sumBy } from '../../utils/arithmetic';
 
 import type { Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
 
-const CHUNK_BYTES = 512 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 export type ZipSource = {
   path: string;
   uri: string;
   sizeBytes: number;
-  isCompressed: boolean;
 };
 
-/** Streams `sources` into a zip file at `uri`, holding one chunk in memory. */
+export function createZipSource(
+  files: Files,
+  path: string,
+  uri: string,
+): ZipSource {
+  return { path, uri, sizeBytes: files.getSizeBytes(uri) ?? 0 };
+}
+
+/**
+ * Streams `sources` into a zip file at `uri`, holding one chunk in memory.
+ * Nothing is compressed: in JavaScript that triples the time of a backup, and
+ * photos and PDFs do not shrink.
+ */
 export async function writeZip(
   files: Files,
   uri: string,
   sources: ZipSource[],
-  onProgress: OnProgress,
+  onProgress?: OnProgress,
 ): Promise<void> {
   const totalBytes = sumBy(sources, source => source.sizeBytes);
   let completedBytes = 0;
@@ -39,9 +50,7 @@ export async function writeZip(
   }
 
   async function addSource(source: ZipSource): Promise<void> {
-    const entry = source.isCompressed
-      ? new ZipDeflate(source.path, { level: 1 })
-      : new ZipPassThrough(source.path);
+    const entry = new ZipPassThrough(source.path);
     zip.add(entry);
     const reader = files.openReader(source.uri);
     try {
@@ -50,7 +59,7 @@ export async function writeZip(
         entry.push(chunk);
         await flushChunks();
         completedBytes += chunk.length;
-        onProgress(completedBytes / totalBytes);
+        onProgress?.(completedBytes / totalBytes);
       }
       entry.push(new Uint8Array(), true);
     } finally {

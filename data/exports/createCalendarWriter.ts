@@ -1,7 +1,7 @@
 import { formatDuration } from '../format/text';
 import { getPaidMinutes } from '../pay/getPaidMinutes';
 
-import type { ExportData, ExportedEntry } from './types';
+import type { ExportOptions, ExportWriter, ExportedEntry } from './types';
 
 // Written directly, because ical-generator needs a global `crypto` that Hermes lacks.
 
@@ -62,16 +62,24 @@ function listEventLines(entry: ExportedEntry, stamp: string): string[] {
   ];
 }
 
-/** `entries` must not be empty: a calendar needs at least one component. */
-export function formatCalendar({ entries, nowMs }: ExportData): string {
+function formatLines(lines: string[]): string {
+  return lines.map(line => `${foldLine(line)}\r\n`).join('');
+}
+
+/** The export must have an entry: a calendar needs at least one component. */
+export function createCalendarWriter({ nowMs }: ExportOptions): ExportWriter {
   const stamp = formatUtcTime(nowMs);
-  return [
-    'BEGIN:VCALENDAR',
-    'VERSION:2.0',
-    'PRODID:-//Straight Time//Time entries//EN',
-    ...entries.flatMap(entry => listEventLines(entry, stamp)),
-    'END:VCALENDAR',
-  ]
-    .map(line => `${foldLine(line)}\r\n`)
-    .join('');
+  return {
+    header: formatLines([
+      'BEGIN:VCALENDAR',
+      'VERSION:2.0',
+      'PRODID:-//Straight Time//Time entries//EN',
+    ]),
+    footer: formatLines(['END:VCALENDAR']),
+    formatRecords: ({ entries }) =>
+      entries.map(entry => ({
+        text: formatLines(listEventLines(entry, stamp)),
+        rowCount: 1,
+      })),
+  };
 }

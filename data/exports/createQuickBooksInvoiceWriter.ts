@@ -1,7 +1,8 @@
 import { countDaysBetween } from '../../utils/calendarDate';
 import { AppError } from '../errors/AppError';
 import {
-  formatCsv,
+  QUICKBOOKS_ROW_LIMIT,
+  createCsvWriter,
   formatUsDate,
   toAmountCell,
   toDecimalCell,
@@ -11,11 +12,9 @@ import { createFlatRow, listAccountingRows } from './listAccountingRows';
 
 import type { Column } from './csv';
 import type { AccountingRow } from './listAccountingRows';
-import type { ExportData, ExportedInvoice } from './types';
+import type { ExportOptions, ExportWriter, ExportedInvoice } from './types';
 
 const INVOICE_LIMIT = 100;
-/** QuickBooks takes 1,000 rows, of which one is the header. */
-const ROW_LIMIT = 999;
 
 function formatTerms({ content }: ExportedInvoice): string {
   const dayCount = countDaysBetween(content.issueDate, content.dueDate);
@@ -28,39 +27,19 @@ function listRows(invoice: ExportedInvoice, currency: string): AccountingRow[] {
   if (salesTax !== 0) {
     rows.push(createFlatRow(invoice, 'Sales tax', salesTax));
   }
-  if (rows.length > ROW_LIMIT) {
+  if (rows.length > QUICKBOOKS_ROW_LIMIT) {
     throw new AppError(
       'exportInvoiceTooLong',
-      `an invoice must have at most ${ROW_LIMIT} rows; received ${rows.length}`,
-      { invoiceNumber: invoice.number, rowLimit: ROW_LIMIT },
+      `an invoice must have at most ${QUICKBOOKS_ROW_LIMIT} rows; received ${rows.length}`,
+      { invoiceNumber: invoice.number, rowLimit: QUICKBOOKS_ROW_LIMIT },
     );
   }
   return rows;
 }
 
-/** Fills each file up to the limits, and never splits an invoice. */
-function splitIntoFiles(rowsByInvoice: AccountingRow[][]): AccountingRow[][] {
-  const files: { rows: AccountingRow[]; invoiceCount: number }[] = [];
-  for (const rows of rowsByInvoice) {
-    const file = files.at(-1);
-    if (
-      file &&
-      file.invoiceCount < INVOICE_LIMIT &&
-      file.rows.length + rows.length <= ROW_LIMIT
-    ) {
-      file.rows.push(...rows);
-      file.invoiceCount += 1;
-    } else {
-      files.push({ rows: [...rows], invoiceCount: 1 });
-    }
-  }
-  return files.map(file => file.rows);
-}
-
-export function formatQuickBooksInvoiceCsvs({
-  invoices,
+export function createQuickBooksInvoiceWriter({
   currency,
-}: ExportData): string[] {
+}: ExportOptions): ExportWriter {
   const columns: Column<AccountingRow>[] = [
     ['*InvoiceNo', ({ source }) => source.number],
     ['*Customer', ({ source }) => toSingleLine(source.client.name)],
@@ -80,9 +59,10 @@ export function formatQuickBooksInvoiceCsvs({
     ['*ItemAmount', row => toAmountCell(row.amount, currency)],
     ['Service Date', row => row.serviceDate && formatUsDate(row.serviceDate)],
   ];
-  return splitIntoFiles(
-    invoices
-      .filter(({ isIssued }) => isIssued)
-      .map(invoice => listRows(invoice, currency)),
-  ).map(rows => formatCsv(columns, rows));
+  return {
+    ...createCsvWriter(columns, ({ issuedInvoices }) =>
+      issuedInvoices.map(invoice => listRows(invoice, currency)),
+    ),
+    limits: { blockCount: INVOICE_LIMIT, rowCount: QUICKBOOKS_ROW_LIMIT },
+  };
 }
