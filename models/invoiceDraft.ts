@@ -1,4 +1,5 @@
 import type { Amount, Rate } from './money';
+import type { PayLine } from './payLine';
 import type { PerDiemPrice } from './perDiem';
 import type {
   InvoiceContent,
@@ -49,6 +50,7 @@ export type BillableItem = {
       workedMinutes: number;
       hasOverlap: boolean;
     }
+  | { kind: 'adjustment'; payLines: PayLine[] }
   | { kind: 'flatItem' | 'expense' | 'trip'; line: InvoiceLine }
 );
 

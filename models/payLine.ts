@@ -25,5 +25,7 @@ export const payLineSchema = z.object({
   quantity: z.int(),
   rate: rateSchema,
   amount: amountSchema,
+  /** Set on a line that became due after `entryId` was billed. It can be negative. */
+  adjustmentId: z.string().optional(),
 });
 export type PayLine = z.infer<typeof payLineSchema>;

@@ -34,16 +34,13 @@ export type ConflictInvoice = {
   isSent: boolean;
 };
 
-/** How invoices that each priced a part of one work date are wrong together. */
-export type WorkDateFault = 'repeatedCharge' | 'missedOvertime';
-
 /** A state that only the user can resolve. `id` is the same on every device. */
 export type SyncConflict = {
   id: string;
   kind:
     | 'duplicateNumber'
     | 'doubleBilling'
-    | WorkDateFault
+    | 'repeatedCharge'
     | 'billedRecordChanged'
     | 'paidVoidInvoice';
   invoices: ConflictInvoice[];

@@ -8,7 +8,6 @@ import {
   setNextInvoiceNumber,
 } from '../operations/invoices/invoiceNumbers';
 import { listBillableItems } from '../operations/invoices/listBillableItems';
-import { listMissedPremiums } from '../operations/invoices/listMissedPremiums';
 import { markInvoiceSent } from '../operations/invoices/markInvoiceSent';
 import {
   deletePayment,
@@ -34,6 +33,7 @@ import {
   quoteInvoice,
   startInvoiceDraft,
 } from '../operations/invoices/startInvoiceDraft';
+import { waiveAdjustment } from '../operations/invoices/waiveAdjustment';
 import { MEDIA } from '../operations/media';
 import {
   getReceivables,
@@ -61,7 +61,7 @@ export const {
   useGetInvoiceDocumentQuery,
   useStartInvoiceDraftQuery,
   useListBillableItemsQuery,
-  useListMissedPremiumsQuery,
+  useWaiveAdjustmentMutation,
   useQuoteInvoiceQuery,
   useSaveInvoiceDraftMutation,
   useEmailInvoiceMutation,
@@ -115,7 +115,7 @@ export const {
       ...NOT_RETAINED,
       ...defineQuery(listBillableItems),
     }),
-    listMissedPremiums: build.query(defineQuery(listMissedPremiums)),
+    waiveAdjustment: build.mutation(defineMutation(waiveAdjustment)),
     quoteInvoice: build.query({
       ...NOT_RETAINED,
       ...defineQuery(quoteInvoice),

@@ -1,3 +1,4 @@
+import { addUnbilledReimbursements } from '../operations/invoices/addUnbilledReimbursements';
 import { hasStoredAmounts } from '../storage/hasStoredAmounts';
 import { listProjectSummaries } from '../storage/projectSummaries';
 import { findRecord, listRecords } from '../storage/records';
@@ -26,7 +27,12 @@ export const {
       ),
     ),
     listProjectSummaries: build.query(
-      defineQuery(({ database }) => listProjectSummaries(database)),
+      defineQuery(context =>
+        addUnbilledReimbursements(
+          context,
+          listProjectSummaries(context.database),
+        ),
+      ),
     ),
     sumWorkedMinutes: build.query(
       defineQuery(

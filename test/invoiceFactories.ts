@@ -34,6 +34,7 @@ export function buildInvoiceContent(
     recordIds: [],
     recordFingerprints: {},
     payLines: [],
+    payRules: [],
     perDiemDays: [],
     perDiemAdjustments: [],
     timeSheet: [],

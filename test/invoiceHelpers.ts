@@ -60,7 +60,7 @@ export function getContent(
   return getInvoiceDetail(context, invoiceId).snapshot.content;
 }
 
-/** `Regular: 8 h × $50.00 = $400.00` */
+/** `Overtime, 1.5×: 2 h × $75.00 = $150.00` */
 export function listLineTexts(context: Context, invoiceId: string): string[] {
   const { formatAmount, formatRate } = testFormatter;
   return getContent(context, invoiceId).lines.map(

@@ -1,4 +1,5 @@
 import { sumAmounts, toAmount, toRate } from '../data/money/arithmetic';
+import { NO_BILLING } from '../data/pay/billing';
 import { getDayRules } from '../data/pay/getDayRules';
 import { priceProject } from '../data/pay/priceProject';
 import { workDaySchema } from '../models/records/workDay';
@@ -69,7 +70,7 @@ export function priceEntries(
         workDays.find(workDay => workDay.workDate === date),
       ),
     weekStartDay,
-    billing: { entryIds, lines: billedLines },
+    billing: { ...NO_BILLING, entryIds, lines: billedLines },
   })
     .flatMap(day => day.lines)
     .filter(line => !entryIds.has(line.entryId));

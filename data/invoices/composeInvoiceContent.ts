@@ -1,4 +1,5 @@
 import { sortBy } from '../../utils/collections';
+import { getBilledRecordId, isAdjustment } from '../pay/billing';
 import { createTimeLine } from './createLines';
 import { computeInvoiceTotals } from './invoiceTotals';
 import { mergeLines } from './mergeLines';
@@ -34,14 +35,17 @@ export type InvoiceParts = Omit<
   describePayLine: (payLine: PayLine) => string;
 };
 
-/** Orders by project, kind and date. Among several projects, custom lines come last. */
+/** Orders by project, kind and date, with adjustments after a project's other lines. */
 function sortLines(lines: InvoiceLine[], projectIds: string[]): InvoiceLine[] {
   const getProjectIndex = ({ projectId }: InvoiceLine): number =>
     projectId === null ? projectIds.length : projectIds.indexOf(projectId);
   // Each stable sort keeps the order of the one before it among equal keys.
   const byDate = sortBy(lines, line => line.dates[0] ?? '');
   const byKind = sortBy(byDate, line => KIND_ORDER.indexOf(line.kind));
-  return projectIds.length > 1 ? sortBy(byKind, getProjectIndex) : byKind;
+  const byAdjustment = sortBy(byKind, line => Number(line.isAdjustment));
+  return projectIds.length > 1
+    ? sortBy(byAdjustment, getProjectIndex)
+    : byAdjustment;
 }
 
 /** Derives the printed lines, the billed record ids and the totals. */
@@ -50,11 +54,14 @@ export function composeInvoiceContent({
   describePayLine,
   ...parts
 }: InvoiceParts): InvoiceContent {
+  const adjustmentLines = parts.payLines.filter(isAdjustment);
   const timeLines = parts.payLines
     .filter(payLine => payLine.amount !== 0)
     .map(payLine => createTimeLine(payLine, describePayLine(payLine)));
   const projectIds = new Set(
-    [...itemLines, ...parts.timeSheet].map(({ projectId }) => projectId),
+    [...itemLines, ...parts.timeSheet, ...adjustmentLines].map(
+      ({ projectId }) => projectId,
+    ),
   );
   const projects = parts.projects.filter(({ id }) => projectIds.has(id));
   const lines = sortLines(
@@ -65,6 +72,7 @@ export function composeInvoiceContent({
     ...parts,
     recordIds: [
       ...parts.timeSheet.map(entry => entry.id),
+      ...new Set(adjustmentLines.map(getBilledRecordId)),
       ...itemLines.flatMap(line => line.recordIds),
     ],
     projects,

@@ -2,6 +2,7 @@ import { scaleHalfUp } from '../../utils/arithmetic';
 import { MINUTES_PER_HOUR } from '../../utils/duration';
 import { formatCount } from '../format/text';
 import { convertAmountToRate, toRate } from '../money/arithmetic';
+import { getBilledRecordId, isAdjustment } from '../pay/billing';
 import { getPerDiemTitle } from '../perDiem/getPerDiemTitle';
 import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
 import type { CustomLine } from '../../models/invoiceDraft';
@@ -40,6 +41,7 @@ export function createLine(fields: LineFields): InvoiceLine {
     recordIds: [],
     detail: '',
     dates: [],
+    isAdjustment: false,
     receiptMediaId: null,
     ...singleItem,
     ...fields,
@@ -72,6 +74,15 @@ function getFigures(payLine: PayLine): Figures {
   };
 }
 
+function getTimeDetail(payLine: PayLine): string {
+  if (!isAdjustment(payLine)) {
+    return '';
+  }
+  return payLine.amount < 0
+    ? 'Credit for hours invoiced earlier at this rate'
+    : 'Due on work invoiced earlier';
+}
+
 export function createTimeLine(
   payLine: PayLine,
   description: string,
@@ -79,8 +90,10 @@ export function createTimeLine(
   return createLine({
     kind: payLine.kind,
     projectId: payLine.projectId,
-    recordIds: [payLine.entryId],
+    recordIds: [getBilledRecordId(payLine)],
     description,
+    detail: getTimeDetail(payLine),
+    isAdjustment: isAdjustment(payLine),
     dates: [payLine.workDate],
     ...getFigures(payLine),
     amount: payLine.amount,

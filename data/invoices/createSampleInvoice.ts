@@ -8,7 +8,12 @@ import type { Invoice } from '../../models/records/invoice';
 import type { CalendarDate } from '../../models/time';
 
 const SAMPLE_LINES = [
-  { kind: 'regular', description: 'Regular', quantity: 960, rate: 60_0000 },
+  {
+    kind: 'regular',
+    description: 'Work on your project',
+    quantity: 960,
+    rate: 60_0000,
+  },
   {
     kind: 'overtime',
     description: 'Overtime, 1.5×',
@@ -43,6 +48,7 @@ export function createSampleInvoice(
       recordFingerprints: {},
       timeSheet: [],
       payLines: [],
+      payRules: [],
       describePayLine: () => '',
       perDiemDays: [],
       perDiemAdjustments: [],

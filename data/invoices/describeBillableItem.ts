@@ -1,11 +1,20 @@
 import { formatDuration } from '../format/text';
+import { LINE_LABELS } from '../pay/labels';
 import { formatLineDetail, formatQuantity } from './formatLine';
 import { formatShiftTimes } from './formatShiftTimes';
 import type { BillableItem } from '../../models/invoiceDraft';
+import type { PayLine } from '../../models/payLine';
 import type { Formatter } from '../format/createFormatter';
 
 function joinParts(parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** `2h now overtime`, `Short turnaround` */
+function describeAdjustmentLine({ kind, unit, quantity }: PayLine): string {
+  return unit === 'minute'
+    ? `${formatDuration(quantity)} now ${LINE_LABELS[kind].toLowerCase()}`
+    : LINE_LABELS[kind];
 }
 
 export function describeBillableItem(
@@ -23,6 +32,16 @@ export function describeBillableItem(
         item.hasOverlap && 'Overlaps',
         `${start} – ${end}`,
       ]),
+    };
+  }
+  if (item.kind === 'adjustment') {
+    return {
+      label: formatter.formatDate(item.date, 'weekdayMonthDay'),
+      description: joinParts(
+        item.payLines
+          .filter(line => line.amount > 0)
+          .map(describeAdjustmentLine),
+      ),
     };
   }
   const { line } = item;

@@ -1,3 +1,4 @@
+import { getBilledRecordId } from '../pay/billing';
 import { composeInvoiceContent } from './composeInvoiceContent';
 import { HUNDREDTHS_PER_UNIT, priceLine } from './mergeLines';
 import type { PayLine } from '../../models/payLine';
@@ -20,22 +21,23 @@ type IsRemovedDay = (projectId: string | null, date: CalendarDate) => boolean;
 function findDescription(lines: InvoiceLine[], payLine: PayLine): string {
   const line = lines.find(
     ({ kind, recordIds }) =>
-      kind === payLine.kind && recordIds.includes(payLine.entryId),
+      kind === payLine.kind && recordIds.includes(getBilledRecordId(payLine)),
   );
   return line?.description ?? '';
 }
 
-function hasPerDiemOnDate(
+function hasEntryOnDate(
   entries: TimeSheetEntry[],
   projectId: string | null,
   date: CalendarDate,
 ): boolean {
   return entries.some(
-    entry =>
-      entry.hasPerDiem &&
-      entry.projectId === projectId &&
-      entry.shift.workDate === date,
+    entry => entry.projectId === projectId && entry.shift.workDate === date,
   );
+}
+
+function hasPerDiem(entry: TimeSheetEntry): boolean {
+  return entry.hasPerDiem;
 }
 
 function removePerDiemDays(
@@ -60,8 +62,8 @@ export function removeRecordsFromContent(
   const removedIds = new Set(recordIds);
   const timeSheet = content.timeSheet.filter(({ id }) => !removedIds.has(id));
   const isRemovedDay: IsRemovedDay = (projectId, date) =>
-    hasPerDiemOnDate(content.timeSheet, projectId, date) &&
-    !hasPerDiemOnDate(timeSheet, projectId, date);
+    hasEntryOnDate(content.timeSheet.filter(hasPerDiem), projectId, date) &&
+    !hasEntryOnDate(timeSheet.filter(hasPerDiem), projectId, date);
   const itemLines = content.lines.filter(
     line =>
       ITEM_KINDS.includes(line.kind) &&
@@ -75,7 +77,15 @@ export function removeRecordsFromContent(
     ...composeInvoiceContent({
       ...content,
       timeSheet,
-      payLines: content.payLines.filter(line => !removedIds.has(line.entryId)),
+      payLines: content.payLines.filter(
+        line => !removedIds.has(getBilledRecordId(line)),
+      ),
+      payRules: content.payRules.map(rules => ({
+        ...rules,
+        workDates: rules.workDates.filter(date =>
+          hasEntryOnDate(timeSheet, rules.projectId, date),
+        ),
+      })),
       perDiemDays: content.perDiemDays.filter(
         day => !isRemovedDay(day.projectId, day.workDate),
       ),

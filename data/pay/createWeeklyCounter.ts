@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/arithmetic';
 import { getWeekRange } from '../../utils/calendarDate';
 import { ORDINARY_DAY_PERCENT } from './getDayRules';
 import type { DayRules } from './types';
@@ -7,8 +8,7 @@ import type { CalendarDate } from '../../models/time';
 type WeeklyCounter = {
   /** The regular minutes that weekly overtime still leaves to `date`. */
   getRegularLimit: (date: CalendarDate, rules: DayRules) => number;
-  /** Replaces the regular minutes counted for `date` with those of `lines`. */
-  count: (
+  countLines: (
     date: CalendarDate,
     rules: DayRules,
     lines: readonly PayLine[],
@@ -19,32 +19,27 @@ function isCounted({ terms, dayPercent }: DayRules): boolean {
   return terms.pricing === 'hourly' && dayPercent <= ORDINARY_DAY_PERCENT;
 }
 
-/** Counts one project's regular minutes toward weekly overtime. */
+/** Counts one project's regular minutes toward weekly overtime. Dates must ascend. */
 export function createWeeklyCounter(weekStartDay: number): WeeklyCounter {
-  const minutesByWeek = new Map<CalendarDate, Map<CalendarDate, number>>();
-  const getWeekMinutes = (date: CalendarDate): Map<CalendarDate, number> => {
-    const { from } = getWeekRange(date, weekStartDay);
-    const minutesByDate = minutesByWeek.get(from) ?? new Map();
-    minutesByWeek.set(from, minutesByDate);
-    return minutesByDate;
+  let week = { to: '', regularMinutes: 0 };
+  const getWeek = (date: CalendarDate): typeof week => {
+    if (date > week.to) {
+      week = { to: getWeekRange(date, weekStartDay).to, regularMinutes: 0 };
+    }
+    return week;
   };
   return {
     getRegularLimit: (date, rules) => {
-      let limit = rules.terms.weeklyOvertimeAfterMinutes;
-      if (limit === null || !isCounted(rules)) {
-        return Infinity;
-      }
-      for (const [otherDate, minutes] of getWeekMinutes(date)) {
-        limit -= otherDate === date ? 0 : minutes;
-      }
-      return Math.max(limit, 0);
+      const threshold = rules.terms.weeklyOvertimeAfterMinutes;
+      return threshold !== null && isCounted(rules)
+        ? Math.max(threshold - getWeek(date).regularMinutes, 0)
+        : Infinity;
     },
-    count: (date, rules, lines) => {
+    countLines: (date, rules, lines) => {
       if (isCounted(rules)) {
-        const minutes = lines
-          .filter(line => line.kind === 'regular')
-          .reduce((sum, line) => sum + line.workedMinutes, 0);
-        getWeekMinutes(date).set(date, minutes);
+        getWeek(date).regularMinutes += sumBy(lines, line =>
+          line.kind === 'regular' ? line.workedMinutes : 0,
+        );
       }
     },
   };

@@ -93,7 +93,9 @@ export function listBreakdownRows(
 ): BreakdownRow[] {
   const isOneDate = countDates(lines) === 1;
   // Over several dates, hours that a day rate covers need no row of their own.
-  const shownLines = isOneDate ? lines : lines.filter(line => line.amount > 0);
+  const shownLines = isOneDate
+    ? lines
+    : lines.filter(line => line.amount !== 0);
   const getKey = ({ kind, unit, rate }: PayLine): string =>
     unit === 'minute' || (DAILY_KINDS.includes(kind) && !isOneDate)
       ? `${kind}:${rate}`

@@ -4,6 +4,7 @@ import payCases from '../../test/cases/pay.json';
 import { buildTimeEntry } from '../../test/factories';
 import { formatDecimal, parseDecimal } from '../format/decimal';
 import { sumAmounts, toAmount, toRate } from '../money/arithmetic';
+import { NO_BILLING } from './billing';
 import { ORDINARY_DAY_PERCENT } from './getDayRules';
 import { getPaidMinutes } from './getPaidMinutes';
 import { getTermsOnDate } from './getTermsOnDate';
@@ -131,7 +132,7 @@ function runCase(payCase: PayCase): PayCase['expected'] {
       dayPercent: getDayPercent(date),
     }),
     weekStartDay: 1,
-    billing: { entryIds: new Set(), lines: [] },
+    billing: NO_BILLING,
   });
   return {
     paidMinutes: entries.map(getPaidMinutes),

@@ -1,6 +1,9 @@
 import { groupBy, sortBy } from '../../utils/collections';
+import { sumAmounts } from '../money/arithmetic';
+import { getBilledRecordId } from './billing';
 import { createWeeklyCounter } from './createWeeklyCounter';
 import { countMinutes, isPayable } from './getPaidMinutes';
+import { priceAdjustment } from './priceAdjustment';
 import { priceExemptEntry } from './priceExemptEntry';
 import { priceRemainder } from './priceRemainder';
 import { priceWorkDate } from './priceWorkDate';
@@ -50,6 +53,21 @@ function priceUnbilled(
     : priceRemainder(day, unbilled, billedLines);
 }
 
+/** `days` holds one date under each set of rules that priced it. */
+function priceUnwaivedAdjustment(
+  days: WorkDate[],
+  billing: Billing,
+  pricedLines: PayLine[],
+): PayLine[] {
+  const entry = days[0]?.entries.findLast(({ id }) => billing.entryIds.has(id));
+  if (!entry) {
+    return [];
+  }
+  const lines = priceAdjustment(days, entry, pricedLines);
+  const waivedAmount = billing.waivedAmountsByDate.get(entry.shift.workDate);
+  return sumAmounts(lines) === waivedAmount ? [] : lines;
+}
+
 /** The pay engine: returns every work date of `work` in order, with its lines. */
 export function priceProject({
   entries,
@@ -59,44 +77,49 @@ export function priceProject({
 }: ProjectWork): PricedWorkDate[] {
   const entriesByDate = groupBy(entries, entry => entry.shift.workDate);
   const billedByDate = groupBy(billing.lines, line => line.workDate);
-  const invoicedEntryIds = new Set(billing.lines.map(line => line.entryId));
+  const invoicedIds = new Set(billing.lines.map(getBilledRecordId));
   const dates = new Set([...entriesByDate.keys(), ...billedByDate.keys()]);
-
-  // Billed regular minutes count first: an entry added to a billed week then
-  // carries the weekly overtime that the billed dates no longer can.
   const weeklyCounter = createWeeklyCounter(weekStartDay);
-  billedByDate.forEach((lines, date) =>
-    weeklyCounter.count(date, getRules(date), lines),
-  );
 
   let previousEntries: TimeEntry[] = [];
   return [...dates].sort().map(date => {
-    const rules = getRules(date);
     const dateEntries = sortByStart(entriesByDate.get(date) ?? []);
     const payableEntries = dateEntries.filter(isPayable);
-    const regularLimit = weeklyCounter.getRegularLimit(date, rules);
-    const day: WorkDate = {
-      ...rules,
-      date,
-      entries: payableEntries,
-      tierCapacities: getTierCapacities(rules.terms, regularLimit),
-      restMinutes: getRestMinutes(previousEntries, payableEntries),
-    };
+    const restMinutes = getRestMinutes(previousEntries, payableEntries);
     if (payableEntries.length > 0) {
       previousEntries = payableEntries;
     }
+    const createDay = (rules: DayRules): WorkDate => ({
+      ...rules,
+      date,
+      entries: payableEntries,
+      tierCapacities: getTierCapacities(
+        rules.terms,
+        weeklyCounter.getRegularLimit(date, rules),
+      ),
+      restMinutes,
+    });
 
+    const day = createDay(getRules(date));
     const billedLines = billedByDate.get(date) ?? [];
-    const unbilledLines = priceUnbilled(
-      day,
-      billing.entryIds,
-      billedLines.filter(line => line.kind !== 'imported'),
-    );
-    weeklyCounter.count(date, rules, [...billedLines, ...unbilledLines]);
+    const ruleLines = billedLines.filter(line => line.kind !== 'imported');
+    const remainder = priceUnbilled(day, billing.entryIds, ruleLines);
 
-    const pricedEntryIds = new Set(unbilledLines.map(line => line.entryId));
+    const billedDays = (billing.rulesByDate.get(date) ?? []).map(createDay);
+    const pricedDays = remainder.length > 0 ? [day, ...billedDays] : billedDays;
+    const pricedLines = [...ruleLines, ...remainder];
+    const unbilledLines = [
+      ...remainder,
+      ...priceUnwaivedAdjustment(pricedDays, billing, pricedLines),
+    ];
+    weeklyCounter.countLines(date, pricedDays[0] ?? day, [
+      ...ruleLines,
+      ...unbilledLines,
+    ]);
+
+    const pricedEntryIds = new Set(remainder.map(line => line.entryId));
     const exemptLines = dateEntries
-      .filter(({ id }) => !pricedEntryIds.has(id) && !invoicedEntryIds.has(id))
+      .filter(({ id }) => !pricedEntryIds.has(id) && !invoicedIds.has(id))
       .flatMap(entry =>
         priceExemptEntry(entry, billing.entryIds.has(entry.id)),
       );

@@ -6,6 +6,7 @@ import { getPaidMinutes } from './getPaidMinutes';
 import { priceTime } from './priceTime';
 import { priceWorkDate } from './priceWorkDate';
 import {
+  CHARGE_KINDS,
   getLineTier,
   splitIntoTiers,
   subtractTierMinutes,
@@ -14,8 +15,6 @@ import {
 import type { WorkDate } from './types';
 import type { PayLine } from '../../models/payLine';
 import type { TimeEntry } from '../../models/records/timeEntry';
-
-const CHARGE_KINDS = ['turnaround', 'mealPenalty', 'kitFee'] as const;
 
 /**
  * Subtracts `billedLines` from `dueLines` by amount, from the lines of billed

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '../../utils/duration';
 import { createTimeEntry } from '../time/createTimeEntry';
+import { NO_BILLING } from './billing';
 import { getDayRules } from './getDayRules';
 import { MINIMUM_MEAL_MINUTES } from './meals';
 import { priceProject } from './priceProject';
@@ -35,6 +36,6 @@ export function priceSampleDay(
     entries: [entry],
     getRules: date => getDayRules([terms], date),
     weekStartDay: 1,
-    billing: { entryIds: new Set(), lines: [] },
+    billing: NO_BILLING,
   }).flatMap(day => day.lines);
 }

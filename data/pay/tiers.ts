@@ -9,6 +9,9 @@ export const TIER_PERCENTS: Record<PayTier, number> = {
   doubleTime: 200,
 };
 
+/** The kinds of line that hold no worked minutes. */
+export const CHARGE_KINDS = ['turnaround', 'mealPenalty', 'kitFee'] as const;
+
 /** The tier of a line's worked minutes; `null` for a premium or a fee. */
 export function getLineTier(kind: PayLine['kind']): PayTier | null {
   switch (kind) {

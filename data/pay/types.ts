@@ -1,3 +1,4 @@
+import type { Amount } from '../../models/money';
 import type { PayLine, PayTier } from '../../models/payLine';
 import type { PayTerms } from '../../models/records/payTerms';
 import type { TimeEntry } from '../../models/records/timeEntry';
@@ -27,6 +28,9 @@ export type WorkDate = DayRules & {
 export type Billing = {
   entryIds: ReadonlySet<string>;
   lines: readonly PayLine[];
+  /** For each billed date, the rules of every invoice that bills its entries. */
+  rulesByDate: ReadonlyMap<CalendarDate, DayRules[]>;
+  waivedAmountsByDate: ReadonlyMap<CalendarDate, Amount | null>;
 };
 
 export type PricedLine = PayLine & { isUnbilled: boolean };

@@ -22,7 +22,7 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
       };
     case 'doubleBilling':
       return {
-        title: `${items} billed twice`,
+        title: `${records.length > 0 ? items : 'Work'} billed twice`,
         message:
           'These invoices were sent from different devices and bill the same work. Open one and void it, so that your client pays once.',
         dismissLabel: 'Keep both invoices',
@@ -30,13 +30,7 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
     case 'repeatedCharge':
       return {
         title: 'A day was charged twice',
-        message: `These invoices each charge the same day’s day rate, fees or per diem. ${repricingAdvice}`,
-        dismissLabel: 'Keep both invoices',
-      };
-    case 'missedOvertime':
-      return {
-        title: 'Overtime wasn’t billed',
-        message: `These invoices each bill part of the same day, and together the hours run into a higher rate. ${repricingAdvice}`,
+        message: `These invoices each charge the same day’s day rate, premiums, fees or per diem. ${repricingAdvice}`,
         dismissLabel: 'Keep both invoices',
       };
     case 'billedRecordChanged':

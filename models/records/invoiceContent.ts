@@ -4,6 +4,7 @@ import { amountSchema, rateSchema } from '../money';
 import { payLineSchema } from '../payLine';
 import { perDiemDaySchema } from '../perDiem';
 import { calendarDateSchema } from '../time';
+import { payTermsSchema } from './payTerms';
 import { timeEntrySchema } from './timeEntry';
 
 /** A printed line: `quantity` × `rate` is `amount`. */
@@ -17,7 +18,7 @@ const invoiceLineSchema = z.object({
     'expense',
   ]),
   projectId: z.string().nullable(),
-  /** The entries, or the one flat item, expense or trip, behind the line. */
+  /** The entries or adjustments, or the one flat item, expense or trip, behind the line. */
   recordIds: z.array(z.string()),
   description: z.string(),
   /** Holds no date or number, so that a line is the same in every locale. */
@@ -29,6 +30,8 @@ const invoiceLineSchema = z.object({
   quantity: z.int(),
   rate: rateSchema,
   amount: amountSchema,
+  /** Corrects a work date that an earlier invoice bills. */
+  isAdjustment: z.boolean().default(false),
   receiptMediaId: mediaIdSchema.nullable(),
 });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
@@ -51,6 +54,16 @@ const timeSheetEntrySchema = timeEntrySchema.pick({
 });
 export type TimeSheetEntry = z.infer<typeof timeSheetEntrySchema>;
 
+/** The rules that priced some work dates of a project, without their waived rules. */
+const payRulesSchema = z.object({
+  projectId: z.string(),
+  workDates: z.array(calendarDateSchema),
+  terms: payTermsSchema,
+  dayPercent: z.int(),
+  weekStartDay: z.int(),
+});
+export type PayRules = z.infer<typeof payRulesSchema>;
+
 /** Thousandths of a percent: 8.875% is 8875. */
 export const percentThousandthsSchema = z.int().min(0);
 
@@ -72,12 +85,14 @@ export const invoiceContentSchema = z.object({
   dueDate: calendarDateSchema,
   poNumber: z.string(),
   notes: z.string(),
-  /** The entries, flat items, expenses and trips that the invoice bills. */
+  /** The entries, adjustments, flat items, expenses and trips that the invoice bills. */
   recordIds: z.array(z.string()),
   /** By record id. A differing fingerprint reveals an edit from another device. */
   recordFingerprints: z.record(z.string(), z.string()),
   /** What was billed for each entry, from which later invoices subtract. */
   payLines: z.array(payLineSchema),
+  /** Later adjustments use these rules, so that new terms reprice no billed date. */
+  payRules: z.array(payRulesSchema).default([]),
   perDiemDays: z.array(perDiemDaySchema),
   perDiemAdjustments: z.array(perDiemAdjustmentSchema),
   timeSheet: z.array(timeSheetEntrySchema),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { amountSchema } from '../money';
 import { calendarDateSchema } from '../time';
 
 export const dayTypeSchema = z.enum([
@@ -19,6 +20,8 @@ export const workDaySchema = z.object({
   isTurnaroundWaived: z.boolean().default(false),
   isMealPenaltyWaived: z.boolean().default(false),
   isKitFeeWaived: z.boolean().default(false),
+  /** The date's adjustment is not billed while it has exactly this amount. */
+  waivedAdjustmentAmount: amountSchema.nullable().default(null),
 });
 export type WorkDay = z.infer<typeof workDaySchema>;
 

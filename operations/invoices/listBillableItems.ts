@@ -15,10 +15,8 @@ export function listBillableItems(
   { database }: Context,
   scope: InvoiceScope,
 ): BillableItem[] {
-  const { projects, entries, flatItems, expenses, trips } = loadBillables(
-    database,
-    scope,
-  );
+  const { projects, entries, adjustments, flatItems, expenses, trips } =
+    loadBillables(database, scope);
   const describeProject = (
     id: string | null,
   ): Pick<BillableItem, 'projectId' | 'projectName'> => ({
@@ -47,6 +45,14 @@ export function listBillableItems(
       amount: sumAmounts(payLines),
       workedMinutes: sumBy(payLines, line => line.workedMinutes),
       hasOverlap,
+      ...describeProject(projectId),
+    })),
+    ...adjustments.map(({ id, projectId, workDate, payLines }) => ({
+      kind: 'adjustment' as const,
+      id,
+      date: workDate,
+      payLines,
+      amount: sumAmounts(payLines),
       ...describeProject(projectId),
     })),
     ...flatItems.map(item =>

@@ -6,10 +6,13 @@ import {
   createMileageLine,
   createPerDiemLine,
 } from '../../data/invoices/createLines';
+import { describePayLine } from '../../data/invoices/describePayLine';
+import { listPayRules } from '../../data/pay/payRules';
 import { countUnmarkedDates } from '../../data/perDiem/countUnmarkedDates';
 import { getBillingFingerprint } from '../../data/sync/getBillingFingerprint';
 import { loadBillables } from '../../storage/invoices/billables';
-import { createPayLineDescriber } from '../../storage/invoices/createPayLineDescriber';
+import { loadPayLineRules } from '../../storage/invoices/loadPayLineRules';
+import { getSettings } from '../../storage/settings';
 import { addDays } from '../../utils/calendarDate';
 import { pricePerDiem } from '../perDiem/pricePerDiem';
 import type {
@@ -33,6 +36,7 @@ function selectBillables(billables: Billables, recordIds: string[]): Billables {
   return {
     projects: billables.projects,
     entries: billables.entries.filter(isSelected),
+    adjustments: billables.adjustments.filter(isSelected),
     flatItems: billables.flatItems.filter(isSelected),
     expenses: billables.expenses.filter(isSelected),
     trips: billables.trips.filter(isSelected),
@@ -75,9 +79,12 @@ export function priceInvoice(
     loadBillables(database, draft),
     draft.recordIds,
   );
-  const { projects, entries, flatItems, expenses, trips } = selected;
+  const { projects, entries, adjustments, flatItems, expenses, trips } =
+    selected;
   const perDiemPrices = listPerDiemPrices(context, draft, selected);
   const perDiems = perDiemPrices.filter(price => price.status === 'priced');
+  const entryLines = entries.flatMap(entry => entry.payLines);
+  const getLineRules = loadPayLineRules(database, projects);
 
   const content = composeInvoiceContent({
     clientId: draft.clientId,
@@ -101,8 +108,12 @@ export function priceInvoice(
       shift,
       hasPerDiem,
     })),
-    payLines: entries.flatMap(entry => entry.payLines),
-    describePayLine: createPayLineDescriber(database, projects),
+    payLines: [...entryLines, ...adjustments.flatMap(it => it.payLines)],
+    payRules: listPayRules(entryLines, {
+      getRules: line => getLineRules(line).rules,
+      weekStartDay: getSettings(database).weekStartDay,
+    }),
+    describePayLine: line => describePayLine(line, getLineRules(line)),
     perDiemDays: perDiems.flatMap(price => price.days),
     perDiemAdjustments: draft.perDiemAdjustments,
     itemLines: [

@@ -35,7 +35,7 @@ describe('lines', () => {
     });
 
     expect(listLineTexts(context, billRecords(context))).toEqual([
-      'Regular: 16 h × $50.00 = $800.00',
+      'Work on Northlight Pilot: 16 h × $50.00 = $800.00',
       'Overtime, 1.5×: 2 h × $75.00 = $150.00',
     ]);
   });
@@ -47,7 +47,7 @@ describe('lines', () => {
     });
 
     expect(listLineTexts(context, billRecords(context))).toEqual([
-      'Regular: 0:40 × $90.00 = $60.00',
+      'Work on Northlight Pilot: 0:40 × $90.00 = $60.00',
     ]);
   });
 
@@ -60,8 +60,8 @@ describe('lines', () => {
     });
 
     expect(listLineTexts(context, billRecords(context))).toEqual([
-      'Regular: 0.5 h × $40.25 = $20.13',
-      'Regular: 0.5 h × $40.25 = $20.13',
+      'Work on Northlight Pilot: 0.5 h × $40.25 = $20.13',
+      'Work on Northlight Pilot: 0.5 h × $40.25 = $20.13',
     ]);
   });
 
@@ -119,7 +119,7 @@ describe('lines', () => {
     });
 
     expect(listLineTexts(context, billRecords(context))).toEqual([
-      'Hours worked: 8 h × $42.50 = $340.00',
+      'Work on Northlight Pilot: 8 h × $42.50 = $340.00',
     ]);
   });
 
@@ -234,7 +234,7 @@ describe('editing a draft', () => {
     editDraft(context, invoiceId, { recordIds: ['evening'] });
 
     expect(listLineTexts(context, billRecords(context))).toEqual([
-      'Regular: 8 h × $50.00 = $400.00',
+      'Work on Northlight Pilot: 8 h × $50.00 = $400.00',
     ]);
   });
 
@@ -247,7 +247,7 @@ describe('editing a draft', () => {
     editDraft(context, invoiceId);
 
     expect(listLineTexts(context, invoiceId)).toEqual([
-      'Regular: 6 h × $50.00 = $300.00',
+      'Work on Northlight Pilot: 6 h × $50.00 = $300.00',
       'Overtime, 1.5×: 2 h × $75.00 = $150.00',
     ]);
   });

@@ -76,10 +76,10 @@ function listDoubleBillings(reader: Reader): Collision[] {
   return combineCollisions(collisions);
 }
 
-function listWorkDateFaults(reader: Reader): Collision[] {
+function listRepeatedCharges(reader: Reader): Collision[] {
   const collisions = listMisbilledDates(reader).map(
-    ({ fault, invoices, entryIds }): Collision => ({
-      kind: fault,
+    ({ invoices, entryIds }): Collision => ({
+      kind: 'repeatedCharge',
       invoiceIds: invoices.map(({ id }) => id),
       records: entryIds.flatMap(id => listReferences(reader, id)),
       version: '',
@@ -131,7 +131,7 @@ function getConflictInvoice(reader: Reader, id: string): ConflictInvoice {
 export function listConflicts({ database }: Context): SyncConflict[] {
   return [
     ...listDoubleBillings(database),
-    ...listWorkDateFaults(database),
+    ...listRepeatedCharges(database),
     ...listDuplicateNumbers(database),
     ...listBilledRecordChanges(database),
     ...listPaidVoidInvoices(database),

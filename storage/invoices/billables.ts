@@ -1,13 +1,12 @@
 import { and, eq, isNull, notExists, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { priceExemptEntry } from '../../data/pay/priceExemptEntry';
-import { groupBy, sortByName } from '../../utils/collections';
-import { listPayLinesWithoutInvoice } from '../pay/listPayLinesWithoutInvoice';
+import { sortByName } from '../../utils/collections';
+import { listUnbilledLines } from '../pay/listUnbilledLines';
 import { findRecord } from '../records';
 import { isOneOf } from '../sqlExpressions';
 import { expenses, trips } from '../tables/expenseTables';
 import { billedRecords } from '../tables/invoiceTables';
-import { payLines } from '../tables/payTables';
 import { flatItems, projects } from '../tables/projectTables';
 import { timeEntries } from '../tables/timeTables';
 import { hasOverlap } from '../time/entryRows';
@@ -20,13 +19,18 @@ import type { Project } from '../../models/records/project';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { Trip } from '../../models/records/trip';
 import type { Reader } from '../database/types';
+import type { ProjectDate } from '../pay/priceWeeks';
 
 type BillableEntry = TimeEntry & { payLines: PayLine[]; hasOverlap: boolean };
+
+/** What became due on one work date after it was billed. */
+type Adjustment = ProjectDate & { id: string; payLines: PayLine[] };
 
 /** Each list of records is in date order. */
 export type Billables = {
   projects: Project[];
   entries: BillableEntry[];
+  adjustments: Adjustment[];
   flatItems: FlatItem[];
   expenses: Expense[];
   trips: Trip[];
@@ -92,33 +96,11 @@ function listItems<Table extends Exclude<BillableTable, typeof timeEntries>>(
     .map(({ record }) => record);
 }
 
-/** A draft's entries, and those that share their weeks, are priced as if it did not exist. */
-function listUnbilledLines({
-  reader,
-  projectIds,
-  draft,
-}: Source): Map<string, PayLine[]> {
-  const storedLines: PayLine[] = reader.orm
-    .select()
-    .from(payLines)
-    .where(
-      and(
-        eq(payLines.isUnbilled, true),
-        isOneOf(payLines.projectId, projectIds),
-      ),
-    )
-    .orderBy(sql`rowid`)
-    .all();
-  const repricedLines = draft ? listPayLinesWithoutInvoice(reader, draft) : [];
-  return new Map([
-    ...groupBy(storedLines, line => line.entryId),
-    ...groupBy(repricedLines, line => line.entryId),
-  ]);
-}
-
 /** An entry with no pay, on a flat project for example, is billable for its per diem. */
-function listEntries(source: Source): BillableEntry[] {
-  const linesByEntry = listUnbilledLines(source);
+function listEntries(
+  source: Source,
+  linesByEntry: Map<string, PayLine[]>,
+): BillableEntry[] {
   const hasBillablePerDiem = and(
     eq(timeEntries.hasPerDiem, true),
     eq(timeEntries.needsReview, false),
@@ -155,9 +137,22 @@ export function loadBillables(reader: Reader, scope: InvoiceScope): Billables {
   const scopeProjects = listScopeProjects(reader, scope, draft);
   const projectIds = scopeProjects.map(project => project.id);
   const source = { reader, projectIds, draft };
+  const { linesByEntry, linesByAdjustment } = listUnbilledLines(
+    reader,
+    projectIds,
+    draft,
+  );
   return {
     projects: scopeProjects,
-    entries: listEntries(source),
+    entries: listEntries(source, linesByEntry),
+    adjustments: [...linesByAdjustment].flatMap(([id, payLines]) =>
+      payLines.slice(0, 1).map(({ projectId, workDate }) => ({
+        id,
+        projectId,
+        workDate,
+        payLines,
+      })),
+    ),
     flatItems: listItems(source, flatItems),
     expenses: listItems(source, expenses, eq(expenses.isReimbursable, true)),
     trips: listItems(source, trips, eq(trips.isReimbursable, true)),

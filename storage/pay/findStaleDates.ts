@@ -59,7 +59,12 @@ function findWeekStartDates(reader: Reader, changes: ChangeSet): ProjectDate[] {
 function getBilledContent(invoice: Invoice | null): string {
   const content = invoice && !invoice.isVoid && getInvoiceContent(invoice);
   return content
-    ? JSON.stringify([content.recordIds, content.payLines, content.perDiemDays])
+    ? JSON.stringify([
+        content.recordIds,
+        content.payLines,
+        content.payRules,
+        content.perDiemDays,
+      ])
     : '';
 }
 

@@ -1,15 +1,18 @@
 import { getDayRules } from '../../data/pay/getDayRules';
 import { FLAT_TERMS } from '../../data/pay/flatTerms';
+import { limitBilledRules } from '../../data/pay/payRules';
 import { addDays } from '../../utils/calendarDate';
 import { MINUTES_PER_DAY } from '../../utils/duration';
 import { findRecord } from '../records';
 import { getSettings } from '../settings';
 import type { ProjectWork } from '../../data/pay/priceProject';
+import type { DayRules } from '../../data/pay/types';
 import type { PayLine } from '../../models/payLine';
+import type { PayRules } from '../../models/records/invoiceContent';
 import type { PayTerms } from '../../models/records/payTerms';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { WorkDay } from '../../models/records/workDay';
-import type { DateRange } from '../../models/time';
+import type { CalendarDate, DateRange } from '../../models/time';
 import type { Reader } from '../database/types';
 
 // These statements run on every write, where building each with drizzle would
@@ -26,6 +29,9 @@ const SELECT_BILLED_LINES = `select line from "billedPayLines" as billed
   where invoiceId = (select min(invoiceId) from "billedPayLines"
     where entryId = billed.entryId and invoiceId != ?)
   and ${IN_RANGE} order by invoiceId, rowid`;
+const SELECT_BILLED_RULES = `select coalesce(record -> '$.sent.content.payRules', record -> '$.draftContent.payRules', '[]')
+  from "invoices" where id != ? and id in
+    (select invoiceId from "billedPayLines" where ${IN_RANGE}) order by id`;
 
 /** An entry starts up to a day after its work date, lasts a day, and can change time zone. */
 const MAXIMUM_DAYS_TO_END = 3;
@@ -91,10 +97,32 @@ export function loadProjectWork(
   const lines = selectRows(SELECT_BILLED_LINES, weeks.from, [
     ignoredInvoiceId,
   ]).map(([json]) => JSON.parse(String(json)) as PayLine);
+  const getRules = (date: CalendarDate): DayRules =>
+    getDayRules(history, date, workDays.get(date));
+
+  const billedRules = selectRows(SELECT_BILLED_RULES, weeks.from, [
+    ignoredInvoiceId,
+  ])
+    .flatMap(([json]) => JSON.parse(String(json)) as PayRules[])
+    .filter(rules => rules.projectId === projectId);
+  const rulesByDate = new Map<CalendarDate, DayRules[]>();
+  for (const rules of billedRules) {
+    for (const date of rules.workDates) {
+      if (weeks.from <= date && date <= weeks.to) {
+        rulesByDate.set(date, [
+          ...(rulesByDate.get(date) ?? []),
+          limitBilledRules(rules, getRules(date), weekStartDay),
+        ]);
+      }
+    }
+  }
+  const waivedAmountsByDate = new Map(
+    [...workDays].map(([date, it]) => [date, it.waivedAdjustmentAmount]),
+  );
   return {
     entries,
-    getRules: date => getDayRules(history, date, workDays.get(date)),
+    getRules,
     weekStartDay,
-    billing: { entryIds, lines },
+    billing: { entryIds, lines, rulesByDate, waivedAmountsByDate },
   };
 }

@@ -19,7 +19,7 @@ import { openDatabase } from '../database/openDatabase';
 import { updateDeviceState } from '../deviceState';
 import { findRecord } from '../records';
 import { updateSettings } from '../settings';
-import { listPayLinesWithoutInvoice } from './listPayLinesWithoutInvoice';
+import { listUnbilledLines } from './listUnbilledLines';
 import type { TestContext } from '../../test/createTestContext';
 import type { Database, Transaction } from '../database/types';
 
@@ -138,11 +138,13 @@ test('prices the entries of a draft as if it did not exist', async () => {
   const early = buildTimeEntry({ id: 'early', start: '06:00', end: '08:00' });
   saveRecords(database, { timeEntries: [early] });
 
-  const lines = listPayLinesWithoutInvoice(
+  const { linesByEntry } = listUnbilledLines(
     database,
+    ['project'],
     buildInvoiceOfEntries(database, ['day']),
   );
 
+  const lines = [...linesByEntry.values()].flat();
   expect(lines.map(line => [line.entryId, line.amount])).toEqual([
     ['early', 100_00],
     ['day', 300_00],

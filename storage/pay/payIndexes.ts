@@ -1,4 +1,5 @@
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
+import { getBilledRecordId } from '../../data/pay/billing';
 import { groupBy, splitIntoChunks } from '../../utils/collections';
 import { forEachInSteps } from '../../utils/steps';
 import { updateMisbilledDates } from '../sync/misbilledDates';
@@ -26,7 +27,7 @@ const INSERT_LINES = `insert into "payLines" (${LINE_COLUMNS.join()})
 const DELETE_LINES =
   'delete from "payLines" where projectId = ? and workDate between ? and ?';
 const INSERT_BILLED_LINES = `insert into "billedPayLines" (invoiceId, entryId, projectId, workDate, line)
-  select ?, value ->> 'entryId', value ->> 'projectId', value ->> 'workDate', value from json_each(?)`;
+  select ?, coalesce(value ->> 'adjustmentId', value ->> 'entryId'), value ->> 'projectId', value ->> 'workDate', value from json_each(?)`;
 const DELETE_BILLED_LINES = 'delete from "billedPayLines" where invoiceId = ?';
 
 const billedPayLineIndex: DerivedIndex = {
@@ -39,7 +40,9 @@ const billedPayLineIndex: DerivedIndex = {
       if (after && !after.isVoid) {
         const content = getInvoiceContent(after);
         const recordIds = new Set(content.recordIds);
-        const lines = content.payLines.filter(it => recordIds.has(it.entryId));
+        const lines = content.payLines.filter(it =>
+          recordIds.has(getBilledRecordId(it)),
+        );
         executeSql(INSERT_BILLED_LINES, [after.id, JSON.stringify(lines)]);
       }
     }),

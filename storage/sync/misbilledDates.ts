@@ -1,21 +1,19 @@
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { priceProject } from '../../data/pay/priceProject';
-import { findWorkDateFault } from '../../data/sync/findWorkDateFault';
+import { hasRepeatedCharge } from '../../data/sync/hasRepeatedCharge';
 import { sumBy } from '../../utils/arithmetic';
-import { addDays } from '../../utils/calendarDate';
+import { addDays, getWeekRange } from '../../utils/calendarDate';
 import { groupBy } from '../../utils/collections';
 import { loadPayScope, loadProjectWork } from '../pay/loadProjectWork';
 import { getRecord } from '../records';
 import { misbilledDates } from '../tables/syncTables';
-import type { WorkDateShare } from '../../data/sync/findWorkDateFault';
+import type { WorkDateShare } from '../../data/sync/hasRepeatedCharge';
 import type { PayLine } from '../../models/payLine';
 import type { Invoice } from '../../models/records/invoice';
-import type { WorkDateFault } from '../../models/sync';
 import type { Reader, Transaction } from '../database/types';
 import type { ProjectDate } from '../pay/priceWeeks';
 
 export type MisbilledDate = {
-  fault: WorkDateFault;
   /** In id order. */
   invoices: Invoice[];
   entryIds: string[];
@@ -57,16 +55,15 @@ function findMisbilledDate(
   date: ProjectDate,
 ): MisbilledDate | null {
   const scope = loadPayScope(reader, date.projectId);
-  const range = { from: date.workDate, to: date.workDate };
+  const { from } = getWeekRange(date.workDate, scope.weekStartDay);
+  const range = { from, to: date.workDate };
   const day = priceProject(loadProjectWork(reader, scope, range)).at(-1);
   const shares = listShares(reader, date);
-  const fault = day && findWorkDateFault(day, shares);
-  if (!fault) {
+  if (!day || !hasRepeatedCharge(day, shares)) {
     return null;
   }
   const lines = shares.flatMap(share => share.lines);
   return {
-    fault,
     invoices: shares.map(share => share.invoice),
     entryIds: [...new Set(lines.map(line => line.entryId))],
   };
@@ -96,7 +93,7 @@ export function updateMisbilledDates(
   }
 }
 
-/** Returns the work dates whose invoices do not add up to the date's pay. */
+/** Returns the work dates whose invoices repeat a charge. */
 export function listMisbilledDates(reader: Reader): MisbilledDate[] {
   return reader.orm
     .select()

@@ -76,7 +76,7 @@ test('bills time, per diem, a trip and a receipt with its page on one invoice', 
   assert.deepEqual(
     lines.filter(line => /\$\S+ \$\S+$|^Total /.test(line)),
     [
-      'Regular 16h $50.00 $800.00',
+      'Work on Northlight Pilot 16h $50.00 $800.00',
       'Per diem 3 days $86.00 $258.00',
       'Mileage 18.6 mi $0.765 $14.23',
       'Sunset Grill 1 $53.47 $53.47',

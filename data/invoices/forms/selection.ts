@@ -36,6 +36,16 @@ export function getPeriodRange(
   }[period];
 }
 
+/** The period of an adjustment is already billed, so it belongs to any later one. */
+function isInRange(
+  { kind, date }: BillableItem,
+  range: DateRange | null,
+): boolean {
+  return (
+    !range || kind === 'adjustment' || (range.from <= date && date <= range.to)
+  );
+}
+
 /** A new invoice starts with every item selected, and a saved draft with its own. */
 export function listSelectableItems(
   items: BillableItem[],
@@ -45,7 +55,7 @@ export function listSelectableItems(
   const draftIds = new Set(draft.recordIds);
   const toggledIdSet = new Set(toggledIds);
   return items
-    .filter(({ date }) => !range || (range.from <= date && date <= range.to))
+    .filter(item => isInRange(item, range))
     .map(item => {
       const isPreselected = draft.invoiceId === null || draftIds.has(item.id);
       return {

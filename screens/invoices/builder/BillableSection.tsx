@@ -6,6 +6,7 @@ import Section from '../../../components/Section';
 import { useFormatter } from '../../../context/useFormatter';
 import { describeBillableItem } from '../../../data/invoices/describeBillableItem';
 import { sumAmounts } from '../../../data/money/arithmetic';
+import WaiveAdjustmentRow from './WaiveAdjustmentRow';
 import type { SelectableItem } from '../../../data/invoices/forms/selection';
 
 const INITIAL_ROW_COUNT = 10;
@@ -13,11 +14,17 @@ const ROW_COUNT_STEP = 50;
 
 type Props = {
   title: string;
+  footnote?: string;
   items: SelectableItem[];
   onToggle: (ids: string[]) => void;
 };
 
-export default function BillableSection({ title, items, onToggle }: Props) {
+export default function BillableSection({
+  title,
+  footnote,
+  items,
+  onToggle,
+}: Props) {
   const formatter = useFormatter();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const selectedItems = items.filter(item => item.isSelected);
@@ -32,6 +39,7 @@ export default function BillableSection({ title, items, onToggle }: Props) {
   return (
     <Section
       title={`${title} · ${formatter.formatAmount(sumAmounts(selectedItems))}`}
+      footnote={footnote}
       action={{
         label,
         accessibilityLabel: `${label} in ${title}`,
@@ -39,16 +47,21 @@ export default function BillableSection({ title, items, onToggle }: Props) {
       }}
     >
       <Card>
-        {items.slice(0, rowCount).map(item => (
-          <OptionRow
-            key={item.id}
-            variant="checkbox"
-            {...describeBillableItem(formatter, item)}
-            value={formatter.formatAmount(item.amount)}
-            isSelected={item.isSelected}
-            onPress={() => onToggle([item.id])}
-          />
-        ))}
+        {items
+          .slice(0, rowCount)
+          .flatMap(item => [
+            <OptionRow
+              key={item.id}
+              variant="checkbox"
+              {...describeBillableItem(formatter, item)}
+              value={formatter.formatAmount(item.amount)}
+              isSelected={item.isSelected}
+              onPress={() => onToggle([item.id])}
+            />,
+            item.kind === 'adjustment' && !item.isSelected && (
+              <WaiveAdjustmentRow key={`${item.id}:waiver`} item={item} />
+            ),
+          ])}
         {items.length > rowCount && (
           <ActionRow
             label={`Show more (${selectedItems.length} of ${items.length} selected)`}

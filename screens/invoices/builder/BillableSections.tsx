@@ -8,7 +8,6 @@ import { spacing } from '../../../styles/metrics';
 import { groupBy } from '../../../utils/collections';
 import ReviewBanner from '../../time/ReviewBanner';
 import BillableSection from './BillableSection';
-import MissedPremiumBanners from './MissedPremiumBanners';
 import type { SelectableItem } from '../../../data/invoices/forms/selection';
 
 const styles = StyleSheet.create({
@@ -17,14 +16,16 @@ const styles = StyleSheet.create({
 
 const SECTION_TITLES: Record<SelectableItem['kind'], string> = {
   entry: 'Time',
+  adjustment: 'Still owed',
   flatItem: 'Flat-rate items',
   expense: 'Expenses',
   trip: 'Mileage',
 };
 
+const ADJUSTMENT_FOOTNOTE =
+  'Other hours raised the pay for these days after you invoiced them.';
+
 type Props = {
-  /** `null` for a new invoice. */
-  invoiceId: string | null;
   clientId: string;
   projectId: string | null;
   items: SelectableItem[];
@@ -34,7 +35,6 @@ type Props = {
 };
 
 export default function BillableSections({
-  invoiceId,
   clientId,
   projectId,
   items,
@@ -66,10 +66,6 @@ export default function BillableSections({
           }}
         />
       )}
-      <MissedPremiumBanners
-        projectIds={[...itemsByProject.keys()]}
-        invoiceId={invoiceId}
-      />
       {hiddenCount > 0 && (
         <Banner
           tone="info"
@@ -96,6 +92,9 @@ export default function BillableSections({
               <BillableSection
                 key={kind}
                 title={SECTION_TITLES[kind]}
+                footnote={
+                  kind === 'adjustment' ? ADJUSTMENT_FOOTNOTE : undefined
+                }
                 items={kindItems}
                 onToggle={onToggle}
               />

@@ -102,7 +102,6 @@ export default function BuilderForm({
       <QueryView query={itemsQuery}>
         {allItems => (
           <BillableSections
-            invoiceId={draft.invoiceId}
             clientId={values.clientId}
             projectId={values.projectId}
             items={items}

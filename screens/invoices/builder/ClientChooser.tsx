@@ -30,7 +30,7 @@ export default function ClientChooser({ clients, onChoose }: Props) {
       project => project.unbilledAmount,
     );
     if (amount > 0) {
-      return `${formatAmount(toAmount(amount))} of work not invoiced`;
+      return `${formatAmount(toAmount(amount))} not invoiced`;
     }
     return isArchived ? 'Archived' : email;
   };

@@ -1,11 +1,10 @@
 import { sumBy } from '../../utils/arithmetic';
+import { sumAmounts } from '../money/arithmetic';
+import { isAdjustment } from '../pay/billing';
 import { priceWorkDate } from '../pay/priceWorkDate';
-import { getTierCapacities, sumTierMinutes } from '../pay/tiers';
+import { FULL_DAY_PERCENT } from '../perDiem/listUnbilledDays';
 import type { PayLine } from '../../models/payLine';
-import type { WorkDateFault } from '../../models/sync';
 import type { WorkDate } from '../pay/types';
-
-const FULL_DAY_PERCENT = 100;
 
 /** What one invoice bills of one project's work date. */
 export type WorkDateShare = { lines: PayLine[]; perDiemPercent: number };
@@ -23,13 +22,32 @@ function sumKindAmounts(lines: PayLine[], kind: PayLine['kind']): number {
   return sumBy(lines, line => (line.kind === kind ? line.amount : 0));
 }
 
-function hasRepeatedCharge(day: WorkDate, shares: WorkDateShare[]): boolean {
+/** Another device can bill the same amount with an entry, under another record id. */
+function hasRepeatedAdjustment(lines: PayLine[], dueLines: PayLine[]): boolean {
+  // Each line is rounded once, so the sums can differ by one minor unit per line.
+  return (
+    lines.some(isAdjustment) &&
+    sumAmounts(lines) > sumAmounts(dueLines) + lines.length
+  );
+}
+
+/**
+ * An invoice subtracts what earlier ones billed of a work date. Offline devices
+ * price their `shares` without each other, and can both bill one charge.
+ */
+export function hasRepeatedCharge(
+  day: WorkDate,
+  shares: WorkDateShare[],
+): boolean {
   const dueLines = priceWorkDate(day);
   const kinds: PayLine['kind'][] = ['dayRate', 'kitFee', 'mealPenalty'];
   // The whole-day premium is per entry, so it cannot repeat.
   if (day.terms.turnaround?.mode === 'shortfall') {
     kinds.push('turnaround');
   }
+  const billedLines = shares
+    .flatMap(share => share.lines)
+    .filter(line => line.kind !== 'imported');
   return (
     isJointlyExceeded(
       shares.map(share => share.perDiemPercent),
@@ -40,37 +58,7 @@ function hasRepeatedCharge(day: WorkDate, shares: WorkDateShare[]): boolean {
         shares.map(({ lines }) => sumKindAmounts(lines, kind)),
         sumKindAmounts(dueLines, kind),
       ),
-    )
-  );
-}
-
-function hasMissedOvertime(day: WorkDate, shares: WorkDateShare[]): boolean {
-  const capacities = getTierCapacities(day.terms);
-  const minutes = shares.map(({ lines }) =>
-    sumTierMinutes(lines.filter(line => line.kind !== 'imported')),
-  );
-  return (
-    isJointlyExceeded(
-      minutes.map(({ regular }) => regular),
-      capacities.regular,
     ) ||
-    isJointlyExceeded(
-      minutes.map(({ regular, overtime }) => regular + overtime),
-      capacities.regular + capacities.overtime,
-    )
+    hasRepeatedAdjustment(billedLines, dueLines)
   );
-}
-
-/**
- * An invoice subtracts what earlier ones billed of a work date. Returns how
- * `shares` are wrong if offline devices priced them without each other.
- */
-export function findWorkDateFault(
-  day: WorkDate,
-  shares: WorkDateShare[],
-): WorkDateFault | null {
-  if (hasRepeatedCharge(day, shares)) {
-    return 'repeatedCharge';
-  }
-  return hasMissedOvertime(day, shares) ? 'missedOvertime' : null;
 }
