@@ -138,5 +138,5 @@ test('deletes a project without records and returns to the list', async () => {
   await pressButton('Delete project');
 
   expect(await screen.findByText('Add your first project')).toBeOnTheScreen();
-  expect(screen.queryByText('Project not found')).toBeNull();
+  expect(screen.queryByText('This project is no longer here')).toBeNull();
 });

@@ -15,7 +15,7 @@ export default function ProjectEditScreen({
     <QueryView
       query={query}
       screen={{ variant: 'modal', title }}
-      notFoundTitle="Project not found"
+      notFoundTitle="This project is no longer here"
     >
       {data => <ProjectForm key={data.project?.id} title={title} {...data} />}
     </QueryView>

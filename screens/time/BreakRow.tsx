@@ -18,6 +18,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginVertical: -spacing.xs,
   },
+  // Lets the pickers wrap at large text sizes instead of running under the button.
+  times: { maxWidth: '100%' },
   remove: { marginHorizontal: -spacing.md },
 });
 
@@ -49,21 +51,25 @@ export default function BreakRow({
     <RowFrame error={error}>
       <View style={styles.content}>
         <Text variant="rowTitle">{label}</Text>
-        <Stack direction="row" gap="xs" isWrapping>
-          <TimeInput
-            accessibilityLabel={`${label} start`}
-            value={value.startMinuteOfDay}
-            onChange={handleStartChange}
-          />
-          <Text aria-hidden color="muted">
-            –
-          </Text>
-          <TimeInput
-            accessibilityLabel={`${label} end`}
-            value={value.endMinuteOfDay}
-            onChange={endMinuteOfDay => onChange({ ...value, endMinuteOfDay })}
-          />
-        </Stack>
+        <View style={styles.times}>
+          <Stack direction="row" gap="xs" isWrapping>
+            <TimeInput
+              accessibilityLabel={`${label} start`}
+              value={value.startMinuteOfDay}
+              onChange={handleStartChange}
+            />
+            <Text aria-hidden color="muted">
+              –
+            </Text>
+            <TimeInput
+              accessibilityLabel={`${label} end`}
+              value={value.endMinuteOfDay}
+              onChange={endMinuteOfDay =>
+                onChange({ ...value, endMinuteOfDay })
+              }
+            />
+          </Stack>
+        </View>
       </View>
       <View style={styles.remove}>
         <IconButton

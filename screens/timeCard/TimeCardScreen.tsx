@@ -36,7 +36,11 @@ export default function TimeCardScreen({
   const query = useLoadTimeCardQuery({ projectId, date });
 
   return (
-    <QueryView query={query} screen={HEADER} notFoundTitle="Project not found">
+    <QueryView
+      query={query}
+      screen={HEADER}
+      notFoundTitle="This project is no longer here"
+    >
       {({ week, projectName, days }) => {
         const request = { projectId, date: week.from, isPayShown };
         const lines = days.flatMap(day => day.lines);

@@ -4,6 +4,7 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useToday } from '../../context/useToday';
 import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
 import { summarizeTerms } from '../../data/pay/labels';
@@ -22,6 +23,7 @@ type Props = {
 export default function ClockInCard({ project, runningProjectName }: Props) {
   const formatter = useFormatter();
   const terms = getTermsOnDate(project.terms, useToday());
+  const isLargeText = useIsLargeText();
   const { handleClockIn } = useTimerActions();
   const [saveProject] = useSaveProjectMutation();
   const { run } = useAction();
@@ -39,7 +41,12 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
   return (
     <HeroCard>
       <Stack gap="lg">
-        <Stack direction="row" justify="space-between" gap="sm">
+        <Stack
+          direction="row"
+          justify="space-between"
+          gap="sm"
+          isWrapping={isLargeText}
+        >
           <Text variant="secondary" numberOfLines={1}>
             {summary?.clientName}
           </Text>
