@@ -9,6 +9,7 @@ import InvoicesScreen from '../screens/invoices/InvoicesScreen';
 import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
 import ProjectsScreen from '../screens/projects/ProjectsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import { useGetSyncStatusQuery } from '../store/syncApi';
 import { getTabOptions } from '../styles/navigation';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from '../models/routes/routes';
@@ -23,10 +24,18 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 
+const SYNC_ERROR_OPTIONS = {
+  tabBarBadge: '!',
+  tabBarAccessibilityLabel: 'Settings tab, not synced',
+};
+
 export default function HomeNavigator() {
   const { isOnboarded } = useSettings();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const { hasSyncError } = useGetSyncStatusQuery(undefined, {
+    selectFromResult: ({ data }) => ({ hasSyncError: data?.phase === 'error' }),
+  });
 
   if (!isOnboarded) {
     return <WelcomeScreen />;
@@ -47,7 +56,11 @@ export default function HomeNavigator() {
       <Tab.Screen name="Receipts" component={ReceiptsScreen} />
       <Tab.Screen name="Invoices" component={InvoicesScreen} />
       <Tab.Screen name="Finances" component={FinancesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={hasSyncError ? SYNC_ERROR_OPTIONS : undefined}
+      />
     </Tab.Navigator>
   );
 }

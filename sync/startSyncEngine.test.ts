@@ -18,6 +18,9 @@ import { deleteServerCopy } from './turnOffSync';
 import type { RunningListeners } from '../operations/listeners';
 import type { PairedDevices, SyncDevice } from '../test/syncDevices';
 
+/** The sync of a write starts this long after it. */
+const RENDER_DELAY_MS = 32;
+
 let devices: PairedDevices;
 let phone: SyncDevice;
 let tablet: SyncDevice;
@@ -31,7 +34,7 @@ async function startEngine(device: SyncDevice): Promise<void> {
 
 function renameClient(device: SyncDevice, name: string): Promise<void> {
   editRecord(device, 'clients', 'client', { name });
-  return jest.advanceTimersByTimeAsync(0);
+  return jest.advanceTimersByTimeAsync(RENDER_DELAY_MS);
 }
 
 function readClientName(device: SyncDevice): string | undefined {
@@ -189,7 +192,7 @@ test('Retry does not wait for the backoff', async () => {
   await renameClient(phone, 'Offline');
 
   requestSync(phone);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(RENDER_DELAY_MS);
 
   expect(getSyncStatus(phone).phase).toBe('synced');
 });

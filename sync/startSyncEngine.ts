@@ -2,6 +2,7 @@ import { toFailure } from '../data/errors/AppError';
 import { getRetryDelayMs } from '../data/sync/getRetryDelayMs';
 import { isFinalFailure } from '../data/sync/syncStatus';
 import { SYNC_IDLE, SYNC_REQUEST } from '../operations/sync/refreshSync';
+import { waitForRender } from '../operations/waitForRender';
 import { hasQueuedChanges } from '../storage/sync/hasQueuedChanges';
 import { countMediaTransfers } from '../storage/sync/mediaTransfers';
 import { createSignalListener } from './createSignalListener';
@@ -81,9 +82,8 @@ export function startSyncEngine(context: Context): RunningListeners {
     }
   }
 
-  async function runDueSyncs(): Promise<void> {
-    // The write that triggered the sync returns first.
-    await Promise.resolve();
+  async function runDueSyncs(start: Promise<void>): Promise<void> {
+    await start;
     const isInterrupted = () => isDue || isStopped;
     while (isDue && !isStopped) {
       isDue = false;
@@ -102,9 +102,10 @@ export function startSyncEngine(context: Context): RunningListeners {
     database.changes.emit([SYNC_IDLE]);
   }
 
-  function scheduleSync(): void {
+  /** Unless a sync is running, the next begins when `start` resolves. */
+  function scheduleSync(start = Promise.resolve()): void {
     isDue = true;
-    activeLoop ??= runDueSyncs();
+    activeLoop ??= runDueSyncs(start);
   }
 
   function handleAppState(isForeground: boolean): void {
@@ -132,7 +133,7 @@ export function startSyncEngine(context: Context): RunningListeners {
         QUEUE_TABLE_NAMES.some(name => names.includes(name))
       ) {
         // A running sync looks for queued changes when it ends.
-        scheduleSync();
+        scheduleSync(waitForRender(services));
       }
     }),
   ];

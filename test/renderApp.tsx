@@ -73,5 +73,7 @@ export async function fillField(
 }
 
 export async function openTab(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByLabelText(`${name} tab`));
+  await fireEvent.press(
+    await screen.findByLabelText(new RegExp(`^${name} tab`)),
+  );
 }

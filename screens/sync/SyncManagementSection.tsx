@@ -54,8 +54,14 @@ export default function SyncManagementSection({ status }: Props) {
           'Clocking in and reminders pause until you reopen the app. Then every record is compared with your server. Nothing is deleted.',
         confirmLabel: 'Reset',
       },
-      () => run(() => resetSync().unwrap()),
+      () =>
+        run(() => resetSync().unwrap(), {
+          successMessage: 'Now close and reopen the app',
+        }),
     );
+
+  const turnOff = () =>
+    run(() => turnOffSync().unwrap(), { successMessage: 'Sync is off' });
 
   const handleTurnOff = () =>
     confirmAction(
@@ -65,8 +71,7 @@ export default function SyncManagementSection({ status }: Props) {
         confirmLabel: 'Turn off',
         isDestructive: true,
       },
-      () =>
-        run(() => turnOffSync().unwrap(), { successMessage: 'Sync is off' }),
+      turnOff,
     );
 
   const handleDelete = () =>
@@ -86,7 +91,14 @@ export default function SyncManagementSection({ status }: Props) {
     );
 
   return (
-    <Section title="Manage">
+    <Section
+      title="Manage"
+      footnote={
+        hasServerCopy
+          ? undefined
+          : 'If none of your devices syncs any more, turn sync off and then on again.'
+      }
+    >
       <Card>
         {hasServerCopy && (
           <ActionRow
@@ -95,7 +107,10 @@ export default function SyncManagementSection({ status }: Props) {
             onPress={isResetBlocked ? handleBlockedReset : handleReset}
           />
         )}
-        <ActionRow label="Turn off sync" onPress={handleTurnOff} />
+        <ActionRow
+          label="Turn off sync"
+          onPress={hasServerCopy ? handleTurnOff : turnOff}
+        />
         {hasServerCopy && (
           <ActionRow
             label="Delete the server’s copy"

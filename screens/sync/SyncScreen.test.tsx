@@ -99,6 +99,17 @@ test('shows an error in Settings until a retry succeeds', async () => {
   expect(screen.queryByText('Can’t reach your sync server.')).toBeNull();
 });
 
+test('marks the Settings tab while sync fails', async () => {
+  const { runtime, connection } = await renderSyncedApp();
+  connection.interceptAll(dropRequest);
+
+  await act(() => refreshSync(runtime));
+
+  expect(
+    await screen.findByLabelText('Settings tab, not synced'),
+  ).toBeVisible();
+});
+
 test('pauses after Reset Sync until the app is reopened', async () => {
   const { runtime } = await renderSyncedApp();
   await openSync();

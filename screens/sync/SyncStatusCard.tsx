@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Columns from '../../components/Columns';
 import Divider from '../../components/Divider';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
@@ -42,16 +43,16 @@ export default function SyncStatusCard({ status }: Props) {
     <Card isPadded>
       <SyncStatusSummary status={status} />
       <Divider />
-      <Stack direction="row" align="flex-start">
+      <Columns gap="md">
         {Object.entries(figures).map(([label, value]) => (
-          <Stack key={label} gap="xxs" isFlexible>
+          <Stack key={label} gap="xxs">
             <Text variant="secondary" color="muted">
               {label}
             </Text>
             <Text variant="label">{value}</Text>
           </Stack>
         ))}
-      </Stack>
+      </Columns>
       {hasButton &&
         (isFinalFailure(failure) ? (
           <Button

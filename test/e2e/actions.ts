@@ -27,7 +27,7 @@ export function fillField(
 }
 
 export function openTab(page: Page, name: string): Promise<void> {
-  return pressControl(page, `${name} tab`);
+  return pressControl(page, new RegExp(`^${name} tab`));
 }
 
 export function waitForText(page: Page, text: Name): Promise<void> {
