@@ -21,3 +21,11 @@ export type MonthTotalScope = { searchText: string; oldestDate: CalendarDate };
 /** `month` is `YYYY-MM`. */
 export type MonthTotal = { month: string; amount: Amount };
 export type TripMonthTotal = MonthTotal & { milesTenths: number };
+
+/** An earlier trip that a new one can repeat. */
+export type RecentTrip = Pick<
+  Trip,
+  'purpose' | 'projectId' | 'isReimbursable'
+> & {
+  milesTenths: number;
+};

@@ -1,6 +1,6 @@
 import type { Amount } from './money';
 import type { PayTier } from './payLine';
-import type { ProjectColor } from './records/project';
+import type { Project, ProjectColor } from './records/project';
 import type { CalendarDate, DateRange } from './time';
 
 export type PeriodKind = 'week' | 'month' | 'quarter' | 'year' | 'custom';
@@ -47,7 +47,8 @@ export type ProfitSummary = ProfitFigures & {
   hourlyProfit: Amount | null;
 };
 
-export type ProjectProfit = ProfitSummary & { clientId: string };
+export type ProjectProfit = ProfitSummary &
+  Pick<Project, 'clientId' | 'icon' | 'location'>;
 
 /** A record behind a project's profit. Costs have a negative `amount`. */
 export type ProfitRecord = {

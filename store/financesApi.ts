@@ -1,5 +1,4 @@
 import { getEarnings } from '../operations/finances/getEarnings';
-import { listProjectPins } from '../operations/finances/listProjectPins';
 import { locateDevice } from '../operations/finances/locateDevice';
 import { listProfitRecords } from '../storage/finances/profitRecords';
 import { getProfits } from '../storage/finances/projectProfits';
@@ -12,13 +11,11 @@ import {
 import type { DateRange } from '../models/time';
 
 export type { Earnings } from '../operations/finances/getEarnings';
-export type { ProjectPin } from '../operations/finances/listProjectPins';
 
 export const {
   useGetEarningsQuery,
   useGetProfitsQuery,
   useListProfitRecordsInfiniteQuery,
-  useListProjectPinsQuery,
   useLocateDeviceMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -35,6 +32,5 @@ export const {
       ),
     ),
     locateDevice: build.mutation(defineMutation(locateDevice)),
-    listProjectPins: build.query(defineQuery(listProjectPins)),
   }),
 });

@@ -16,7 +16,11 @@ import {
   findRecordingTrip,
   updateRecordingTrip,
 } from '../storage/mileage/recordingTrip';
-import { listTrips, sumTripsByMonth } from '../storage/mileage/tripList';
+import {
+  listRecentTrips,
+  listTrips,
+  sumTripsByMonth,
+} from '../storage/mileage/tripList';
 import { api } from './api';
 import {
   defineAsyncQuery,
@@ -29,6 +33,7 @@ import type { MonthTotalScope } from '../models/costList';
 export const {
   useListTripsInfiniteQuery,
   useSumTripsByMonthQuery,
+  useListRecentTripsQuery,
   useFindTripQuery,
   useSaveTripMutation,
   useDeleteTripMutation,
@@ -53,6 +58,9 @@ export const {
       defineQuery(({ database }, scope: MonthTotalScope) =>
         sumTripsByMonth(database, scope),
       ),
+    ),
+    listRecentTrips: build.query(
+      defineQuery(({ database }) => listRecentTrips(database)),
     ),
     findTrip: build.query(defineQuery(findTrip)),
     saveTrip: build.mutation(defineMutation(saveTrip)),

@@ -26,19 +26,34 @@ function moveToBusinessDay(date: CalendarDate): CalendarDate {
   return isBusinessDay(date) ? date : moveToBusinessDay(addDays(date, 1));
 }
 
-/** The US estimated-tax due dates of `taxYear` that are `today` or later. */
-export function listRemainingDueDates(
-  taxYear: number,
-  today: CalendarDate,
-): CalendarDate[] {
+/** The US estimated-tax due dates of `taxYear`, by quarter. */
+export function listDueDates(taxYear: number): CalendarDate[] {
   return [
     `${taxYear}-04-15`,
     `${taxYear}-06-15`,
     `${taxYear}-09-15`,
     `${taxYear + 1}-01-15`,
-  ]
-    .map(moveToBusinessDay)
-    .filter(dueDate => dueDate >= today);
+  ].map(moveToBusinessDay);
+}
+
+export function listRemainingDueDates(
+  taxYear: number,
+  today: CalendarDate,
+): CalendarDate[] {
+  return listDueDates(taxYear).filter(dueDate => dueDate >= today);
+}
+
+/** The quarter that is due next, or the last one. */
+export function getCurrentQuarter(
+  taxYear: number,
+  today: CalendarDate,
+): number {
+  return Math.min(5 - listRemainingDueDates(taxYear, today).length, 4);
+}
+
+/** From January 1 to the April date, when the previous year's 1099s arrive and its return is due. */
+export function isFilingSeason(today: CalendarDate): boolean {
+  return getCurrentQuarter(getYear(today), today) === 1;
 }
 
 /** The previous year until its January due date has passed, then the current one. */

@@ -3,7 +3,7 @@ import { getYearRange } from '../finances/periods';
 import { scaleAmount, sumAmounts, toAmount } from '../money/arithmetic';
 import { computeNetProfit } from './computeNetProfit';
 import { computeTax } from './computeTax';
-import { listRemainingDueDates } from './dueDates';
+import { getCurrentQuarter, listRemainingDueDates } from './dueDates';
 import type { NetProfit, TaxYearRecords } from './computeNetProfit';
 import type { Tax, TaxRules } from './computeTax';
 import type { Amount } from '../../models/money';
@@ -26,6 +26,8 @@ export type TaxEstimate = {
   yearProfit: YearProfit;
   tax: Tax;
   paid: Amount;
+  /** The part of `paid` that was recorded for the quarter that is due next. */
+  paidThisQuarter: Amount;
   /** Federal tax not yet paid; never negative. */
   balance: Amount;
   /** Empty after the last date, and for a currency other than USD. */
@@ -83,9 +85,11 @@ export function estimateTax(input: EstimateInput): TaxEstimate {
   const profit = computeNetProfit(records);
   const yearProfit = getYearProfit(profit.netProfit, input);
   const tax = computeTax(yearProfit.amount, taxYear, settings);
-  const paid = sumAmounts(
-    records.taxRecords.filter(record => record.type === 'quarterlyPayment'),
+  const payments = records.taxRecords.filter(
+    record => record.type === 'quarterlyPayment',
   );
+  const quarter = getCurrentQuarter(taxYear, today);
+  const paid = sumAmounts(payments);
   const balance = toAmount(Math.max(tax.federal - paid, 0));
   const dueDates =
     settings.currency === 'USD' ? listRemainingDueDates(taxYear, today) : [];
@@ -97,6 +101,9 @@ export function estimateTax(input: EstimateInput): TaxEstimate {
     yearProfit,
     tax,
     paid,
+    paidThisQuarter: sumAmounts(
+      payments.filter(payment => payment.quarter === quarter),
+    ),
     balance,
     dueDates,
     nextPayment: scaleAmount(balance, 1, Math.max(dueDates.length, 1)),

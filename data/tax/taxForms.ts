@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { filingStatusSchema } from '../../models/records/taxSettings';
 import { calendarDateSchema } from '../../models/time';
+import { getYear } from '../../utils/calendarDate';
 import {
   allowEmpty,
   createAmountField,
   createNumberField,
   optionalTextField,
 } from '../forms/fieldSchemas';
-import { listRemainingDueDates } from './dueDates';
+import { getCurrentQuarter, isFilingSeason } from './dueDates';
 import type { TaxRecord } from '../../models/records/taxRecord';
 import type { CalendarDate } from '../../models/time';
 import type { Formatter } from '../format/createFormatter';
@@ -60,14 +61,19 @@ export function createTaxRecordFormSchema(
     }));
 }
 
-/** The quarter that is due next, or the last one. */
-function getCurrentQuarter(taxYear: number, today: CalendarDate): number {
-  return Math.min(5 - listRemainingDueDates(taxYear, today).length, 4);
-}
-
 /** Has no `id` when it is new. */
 export type TaxRecordDraft = Partial<TaxRecord> &
   Pick<TaxRecord, 'taxYear' | 'type'>;
+
+/** A 1099 that arrives in the filing season reports the previous year. */
+function getDefaultTaxYear(
+  { id, type, taxYear }: TaxRecordDraft,
+  today: CalendarDate,
+): number {
+  return !id && type === 'form1099' && isFilingSeason(today)
+    ? Math.min(taxYear, getYear(today) - 1)
+    : taxYear;
+}
 
 export function getTaxRecordFormValues(
   formatter: Formatter,
@@ -75,7 +81,7 @@ export function getTaxRecordFormValues(
   today: CalendarDate,
 ): z.input<ReturnType<typeof createTaxRecordFormSchema>> {
   return {
-    taxYear: record.taxYear,
+    taxYear: getDefaultTaxYear(record, today),
     amount: record.amount ? formatter.formatAmountInput(record.amount) : '',
     quarter: record.quarter ?? getCurrentQuarter(record.taxYear, today),
     paidDate: record.paidDate ?? today,

@@ -31,7 +31,7 @@ export function listProfitLines({
       { label: 'Imported paid work', amount: profit.importedIncome },
       {
         label: '1099s',
-        detail: 'beyond payments',
+        detail: 'not counted above',
         amount: profit.extra1099Income,
       },
       { label: 'Sales tax collected', amount: negateAmount(profit.salesTax) },
@@ -127,17 +127,40 @@ export function describeUnpaidWork(
     : null;
 }
 
-/** Returns `null` unless a payment is due soon. */
-export function describeDeadline(
-  { dueDates: [dueDate], nextPayment }: TaxEstimate,
-  today: CalendarDate,
+/** A due date counts until it has passed, so it still gets a share after it was paid. */
+function isQuarterPaid({ dueDates, paidThisQuarter }: TaxEstimate): boolean {
+  return dueDates.length > 1 && paidThisQuarter > 0;
+}
+
+/** Returns `null` unless the quarter that is due next has a payment, and others follow. */
+export function describePaidQuarter(
+  estimate: TaxEstimate,
+  { formatAmount }: Formatter,
 ): string | null {
+  return isQuarterPaid(estimate) && estimate.nextPayment > 0
+    ? `You’ve already paid ${formatAmount(estimate.paidThisQuarter)} for this date. Anything more lowers the later payments.`
+    : null;
+}
+
+/** Returns `null` unless the year is paid, or a payment is due soon. */
+export function describeTaxStatus(
+  estimate: TaxEstimate,
+  today: CalendarDate,
+): { label: string; tone: 'success' | 'warning' } | null {
+  const {
+    dueDates: [dueDate],
+    nextPayment,
+    paid,
+  } = estimate;
+  if (nextPayment === 0) {
+    return paid > 0 ? { label: 'Paid up', tone: 'success' } : null;
+  }
   const dayCount = dueDate ? countDaysBetween(today, dueDate) : Infinity;
-  if (nextPayment === 0 || dayCount > DUE_SOON_DAYS) {
+  if (dayCount > DUE_SOON_DAYS || isQuarterPaid(estimate)) {
     return null;
   }
-  return (
+  const label =
     ['Due today', 'Due tomorrow'][dayCount] ??
-    `Due in ${formatCount(dayCount, 'day')}`
-  );
+    `Due in ${formatCount(dayCount, 'day')}`;
+  return { label, tone: 'warning' };
 }

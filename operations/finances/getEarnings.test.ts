@@ -97,3 +97,11 @@ test('lists the records that add up to the profit of a project', async () => {
     { type: 'entry', minutes: 780, amount: 800_00 },
   ]);
 });
+
+test('sums the costs that belong to no project', async () => {
+  const { database } = await createTestContext({
+    expenses: [buildExpense({ projectId: null, isReimbursable: false })],
+  });
+
+  expect(getProfits(database, january).unassignedCosts).toBe(48_20);
+});

@@ -1,4 +1,5 @@
 import { toAmount, toRate } from '../../data/money/arithmetic';
+import { describeTaxStatus } from '../../data/tax/taxTexts';
 import { createTestContext } from '../../test/createTestContext';
 import {
   buildExpense,
@@ -21,7 +22,7 @@ function buildIncome(cents: number, date = '2026-06-01'): TestRecords {
   };
 }
 
-async function estimate(
+async function estimateFromRecords(
   records: TestRecords,
   {
     taxYear = 2026,
@@ -36,7 +37,7 @@ async function estimate(
 
 describe('next payment', () => {
   test('is $5,903.64 on January 15 for $80,000 of profit with $15,000 paid', async () => {
-    const result = await estimate({
+    const result = await estimateFromRecords({
       ...buildIncome(80_000_00),
       taxRecords: [buildTaxRecord('quarterlyPayment', 15_000_00)],
     });
@@ -50,13 +51,16 @@ describe('next payment', () => {
   test('divides the balance by the remaining quarters', async () => {
     const settings = { expectedProfits: { 2026: toAmount(80_000_00) } };
 
-    const result = await estimate({}, { today: '2026-05-01', settings });
+    const result = await estimateFromRecords(
+      {},
+      { today: '2026-05-01', settings },
+    );
 
     expect(result.nextPayment).toBe(6_967_88);
   });
 
   test('is never negative', async () => {
-    const result = await estimate({
+    const result = await estimateFromRecords({
       ...buildIncome(1_000_00),
       taxRecords: [buildTaxRecord('quarterlyPayment', 15_000_00)],
     });
@@ -65,11 +69,49 @@ describe('next payment', () => {
   });
 
   test('is the whole balance after the last due date', async () => {
-    const result = await estimate(buildIncome(80_000_00), {
+    const result = await estimateFromRecords(buildIncome(80_000_00), {
       today: '2027-02-01',
     });
 
     expect(result).toMatchObject({ nextPayment: 20_903_64, dueDates: [] });
+  });
+});
+
+describe('status', () => {
+  const settings = { expectedProfits: { 2026: toAmount(80_000_00) } };
+
+  test.each([
+    [
+      'warns of a quarter without a payment',
+      '2026-06-10',
+      1,
+      5_000_00,
+      'Due in 5 days',
+    ],
+    [
+      'does not warn of a quarter with a payment',
+      '2026-06-10',
+      2,
+      5_000_00,
+      undefined,
+    ],
+    [
+      'warns of what the last payment left open',
+      '2026-12-31',
+      4,
+      5_000_00,
+      'Due in 15 days',
+    ],
+    ['confirms a year that is paid', '2026-12-31', 4, 20_903_64, 'Paid up'],
+  ])('%s', async (_name, today, quarter, cents, expected) => {
+    const taxRecords = [buildTaxRecord('quarterlyPayment', cents, { quarter })];
+
+    const result = await estimateFromRecords(
+      { taxRecords },
+      { today, settings },
+    );
+
+    expect(describeTaxStatus(result, today)?.label).toBe(expected);
   });
 });
 
@@ -78,9 +120,12 @@ describe('year profit', () => {
     ['2026-01-20', 36_500_00],
     ['2026-04-10', 32_850_00],
   ])('projects $9,000 on %s over at least 90 days', async (today, expected) => {
-    const result = await estimate(buildIncome(9_000_00, '2026-01-15'), {
-      today,
-    });
+    const result = await estimateFromRecords(
+      buildIncome(9_000_00, '2026-01-15'),
+      {
+        today,
+      },
+    );
 
     expect(result.yearProfit.amount).toBe(expected);
   });
@@ -88,7 +133,9 @@ describe('year profit', () => {
   test('ignores the expected profit of a finished year', async () => {
     const settings = { expectedProfits: { 2026: toAmount(80_000_00) } };
 
-    const result = await estimate(buildIncome(9_000_00), { settings });
+    const result = await estimateFromRecords(buildIncome(9_000_00), {
+      settings,
+    });
 
     expect(result.yearProfit.amount).toBe(9_000_00);
   });
@@ -109,9 +156,9 @@ describe('net profit', () => {
         ],
       };
 
-      expect((await estimate(records, { taxYear })).profit.netProfit).toBe(
-        expected,
-      );
+      expect(
+        (await estimateFromRecords(records, { taxYear })).profit.netProfit,
+      ).toBe(expected);
     },
   );
 
@@ -138,9 +185,9 @@ describe('net profit', () => {
         ],
       };
 
-      expect((await estimate(records, { taxYear })).profit.salesTax).toBe(
-        expected,
-      );
+      expect(
+        (await estimateFromRecords(records, { taxYear })).profit.salesTax,
+      ).toBe(expected);
     },
   );
 
@@ -163,9 +210,9 @@ describe('net profit', () => {
       ...fields,
     });
 
-    expect((await estimate({ expenses: [expense] })).profit.netProfit).toBe(
-      expected,
-    );
+    expect(
+      (await estimateFromRecords({ expenses: [expense] })).profit.netProfit,
+    ).toBe(expected);
   });
 
   test('deducts mileage', async () => {
@@ -174,13 +221,17 @@ describe('net profit', () => {
       mileage: priceMileage(100_0, toRate(7250)),
     });
 
-    expect((await estimate({ trips: [trip] })).profit.netProfit).toBe(-72_50);
+    expect(
+      (await estimateFromRecords({ trips: [trip] })).profit.netProfit,
+    ).toBe(-72_50);
   });
 
   test('deducts depreciation', async () => {
     const taxRecords = [buildTaxRecord('depreciation', 2_400_00)];
 
-    expect((await estimate({ taxRecords })).profit.netProfit).toBe(-2_400_00);
+    expect((await estimateFromRecords({ taxRecords })).profit.netProfit).toBe(
+      -2_400_00,
+    );
   });
 
   test.each([
@@ -190,7 +241,7 @@ describe('net profit', () => {
   ])(
     'combines $5,000 of payments with %s 1099',
     async (_, cents, clientId, expected) => {
-      const result = await estimate({
+      const result = await estimateFromRecords({
         ...buildIncome(5_000_00),
         taxRecords: [buildTaxRecord('form1099', cents, { clientId })],
       });
@@ -211,13 +262,15 @@ describe('net profit', () => {
         timeEntries: [buildTimeEntry({ date: '2026-03-02', imported })],
       };
 
-      expect((await estimate(records)).profit.netProfit).toBe(expected);
+      expect((await estimateFromRecords(records)).profit.netProfit).toBe(
+        expected,
+      );
     },
   );
 });
 
 test('shows unbilled work and open balances with the tax to set aside', async () => {
-  const result = await estimate({
+  const result = await estimateFromRecords({
     projects: [buildProject()],
     timeEntries: [buildTimeEntry({ start: '09:00', end: '17:00' })],
     invoices: [buildSentInvoice()],

@@ -84,14 +84,14 @@ export default function ExpenseForm({
           message="The photo is kept. Type the details in, or rotate or replace it to try again."
         />
       )}
-      {!expenseId && !isSubmitting && !isSubmitSuccessful && (
-        <DuplicateBanner form={form} />
-      )}
       <ReceiptCard
         form={form}
         photo={photo}
         autoFocus={!expenseId && !receipt}
       />
+      {!expenseId && !isSubmitting && !isSubmitSuccessful && (
+        <DuplicateBanner form={form} />
+      )}
       <Card>
         <TextField
           control={control}

@@ -80,6 +80,23 @@ test('lowers the next tax payment when one is recorded', async () => {
   expect(await screen.findAllByText('$5,903.64')).not.toHaveLength(0);
 });
 
+test('keeps last year’s balance in view after its January date', async () => {
+  const amount = toAmount(80_000_00);
+  await renderApp({
+    records: {
+      invoices: [buildSentInvoice({ content: { total: amount } })],
+      payments: [buildPayment({ amount, date: '2026-06-01' })],
+    },
+    setUp: context => setClock(context, '09:00', '2027-01-16'),
+  });
+
+  await openTab('Finances');
+
+  expect(
+    await screen.findByText('$20,903.64 is due with your 2026 return'),
+  ).toBeOnTheScreen();
+});
+
 test('lists the projects in a build without maps', async () => {
   await renderApp({
     records: work,

@@ -2,6 +2,7 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import { useFormatter } from '../../context/useFormatter';
 import { formatDuration, getInitials } from '../../data/format/text';
 import { useGetProfitsQuery } from '../../store/financesApi';
@@ -27,9 +28,19 @@ export default function ProfitabilityScreen({
   return (
     <Screen variant="pushed" title={client?.name ?? 'Profit'} body="list">
       <QueryView query={query}>
-        {({ total, clients, projects }) => (
-          <CardList<ProfitSummary>
-            header={<ProfitCard summary={client ?? total} range={range} />}
+        {({ total, unassignedCosts, clients, projects }) => (
+          <CardList<ProfitSummary | ProjectProfit>
+            header={
+              <Section
+                footnote={
+                  !client && unassignedCosts !== 0
+                    ? `Includes ${formatAmount(unassignedCosts)} of costs with no project, which the lists below leave out.`
+                    : undefined
+                }
+              >
+                <ProfitCard summary={client ?? total} range={range} />
+              </Section>
+            }
             sections={[
               {
                 key: 'clients',
@@ -47,10 +58,14 @@ export default function ProfitabilityScreen({
             getKey={summary => summary.id}
             renderItem={summary => (
               <Row
-                glyph={{
-                  initials: getInitials(summary.name),
-                  color: summary.color,
-                }}
+                glyph={
+                  'icon' in summary
+                    ? { icon: summary.icon, color: summary.color }
+                    : {
+                        initials: getInitials(summary.name),
+                        color: summary.color,
+                      }
+                }
                 title={summary.name}
                 subtitle={formatDuration(summary.minutes)}
                 value={formatAmount(summary.profit)}
@@ -59,7 +74,7 @@ export default function ProfitabilityScreen({
                     ? undefined
                     : `${formatAmount(summary.hourlyProfit)} / h`
                 }
-
+                hasChevron
                 onPress={() => handleOpen(summary)}
               />
             )}

@@ -55,7 +55,7 @@ export default function ProjectProfitScreen({
         glyph={glyph}
         title={
           record.type === 'entry'
-            ? formatDuration(record.minutes)
+            ? `${formatDuration(record.minutes)} worked`
             : record.description || label
         }
         subtitle={formatDate(record.date, 'weekdayMonthDay')}

@@ -10,11 +10,11 @@ import { formatDuration } from '../../data/format/text';
 import { fitRegion } from '../../data/map/coordinates';
 import { spacing } from '../../styles/metrics';
 import MapFrame from './MapFrame';
-import type { ProjectPin } from '../../store/financesApi';
+import type { ProjectProfit } from '../../models/finances';
 
 const styles = StyleSheet.create({ map: { paddingHorizontal: spacing.lg } });
 
-type Props = { projects: ProjectPin[] };
+type Props = { projects: ProjectProfit[] };
 
 export default function ProjectMap({ projects }: Props) {
   const navigation = useNavigation();

@@ -1,19 +1,21 @@
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import { useListProjectPinsQuery } from '../../store/financesApi';
+import { useGetProfitsQuery } from '../../store/financesApi';
 import QueryView from '../shared/QueryView';
 import ProjectMap from './ProjectMap';
 import type { ScreenProps } from '../../models/routes/routes';
 
+const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
+
 export default function ProjectMapScreen({
   navigation,
 }: ScreenProps<'ProjectMap'>) {
-  const query = useListProjectPinsQuery();
+  const query = useGetProfitsQuery(ALL_DATES);
 
   return (
     <Screen variant="pushed" title="Where you’ve worked" body="list">
       <QueryView query={query}>
-        {projects =>
+        {({ projects }) =>
           projects.length === 0 ? (
             <EmptyState
               icon="map"

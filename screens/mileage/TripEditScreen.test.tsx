@@ -47,6 +47,18 @@ test('a year without a rate uses the latest and says so', async () => {
   ).toBeVisible();
 });
 
+test('a new trip repeats the distance of a recent one', async () => {
+  await openTrip();
+  await pressButton('Done');
+  await pressButton('Type it in');
+
+  await fireEvent.press(
+    await screen.findByRole('radio', { name: 'Drive to set' }),
+  );
+
+  expect(await screen.findByText('100.0 mi × $0.765')).toBeVisible();
+});
+
 test('keeps both a typed distance and a purpose that changed meanwhile', async () => {
   const { database } = await openTrip();
   await fillField('Distance', '42');

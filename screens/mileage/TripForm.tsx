@@ -26,10 +26,14 @@ import { useStoredValues } from '../shared/useStoredValues';
 import { describeRate } from './describeRate';
 import GapBanner from './GapBanner';
 import MileageSummary from './MileageSummary';
+import RecentTrips from './RecentTrips';
 import RouteDrawing from './RouteDrawing';
+import type { RecentTrip } from '../../models/costList';
 import type { MileageRate } from '../../models/records/mileageRate';
 import type { TripDraft } from '../../models/records/trip';
 import type { CalendarDate } from '../../models/time';
+
+const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
 type Props = { trip: TripDraft; rates: MileageRate[] };
 
@@ -42,11 +46,13 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   useStoredValues(form, id ? defaultValues : null);
   const { control, handleSubmit, setValue, formState } = form;
   const values = useWatch({ control });
-  const { date = trip.date, ratePerMile = '' } = values;
+  const { date = trip.date, ratePerMile = '', purpose = '' } = values;
   const [saveTrip] = useSaveTripMutation();
   const [deleteTrip] = useDeleteTripMutation();
   const { run, isRunning } = useAction();
   const { leave } = useDiscardGuard(formState.isDirty);
+  // A recorded trip is saved when it ends, before this form opens.
+  const isSaved = id !== undefined && !formState.isDirty;
 
   const getTableRateText = (tripDate: CalendarDate) => {
     const rate = findMileageRate(rates, tripDate);
@@ -61,6 +67,18 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
     setValue('date', newDate, { shouldDirty: true });
   };
 
+  const handleRepeat = (recent: RecentTrip) => {
+    setValue('miles', formatter.formatInput(recent.milesTenths, 1), AS_EDIT);
+    setValue('isRoundTrip', false, AS_EDIT);
+    setValue('purpose', recent.purpose, AS_EDIT);
+    setValue('projectId', recent.projectId, AS_EDIT);
+    setValue(
+      'isReimbursable',
+      recent.isReimbursable || recent.projectId === null,
+      AS_EDIT,
+    );
+  };
+
   const handleSave = handleSubmit(fields =>
     run(() => saveTrip({ ...trip, ...fields }).unwrap(), {
       successMessage: 'Trip saved',
@@ -73,21 +91,30 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
     <Screen
       variant="modal"
       title={id ? 'Trip' : 'New trip'}
-      cancelLabel={id && !formState.isDirty ? 'Close' : undefined}
+      cancelLabel={isSaved ? 'Close' : undefined}
       footer={
-        <Button label="Save trip" isLoading={isRunning} onPress={handleSave} />
+        isSaved && trip.mileage.milesTenths > 0 ? (
+          <Button label="Done" onPress={() => leave()} />
+        ) : (
+          <Button
+            label="Save trip"
+            isLoading={isRunning}
+            onPress={handleSave}
+          />
+        )
       }
     >
       <MileageSummary mileage={schema.safeParse(values).data?.mileage} />
       {route && route.length > 1 && <RouteDrawing route={route} />}
       <GapBanner gapMilesTenths={gapMilesTenths} />
+      {!id && <RecentTrips purpose={purpose} onSelect={handleRepeat} />}
       <Card>
         <NumberField
           control={control}
           name="miles"
           label="Distance"
           description={
-            route ? 'Measured by GPS. Correct it if needed.' : undefined
+            route ? 'Measured by GPS. You can correct it.' : undefined
           }
           suffix="mi"
           autoFocus={trip.mileage.milesTenths === 0}

@@ -26,6 +26,7 @@ import {
 import { useProjectOptions } from '../expenses/useProjectOptions';
 import { useAction } from '../shared/useAction';
 import LocationNotice from './LocationNotice';
+import RecentTrips from './RecentTrips';
 
 type Props = {
   defaultProjectId: string | null;
@@ -44,11 +45,15 @@ export default function TripStartForm({
   const rate = findMileageRate(rates ?? [], useToday());
   const [startTrip] = useStartTripMutation();
   const { run, isRunning } = useAction();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     defaultValues: { projectId: defaultProjectId, purpose: '' },
     resolver: zodResolver(tripDetailsSchema),
   });
-  const projectId = useWatch({ control, name: 'projectId' });
+  const [projectId, purpose] = useWatch({
+    control,
+    name: ['projectId', 'purpose'],
+  });
+  const isDenied = status === 'denied';
   const projectOptions = useProjectOptions(projectId);
 
   const handleStart = handleSubmit(details =>
@@ -64,22 +69,24 @@ export default function TripStartForm({
       title="Trip"
       footer={
         <>
+          {!isDenied && (
+            <Button
+              label="Start recording"
+              icon="navigation"
+              isLoading={isRunning}
+              isDisabled={rates?.length === 0}
+              onPress={handleStart}
+            />
+          )}
           <Button
-            label="Start recording"
-            icon="navigation"
-            isLoading={isRunning}
-            isDisabled={status === 'denied' || rates?.length === 0}
-            onPress={handleStart}
-          />
-          <Button
-            variant="plain"
+            variant={isDenied ? 'primary' : 'plain'}
             label="Type the miles in"
             onPress={() => onTypeMiles(projectId)}
           />
         </>
       }
     >
-      {status === 'denied' && (
+      {isDenied && (
         <LocationNotice
           status={status}
           message="Allow it to measure your trips. You can still type the miles in."
@@ -95,7 +102,7 @@ export default function TripStartForm({
           }}
         />
       )}
-      {status !== 'denied' && rate && (
+      {!isDenied && rate && (
         <HeroCard>
           <Text variant="label">Ready when you are</Text>
           <Stack gap="none">
@@ -106,22 +113,33 @@ export default function TripStartForm({
           </Stack>
         </HeroCard>
       )}
-      <Section footnote="Recording goes on with the screen locked or another app open.">
-        <Card>
-          <SelectField
-            control={control}
-            name="projectId"
-            label="Project"
-            options={projectOptions}
+      {!isDenied && (
+        <>
+          <RecentTrips
+            purpose={purpose}
+            onSelect={recent => {
+              setValue('purpose', recent.purpose);
+              setValue('projectId', recent.projectId);
+            }}
           />
-          <TextField
-            control={control}
-            name="purpose"
-            label="Purpose"
-            placeholder="Drive to set, client meeting…"
-          />
-        </Card>
-      </Section>
+          <Section footnote="Recording goes on with the screen locked or another app open.">
+            <Card>
+              <SelectField
+                control={control}
+                name="projectId"
+                label="Project"
+                options={projectOptions}
+              />
+              <TextField
+                control={control}
+                name="purpose"
+                label="Purpose"
+                placeholder="Drive to set, client meeting…"
+              />
+            </Card>
+          </Section>
+        </>
+      )}
     </Screen>
   );
 }

@@ -34,12 +34,20 @@ export default function PerDiemRatesScreen({
       variant="pushed"
       title="Per diem rates"
       footer={
-        <Button
-          label="Refresh rates"
-          icon="refresh-cw"
-          isLoading={refresh.isLoading}
-          onPress={refreshRates}
-        />
+        deviceSettings?.serverAddress === null ? (
+          <Button
+            variant="secondary"
+            label="Add your server to refresh"
+            onPress={handleAddressPress}
+          />
+        ) : (
+          <Button
+            label="Refresh rates"
+            icon="refresh-cw"
+            isLoading={refresh.isLoading}
+            onPress={refreshRates}
+          />
+        )
       }
     >
       {refresh.isError && (
@@ -56,7 +64,7 @@ export default function PerDiemRatesScreen({
         {({ from, to, downloadDate }) => (
           <Section
             title="Federal (GSA) rates"
-            footnote="GSA publishes new rates for each October. Refreshing fetches them from your own server, and sends none of your records."
+            footnote="The rates come with the app, and change each October. Refreshing fetches newer ones from your own server, and sends none of your records."
           >
             <Card>
               <Row
@@ -66,7 +74,7 @@ export default function PerDiemRatesScreen({
               <Row
                 title="Last refreshed"
                 detail={
-                  downloadDate ? formatDate(downloadDate, 'full') : 'Built in'
+                  downloadDate ? formatDate(downloadDate, 'full') : 'Never'
                 }
               />
               <Row

@@ -8,14 +8,17 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
-import { getLeadingTaxYear } from '../../data/tax/dueDates';
+import { getLeadingTaxYear, isFilingSeason } from '../../data/tax/dueDates';
 import {
-  describeDeadline,
   describeNextPayment,
+  describePaidQuarter,
+  describeTaxStatus,
   describeUnpaidWork,
 } from '../../data/tax/taxTexts';
 import { useGetTaxEstimateQuery } from '../../store/taxApi';
+import { getYear } from '../../utils/calendarDate';
 import QueryView from '../shared/QueryView';
+import ReturnBalanceBanner from './ReturnBalanceBanner';
 
 export default function TaxCard() {
   const navigation = useNavigation();
@@ -24,18 +27,25 @@ export default function TaxCard() {
   const { currency, formatAmount } = formatter;
   const taxYear = getLeadingTaxYear(today, currency);
   const query = useGetTaxEstimateQuery({ taxYear, today });
+  const isReturnDue =
+    currency === 'USD' && taxYear === getYear(today) && isFilingSeason(today);
   const openEstimate = () => navigation.navigate('TaxEstimate', { taxYear });
   const openRecords = () => navigation.navigate('TaxRecords', { taxYear });
 
   return (
     <QueryView query={query}>
       {estimate => {
-        const deadline = describeDeadline(estimate, today);
-        const unpaidWork = describeUnpaidWork(estimate, formatter);
+        const status = describeTaxStatus(estimate, today);
+        const note = [
+          describePaidQuarter(estimate, formatter),
+          describeUnpaidWork(estimate, formatter),
+        ]
+          .filter(Boolean)
+          .join(' ');
         return (
           <Card
             title={currency === 'USD' ? 'Quarterly tax' : 'Tax to set aside'}
-            trailing={!!deadline && <Tag label={deadline} tone="warning" />}
+            trailing={status && <Tag {...status} />}
           >
             <Columns>
               <StatTile
@@ -49,9 +59,10 @@ export default function TaxCard() {
                 onPress={openRecords}
               />
             </Columns>
-            {!!unpaidWork && (
+            {isReturnDue && <ReturnBalanceBanner taxYear={taxYear - 1} />}
+            {!!note && (
               <Text variant="secondary" color="muted">
-                {unpaidWork}
+                {note}
               </Text>
             )}
             <Stack direction="row" justify="space-around" gap="none" isWrapping>

@@ -10,9 +10,11 @@ import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { useSettings } from '../../context/useSettings';
 import { useToday } from '../../context/useToday';
+import { getLeadingTaxYear } from '../../data/tax/dueDates';
 import {
-  describeDeadline,
   describeNextPayment,
+  describePaidQuarter,
+  describeTaxStatus,
   describeUnpaidWork,
   listProfitLines,
   listTaxLines,
@@ -21,7 +23,6 @@ import { useGetTaxEstimateQuery } from '../../store/taxApi';
 import QueryView from '../shared/QueryView';
 import TaxLinesCard from './TaxLinesCard';
 import TaxYearPager from './TaxYearPager';
-import { getLeadingTaxYear } from '../../data/tax/dueDates';
 import type { TaxEstimate } from '../../data/tax/estimateTax';
 import type { ScreenProps } from '../../models/routes/routes';
 
@@ -38,7 +39,8 @@ export default function TaxEstimateScreen({
   const openRates = () => navigation.navigate('TaxRates', { taxYear });
 
   const renderEstimate = (estimate: TaxEstimate) => {
-    const deadline = describeDeadline(estimate, today);
+    const status = describeTaxStatus(estimate, today);
+    const paidQuarter = describePaidQuarter(estimate, formatter);
     const paymentCount = estimate.dueDates.length;
     const isOpenYear = taxYear >= getLeadingTaxYear(today, settings.currency);
     const unpaidWork = isOpenYear && describeUnpaidWork(estimate, formatter);
@@ -50,7 +52,7 @@ export default function TaxEstimateScreen({
               <Text variant="label">
                 {describeNextPayment(estimate, formatter)}
               </Text>
-              {!!deadline && <Tag label={deadline} tone="warning" />}
+              {status && <Tag {...status} />}
             </Stack>
             <Text variant="amount" isFitted>
               {formatter.formatAmount(estimate.nextPayment)}
@@ -61,6 +63,7 @@ export default function TaxEstimateScreen({
               </Text>
             )}
           </Stack>
+          {!!paidQuarter && <Text variant="secondary">{paidQuarter}</Text>}
           <Button
             label="Record tax payment"
             onPress={() =>

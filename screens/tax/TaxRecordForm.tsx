@@ -8,8 +8,10 @@ import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import SelectRow from '../../components/SelectRow';
 import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
+import { listDueDates } from '../../data/tax/dueDates';
 import {
   createTaxRecordFormSchema,
   getTaxRecordFormValues,
@@ -23,8 +25,8 @@ import { getYear } from '../../utils/calendarDate';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { TAX_RECORD_TEXTS } from './taxRecordTypes';
 import { useStoredValues } from '../shared/useStoredValues';
+import { FORM_1099_HINTS, TAX_RECORD_TEXTS } from './taxRecordTexts';
 import type { TaxRecordDraft } from '../../data/tax/taxForms';
 
 const US_DUE_MONTHS = ['April', 'June', 'September', 'January'];
@@ -36,14 +38,18 @@ export default function TaxRecordForm({ record }: Props) {
   const { name, hint } = TAX_RECORD_TEXTS[type];
   const formatter = useFormatter();
   const today = useToday();
+  const isUsd = formatter.currency === 'USD';
   const initialValues = getTaxRecordFormValues(formatter, record, today);
   const form = useForm({
     resolver: zodResolver(createTaxRecordFormSchema(formatter, type)),
     defaultValues: initialValues,
   });
   useStoredValues(form, id ? initialValues : null);
-  const { control, formState, handleSubmit } = form;
-  const clientId = useWatch({ control, name: 'clientId' });
+  const { control, formState, handleSubmit, setValue } = form;
+  const [clientId, selectedYear, quarter, paidDate] = useWatch({
+    control,
+    name: ['clientId', 'taxYear', 'quarter', 'paidDate'],
+  });
   const { data: clients = [] } = useListClientsQuery();
   const [saveTaxRecord] = useSaveTaxRecordMutation();
   const [deleteTaxRecord] = useDeleteTaxRecordMutation();
@@ -52,14 +58,27 @@ export default function TaxRecordForm({ record }: Props) {
   const quarterOptions = US_DUE_MONTHS.map((month, index) => ({
     value: index + 1,
     label: `Quarter ${index + 1}`,
-    description: formatter.currency === 'USD' ? `Due in ${month}` : undefined,
+    description: isUsd ? `Due in ${month}` : undefined,
   }));
   const yearOptions = [taxYear + 1, taxYear, taxYear - 1]
     .filter(year => year <= Math.max(getYear(today), taxYear))
     .map(year => ({ value: year, label: String(year) }));
 
+  // A past quarter was most likely paid on its due date. A chosen date stays.
+  const getLikelyDate = (paidQuarter: number) => {
+    const dueDate = listDueDates(selectedYear)[paidQuarter - 1];
+    return isUsd && dueDate && dueDate < today ? dueDate : today;
+  };
+  const handleQuarterChange = (newQuarter: number) => {
+    if (!id && [today, getLikelyDate(quarter)].includes(paidDate)) {
+      setValue('paidDate', getLikelyDate(newQuarter), { shouldDirty: true });
+    }
+    setValue('quarter', newQuarter, { shouldDirty: true });
+  };
+
   const handleSave = handleSubmit(fields =>
     run(() => saveTaxRecord({ ...fields, id }).unwrap(), {
+      successMessage: `Saved for tax year ${fields.taxYear}`,
       errorTitle: `Couldn’t save the ${name}`,
       onSuccess: () => leave(),
     }),
@@ -77,7 +96,13 @@ export default function TaxRecordForm({ record }: Props) {
         />
       }
     >
-      <Section footnote={hint}>
+      <Section
+        footnote={
+          type === 'form1099'
+            ? FORM_1099_HINTS[clientId ? 'linked' : 'unlinked']
+            : hint
+        }
+      >
         <Card>
           {type === 'form1099' && (
             <SelectField
@@ -118,11 +143,11 @@ export default function TaxRecordForm({ record }: Props) {
           />
           {type === 'quarterlyPayment' && (
             <>
-              <SelectField
-                control={control}
-                name="quarter"
+              <SelectRow
                 label="Quarter"
                 options={quarterOptions}
+                value={quarter}
+                onChange={handleQuarterChange}
               />
               <DateField control={control} name="paidDate" label="Date paid" />
             </>

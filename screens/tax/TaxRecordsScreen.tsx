@@ -9,7 +9,7 @@ import { TAX_RECORD_TYPES } from '../../models/records/taxRecord';
 import { useListClientsQuery } from '../../store/clientsApi';
 import { useListTaxRecordsQuery } from '../../store/taxApi';
 import QueryView from '../shared/QueryView';
-import { TAX_RECORD_TEXTS } from './taxRecordTypes';
+import { TAX_RECORD_TEXTS } from './taxRecordTexts';
 import TaxYearPager from './TaxYearPager';
 import type { TaxRecord } from '../../models/records/taxRecord';
 import type { ScreenProps } from '../../models/routes/routes';
@@ -35,7 +35,9 @@ export default function TaxRecordsScreen({
       };
     }
     const client = clients?.find(({ id }) => id === record.clientId);
-    const linkText = client ? 'Linked to this client' : 'Counts in full';
+    const linkText = client
+      ? 'Counts only above their payments'
+      : 'Counts in full';
     return {
       title: client?.name ?? (record.description || 'Unknown client'),
       subtitle: record.type === 'form1099' ? linkText : undefined,

@@ -1,5 +1,7 @@
 import { and, between, eq } from 'drizzle-orm';
 import { summarizeProfit } from '../../data/finances/profit';
+import { toAmount } from '../../data/money/arithmetic';
+import { sumBy } from '../../utils/arithmetic';
 import { groupBy, sortBy } from '../../utils/collections';
 import { listClients } from '../clients';
 import { listRecords } from '../records';
@@ -12,6 +14,7 @@ import type {
   ProfitSummary,
   ProjectProfit,
 } from '../../models/finances';
+import type { Amount } from '../../models/money';
 import type { DateRange } from '../../models/time';
 import type { Reader } from '../database/types';
 
@@ -62,8 +65,10 @@ function listFigures(
 }
 
 export type Profits = {
-  /** Includes costs that belong to no project. */
+  /** Includes `unassignedCosts`. */
   total: ProfitSummary;
+  /** The unreimbursed costs that belong to no project. */
+  unassignedCosts: Amount;
   clients: ProfitSummary[];
   projects: ProjectProfit[];
 };
@@ -74,8 +79,9 @@ export function getProfits(reader: Reader, range: DateRange): Profits {
   const figuresByProject = groupBy(figures, part => part.projectId);
   const projects = listRecords(reader, 'projects').flatMap(project => {
     const parts = figuresByProject.get(project.id);
+    const { clientId, icon, location } = project;
     return parts
-      ? { ...summarizeProfit(project, parts), clientId: project.clientId }
+      ? { ...summarizeProfit(project, parts), clientId, icon, location }
       : [];
   });
   const projectsByClient = groupBy(projects, project => project.clientId);
@@ -85,6 +91,12 @@ export function getProfits(reader: Reader, range: DateRange): Profits {
   });
   return {
     total: summarizeProfit({ id: 'total', name: '', color: 'blue' }, figures),
+    unassignedCosts: toAmount(
+      sumBy(
+        figuresByProject.get(null) ?? [],
+        part => (part.expenses ?? 0) + (part.mileage ?? 0),
+      ),
+    ),
     clients: sortBy(clients, client => -client.earnings),
     projects: sortBy(projects, project => -project.earnings),
   };

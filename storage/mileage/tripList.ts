@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import {
   isFromMonthOf,
   matchesSearch,
@@ -9,6 +9,7 @@ import { sumColumn } from '../sqlExpressions';
 import { trips } from '../tables/expenseTables';
 import { projects } from '../tables/projectTables';
 import type {
+  RecentTrip,
   TripListItem,
   TripMonthTotal,
   MonthTotalScope,
@@ -17,6 +18,9 @@ import type { Page } from '../../models/page';
 import type { Reader } from '../database/types';
 
 const PURPOSE = sql<string>`(${trips.record} ->> '$.purpose')`;
+const NEWEST_FIRST = [desc(trips.date), desc(sql`${trips}.rowid`)];
+const SEARCHED_TRIP_COUNT = 50;
+const RECENT_TRIP_COUNT = 5;
 
 /** The newest date first, and within a date the last added. Leaves out the routes. */
 export function listTrips(
@@ -40,7 +44,7 @@ export function listTrips(
     .from(trips)
     .leftJoin(projects, eq(projects.id, trips.projectId))
     .where(matchesSearch(PURPOSE, searchText))
-    .orderBy(desc(trips.date), desc(sql`${trips}.rowid`))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .offset(offset)
     .all();
@@ -67,4 +71,26 @@ export function sumTripsByMonth(
     )
     .groupBy(month)
     .all();
+}
+
+/** The latest trip of each recent purpose, apart from those of archived projects. */
+export function listRecentTrips({ orm }: Reader): RecentTrip[] {
+  return orm
+    .select({
+      purpose: PURPOSE,
+      projectId: trips.projectId,
+      isReimbursable: trips.isReimbursable,
+      milesTenths: trips.milesTenths,
+    })
+    .from(trips)
+    .leftJoin(projects, eq(projects.id, trips.projectId))
+    .where(and(ne(PURPOSE, ''), sql`${projects.isArchived} is not 1`))
+    .orderBy(...NEWEST_FIRST)
+    .limit(SEARCHED_TRIP_COUNT)
+    .all()
+    .filter(
+      (trip, index, all) =>
+        index === all.findIndex(other => other.purpose === trip.purpose),
+    )
+    .slice(0, RECENT_TRIP_COUNT);
 }

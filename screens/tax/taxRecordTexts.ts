@@ -19,3 +19,10 @@ export const TAX_RECORD_TEXTS: Record<TaxRecord['type'], TypeTexts> = {
     hint: 'Link a 1099 to its client, so that the same income isn’t counted twice.',
   },
 };
+
+export const FORM_1099_HINTS = {
+  linked:
+    'Counts only above the payments you recorded from this client, so nothing is counted twice.',
+  unlinked:
+    'Counts in full, on top of the payments you recorded. If one of your clients sent it, choose them above.',
+};
