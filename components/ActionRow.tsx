@@ -34,7 +34,7 @@ export default function ActionRow({
         justify={isCentered ? 'center' : 'flex-start'}
         isFlexible
       >
-        {icon && <Icon name={icon} color={colors[color]} />}
+        {icon && <Icon name={icon} color={colors[color]} isInline />}
         <Text variant="label" color={color}>
           {label}
         </Text>

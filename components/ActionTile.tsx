@@ -5,6 +5,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 import { useContentColor } from './useContentColor';
 import { useControlFill } from './useControlFill';
+import { useIsLargeText } from './useIsLargeText';
 import type { Action } from './types';
 
 const styles = StyleSheet.create({
@@ -15,6 +16,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
+  },
+  wide: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
 });
 
@@ -28,15 +34,17 @@ export default function ActionTile({
 }: Props) {
   const backgroundColor = useControlFill();
   const color = useContentColor('link');
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable
       accessibilityLabel={label}
       isDisabled={isDisabled}
-      style={[styles.tile, { backgroundColor }]}
+      style={[styles.tile, isLargeText && styles.wide, { backgroundColor }]}
       onPress={() => onPress()}
     >
-      <Icon name={icon} color={color} />
-      <Text variant="tag" align="center">
+      <Icon name={icon} color={color} isInline />
+      <Text variant="tag" isFitted>
         {label}
       </Text>
     </Touchable>

@@ -2,16 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../styles/metrics';
 import Text from './Text';
 import TierDot from './TierDot';
+import { useIsLargeText } from './useIsLargeText';
 import type { PayTier } from '../models/payLine';
 import type { ContentColor } from './useContentColor';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  title: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   labels: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: spacing.sm,
   },
 });
@@ -35,11 +42,15 @@ export default function AmountRow({
   tier,
   isTotal = false,
 }: Props) {
+  const isStacked = useIsLargeText();
+
   return (
-    <View accessible style={styles.row}>
-      {tier && <TierDot tier={tier} />}
-      <View style={styles.labels}>
-        <Text variant={isTotal ? 'label' : 'rowTitle'}>{label}</Text>
+    <View accessible style={!isStacked && styles.row}>
+      <View style={[styles.labels, !isStacked && styles.fill]}>
+        <View style={styles.title}>
+          {tier && <TierDot tier={tier} />}
+          <Text variant={isTotal ? 'label' : 'rowTitle'}>{label}</Text>
+        </View>
         {!!detail && (
           <Text variant="secondary" color="muted">
             {detail}
@@ -49,7 +60,8 @@ export default function AmountRow({
       <Text
         variant={isTotal ? 'cardTitle' : 'label'}
         color={valueColor}
-        align="right"
+        align={isStacked ? 'left' : 'right'}
+        isFitted
       >
         {value}
       </Text>

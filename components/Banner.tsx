@@ -4,6 +4,7 @@ import { radius, size, spacing } from '../styles/metrics';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import type { IconName } from './Icon';
 import type { Action } from './types';
 
@@ -15,13 +16,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: size.touchTarget,
     minHeight: size.touchTarget,
-    maxWidth: '35%',
     justifyContent: 'center',
   },
+  trailingAction: { maxWidth: '35%' },
 });
 
 const DEFAULT_ICONS = {
@@ -47,11 +54,23 @@ export default function Banner({
   action,
 }: Props) {
   const { text: color, fill } = useTheme().tones[tone];
+  const isStacked = useIsLargeText();
 
   return (
-    <View style={[styles.banner, { backgroundColor: fill }]}>
-      <Icon name={icon} color={color} />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
+    <View
+      style={[
+        styles.banner,
+        isStacked && styles.stacked,
+        { backgroundColor: fill },
+      ]}
+    >
+      <Icon name={icon} color={color} isInline />
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={!isStacked && styles.text}
+      >
         <Text variant="section" style={{ color }}>
           {title}
         </Text>
@@ -64,10 +83,14 @@ export default function Banner({
       {action && (
         <Touchable
           accessibilityLabel={action.label}
-          style={styles.action}
+          style={[styles.action, !isStacked && styles.trailingAction]}
           onPress={() => action.onPress()}
         >
-          <Text variant="section" align="right" style={{ color }}>
+          <Text
+            variant="section"
+            align={isStacked ? 'left' : 'right'}
+            style={{ color }}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -81,7 +81,7 @@ export default function Button({
     >
       {isLoading && <ActivityIndicator color={glyphColor} />}
       {!isLoading && icon && (
-        <Icon name={icon} size={iconSize.medium} color={glyphColor} />
+        <Icon name={icon} size={iconSize.medium} color={glyphColor} isInline />
       )}
       <Text variant="label" color={color} align="center">
         {label}

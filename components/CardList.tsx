@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, size, spacing } from '../styles/metrics';
+import { ListBodyContext } from './ListBodyContext';
 import { RowKeyContext } from './RowKeyContext';
 import SectionHeader from './SectionHeader';
 import { SurfaceContext } from './SurfaceContext';
@@ -121,31 +122,35 @@ export default function CardList<Item>({
 
   if (cells.length === 0 && !header) {
     return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.centered, contentStyle]}
-      >
-        {empty}
-        {footer}
-      </ScrollView>
+      <ListBodyContext value={false}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.centered, contentStyle]}
+        >
+          {empty}
+          {footer}
+        </ScrollView>
+      </ListBodyContext>
     );
   }
   return (
-    <FlashList
-      data={cells}
-      keyExtractor={cell => cell.key}
-      getItemType={cell => cell.type}
-      renderItem={({ item }) => renderCell(item)}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={<View style={styles.footer}>{empty}</View>}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      contentContainerStyle={contentStyle}
-      // A record inserted at the top must scroll into view, not stay above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-    />
+    <ListBodyContext value={false}>
+      <FlashList
+        data={cells}
+        keyExtractor={cell => cell.key}
+        getItemType={cell => cell.type}
+        renderItem={({ item }) => renderCell(item)}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={<View style={styles.footer}>{empty}</View>}
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        contentContainerStyle={contentStyle}
+        // A record inserted at the top must scroll into view, not stay above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+      />
+    </ListBodyContext>
   );
 }

@@ -46,6 +46,7 @@ export default function Disclosure({
           <Icon
             name={isOpen ? 'chevron-up' : 'chevron-down'}
             color={colors.muted}
+            isInline
           />
         </RowFrame>
       </Card>

@@ -3,6 +3,7 @@ import { useTheme } from '../context/useTheme';
 import { iconSize, radius, size, spacing } from '../styles/metrics';
 import Button from './Button';
 import Icon from './Icon';
+import StateFrame from './StateFrame';
 import Text from './Text';
 import type { Tone } from '../styles/colors';
 import type { IconName } from './Icon';
@@ -53,20 +54,22 @@ export default function EmptyState({
   const { text, backgroundFill } = useTheme().tones[tone];
 
   return (
-    <View style={styles.container}>
-      <View style={styles.content}>
-        <View style={[styles.glyph, { backgroundColor: backgroundFill }]}>
-          <Icon name={icon} size={iconSize.xlarge} color={text} />
+    <StateFrame>
+      <View style={styles.container}>
+        <View style={styles.content}>
+          <View style={[styles.glyph, { backgroundColor: backgroundFill }]}>
+            <Icon name={icon} size={iconSize.xlarge} color={text} />
+          </View>
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          <Text color="muted" align="center" style={styles.message}>
+            {message}
+          </Text>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
         </View>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="muted" align="center" style={styles.message}>
-          {message}
-        </Text>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="plain" {...secondaryAction} />}
       </View>
-    </View>
+    </StateFrame>
   );
 }

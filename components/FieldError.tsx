@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useTheme } from '../context/useTheme';
 import { iconSize } from '../styles/metrics';
 import Icon from './Icon';
@@ -8,13 +10,26 @@ type Props = { message: string | undefined };
 
 export default function FieldError({ message }: Props) {
   const { colors } = useTheme();
+
+  // `aria-live` has no effect on iOS.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }
   return (
     <Stack direction="row" gap="xs">
-      <Icon name="alert-circle" size={iconSize.small} color={colors.danger} />
-      <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+      <Icon
+        name="alert-circle"
+        size={iconSize.small}
+        color={colors.danger}
+        isInline
+      />
+      <Text role="alert" variant="secondary" color="danger">
         {message}
       </Text>
     </Stack>

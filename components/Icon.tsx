@@ -8,9 +8,22 @@ export type IconName = keyof typeof Feather.glyphMap | 'stop';
 
 const STOP_SCALE = 0.75;
 
-type Props = { name: IconName; size?: number; color?: string };
+const MAXIMUM_FONT_SCALE = 1.6;
 
-export default function Icon({ name, size = iconSize.medium, color }: Props) {
+type Props = {
+  name: IconName;
+  size?: number;
+  color?: string;
+  /** Grows with the text beside it. */
+  isInline?: boolean;
+};
+
+export default function Icon({
+  name,
+  size = iconSize.medium,
+  color,
+  isInline = false,
+}: Props) {
   const { colors } = useTheme();
   const glyphColor = color ?? colors.text;
 
@@ -27,5 +40,14 @@ export default function Icon({ name, size = iconSize.medium, color }: Props) {
       />
     );
   }
-  return <Feather aria-hidden name={name} size={size} color={glyphColor} />;
+  return (
+    <Feather
+      aria-hidden
+      name={name}
+      size={size}
+      color={glyphColor}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+    />
+  );
 }

@@ -6,12 +6,7 @@ import { getMaximumFontScale, typography } from '../styles/typography';
 import type { TextVariant } from '../styles/typography';
 
 const useStyles = createUseStyles(({ colors }) => ({
-  input: {
-    padding: 0,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { padding: 0, color: colors.text },
 }));
 
 export type InputHandle = { focus: () => void };

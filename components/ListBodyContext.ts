@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a `list` body, which leaves the gutter to its content. */
+/** True in a `list` body but outside its `CardList`, where nothing scrolls or pads. */
 export const ListBodyContext = createContext(false);

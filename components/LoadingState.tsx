@@ -1,14 +1,13 @@
-import { use, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
 import { durationMs, radius, size, spacing } from '../styles/metrics';
 import Card from './Card';
-import { ListBodyContext } from './ListBodyContext';
 import RowFrame from './RowFrame';
 import Stack from './Stack';
+import StateFrame from './StateFrame';
 
 const useStyles = createUseStyles(({ colors }) => ({
-  gutter: { paddingHorizontal: spacing.lg },
   glyph: {
     width: size.glyph,
     height: size.glyph,
@@ -26,7 +25,6 @@ const TITLE_WIDTHS = ['60%', '75%', '50%', '65%'] as const;
 
 export default function LoadingState() {
   const styles = useStyles();
-  const isInListBody = use(ListBodyContext);
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -38,25 +36,22 @@ export default function LoadingState() {
   }, []);
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={isInListBody && styles.gutter}
-    >
-      {isVisible && (
-        <Card>
-          {TITLE_WIDTHS.map(width => (
-            <RowFrame key={width}>
-              <View style={styles.glyph} />
-              <Stack gap="sm" isFlexible>
-                <View style={[styles.line, { width }]} />
-                <View style={[styles.line, { width: '35%' }]} />
-              </Stack>
-            </RowFrame>
-          ))}
-        </Card>
-      )}
-    </View>
+    <StateFrame>
+      <View accessible role="progressbar" aria-label="Loading">
+        {isVisible && (
+          <Card>
+            {TITLE_WIDTHS.map(width => (
+              <RowFrame key={width}>
+                <View style={styles.glyph} />
+                <Stack gap="sm" isFlexible>
+                  <View style={[styles.line, { width }]} />
+                  <View style={[styles.line, { width: '35%' }]} />
+                </Stack>
+              </RowFrame>
+            ))}
+          </Card>
+        )}
+      </View>
+    </StateFrame>
   );
 }

@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
 import { useTheme } from '../context/useTheme';
-import { iconSize, radius, size } from '../styles/metrics';
+import { iconSize, opacity, radius, size } from '../styles/metrics';
 import Glyph from './Glyph';
 import Icon from './Icon';
 import RowFrame from './RowFrame';
 import RowLabel from './RowLabel';
 import Text from './Text';
+import { useIsLargeText } from './useIsLargeText';
+import { useIsValueStacked } from './useIsValueStacked';
 import type { GlyphProps } from './Glyph';
 
 const useStyles = createUseStyles(({ colors }) => ({
@@ -21,6 +23,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   radio: { borderRadius: radius.round },
   checkbox: { borderRadius: radius.tag },
   selected: { borderColor: colors.link, backgroundColor: colors.link },
+  disabled: { opacity: opacity.disabled },
 }));
 
 type Props = {
@@ -48,6 +51,13 @@ export default function OptionRow({
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const isStacked = useIsValueStacked(value);
+  const valueText = !!value && (
+    <Text variant="label" isFitted>
+      {value}
+    </Text>
+  );
 
   return (
     <RowFrame
@@ -57,17 +67,21 @@ export default function OptionRow({
         'aria-valuetext': [description, value].filter(Boolean).join(', '),
         'aria-checked': isSelected,
         isDisabled,
+        isFadedWhenDisabled: false,
         onPress: () => onPress(),
       }}
     >
-      {glyph && <Glyph {...glyph} />}
-      <RowLabel title={label} subtitle={description} />
-      {!!value && <Text variant="label">{value}</Text>}
+      {glyph && !isLargeText && <Glyph {...glyph} />}
+      <RowLabel title={label} subtitle={description} isMuted={isDisabled}>
+        {isStacked && valueText}
+      </RowLabel>
+      {!isStacked && valueText}
       <View
         style={[
           styles.indicator,
           styles[variant],
           isSelected && styles.selected,
+          isDisabled && styles.disabled,
         ]}
       >
         {isSelected && (

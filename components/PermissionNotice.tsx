@@ -3,6 +3,7 @@ import Card from './Card';
 import Glyph from './Glyph';
 import RowLabel from './RowLabel';
 import Stack from './Stack';
+import { useIsLargeText } from './useIsLargeText';
 import type { IconName } from './Icon';
 import type { Action } from './types';
 
@@ -23,10 +24,12 @@ export default function PermissionNotice({
   action,
   secondaryAction,
 }: Props) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card isPadded>
       <Stack direction="row" align="flex-start">
-        <Glyph icon={icon} color="gray" />
+        {!isLargeText && <Glyph icon={icon} color="gray" />}
         <RowLabel title={title} subtitle={message} />
       </Stack>
       <Button variant="secondary" isCompact {...action} />

@@ -9,6 +9,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: size.touchTarget,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   pill: {
@@ -16,6 +17,7 @@ const styles = StyleSheet.create({
     minHeight: size.pill,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.round,
   },
 });

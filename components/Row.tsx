@@ -9,11 +9,9 @@ import RowLabel from './RowLabel';
 import Tag from './Tag';
 import Text from './Text';
 import { useIsLargeText } from './useIsLargeText';
+import { useIsValueStacked } from './useIsValueStacked';
 import type { GlyphProps } from './Glyph';
 import type { TagProps } from './Tag';
-
-/** The length of `$9,999.99`. */
-const SHORT_VALUE_LENGTH = 9;
 
 const styles = StyleSheet.create({
   values: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xxs },
@@ -24,6 +22,7 @@ const styles = StyleSheet.create({
 type Props = {
   title: string;
   subtitle?: string;
+  /** Decorative, and omitted when the text needs its space. */
   glyph?: GlyphProps;
   /** In place of `glyph`, such as an image. */
   leading?: ReactNode;
@@ -64,14 +63,14 @@ export default function Row({
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < size.narrowWindow;
-  const isLongValue = (value?.length ?? 0) > SHORT_VALUE_LENGTH;
-  const isStacked = isLargeText || (isNarrow && isLongValue);
+  const isGlyphHidden = isLargeText || (isNarrow && !!value && !!tag);
+  const isStacked = useIsValueStacked(value);
   const valueTexts = [value, valueCaption, detail, tag?.label].filter(Boolean);
   const align = isStacked ? 'left' : 'right';
   const values = valueTexts.length > 0 && (
     <View style={isStacked ? styles.stackedValues : styles.values}>
       {!!value && (
-        <Text variant="label" align={align}>
+        <Text variant="label" align={align} isFitted>
           {value}
         </Text>
       )}
@@ -98,21 +97,23 @@ export default function Row({
             .filter(Boolean)
             .join(', '),
           isDisabled,
+          isFadedWhenDisabled: false,
           onPress: () => onPress(),
         }
       }
+      isGrouped={!children}
       trailing={trailing}
       error={error}
     >
-      {glyph ? <Glyph {...glyph} /> : leading}
-      <RowLabel title={title} subtitle={subtitle}>
+      {glyph ? !isGlyphHidden && <Glyph {...glyph} /> : leading}
+      <RowLabel title={title} subtitle={subtitle} isMuted={isDisabled}>
         {children}
         {isStacked && values}
       </RowLabel>
       {!isStacked && values}
-      {hasChevron && (
+      {hasChevron && !isDisabled && (
         <View style={styles.chevron}>
-          <Icon name="chevron-right" color={colors.muted} />
+          <Icon name="chevron-right" color={colors.muted} isInline />
         </View>
       )}
     </RowFrame>

@@ -26,6 +26,8 @@ type Props = {
   pressable?: Omit<ComponentProps<typeof Touchable>, 'children' | 'style'>;
   /** A control of its own, outside the row's touch target. */
   trailing?: ReactNode;
+  /** A screen reader reads content without controls as one element. */
+  isGrouped?: boolean;
   error?: string;
   children: ReactNode;
 };
@@ -34,6 +36,7 @@ type Props = {
 export default function RowFrame({
   pressable,
   trailing,
+  isGrouped = false,
   error,
   children,
 }: Props) {
@@ -52,7 +55,9 @@ export default function RowFrame({
             {children}
           </Touchable>
         ) : (
-          <View style={contentStyle}>{children}</View>
+          <View accessible={isGrouped} style={contentStyle}>
+            {children}
+          </View>
         )}
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>

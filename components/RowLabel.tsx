@@ -2,12 +2,24 @@ import type { ReactNode } from 'react';
 import Stack from './Stack';
 import Text from './Text';
 
-type Props = { title: string; subtitle?: string; children?: ReactNode };
+type Props = {
+  title: string;
+  subtitle?: string;
+  isMuted?: boolean;
+  children?: ReactNode;
+};
 
-export default function RowLabel({ title, subtitle, children }: Props) {
+export default function RowLabel({
+  title,
+  subtitle,
+  isMuted = false,
+  children,
+}: Props) {
   return (
     <Stack gap="none" isFlexible>
-      <Text variant="rowTitle">{title}</Text>
+      <Text variant="rowTitle" color={isMuted ? 'muted' : 'text'}>
+        {title}
+      </Text>
       {!!subtitle && (
         <Text variant="secondary" color="muted">
           {subtitle}

@@ -14,6 +14,7 @@ import SearchField from './SearchField';
 import StackHeader from './StackHeader';
 import { SurfaceContext } from './SurfaceContext';
 import TabHeader from './TabHeader';
+import { useToastOffset } from './useToastOffset';
 import type { SearchFieldProps } from './SearchField';
 import type { StackHeaderProps } from './StackHeader';
 
@@ -55,7 +56,9 @@ export default function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastOffset(footerHeight + (variant === 'tab' ? size.tabBar : 0));
   const columnStyle = [styles.column, isWide && styles.wideColumn];
   const bottomInset = footer || variant === 'tab' ? 0 : insets.bottom;
 
@@ -87,6 +90,7 @@ export default function Screen({
         {body === 'scroll' ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + spacing.xxl}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[
@@ -108,7 +112,7 @@ export default function Screen({
           <ScreenFooter
             isAboveTabBar={variant === 'tab'}
             hasBorder={surface === 'background'}
-            onHeightChange={setFooterHeight}
+            onHeightChange={setMeasuredFooterHeight}
           >
             {footer}
           </ScreenFooter>

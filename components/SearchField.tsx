@@ -36,7 +36,7 @@ export default function SearchField({
 
   return (
     <View style={[styles.field, { backgroundColor }]}>
-      <Icon name="search" color={colors.muted} />
+      <Icon name="search" color={colors.muted} isInline />
       <Input
         role="searchbox"
         accessibilityLabel={label}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../styles/metrics';
+import { size, spacing } from '../styles/metrics';
 import Text from './Text';
 import Touchable from './Touchable';
 import type { Action } from './types';
@@ -8,13 +8,19 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  action: { padding: spacing.md, margin: -spacing.md },
+  action: {
+    minHeight: size.touchTarget,
+    justifyContent: 'center',
+    padding: spacing.md,
+    margin: -spacing.md,
+  },
 });
 
 export type SectionHeaderProps = {

@@ -5,6 +5,7 @@ import { radius, size, spacing } from '../styles/metrics';
 import { SurfaceContext } from './SurfaceContext';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import type { Option, OptionValue } from './types';
 
 const useStyles = createUseStyles(({ colors }) => ({
@@ -13,6 +14,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.segmentTrack,
   },
+  wrapping: { flexWrap: 'wrap' },
   trackOnCard: { backgroundColor: colors.divider },
   target: {
     flexGrow: 1,
@@ -25,6 +27,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  padded: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.segmentThumb },
 }));
 
@@ -43,12 +46,17 @@ export default function SegmentedControl<Value extends OptionValue>({
 }: SelectionProps<Value>) {
   const styles = useStyles();
   const isOnCard = use(SurfaceContext) === 'card';
+  const isLargeText = useIsLargeText();
 
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.track, isOnCard && styles.trackOnCard]}
+      style={[
+        styles.track,
+        isOnCard && styles.trackOnCard,
+        isLargeText && styles.wrapping,
+      ]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -61,7 +69,13 @@ export default function SegmentedControl<Value extends OptionValue>({
             style={styles.target}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isLargeText && styles.padded,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="section"
                 color={isSelected ? 'text' : 'segmentText'}

@@ -1,40 +1,49 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, size, spacing } from '../styles/metrics';
 import { SheetContext } from './SheetContext';
-import Stack from './Stack';
+import SheetHeader from './SheetHeader';
 import { SurfaceContext } from './SurfaceContext';
-import Text from './Text';
 
 const useStyles = createUseStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.scrim },
-
-  backdrop: {
-    ...StyleSheet.absoluteFill,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  container: { flex: 1 },
+  keyboardSpacer: { backgroundColor: colors.card },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  handle: { width: size.sheetHandleWidth, backgroundColor: colors.handle },
-  content: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    gap: spacing.md,
+  handle: {
+    width: size.sheetHandleWidth,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.handle,
   },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));
+
+// The library's background and handle are screen reader stops that do nothing.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
 
 type Props = {
   isOpen: boolean;
@@ -64,11 +73,10 @@ export default function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  // The sheet is sized by its content, so this padding lifts it above the keyboard.
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
-  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.lg;
+  const paddingBottom = spacing.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
 
   return (
     <Modal
@@ -76,50 +84,49 @@ export default function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          style={styles.backdrop}
-          onPress={() => onClose()}
-        />
-        <BottomSheet
-          // The default groups the content into one accessibility element.
-          accessible={false}
-          enablePanDownToClose={!isPanDownDisabled}
-          enableDynamicSizing={!isFullHeight}
-          snapPoints={isFullHeight ? ['100%'] : undefined}
-
-          topInset={insets.top + spacing.lg}
-          style={{ marginHorizontal: Math.max(width - size.column, 0) / 2 }}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+        <View style={styles.container} onAccessibilityEscape={onClose}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            style={StyleSheet.absoluteFill}
+            onPress={() => onClose()}
+          />
+          <BottomSheet
+            // The default groups the content into one accessibility element.
+            accessible={false}
+            enablePanDownToClose={!isPanDownDisabled}
+            enableDynamicSizing={!isFullHeight}
+            snapPoints={isFullHeight ? ['100%'] : undefined}
+            topInset={insets.top + spacing.lg}
+            style={{ marginHorizontal: Math.max(width - size.column, 0) / 2 }}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onClose={onClose}
           >
-            <SheetContext value>
-              <SurfaceContext value="card">
-                <Stack gap="none">
-                  <Text role="heading" variant="cardTitle" align="center">
-                    {title}
-                  </Text>
-                  {!!subtitle && (
-                    <Text variant="secondary" color="muted" align="center">
-                      {subtitle}
-                    </Text>
-                  )}
-                </Stack>
-                {children}
-              </SurfaceContext>
-            </SheetContext>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom }]}
+            >
+              <SheetContext value>
+                <SurfaceContext value="card">
+                  <SheetHeader
+                    title={title}
+                    subtitle={subtitle}
+                    onClose={onClose}
+                  />
+                  {children}
+                </SurfaceContext>
+              </SheetContext>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+        {/* The sheet ends above the keyboard, so that a focused field can scroll into view. */}
+        <View style={[styles.keyboardSpacer, { height: keyboardHeight }]} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,11 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LARGE_FONT_SCALE, size, spacing } from '../styles/metrics';
+import HeaderButton from './HeaderButton';
 import IconButton from './IconButton';
 import Text from './Text';
-import Touchable from './Touchable';
-import type { FontWeight } from '../styles/typography';
+import type { HeaderAction } from './HeaderButton';
 import type { Action } from './types';
 
 const styles = StyleSheet.create({
@@ -15,46 +15,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  side: { flexGrow: 1, flexBasis: size.headerSide, flexDirection: 'row' },
-  trailing: { justifyContent: 'flex-end' },
-  wideSide: { flexBasis: size.wideHeaderSide },
-  textButton: {
-    minHeight: size.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-  },
+  trailing: { minWidth: spacing.md, flexDirection: 'row' },
+  // Centers the title between unequal sides, and collapses before the title is truncated.
+  spacer: { flexGrow: 1, flexShrink: 100_000 },
 });
-
-type TextButtonProps = Omit<Action, 'icon'> & {
-  weight?: FontWeight;
-  isDisabled?: boolean;
-};
-
-function TextButton({ label, weight, isDisabled, onPress }: TextButtonProps) {
-  return (
-    <Touchable
-      accessibilityLabel={label}
-      isDisabled={isDisabled}
-      style={styles.textButton}
-      onPress={() => onPress()}
-    >
-      <Text
-        variant="header"
-        weight={weight}
-        color="link"
-        maxFontSizeMultiplier={LARGE_FONT_SCALE}
-      >
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 export type StackHeaderProps = {
   variant: 'pushed' | 'modal';
   title?: string;
   actions?: readonly Required<Action>[];
-  textAction?: Omit<TextButtonProps, 'weight'>;
+  textAction?: HeaderAction;
   /** Replaces "Cancel" on a modal. */
   cancelLabel?: string;
   /** Replaces the navigator's `goBack`. */
@@ -71,16 +41,14 @@ export default function StackHeader({
 }: StackHeaderProps) {
   const navigation = use(NavigationContext);
   const handleBack = onBack ?? (() => navigation?.goBack());
-  const sideStyle = [
-    styles.side,
-    actions.length > 0 && textAction && styles.wideSide,
-  ];
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [trailingWidth, setTrailingWidth] = useState(0);
 
   return (
     <View style={styles.bar}>
-      <View style={sideStyle}>
+      <View onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}>
         {variant === 'modal' ? (
-          <TextButton
+          <HeaderButton
             label={cancelLabel}
             weight="regular"
             onPress={handleBack}
@@ -95,6 +63,7 @@ export default function StackHeader({
           />
         )}
       </View>
+      <View style={[styles.spacer, { flexBasis: trailingWidth }]} />
       {!!title && (
         <Text
           role="heading"
@@ -105,7 +74,11 @@ export default function StackHeader({
           {title}
         </Text>
       )}
-      <View style={[sideStyle, styles.trailing]}>
+      <View style={[styles.spacer, { flexBasis: leadingWidth }]} />
+      <View
+        style={styles.trailing}
+        onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}
+      >
         {actions.map(({ label, icon, onPress }) => (
           <IconButton
             key={label}
@@ -115,7 +88,7 @@ export default function StackHeader({
             onPress={onPress}
           />
         ))}
-        {textAction && <TextButton {...textAction} />}
+        {textAction && <HeaderButton {...textAction} />}
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useServices } from '../context/useServices';
 import Glyph from './Glyph';
 import RowFrame from './RowFrame';
 import RowLabel from './RowLabel';
+import { useIsLargeText } from './useIsLargeText';
 import type { GlyphProps } from './Glyph';
 
 export type SwitchRowProps = {
@@ -25,6 +26,8 @@ export default function SwitchRow({
   onChange,
 }: SwitchRowProps) {
   const { Switch } = useServices();
+  const isLargeText = useIsLargeText();
+
   return (
     <RowFrame
       error={error}
@@ -34,11 +37,12 @@ export default function SwitchRow({
         accessibilityHint: description,
         'aria-checked': value,
         isDisabled,
+        isFadedWhenDisabled: false,
         onPress: () => onChange(!value),
       }}
     >
-      {glyph && <Glyph {...glyph} />}
-      <RowLabel title={label} subtitle={description} />
+      {glyph && !isLargeText && <Glyph {...glyph} />}
+      <RowLabel title={label} subtitle={description} isMuted={isDisabled} />
       <View aria-hidden>
         <Switch value={value} isDisabled={isDisabled} onChange={onChange} />
       </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, spacing } from '../styles/metrics';
+import { LARGE_FONT_SCALE, size, spacing } from '../styles/metrics';
 import IconButton from './IconButton';
 import SearchField from './SearchField';
 import Text from './Text';
@@ -39,7 +39,13 @@ export default function TabHeader({ title, actions = [], search }: Props) {
   return (
     <View style={styles.header}>
       <View style={styles.bar}>
-        <Text role="heading" variant="title" isFitted style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          isFitted
+          style={styles.title}
+        >
           {title}
         </Text>
         {search && (

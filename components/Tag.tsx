@@ -34,7 +34,12 @@ export default function Tag({ label, tone = 'info', icon }: TagProps) {
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor: fill }]}>
         {icon && (
-          <Icon name={icon} size={typography.tag.fontSize} color={text} />
+          <Icon
+            name={icon}
+            size={typography.tag.fontSize}
+            color={text}
+            isInline
+          />
         )}
         <Text variant="tag" style={{ color: text }}>
           {label}

@@ -1,15 +1,19 @@
 import { Text as NativeText } from 'react-native';
-import type { TextProps } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 import {
   fontFamily,
   getMaximumFontScale,
   typography,
 } from '../styles/typography';
+import FittedText from './FittedText';
 import { useContentColor } from './useContentColor';
 import type { FontWeight, TextVariant } from '../styles/typography';
 import type { ContentColor } from './useContentColor';
 
+const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+
 type Props = TextProps & {
+  maxFontSizeMultiplier?: number;
   variant?: TextVariant;
   color?: ContentColor;
   weight?: FontWeight;
@@ -27,24 +31,26 @@ export default function Text({
   align,
   isTabular = false,
   isFitted = false,
+  maxFontSizeMultiplier = getMaximumFontScale(variant),
   style,
   ...textProps
 }: Props) {
   const contentColor = useContentColor(color);
+  const nativeProps = {
+    ...textProps,
+    maxFontSizeMultiplier,
+    style: [
+      typography[variant],
+      { color: contentColor, textAlign: align, flexShrink: 1 },
+      weight && { fontFamily: fontFamily[weight] },
+      isTabular && TABULAR_STYLE,
+      style,
+    ],
+  };
 
-  return (
-    <NativeText
-      maxFontSizeMultiplier={getMaximumFontScale(variant)}
-      adjustsFontSizeToFit={isFitted}
-      numberOfLines={isFitted ? 1 : undefined}
-      style={[
-        typography[variant],
-        { color: contentColor, textAlign: align, flexShrink: 1 },
-        weight && { fontFamily: fontFamily[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
-      {...textProps}
-    />
+  return isFitted ? (
+    <FittedText {...nativeProps} lineHeight={typography[variant].lineHeight} />
+  ) : (
+    <NativeText {...nativeProps} />
   );
 }

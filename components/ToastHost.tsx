@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
@@ -6,7 +7,7 @@ import type {
   ToastConfig,
   ToastConfigParams,
 } from 'react-native-toast-message';
-import { size } from '../styles/metrics';
+import { spacing } from '../styles/metrics';
 import ToastMessage from './ToastMessage';
 import type { Action } from './types';
 
@@ -23,15 +24,28 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
-export default function ToastHost() {
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
+const styles = StyleSheet.create({
+  area: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});
+
+type Props = { offset: number };
+
+export default function ToastHost({ offset }: Props) {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // The library reads `bottomOffset` only as a toast appears, and the screen can change under it.
   const toast = (
-    <Toast
-      type="message"
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + size.toastOffset}
-    />
+    <View style={[styles.area, { bottom: insets.bottom + offset }]}>
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        position="bottom"
+        bottomOffset={spacing.md}
+      />
+    </View>
   );
 
   // iOS presents modal routes above the root view.

@@ -14,6 +14,8 @@ type Props = Omit<PressableProps, 'style' | 'disabled' | 'children'> & {
   accessibilityLabel: string;
   feedback?: 'fade' | 'highlight';
   isDisabled?: boolean;
+  /** Unset when the content explains why the control is disabled. */
+  isFadedWhenDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -23,6 +25,7 @@ export default function Touchable({
   accessibilityLabel,
   feedback = 'fade',
   isDisabled = false,
+  isFadedWhenDisabled = true,
   style,
   ...pressableProps
 }: Props) {
@@ -35,7 +38,7 @@ export default function Touchable({
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],
-        isDisabled && styles.disabled,
+        isDisabled && isFadedWhenDisabled && styles.disabled,
       ]}
       {...pressableProps}
     />

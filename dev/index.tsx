@@ -4,6 +4,7 @@ import App from '../App';
 import { createRuntime } from '../createRuntime';
 import { startSync } from '../sync/turnOnSync';
 import { registerTasks } from '../tasks/registerTasks';
+import { createEmitter } from '../utils/createEmitter';
 import { memoizeAsync } from '../utils/memoizeAsync';
 import { addDemoData } from './demo/addDemoData';
 import { DEMO_SYNC_CREDENTIALS } from './demo/demoSyncCredentials';
@@ -25,6 +26,11 @@ function withSequentialIds({ database, services }: Context): Context {
 
 // docs/architecture.md lists the URL parameters.
 async function startPreview(): Promise<void> {
+  // Phones draw no focus ring.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>:focus { outline: none }</style>',
+  );
   const parameters = new URLSearchParams(window.location.search);
   window.history.replaceState(null, '', '/');
   window.setFontScale = simulateFontScale(
@@ -36,7 +42,13 @@ async function startPreview(): Promise<void> {
   });
 
   const navigation = createNavigationContainerRef();
+  const rebuildProgress = createEmitter<number>();
   const loadRuntime = memoizeAsync(async () => {
+    if (parameters.get('fault') === 'rebuild') {
+      await new Promise(() => {
+        setInterval(() => rebuildProgress.emit(0.4), 100);
+      });
+    }
     if (parameters.get('fault') === 'migration') {
       throw new Error('database disk image is malformed');
     }
@@ -66,6 +78,7 @@ async function startPreview(): Promise<void> {
       <App
         services={services}
         loadRuntime={loadRuntime}
+        rebuildProgress={rebuildProgress}
         navigationRef={navigation}
       />
       <DialogHost services={services} />

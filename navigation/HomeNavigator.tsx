@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { useSettings } from '../context/useSettings';
 import { useTheme } from '../context/useTheme';
@@ -33,6 +36,7 @@ export default function HomeNavigator() {
   const { isOnboarded } = useSettings();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
   const { hasSyncError } = useGetSyncStatusQuery(undefined, {
     selectFromResult: ({ data }) => ({ hasSyncError: data?.phase === 'error' }),
   });
@@ -44,7 +48,7 @@ export default function HomeNavigator() {
     <Tab.Navigator
       screenLayout={renderScreenLayout}
       screenOptions={({ route }) => ({
-        ...getTabOptions(theme, insets),
+        ...getTabOptions(theme, insets, width),
         headerShown: false,
         tabBarAccessibilityLabel: `${route.name} tab`,
         tabBarIcon: ({ color, size }) => (

@@ -64,7 +64,6 @@ export const lightColors = {
   paper: '#FFFFFF',
   onPaper: '#212121',
   cameraBackground: '#000000',
-  mapRadiusFill: '#1A73E829',
   tier: { regular: '#1A73E8', overtime: '#F76900', doubleTime: '#7C4DFF' },
   heroTier: heroTierColors,
   heroTag: heroTagColors,

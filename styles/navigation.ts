@@ -23,9 +23,9 @@ export function getNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 export function getTabOptions(
   { colors }: Theme,
   insets: { bottom: number },
+  windowWidth: number,
 ): BottomTabNavigationOptions {
   return {
-    headerShown: false,
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.muted,
     tabBarAllowFontScaling: false,
@@ -33,6 +33,7 @@ export function getTabOptions(
     tabBarLabelStyle: { ...typography.tab, fontWeight: 'normal' },
     tabBarStyle: {
       height: size.tabBar + insets.bottom,
+      paddingHorizontal: Math.max(windowWidth - size.column, 0) / 2,
       borderTopWidth: size.divider,
       elevation: 0,
     },

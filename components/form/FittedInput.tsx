@@ -10,22 +10,23 @@ const styles = StyleSheet.create({
   input: { position: 'absolute', width: '100%', height: '100%' },
 });
 
-type Props = ComponentProps<typeof Input> & { minimumWidth?: number };
+type Props = ComponentProps<typeof Input>;
 
 /** An input as wide as its text, so that a prefix or suffix stays adjacent. */
 export default function FittedInput({
   value,
   placeholder,
   variant = 'rowTitle',
-  minimumWidth,
+  allowFontScaling,
   style,
   ...inputProps
 }: Props) {
   return (
-    <View style={[styles.container, { minWidth: minimumWidth }]}>
+    <View style={styles.container}>
       <Text
         aria-hidden
         variant={variant}
+        allowFontScaling={allowFontScaling}
         numberOfLines={1}
         style={styles.sizer}
       >
@@ -36,6 +37,7 @@ export default function FittedInput({
         value={value}
         placeholder={placeholder}
         variant={variant}
+        allowFontScaling={allowFontScaling}
         style={[styles.input, style]}
       />
     </View>

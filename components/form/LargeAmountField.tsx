@@ -16,7 +16,10 @@ type Props<Values extends FieldValues, Output> = FieldProps<
   string
 > & { autoFocus?: boolean };
 
-/** A centered amount in the user's currency. The form value is the typed text. */
+/**
+ * A centered amount in the user's currency. The form value is the typed text.
+ * It is at least twice the body size, so it ignores the font scale.
+ */
 export default function LargeAmountField<Values extends FieldValues, Output>({
   control,
   name,
@@ -34,11 +37,14 @@ export default function LargeAmountField<Values extends FieldValues, Output>({
   return (
     <Stack gap="xs" align="center">
       <Stack direction="row" gap="none">
-        <Text variant={variant}>{currencySymbol}</Text>
+        <Text variant={variant} allowFontScaling={false}>
+          {currencySymbol}
+        </Text>
         <FittedInput
           inputRef={ref}
           accessibilityLabel={label}
           variant={variant}
+          allowFontScaling={false}
           value={text}
           placeholder="0"
           autoFocus={autoFocus}

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Text from '../../components/Text';
+import { AppError } from '../../data/errors/AppError';
 import QueryView from './QueryView';
 
 async function renderQuery(state: {
@@ -29,6 +30,12 @@ test('keeps the back button while loading', async () => {
 
 test('shows the not-found state for null', async () => {
   await renderQuery({ data: null });
+
+  expect(screen.getByText('Project not found')).toBeOnTheScreen();
+});
+
+test('shows the not-found state for a recordNotFound error', async () => {
+  await renderQuery({ error: new AppError('recordNotFound', 'no project') });
 
   expect(screen.getByText('Project not found')).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ export type PreviewOptions = {
   /** An ISO 8601 instant. */
   now?: string;
   locale?: string;
-  fault?: 'migration';
+  fault?: 'migration' | 'rebuild';
   /** Makes the screens' queries stay pending or fail. */
   queries?: 'loading' | 'error';
 };

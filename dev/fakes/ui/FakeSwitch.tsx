@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createUseStyles } from '../../../context/createUseStyles';
-import { radius } from '../../../styles/metrics';
+import { opacity, radius } from '../../../styles/metrics';
 import type { SwitchProps } from '../../../models/services/uiServices';
 
 const useStyles = createUseStyles(({ colors }) => ({
@@ -11,6 +11,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.switchOff,
   },
   on: { alignItems: 'flex-end', backgroundColor: colors.switchOn },
+  disabled: { opacity: opacity.disabled },
   thumb: {
     width: 27,
     height: 27,
@@ -20,10 +21,15 @@ const useStyles = createUseStyles(({ colors }) => ({
 }));
 
 /** Draws the system switch. The enclosing row handles the press. */
-export default function FakeSwitch({ value }: Pick<SwitchProps, 'value'>) {
+export default function FakeSwitch({
+  value,
+  isDisabled,
+}: Omit<SwitchProps, 'onChange'>) {
   const styles = useStyles();
   return (
-    <View style={[styles.track, value && styles.on]}>
+    <View
+      style={[styles.track, value && styles.on, isDisabled && styles.disabled]}
+    >
       <View style={styles.thumb} />
     </View>
   );

@@ -7,4 +7,10 @@ export const flows: Flow[] = [
     fault: 'migration',
     run: (_page, capture) => capture('recovery'),
   },
+  {
+    name: 'startup-rebuild',
+    data: 'fresh',
+    fault: 'rebuild',
+    run: (_page, capture) => capture('progress'),
+  },
 ];

@@ -1,0 +1,23 @@
+import { use } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { spacing } from '../styles/metrics';
+import { ListBodyContext } from './ListBodyContext';
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+});
+
+/** Adds the gutter and scrolling to a state that is shown in place of a `CardList`. */
+export default function StateFrame({ children }: PropsWithChildren) {
+  return use(ListBodyContext) ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  ) : (
+    children
+  );
+}
