@@ -17,6 +17,7 @@ import {
   defineAsyncQuery,
   defineMutation,
   defineQuery,
+  defineRepricingMutation,
 } from './defineEndpoints';
 import type { Permission } from '../models/services/coreServices';
 
@@ -35,7 +36,7 @@ export const {
     getSettings: build.query(
       defineQuery(({ database }) => getSettings(database)),
     ),
-    saveSettings: build.mutation(defineMutation(saveSettings)),
+    saveSettings: build.mutation(defineRepricingMutation(saveSettings)),
     getDeviceSettings: build.query(
       defineAsyncQuery([DEVICE_SETTINGS], loadDeviceSettings),
     ),

@@ -80,6 +80,19 @@ export function defineMutation<Result, Argument = void>(
   };
 }
 
+/** A `defineMutation` for a synchronous write that can reprice years of work. The screen keeps drawing meanwhile. */
+export function defineRepricingMutation<Result, Argument>(
+  operate: (context: Context, argument: Argument) => Result,
+) {
+  return defineMutation((context, argument: Argument) =>
+    context.database.writeInSteps(function* operateAndReprice(transaction) {
+      const result = operate(context, argument);
+      yield* transaction.updateIndexesInSteps();
+      return result;
+    }),
+  );
+}
+
 /** A read that awaits the device, never the network. It runs again when one of `tableNames` changes. */
 export function defineAsyncQuery<Result, Argument = void>(
   tableNames: string[],

@@ -2,7 +2,11 @@ import { deleteProject } from '../operations/projects/deleteProject';
 import { loadProjectEdit } from '../operations/projects/loadProjectEdit';
 import { saveProject } from '../operations/projects/saveProject';
 import { api } from './api';
-import { defineMutation, defineQuery } from './defineEndpoints';
+import {
+  defineMutation,
+  defineQuery,
+  defineRepricingMutation,
+} from './defineEndpoints';
 
 export type { ProjectEditData } from '../operations/projects/loadProjectEdit';
 
@@ -17,7 +21,7 @@ export const {
       // A form copies its first data, which must not come from an earlier visit.
       keepUnusedDataFor: 0,
     }),
-    saveProject: build.mutation(defineMutation(saveProject)),
+    saveProject: build.mutation(defineRepricingMutation(saveProject)),
     deleteProject: build.mutation(defineMutation(deleteProject)),
   }),
 });
