@@ -13,7 +13,8 @@ test('reads an amount pasted with its currency symbol', () => {
 });
 
 test.each([
-  ['abc', 'Enter a number like 12.5.'],
+  ['', 'Enter an amount.'],
+  ['abc', 'Enter an amount like 12.50.'],
   ['0', 'Enter more than 0.'],
   ['1000000000', 'Enter 999,999,999 or less.'],
 ])('explains why "%s" is not an amount', (text, expected) => {

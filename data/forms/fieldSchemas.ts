@@ -62,18 +62,16 @@ type NumberLimits = {
 export function createNumberField(
   formatter: NumberFormatter,
   { scale, minimum, maximum }: NumberLimits,
+  invalidMessage = scale === 0
+    ? 'Enter a whole number.'
+    : `Enter a number like ${formatter.formatInput(125, 1)}.`,
 ) {
-  const example = formatter.formatInput(125, 1);
   return z
     .string()
     .transform(text => parseDecimal(text, scale, formatter.decimalSeparator))
     .pipe(
       z
-        .number(
-          scale === 0
-            ? 'Enter a whole number.'
-            : `Enter a number like ${example}.`,
-        )
+        .number(invalidMessage)
         .min(
           minimum,
           minimum === 1 && scale > 0
@@ -93,10 +91,19 @@ function createMoneyField(
   minimum: number,
 ) {
   const maximum = MAXIMUM_MAJOR_UNITS * 10 ** scale;
+  const example = formatter.formatAmountInput(toAmount(1250));
   return z
     .string()
+    .trim()
+    .min(1, 'Enter an amount.')
     .transform(text => text.replace(formatter.currencySymbol, ''))
-    .pipe(createNumberField(formatter, { scale, minimum, maximum }));
+    .pipe(
+      createNumberField(
+        formatter,
+        { scale, minimum, maximum },
+        `Enter an amount like ${example}.`,
+      ),
+    );
 }
 
 export function createAmountField(formatter: NumberFormatter, minimum = 1) {

@@ -84,9 +84,7 @@ test('expands the crew terms when one cannot be parsed', async () => {
 
   await pressButton('Save project');
 
-  expect(
-    await screen.findByText('Enter a number like 12.5.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Enter an amount.')).toBeOnTheScreen();
 });
 
 test('asks from when a new rate applies', async () => {
