@@ -9,6 +9,8 @@ export type EntryRow = {
   entry: TimeEntry;
   lines: PayLine[];
   invoice: { id: string; number: number } | null;
+  /** What became due after `invoice` billed the entry, and no invoice bills yet. */
+  unbilledAdjustment: Amount;
   hasOverlap: boolean;
   workDay: WorkDay | null;
 };

@@ -1,7 +1,7 @@
 import { buildTerms, buildTimeEntry } from '../../test/factories';
 import { buildDayRateTerms, priceEntries } from '../../test/payFactories';
 import { testFormatter } from '../../test/testFormatter';
-import { toRate } from '../money/arithmetic';
+import { toAmount, toRate } from '../money/arithmetic';
 import { listBreakdownRows } from './listBreakdownRows';
 import type { PayLine } from '../../models/payLine';
 
@@ -40,4 +40,15 @@ test('counts a day rate once per date', () => {
   expect(
     listDetails(priceEntries(entries, { terms: buildDayRateTerms() })),
   ).toEqual(['2 days × $500']);
+});
+
+test('leaves out a tier whose minutes an adjustment has moved', () => {
+  const lines = priceEntries([morning]);
+  const reversal = lines.map(line => ({
+    ...line,
+    quantity: -30,
+    amount: toAmount(-25_00),
+  }));
+
+  expect(listDetails([...lines, ...reversal])).toEqual([]);
 });

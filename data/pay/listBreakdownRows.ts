@@ -106,7 +106,10 @@ export function listBreakdownRows(
   );
   return [...groups].flatMap(([key, group]) => {
     const [first] = group;
-    return first
+    // An adjustment can move every minute of a tier to another.
+    const isCancelled =
+      first?.unit === 'minute' && sumBy(group, line => line.quantity) === 0;
+    return first && !isCancelled
       ? {
           key,
           label: LINE_LABELS[first.kind],

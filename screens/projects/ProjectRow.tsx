@@ -24,7 +24,7 @@ export default function ProjectRow({ project, isTagHidden = false }: Props) {
   );
   const billingText =
     unbilledAmount === 0
-      ? 'no work to invoice'
+      ? 'nothing to invoice'
       : `${formatter.formatAmount(unbilledAmount)} to invoice`;
 
   return (

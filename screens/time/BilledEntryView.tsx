@@ -1,3 +1,4 @@
+import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -8,6 +9,7 @@ import { toShiftTimes } from '../../data/time/shiftTimes';
 import BilledBanner from '../shared/BilledBanner';
 import EntryActionsCard from './EntryActionsCard';
 import EntryPayCard from './EntryPayCard';
+import type { Amount } from '../../models/money';
 import type { PayLine } from '../../models/payLine';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
@@ -15,9 +17,15 @@ type Props = {
   entry: TimeEntry;
   lines: PayLine[];
   invoice: { id: string; number: number };
+  unbilledAdjustment: Amount;
 };
 
-export default function BilledEntryView({ entry, lines, invoice }: Props) {
+export default function BilledEntryView({
+  entry,
+  lines,
+  invoice,
+  unbilledAdjustment,
+}: Props) {
   const formatter = useFormatter();
   const { clock } = useServices();
   const times = toShiftTimes(entry.shift, clock.getUtcOffset);
@@ -26,6 +34,14 @@ export default function BilledEntryView({ entry, lines, invoice }: Props) {
   return (
     <Screen variant="modal" title="Billed entry" cancelLabel="Close">
       <BilledBanner invoice={invoice} />
+      {unbilledAdjustment > 0 && (
+        <Banner
+          tone="success"
+          icon="plus-circle"
+          title={`${formatter.formatAmount(unbilledAdjustment)} more is due`}
+          message="Other work raised this day’s pay after it was billed. The difference goes on your next invoice."
+        />
+      )}
       <EntryPayCard entry={entry} lines={lines} />
       <Card>
         <Row title="Date" detail={formatter.formatDate(times.date, 'full')} />

@@ -37,9 +37,14 @@ export default function EntryEditScreen({ route }: ScreenProps<'EntryEdit'>) {
   }
   return (
     <QueryView query={rowQuery} screen={{ variant: 'modal', title: 'Entry' }}>
-      {({ entry, lines, invoice }) =>
+      {({ entry, lines, invoice, unbilledAdjustment }) =>
         invoice ? (
-          <BilledEntryView entry={entry} lines={lines} invoice={invoice} />
+          <BilledEntryView
+            entry={entry}
+            lines={lines}
+            invoice={invoice}
+            unbilledAdjustment={unbilledAdjustment}
+          />
         ) : (
           <EntryForm
             key={entry.id}

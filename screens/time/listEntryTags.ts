@@ -20,7 +20,7 @@ const IMPORT_LABELS: Record<
 
 /** Most urgent first. */
 export function listEntryTags(
-  { entry, lines, invoice, hasOverlap, workDay }: EntryRow,
+  { entry, lines, invoice, unbilledAdjustment, hasOverlap, workDay }: EntryRow,
   project: Project | undefined,
   suggestedDayType: DayType | null,
 ): TagProps[] {
@@ -45,6 +45,7 @@ export function listEntryTags(
         tone: 'warning',
         icon: 'calendar',
       },
+    unbilledAdjustment > 0 && { label: 'Adjustment to invoice' },
     hasLine('turnaround') && {
       label: LINE_LABELS.turnaround + multiplier,
       tone: 'accent',

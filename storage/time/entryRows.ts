@@ -92,11 +92,14 @@ function listEntryRows(
       .all()
       .map(({ entryId, ...invoice }) => [entryId, invoice]),
   );
-  return rows.map(row => ({
-    ...row,
-    lines: linesByEntry.get(row.entry.id) ?? [],
-    invoice: invoicesByEntry.get(row.entry.id) ?? null,
-  }));
+  return rows.map(row => {
+    const lines = linesByEntry.get(row.entry.id) ?? [];
+    const invoice = invoicesByEntry.get(row.entry.id) ?? null;
+    const unbilledAdjustment = sumAmounts(
+      invoice ? lines.filter(line => line.isUnbilled) : [],
+    );
+    return { ...row, lines, invoice, unbilledAdjustment };
+  });
 }
 
 export function findEntryRow(reader: Reader, entryId: string): EntryRow | null {

@@ -11,6 +11,7 @@ import {
   openTimeCard,
 } from '../../../test/e2e/crewActions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
+import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
 import type { Flow } from '../types';
 
 function scrollToText(page: Page, text: string): Promise<void> {
@@ -59,6 +60,23 @@ export const flows: Flow[] = [
       await pressButton(page, 'Edit');
       await scrollToText(page, 'Pay history');
       await capture('history', { isTall: true });
+    },
+  },
+  {
+    name: 'pay-adjustment',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Coffee Spot');
+      // Ends 7 hours before the billed call of December 14.
+      await fillNewEntry(page, {
+        date: '2026-12-13',
+        start: '18:00',
+        end: '00:00',
+      });
+      await saveEntry(page);
+      await capture('list', { isTall: true });
+      await pressButton(page, /^Mon, Dec 14/);
+      await capture('billed-entry');
     },
   },
   {
