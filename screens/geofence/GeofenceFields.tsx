@@ -30,7 +30,7 @@ export default function GeofenceFields({ location, value, onChange }: Props) {
       return 'Set the location first.';
     }
     if (!isGranted) {
-      return 'Needs location access all the time.';
+      return 'Needs your precise location all the time.';
     }
     return deviceSettings?.isGeofencingEnabled === false
       ? 'Off on this device. Turn it on in Settings, under Automation.'

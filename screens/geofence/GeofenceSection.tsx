@@ -54,7 +54,7 @@ export default function GeofenceSection() {
           description={
             isGranted
               ? 'Turn it off on a device that doesn’t go to work with you.'
-              : 'Needs location access all the time.'
+              : 'Needs your precise location all the time.'
           }
           value={isActive}
           isDisabled={!isGranted}

@@ -14,19 +14,32 @@ type PermissionApi = Record<
   () => Promise<PermissionResponse>
 >;
 
+/** Neither system monitors a geofence with approximate location, which only its settings can change. */
+async function getBackgroundLocationPermission(): Promise<PermissionResponse> {
+  const { ios, android } = await Location.getForegroundPermissionsAsync();
+  const response = await Location.getBackgroundPermissionsAsync();
+  const isApproximate =
+    ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+  return response.granted && isApproximate
+    ? { ...response, granted: false, canAskAgain: false }
+    : response;
+}
+
 const PERMISSION_APIS: Record<Permission, PermissionApi> = {
   location: {
     get: Location.getForegroundPermissionsAsync,
     request: Location.requestForegroundPermissionsAsync,
   },
   backgroundLocation: {
-    get: Location.getBackgroundPermissionsAsync,
+    get: getBackgroundLocationPermission,
     // Both systems grant background location only after foreground location.
     request: async () => {
       const foreground = await Location.requestForegroundPermissionsAsync();
-      return foreground.granted
-        ? Location.requestBackgroundPermissionsAsync()
-        : foreground;
+      if (!foreground.granted) {
+        return foreground;
+      }
+      const response = await Location.requestBackgroundPermissionsAsync();
+      return response.granted ? getBackgroundLocationPermission() : response;
     },
   },
   camera: {
