@@ -9,7 +9,7 @@ export type TierSegment = {
   share: number;
   /** How much of it is filled, from 0 to 1. */
   fraction: number;
-  /** When it fills, if work goes on; `null` once full and while time stands still. */
+  /** When it fills, if work goes on; `null` once full and while no time is counted. */
   interval: { startMs: number; endMs: number } | null;
 };
 
@@ -20,7 +20,7 @@ export type ShiftView = {
   label: string;
   /** `OT` */
   shortLabel: string;
-  /** A system timer over this interval shows the time worked; `null` while that stands still. */
+  /** A system timer over this interval shows the time worked; `null` while none is counted. */
   ticking: { startMs: number; endMs: number } | null;
   breakStartMs: number | null;
   /** `11h 12m` */

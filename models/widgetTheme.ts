@@ -20,7 +20,6 @@ export type WidgetMetrics = {
   spacing: Record<'xxs' | 'xs' | 'sm' | 'md' | 'lg', number>;
   radius: Record<'bar' | 'tag' | 'button' | 'widget', number>;
   buttonHeight: number;
-  barHeight: number;
   /** The widest that the bar of tiers gets. */
   barWidth: number;
   compactTimerWidth: number;

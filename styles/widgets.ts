@@ -66,7 +66,6 @@ const metrics: WidgetMetrics = {
   },
   radius: { bar: 3, tag: radius.tag, button: radius.card, widget: 20 },
   buttonHeight: 36,
-  barHeight: 6,
   barWidth: 400,
   compactTimerWidth: 58,
   chart: {
@@ -90,7 +89,6 @@ export const activityTheme = {
     background: darkTheme.colors.background,
     muted: darkTheme.colors.muted,
     alert: darkTheme.colors.danger,
-    button: lightTheme.colors.primary,
   },
   metrics,
 };

@@ -51,7 +51,7 @@ describe('records', () => {
     expect(phone.connection.requests).toEqual([]);
   });
 
-  test('carries an entry to the other device with its pay', async () => {
+  test('delivers an entry to the other device with its pay', async () => {
     const { phone, tablet } = await createPairedDevices();
     saveRecords(phone.database, { timeEntries: [buildTimeEntry()] });
 
@@ -65,7 +65,7 @@ describe('records', () => {
     ).toEqual([[400_00]]);
   });
 
-  test('carries a deletion', async () => {
+  test('delivers a deletion', async () => {
     const { phone, tablet } = await createPairedDevices({
       expenses: [buildExpense()],
     });

@@ -37,7 +37,7 @@ function listFileNames({ services }: SyncDevice): string[] {
   return services.files.listNames('media').sort();
 }
 
-test('carries a receipt, the logo and an invoice PDF to the other device', async () => {
+test('delivers a receipt, the logo and an invoice PDF to the other device', async () => {
   const { phone, tablet } = await createPairedDevices();
   await addReceipt(phone);
   await addFile(phone, 'logo.png');

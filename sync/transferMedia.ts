@@ -51,7 +51,7 @@ async function downloadFile(
 
 /**
  * Copies each queued file to the side that lacks it. It stops between two files
- * once `isInterrupted`, so that hours never wait behind photos.
+ * once `isInterrupted`, so that no record waits for a file.
  */
 export async function transferMedia(
   session: Session,

@@ -13,7 +13,7 @@ export type ShiftActivityContent = {
 
 /**
  * An activity can change once without the app, when it goes stale. That change
- * is spent on the next tier; the bar and the countdown move by themselves.
+ * is used for the next tier; the bar and the countdown move by themselves.
  */
 export function toShiftActivityContent(
   { frames }: Snapshot,

@@ -44,7 +44,7 @@ function describeTransfer(status: SyncStatus): string {
     return `${formatCount(pendingFileCount, 'file')} to go.`;
   }
   if (progress !== null) {
-    return 'Comparing your records with your server’s.';
+    return 'Comparing your records.';
   }
   return waitingCount > 0
     ? `Sending ${formatCount(waitingCount, 'change')}.`

@@ -69,7 +69,7 @@ test('has no tier change and no bar without overtime', async () => {
   });
 });
 
-test('stands still during a break', async () => {
+test('does not count time during a break', async () => {
   const context = await startShift(toTestTimeMs('07:00'));
   context.services.clock.setTimeMs(toTestTimeMs('14:00'));
   startBreak(context);

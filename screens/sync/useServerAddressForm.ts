@@ -6,7 +6,7 @@ import { createServerAddressSchema } from '../../data/sync/serverAddress';
 import { useGetDeviceSettingsQuery } from '../../store/coreApi';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 
-/** A failure of `save` stands at the field. On success the screen closes. */
+/** A failure of `save` is shown at the field. On success the screen closes. */
 export function useServerAddressForm(
   save: (address: string) => Promise<unknown>,
 ) {

@@ -22,7 +22,7 @@ export const syncState = sqliteTable('syncState', {
   isRequested: integer({ mode: 'boolean' }).notNull().default(false),
   /** Records pushed or pulled since the last complete sync. */
   transferredCount: integer().notNull().default(0),
-  /** Records that the server still has for this device. */
+  /** At most this many records are left to pull. */
   remainingCount: integer().notNull().default(0),
   deviceCount: integer().notNull().default(1),
   lastSyncedAtMs: integer(),

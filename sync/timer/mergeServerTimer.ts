@@ -20,7 +20,7 @@ import type { Context } from '../../operations/context';
 
 /**
  * Adopts the server's running timer, or merges it into the same timer here. A
- * different timer here is left for the server to judge.
+ * different timer here is left for the server to resolve.
  */
 export function mergeServerTimer(
   { database }: Context,

@@ -38,15 +38,17 @@ before(async () => {
   await waitForText(phone, 'Everything is up to date.');
   await pressButton(phone, 'Pair another device');
   const code = await phone.getByText(/^straighttime-sync:/).innerText();
-  await pressButton(phone, 'Done');
-  await pressButton(phone, 'Back');
-  await openTab(phone, 'Projects');
 
   await pressButton(tablet, 'I already use Straight Time');
   await pressButton(tablet, 'Pair with my other device');
   await fillField(tablet, 'Pairing code', code);
   await pressButton(tablet, 'Pair');
   await pressButton(tablet, 'Done');
+
+  await waitForText(phone, 'Your devices are paired');
+  await pressButton(phone, 'Done');
+  await pressButton(phone, 'Back');
+  await openTab(phone, 'Projects');
 });
 
 after(() => Promise.all([preview?.close(), server?.stop()]));

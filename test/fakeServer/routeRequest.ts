@@ -18,7 +18,7 @@ type Server = {
   signals: Emitter<{ key: string; deviceId: string }>;
 };
 
-function respond(status: number, body?: object): HttpResult {
+function createResponse(status: number, body?: object): HttpResult {
   const text = body ? JSON.stringify(body) : '';
   return { outcome: 'response', status, headers: {}, body: text };
 }
@@ -53,7 +53,7 @@ function registerKey(server: Server, key: string): HttpResult {
   if (isNew) {
     server.stores.set(key, createKeyStore());
   }
-  return respond(isNew ? 201 : 200, getKeyStatus(getStore(server, key)));
+  return createResponse(isNew ? 201 : 200, getKeyStatus(getStore(server, key)));
 }
 
 function putTimer(
@@ -89,7 +89,7 @@ function routeMedia(
     throw new FakeServerError(409, 'media_conflict');
   }
   media.set(mediaId, body as Uint8Array);
-  return respond(stored ? 200 : 201);
+  return createResponse(stored ? 200 : 201);
 }
 
 export function routeRequest(request: HttpRequest, server: Server): HttpResult {
@@ -98,7 +98,7 @@ export function routeRequest(request: HttpRequest, server: Server): HttpResult {
   const route = `${request.method} ${pathname}`;
   const body = typeof request.body === 'string' ? JSON.parse(request.body) : {};
   if (route === 'GET /health') {
-    return respond(200, { status: 'ok' });
+    return createResponse(200, { status: 'ok' });
   }
   if (route === 'POST /keys') {
     return registerKey(server, body.key);
@@ -114,7 +114,7 @@ export function routeRequest(request: HttpRequest, server: Server): HttpResult {
 
   function respondAndSignal(change: () => object): HttpResult {
     const version = getVersion();
-    const response = respond(200, change());
+    const response = createResponse(200, change());
     if (getVersion() !== version) {
       signals.emit({ key, deviceId: body.deviceId });
     }
@@ -123,19 +123,19 @@ export function routeRequest(request: HttpRequest, server: Server): HttpResult {
 
   switch (route) {
     case 'GET /keys/current':
-      return respond(200, getKeyStatus(store));
+      return createResponse(200, getKeyStatus(store));
     case 'DELETE /keys/current':
       stores.set(key, { ...createKeyStore(), isDeleted: true });
       signals.emit({ key, deviceId: '' });
-      return respond(204);
+      return createResponse(204);
     case 'GET /sync/pull':
-      return respond(200, pullRecords(store, searchParams, serverTime));
+      return createResponse(200, pullRecords(store, searchParams, serverTime));
     case 'POST /sync/push':
       return respondAndSignal(() => pushRecords(store, body, serverTime));
     case 'PUT /timer':
       return respondAndSignal(() => putTimer(store, body, serverTime));
     case 'POST /media/missing':
-      return respond(200, {
+      return createResponse(200, {
         mediaIds: body.mediaIds.filter((id: string) => !store.media.has(id)),
       });
   }
@@ -143,5 +143,5 @@ export function routeRequest(request: HttpRequest, server: Server): HttpResult {
     return routeMedia(store, pathname.replace('/media/', ''), request);
   }
   const row = store.records.get(pathname.replace('/sync/records/', ''));
-  return respond(200, requireFound(row).envelope);
+  return createResponse(200, requireFound(row).envelope);
 }
