@@ -4,9 +4,12 @@ from typing import NamedTuple
 
 from core.errors import ApiError
 from keys.models import SyncKey
+from sync.models import Push
 
 
 class Checkpoint(NamedTuple):
+    """A sequence, and the token of a push that ended at or after it."""
+
     sequence: int
     token: str
 
@@ -24,19 +27,20 @@ def get_head(key: SyncKey) -> Checkpoint:
     return Checkpoint(key.sequence, key.token)
 
 
-def find_checkpoint(*, key: SyncKey, sequence: int) -> Checkpoint | None:
-    if sequence == 0:
-        return Checkpoint(0, "")
-    if sequence == key.sequence:
-        return get_head(key)
-    pushes = key.pushes.filter(last_sequence__gte=sequence).order_by("last_sequence")
-    token = pushes.values_list("token", flat=True).first()
-    return None if token is None else Checkpoint(sequence, token)
+def is_in_history(*, key: SyncKey, checkpoint: Checkpoint) -> bool:
+    if checkpoint.sequence == 0:
+        return True
+    if checkpoint.token == key.token:
+        return checkpoint.sequence <= key.sequence
+    pushes = Push.objects.filter(
+        key_id=key.pk, token=checkpoint.token, last_sequence__gte=checkpoint.sequence
+    )
+    return pushes.exists()
 
 
 def verify_checkpoints(*, key: SyncKey, checkpoints: set[Checkpoint]) -> None:
     for checkpoint in checkpoints:
-        if find_checkpoint(key=key, sequence=checkpoint.sequence) != checkpoint:
+        if not is_in_history(key=key, checkpoint=checkpoint):
             raise ApiError(
                 "checkpoint_unknown",
                 f"checkpoint {checkpoint} is not in this server's history; resynchronize from 0",

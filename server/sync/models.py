@@ -27,9 +27,9 @@ class Record(models.Model):
 
 
 class Push(models.Model):
-    """A push that changed records. Its token covers every sequence since the previous push."""
+    """A push that changed records. Its token identifies the history up to last_sequence."""
 
-    pk = models.CompositePrimaryKey("key", "last_sequence")
+    pk = models.CompositePrimaryKey("key", "token")
     key = models.ForeignKey(SyncKey, models.CASCADE, related_name="pushes", db_index=False)
     last_sequence = models.BigIntegerField()
     token = models.CharField(max_length=16)

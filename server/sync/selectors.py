@@ -6,7 +6,7 @@ from core.errors import ApiError
 from core.expressions import OctetLength
 from core.limits import MAX_PULL_BYTES, MAX_RECORD_BYTES
 from keys.models import SyncKey
-from sync.checkpoints import Checkpoint, find_checkpoint, verify_checkpoints
+from sync.checkpoints import Checkpoint, verify_checkpoints
 from sync.models import Record, build_record_path
 
 
@@ -69,8 +69,7 @@ def get_pull_page(
     records = filter_by_sequence(key=key, after=since.sequence, through=end)
     return PullPage(
         documents=list(records.values_list("document", flat=True)),
-        # The checkpoint is absent only if the key was deleted during the read.
-        cursor=find_checkpoint(key=key, sequence=end) or since,
+        cursor=Checkpoint(end, key.token),
         # An upper bound, because a count on every page would make a full pull quadratic.
         remaining_count=key.sequence - end,
     )

@@ -17,7 +17,7 @@ class Migration(migrations.Migration):
                     "pk",
                     models.CompositePrimaryKey(
                         "key",
-                        "last_sequence",
+                        "token",
                         blank=True,
                         editable=False,
                         primary_key=True,

@@ -73,6 +73,27 @@ def test_does_not_gzip_unasked(device: Device) -> None:
     assert "Content-Encoding" not in device.pair_device("tablet").request_page().headers
 
 
+def test_a_page_cursor_stays_valid_after_a_push(device: Device) -> None:
+    device.push_records([build_record("a"), build_record("b")])
+    tablet = device.pair_device("tablet")
+    tablet.cursor = tablet.request_page(limit=1).json()["cursor"]
+
+    device.push_records([build_record("c")])
+
+    assert get_ids(tablet.pull_records()) == ["b", "c"]
+
+
+@pytest.mark.parametrize("later_ids", [[], ["b", "c"]], ids=["latest token", "earlier token"])
+def test_refuses_a_sequence_after_the_push_of_its_token(
+    device: Device, later_ids: list[str]
+) -> None:
+    device.push_records([build_record("a")])
+    _, token = device.cursor.split(".")
+    device.push_records([build_record(record_id) for record_id in later_ids])
+
+    assert get_error(device.request_page(since=f"2.{token}")) == (409, "checkpoint_unknown")
+
+
 def test_refuses_the_cursor_of_another_key(device: Device, stranger: Device) -> None:
     device.push_records([build_record()])
     stranger.push_records([build_record()])
