@@ -30,8 +30,7 @@ def device(http: httpx.Client) -> Device:
 
 
 @pytest.fixture
-def stranger(http: httpx.Client) -> Device:
-    """A device with another key on the same server."""
+def other_key_device(http: httpx.Client) -> Device:
     return Device.register(http)
 
 

@@ -18,6 +18,7 @@ from sync.consumers import SignalConsumer  # noqa: E402
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(WsgiAdapter(django_application)),
+        # The stubs of path() accept only Django views.
         "websocket": URLRouter([path("sync/signals", SignalConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )

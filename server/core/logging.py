@@ -15,6 +15,7 @@ class RedactingFormatter(logging.Formatter):
         record.exc_text = None
         return super().format(record)
 
+    # The base class fixes this name.
     def formatException(self, ei: ExceptionInfo) -> str:  # noqa: N802
         exception_type, _, stack = ei
         if exception_type is None:

@@ -2,6 +2,7 @@
 
 from dev.environment import set_development_defaults
 
+# config.settings reads the environment on import.
 set_development_defaults()
 
 from config.settings import *  # noqa: E402, F403

@@ -2,6 +2,7 @@ from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
 
 
+# The base class's __init_subclass__ has no type annotations.
 class SyncKeyScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
     target_class = "keys.authentication.SyncKeyAuthentication"
     name = "syncKey"

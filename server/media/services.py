@@ -43,7 +43,7 @@ def store_media(
 
 @transaction.atomic
 def remove_media_if_removable(*, key_id: int, media_pk: int) -> bool:
-    # The key's lock keeps a push or an upload from reviving the file between check and removal.
+    # The key's lock keeps a push or an upload from restoring the file between check and removal.
     key = SyncKey.objects.select_for_update().get(pk=key_id)
     media = find_removable_media().filter(pk=media_pk).first()
     if media is None:

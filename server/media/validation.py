@@ -21,16 +21,16 @@ def verify_pdf(content: bytes) -> None:
 
 
 def verify_image(content: bytes, *, image_format: str) -> None:
-    too_large = ApiError("too_large", f"an image must have at most {MAX_IMAGE_PIXELS} pixels")
+    size_error = ApiError("too_large", f"an image must have at most {MAX_IMAGE_PIXELS} pixels")
     try:
         with Image.open(BytesIO(content), formats=[image_format]) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
-                raise too_large
+                raise size_error
             # Only decoding detects a truncated file. The draft makes a JPEG decode at 1/8 scale.
             image.draft(None, (1, 1))
             image.load()
     except Image.DecompressionBombError as error:
-        raise too_large from error
+        raise size_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError("invalid_media", f"body must be a complete {image_format} file") from error
 

@@ -19,8 +19,9 @@ def test_a_pull_during_concurrent_pushes_skips_no_record(server: Server) -> None
         pushed_ids: list[str] = []
         for push_index in range(PUSH_COUNT):
             # Uneven batches would commit out of order without the key's lock.
-            ids = [f"{device.device_id}:{push_index}:{i}" for i in range(1 + push_index % 3 * 20)]
-            device.push_records([build_record(id) for id in ids]).raise_for_status()
+            batch_size = 1 + push_index % 3 * 20
+            ids = [f"{device.device_id}:{push_index}:{index}" for index in range(batch_size)]
+            device.push_records([build_record(record_id) for record_id in ids]).raise_for_status()
             pushed_ids += ids
         return pushed_ids
 
@@ -31,7 +32,7 @@ def test_a_pull_during_concurrent_pushes_skips_no_record(server: Server) -> None
             pulled += reader.pull_records(limit=100)
     pulled += reader.pull_records()
 
-    pushed_ids = [id for future in futures for id in future.result()]
+    pushed_ids = [record_id for future in futures for record_id in future.result()]
     assert sorted(record["id"] for record in pulled) == sorted(pushed_ids)
 
 

@@ -51,15 +51,19 @@ def interrupt_writers(device: Device, *, inject_fault: Callable[[], None]) -> li
     return writers
 
 
+def get_acknowledged_ids(writers: list[Writer]) -> list[str]:
+    return [record_id for writer in writers for record_id in writer.acknowledged_ids]
+
+
 def assert_nothing_lost_or_doubled(reader: Device, writers: list[Writer]) -> None:
     pulled_ids = [record["id"] for record in reader.pull_records()]
-    assert set(pulled_ids) >= {id for writer in writers for id in writer.acknowledged_ids}
+    assert set(pulled_ids) >= set(get_acknowledged_ids(writers))
     assert len(pulled_ids) % BATCH_SIZE == 0, "a push was committed in part"
 
     for writer in writers:
         writer.push_pending_batch()
     pulled_ids += [record["id"] for record in reader.pull_records()]
-    assert sorted(pulled_ids) == sorted(id for writer in writers for id in writer.acknowledged_ids)
+    assert sorted(pulled_ids) == sorted(get_acknowledged_ids(writers))
 
 
 @pytest.fixture
@@ -105,9 +109,20 @@ def test_a_pull_resumes_after_postgres_crashed_between_pages(
     assert tablet.pull_records() == [build_record("b")]
 
 
-def test_a_device_notices_and_repairs_a_restored_dump(
+def test_detects_a_restored_dump_after_another_device_pushed_past_it(
     postgres: PostgresCluster, phone: Device
 ) -> None:
+    postgres.save_dump()
+    phone.push_records([build_record("a")])
+
+    postgres.restore_dump()
+    tablet = phone.pair_device("tablet")
+    tablet.push_records([build_record("b"), build_record("c")]).raise_for_status()
+
+    assert get_error(phone.request_page()) == (409, "checkpoint_unknown")
+
+
+def test_resynchronizing_repairs_a_restored_dump(postgres: PostgresCluster, phone: Device) -> None:
     phone.push_records([build_record("a")])
     phone.put_timer(build_timer())
     tablet = phone.pair_device("tablet")
@@ -115,15 +130,15 @@ def test_a_device_notices_and_repairs_a_restored_dump(
     postgres.save_dump()
     phone.put_media("m.pdf", PDF_CONTENT)
     phone.push_records([build_record("b")])
-
     postgres.restore_dump()
     tablet.push_records([build_record("c"), build_record("d")]).raise_for_status()
 
-    assert get_error(phone.request_page()) == (409, "checkpoint_unknown")
     phone.cursor = phone.acknowledgement = "0"
-    assert [record["id"] for record in phone.pull_records()] == ["a", "c", "d"]
+    pulled_ids = [record["id"] for record in phone.pull_records()]
     phone.push_records([build_record("a"), build_record("b")])
     phone.put_media("m.pdf", PDF_CONTENT)
+
+    assert pulled_ids == ["a", "c", "d"]
     assert tablet.pull_records() == [build_record("b")]
     assert tablet.request_page().json()["timer"] == build_timer()
     assert tablet.get_media("m.pdf").content == PDF_CONTENT

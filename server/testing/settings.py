@@ -1,7 +1,8 @@
-"""The development settings, cut off from any Redis or bucket that a developer's .env names."""
+"""The development settings, without any Redis or bucket that a developer's .env names."""
 
 import os
 
+# dev.settings reads the environment on import.
 os.environ.update(REDIS_URL="", S3_BUCKET="", REQUIRE_HTTPS="false", ALLOWED_HOSTS="*")
 
 from dev.settings import *  # noqa: F403

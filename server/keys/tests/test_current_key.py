@@ -18,8 +18,8 @@ def store_everything(device: Device) -> None:
     device.put_media("m.pdf", PDF_CONTENT).raise_for_status()
 
 
-def test_reports_the_usage_of_this_key_only(device: Device, stranger: Device) -> None:
-    store_everything(stranger)
+def test_reports_the_usage_of_this_key_only(device: Device, other_key_device: Device) -> None:
+    store_everything(other_key_device)
     device.put_media("m.pdf", PDF_CONTENT)
 
     assert device.get_status() == {
@@ -65,18 +65,18 @@ def test_deletion_removes_a_file_that_has_no_row(
 
 def test_deletion_keeps_the_data_of_another_key(
     device: Device,
-    stranger: Device,
+    other_key_device: Device,
     django_capture_on_commit_callbacks: DjangoCaptureOnCommitCallbacks,
 ) -> None:
     store_everything(device)
-    store_everything(stranger)
+    store_everything(other_key_device)
 
     with django_capture_on_commit_callbacks(execute=True):
         device.delete_key()
 
-    page = stranger.request_page(since="0").json()
+    page = other_key_device.request_page(since="0").json()
     assert (page["records"], page["timer"]) == ([build_record()], build_timer("t2"))
-    assert stranger.get_media("m.pdf").content == PDF_CONTENT
+    assert other_key_device.get_media("m.pdf").content == PDF_CONTENT
 
 
 @pytest.mark.parametrize(

@@ -16,10 +16,10 @@ def test_refuses_requests_over_the_rate_of_a_key(device: Device, settings: Setti
 
 
 def test_one_key_does_not_use_the_rate_of_another(
-    device: Device, stranger: Device, settings: Settings
+    device: Device, other_key_device: Device, settings: Settings
 ) -> None:
     settings.KEY_REQUESTS_PER_MINUTE = 1
-    stranger.request_page()
+    other_key_device.request_page()
 
     assert device.request_page().status_code == 200
 

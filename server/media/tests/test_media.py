@@ -94,21 +94,35 @@ def test_a_repeated_upload_is_counted_once(device: Device) -> None:
     assert device.get_status()["mediaBytes"] == len(PDF_CONTENT)
 
 
-def test_two_keys_keep_one_id_apart(device: Device, stranger: Device) -> None:
-    device.put_media("m.pdf", PDF_CONTENT)
-    assert find_missing_ids(stranger, ["m.pdf"]) == ["m.pdf"]
+def test_the_file_of_another_key_counts_as_missing(
+    device: Device, other_key_device: Device
+) -> None:
+    other_key_device.put_media("m.pdf", PDF_CONTENT)
 
-    stranger.put_media("m.pdf", b"%PDF-other %%EOF")
+    assert find_missing_ids(device, ["m.pdf"]) == ["m.pdf"]
+
+
+def test_two_keys_keep_one_id_apart(device: Device, other_key_device: Device) -> None:
+    device.put_media("m.pdf", PDF_CONTENT)
+
+    other_key_device.put_media("m.pdf", b"%PDF-other %%EOF")
 
     assert device.get_media("m.pdf").content == PDF_CONTENT
-    assert stranger.get_media("m.pdf").content == b"%PDF-other %%EOF"
+    assert other_key_device.get_media("m.pdf").content == b"%PDF-other %%EOF"
+
+
+def test_a_file_that_storage_lost_counts_as_missing(device: Device, settings: Settings) -> None:
+    device.put_media("m.pdf", PDF_CONTENT)
+
+    shutil.rmtree(settings.MEDIA_ROOT)
+
+    assert get_error(device.get_media("m.pdf")) == (404, "not_found")
+    assert find_missing_ids(device, ["m.pdf"]) == ["m.pdf"]
 
 
 def test_an_upload_replaces_a_file_that_storage_lost(device: Device, settings: Settings) -> None:
     device.put_media("m.pdf", PDF_CONTENT)
     shutil.rmtree(settings.MEDIA_ROOT)
-    assert get_error(device.get_media("m.pdf")) == (404, "not_found")
-    assert find_missing_ids(device, ["m.pdf"]) == ["m.pdf"]
 
     device.put_media("m.pdf", PDF_CONTENT)
 

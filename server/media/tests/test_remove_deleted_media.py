@@ -70,8 +70,8 @@ def test_keeps_a_file_that_was_uploaded_again(device: Device) -> None:
     assert remove_and_get_status(device) == 200
 
 
-def test_ignores_the_tombstone_of_another_key(device: Device, stranger: Device) -> None:
-    stranger.push_records([TOMBSTONE])
+def test_ignores_the_tombstone_of_another_key(device: Device, other_key_device: Device) -> None:
+    other_key_device.push_records([TOMBSTONE])
     age_rows(days=31)
 
     assert remove_and_get_status(device) == 200

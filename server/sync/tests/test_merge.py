@@ -5,7 +5,7 @@ from sync.validation import parse_record
 from testing.factories import build_clock, build_record
 
 clocks = strategies.integers(0, 5).map(build_clock)
-seeded = settings(derandomize=True, database=None, deadline=None)
+seeded_settings = settings(derandomize=True, database=None, deadline=None)
 
 
 def build_envelope(field_clocks: dict[str, str], deleted_at: str | None) -> Envelope:
@@ -21,13 +21,13 @@ envelopes = strategies.builds(
 )
 
 
-@seeded
+@seeded_settings
 @given(envelopes, envelopes)
 def test_merge_is_commutative(first: Envelope, second: Envelope) -> None:
     assert merge_envelopes(first, second) == merge_envelopes(second, first)
 
 
-@seeded
+@seeded_settings
 @given(envelopes, envelopes, envelopes)
 def test_merge_is_associative(first: Envelope, second: Envelope, third: Envelope) -> None:
     assert merge_envelopes(merge_envelopes(first, second), third) == merge_envelopes(
@@ -35,7 +35,7 @@ def test_merge_is_associative(first: Envelope, second: Envelope, third: Envelope
     )
 
 
-@seeded
+@seeded_settings
 @given(envelopes)
 def test_merge_is_idempotent(envelope: Envelope) -> None:
     assert merge_envelopes(envelope, envelope) == envelope

@@ -66,7 +66,7 @@ def test_gzips_a_page_on_request(device: Device) -> None:
     assert get_ids(response.json()["records"]) == ["a"]
 
 
-def test_does_not_gzip_unasked(device: Device) -> None:
+def test_does_not_gzip_without_accept_encoding(device: Device) -> None:
     device.push_records([build_record(fields={"notes": "x" * 2000})])
     del device.http.headers["Accept-Encoding"]
 
@@ -94,11 +94,14 @@ def test_refuses_a_sequence_after_the_push_of_its_token(
     assert get_error(device.request_page(since=f"2.{token}")) == (409, "checkpoint_unknown")
 
 
-def test_refuses_the_cursor_of_another_key(device: Device, stranger: Device) -> None:
+def test_refuses_the_cursor_of_another_key(device: Device, other_key_device: Device) -> None:
     device.push_records([build_record()])
-    stranger.push_records([build_record()])
+    other_key_device.push_records([build_record()])
 
-    assert get_error(stranger.request_page(since=device.cursor)) == (409, "checkpoint_unknown")
+    assert get_error(other_key_device.request_page(since=device.cursor)) == (
+        409,
+        "checkpoint_unknown",
+    )
 
 
 @pytest.mark.parametrize(

@@ -27,14 +27,14 @@ def build_nested_value(depth: int) -> Any:
     return json.loads("[" * depth + "]" * depth)
 
 
-def test_two_keys_keep_one_id_apart(device: Device, stranger: Device) -> None:
+def test_two_keys_keep_one_id_apart(device: Device, other_key_device: Device) -> None:
     newer_record = build_record(fields={"notes": "Tolls"}, updatedAt=build_clock(2))
     device.push_records([build_record()])
 
-    stranger.push_records([newer_record])
+    other_key_device.push_records([newer_record])
 
     assert pull_all_records(device) == [build_record()]
-    assert pull_all_records(stranger) == [newer_record]
+    assert pull_all_records(other_key_device) == [newer_record]
 
 
 def test_a_replay_writes_nothing(device: Device) -> None:
@@ -138,11 +138,11 @@ def test_refuses_a_whole_push_over_the_storage_limit(device: Device, settings: S
     assert (Record.objects.count(), device.get_status()["recordBytes"]) == (0, 0)
 
 
-def test_counts_storage_in_bytes_not_characters(device: Device, stranger: Device) -> None:
+def test_counts_storage_in_bytes_not_characters(device: Device, other_key_device: Device) -> None:
     device.push_records([build_record(fields={"notes": "€"})])
-    stranger.push_records([build_record(fields={"notes": "xxx"})])
+    other_key_device.push_records([build_record(fields={"notes": "xxx"})])
 
-    assert device.get_status()["recordBytes"] == stranger.get_status()["recordBytes"]
+    assert device.get_status()["recordBytes"] == other_key_device.get_status()["recordBytes"]
 
 
 def test_accepts_a_shrinking_edit_over_the_storage_limit(

@@ -63,17 +63,17 @@ def test_signals_the_deletion_of_the_key(server: Server, phone: Device) -> None:
 
 
 def test_does_not_signal_the_sender_or_another_key(server: Server, phone: Device) -> None:
-    stranger = Device.register(server.http).pair_device("stranger")
+    other_key_device = Device.register(server.http).pair_device("laptop")
     with (
         subscribe_to_signals(server, phone) as phone_connection,
-        subscribe_to_signals(server, stranger) as stranger_connection,
+        subscribe_to_signals(server, other_key_device) as other_key_connection,
         subscribe_to_signals(server, phone.pair_device("tablet")) as tablet_connection,
     ):
         phone.push_records([build_record()])
         assert receive_signal(tablet_connection) == "changed"
 
         assert_no_pending_signal(phone_connection)
-        assert_no_pending_signal(stranger_connection)
+        assert_no_pending_signal(other_key_connection)
 
 
 def test_closes_on_an_unknown_key(server: Server) -> None:
@@ -83,7 +83,9 @@ def test_closes_on_an_unknown_key(server: Server) -> None:
         assert receive_close_frame(connection) == Close(4401, "key_unknown")
 
 
-@pytest.mark.parametrize("message", ["", "[]", "{", b"\0", "x" * 5000], ids=lambda m: repr(m[:4]))
+@pytest.mark.parametrize(
+    "message", ["", "[]", "{", b"\0", "x" * 5000], ids=lambda message: repr(message[:4])
+)
 def test_closes_on_a_malformed_message(server: Server, message: str | bytes) -> None:
     with open_signal_socket(server) as connection:
         connection.send(message)

@@ -10,10 +10,12 @@ from testing.transport import get_error
 from timers.models import EndedTimer
 
 
-def test_another_key_cannot_stop_or_supersede_a_timer(device: Device, stranger: Device) -> None:
+def test_another_key_cannot_stop_or_supersede_a_timer(
+    device: Device, other_key_device: Device
+) -> None:
     device.put_timer(build_timer("t1", start=2000))
 
-    stranger.put_timer(build_timer("t2", start=1000), stopped_ids=["t1"])
+    other_key_device.put_timer(build_timer("t2", start=1000), stopped_ids=["t1"])
 
     assert device.put_timer(build_timer("t1", start=2000)).json()["submittedStatus"] == "running"
 
