@@ -11,7 +11,7 @@ export type UnbilledDayOptions = {
   projectId: string;
   /** The per diem dates of the entries being billed. */
   selectedDates: CalendarDate[];
-  /** The project's per diem dates, billed or not, which form the runs. */
+  /** The project's other per diem dates, billed or not, which also form the runs. */
   projectDates: CalendarDate[];
   billedDays: PerDiemDay[];
   isTravelDayReduced: boolean;

@@ -1,10 +1,10 @@
 import { sumAmounts } from '../../data/money/arithmetic';
 import {
   listUnbilledCosts,
-  listUnbilledPerDiemEntries,
+  listUnbilledPerDiemDates,
 } from '../../storage/invoices/unbilledReimbursements';
 import { groupBy } from '../../utils/collections';
-import { pricePerDiem } from '../perDiem/pricePerDiem';
+import { pricePerDiemDates } from '../perDiem/pricePerDiem';
 import type { ProjectSummary } from '../../models/projectSummary';
 import type { Context } from '../context';
 
@@ -17,15 +17,9 @@ export function addUnbilledReimbursements(
   projects: ProjectSummary[],
 ): ProjectSummary[] {
   const { database } = context;
-  const flatProjectIds = projects
-    .filter(
-      ({ perDiem, terms }) =>
-        perDiem !== null && terms.some(({ pricing }) => pricing === 'flat'),
-    )
-    .map(project => project.id);
-  const entriesByProject = groupBy(
-    listUnbilledPerDiemEntries(database, flatProjectIds),
-    entry => entry.projectId,
+  const datesByProject = groupBy(
+    listUnbilledPerDiemDates(database),
+    row => row.projectId,
   );
   const costsByProject = groupBy(
     listUnbilledCosts(database),
@@ -33,9 +27,9 @@ export function addUnbilledReimbursements(
   );
 
   return projects.map(project => {
-    const perDiem = pricePerDiem(context, {
+    const perDiem = pricePerDiemDates(context, {
       projectId: project.id,
-      entries: entriesByProject.get(project.id) ?? [],
+      selectedDates: datesByProject.get(project.id)?.map(row => row.date) ?? [],
     });
     const unbilledAmount = sumAmounts([
       { amount: project.unbilledAmount },

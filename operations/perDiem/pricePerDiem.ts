@@ -1,5 +1,5 @@
-import { isPayable } from '../../data/pay/getPaidMinutes';
 import { findDailyRate } from '../../data/perDiem/findDailyRate';
+import { hasPayablePerDiem } from '../../data/perDiem/hasPayablePerDiem';
 import { listUnbilledDays } from '../../data/perDiem/listUnbilledDays';
 import { pricePerDiemDays } from '../../data/perDiem/pricePerDiemDays';
 import {
@@ -31,36 +31,37 @@ export type PerDiemRequest = {
   fallbackAmount?: Amount | null;
 };
 
+type DatesRequest = Omit<PerDiemRequest, 'entries'> & {
+  /** In ascending order. */
+  selectedDates: CalendarDate[];
+  /** The last work date being billed, with or without per diem. */
+  lastDate?: CalendarDate;
+};
+
 function listPerDiemDates(entries: TimeEntry[]): CalendarDate[] {
   return entries
-    .filter(entry => entry.hasPerDiem && isPayable(entry))
+    .filter(hasPayablePerDiem)
     .map(entry => entry.shift.workDate)
     .sort();
 }
 
-/** Prices one project's per diem for an invoice. */
-export function pricePerDiem(
+export function pricePerDiemDates(
   { database, services }: Context,
   {
     projectId,
-    entries,
+    selectedDates,
+    lastDate = selectedDates.at(-1),
     invoiceId = null,
     dayAdjustment = 0,
     fallbackAmount = null,
-  }: PerDiemRequest,
+  }: DatesRequest,
 ): PerDiemPrice {
-  const projectEntries = entries.filter(entry => entry.projectId === projectId);
-  const selectedDates = listPerDiemDates(projectEntries);
   if (selectedDates.length === 0 && dayAdjustment <= 0) {
     return { status: 'priced', dayCount: 0, days: [], charges: [] };
   }
   const perDiem = findRecord(database, 'projects', projectId)?.perDiem ?? null;
   const files = listPerDiemFiles(database);
-  const defaultDate =
-    projectEntries
-      .map(entry => entry.shift.workDate)
-      .sort()
-      .at(-1) ?? getToday(services.clock);
+  const defaultDate = lastDate ?? getToday(services.clock);
   const range = {
     from: addDays(selectedDates[0] ?? defaultDate, -RUN_MARGIN_DAYS),
     to: addDays(defaultDate, RUN_MARGIN_DAYS),
@@ -69,7 +70,7 @@ export function pricePerDiem(
     projectId,
     selectedDates,
     projectDates: listPerDiemDates(
-      listPerDiemEntries(database, projectId, range),
+      listPerDiemEntries(database, projectId, range, selectedDates),
     ),
     billedDays: listBilledPerDiemDays(database, projectId, range, invoiceId),
     isTravelDayReduced: perDiem?.isTravelDayReduced ?? false,
@@ -84,5 +85,23 @@ export function pricePerDiem(
         ? { amount: fallbackAmount, placeName: null }
         : result;
     },
+  });
+}
+
+/** Prices one project's per diem for an invoice. */
+export function pricePerDiem(
+  context: Context,
+  { entries, ...request }: PerDiemRequest,
+): PerDiemPrice {
+  const projectEntries = entries.filter(
+    entry => entry.projectId === request.projectId,
+  );
+  return pricePerDiemDates(context, {
+    ...request,
+    selectedDates: listPerDiemDates(projectEntries),
+    lastDate: projectEntries
+      .map(entry => entry.shift.workDate)
+      .sort()
+      .at(-1),
   });
 }

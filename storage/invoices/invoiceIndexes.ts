@@ -6,6 +6,7 @@ import {
   doubleBilledRecords,
   openInvoices,
 } from '../tables/invoiceTables';
+import { unbilledReimbursementIndex } from './unbilledReimbursements';
 import type { DerivedIndex } from '../database/types';
 
 const DELETE_BILLED_RECORDS = 'delete from "billedRecords" where invoiceId = ?';
@@ -70,4 +71,5 @@ export const INVOICE_INDEXES: DerivedIndex[] = [
   billedRecordIndex,
   doubleBilledRecordIndex,
   openInvoiceIndex,
+  unbilledReimbursementIndex,
 ];

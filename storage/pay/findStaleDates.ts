@@ -98,7 +98,7 @@ export function findInvoiceDates(
     ),
     ...selectDates(
       reader,
-      `${SELECT_DATES} "billedPayLines" where entryId ${IN_ID_LIST}`,
+      `${SELECT_DATES} "billedPayLines" where recordId ${IN_ID_LIST}`,
       ids,
     ),
   ];

@@ -42,7 +42,7 @@ export function listUnbilledLines(
     ...findInvoiceDates(reader, draft ? [draft] : []),
   ].filter(({ projectId }) => projectIds.includes(projectId));
   const repricedLines = priceWeeks(reader, dates, draft?.id)
-    .flatMap(weeks => weeks.lines)
+    .flatMap(weeks => weeks.days.flatMap(day => day.lines))
     .filter(line => line.isUnbilled);
 
   return {

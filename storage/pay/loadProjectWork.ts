@@ -21,15 +21,15 @@ const IN_RANGE = 'projectId = ? and workDate between ? and ?';
 const SELECT_ENTRIES = `select record,
     exists (select 1 from "billedRecords" where recordId = id and invoiceId != ?),
     (select projectId = entry.projectId and workDate = entry.workDate
-      from "billedPayLines" where entryId = id and invoiceId != ? order by invoiceId)
+      from "billedPayLines" where recordId = id and invoiceId != ? order by invoiceId)
   from "timeEntries" as entry where ${IN_RANGE}`;
 const SELECT_WORK_DAYS = `select record from "workDays" where ${IN_RANGE}`;
 // Of two invoices that bill one entry, the lower id counts on every device.
 const SELECT_BILLED_LINES = `select line from "billedPayLines" as billed
   where invoiceId = (select min(invoiceId) from "billedPayLines"
-    where entryId = billed.entryId and invoiceId != ?)
+    where recordId = billed.recordId and invoiceId != ?)
   and ${IN_RANGE} order by invoiceId, rowid`;
-const SELECT_BILLED_RULES = `select coalesce(record -> '$.sent.content.payRules', record -> '$.draftContent.payRules', '[]')
+const SELECT_BILLED_RULES = `select payRulesJson
   from "invoices" where id != ? and id in
     (select invoiceId from "billedPayLines" where ${IN_RANGE}) order by id`;
 

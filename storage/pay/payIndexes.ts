@@ -26,7 +26,7 @@ const INSERT_LINES = `insert into "payLines" (${LINE_COLUMNS.join()})
   select ${LINE_COLUMNS.map((_, index) => `value ->> ${index}`).join()} from json_each(?)`;
 const DELETE_LINES =
   'delete from "payLines" where projectId = ? and workDate between ? and ?';
-const INSERT_BILLED_LINES = `insert into "billedPayLines" (invoiceId, entryId, projectId, workDate, line)
+const INSERT_BILLED_LINES = `insert into "billedPayLines" (invoiceId, recordId, projectId, workDate, line)
   select ?, coalesce(value ->> 'adjustmentId', value ->> 'entryId'), value ->> 'projectId', value ->> 'workDate', value from json_each(?)`;
 const DELETE_BILLED_LINES = 'delete from "billedPayLines" where invoiceId = ?';
 
@@ -67,12 +67,15 @@ function splitIntoBatches(dates: ProjectDate[]): ProjectDate[][] {
 
 function updatePayLines(transaction: Transaction, dates: ProjectDate[]): void {
   const { executeSql } = transaction;
-  for (const { projectId, weeks, lines } of priceWeeks(transaction, dates)) {
+  for (const pricedWeeks of priceWeeks(transaction, dates)) {
+    const { projectId, weeks, days } = pricedWeeks;
+    const rows = days
+      .flatMap(day => day.lines)
+      .map(line => LINE_COLUMNS.map(name => line[name]));
     executeSql(DELETE_LINES, [projectId, weeks.from, weeks.to]);
-    const rows = lines.map(line => LINE_COLUMNS.map(name => line[name]));
     executeSql(INSERT_LINES, [JSON.stringify(rows)]);
+    updateMisbilledDates(transaction, pricedWeeks);
   }
-  updateMisbilledDates(transaction, dates);
 }
 
 const payLineIndex: DerivedIndex = {

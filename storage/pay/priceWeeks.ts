@@ -3,13 +3,17 @@ import { addDays, getWeekRange } from '../../utils/calendarDate';
 import { groupBy } from '../../utils/collections';
 import { loadPayScope, loadProjectWork } from './loadProjectWork';
 import type { PayScope } from './loadProjectWork';
-import type { PricedLine } from '../../data/pay/types';
+import type { PricedWorkDate } from '../../data/pay/types';
 import type { CalendarDate, DateRange } from '../../models/time';
 import type { Reader } from '../database/types';
 
 export type ProjectDate = { projectId: string; workDate: CalendarDate };
 
-type PricedWeeks = { projectId: string; weeks: DateRange; lines: PricedLine[] };
+export type PricedWeeks = {
+  projectId: string;
+  weeks: DateRange;
+  days: PricedWorkDate[];
+};
 
 /** The weeks of `dates` and of the dates whose turnaround follows them, with adjacent weeks merged. */
 function listAffectedWeeks(
@@ -45,10 +49,8 @@ export function priceWeeks(
     const workDates = projectDates.map(date => date.workDate);
     return listAffectedWeeks(workDates, scope).map(weeks => {
       const work = loadProjectWork(reader, scope, weeks, ignoredInvoiceId);
-      const lines = priceProject(work)
-        .filter(day => day.date >= weeks.from)
-        .flatMap(day => day.lines);
-      return { projectId, weeks, lines };
+      const days = priceProject(work).filter(day => day.date >= weeks.from);
+      return { projectId, weeks, days };
     });
   });
 }

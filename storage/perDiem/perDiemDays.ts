@@ -1,14 +1,16 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, not } from 'drizzle-orm';
+import { isOneOf } from '../sqlExpressions';
 import { timeEntries } from '../tables/timeTables';
 import type { PerDiemDay } from '../../models/perDiem';
 import type { TimeEntry } from '../../models/records/timeEntry';
-import type { DateRange } from '../../models/time';
+import type { CalendarDate, DateRange } from '../../models/time';
 import type { Reader } from '../database/types';
 
 export function listPerDiemEntries(
   { orm }: Reader,
   projectId: string,
   { from, to }: DateRange,
+  excludedDates: CalendarDate[],
 ): TimeEntry[] {
   return orm
     .select({ record: timeEntries.record })
@@ -17,6 +19,7 @@ export function listPerDiemEntries(
       and(
         eq(timeEntries.projectId, projectId),
         between(timeEntries.workDate, from, to),
+        not(isOneOf(timeEntries.workDate, excludedDates)),
         eq(timeEntries.hasPerDiem, true),
       ),
     )
@@ -26,10 +29,7 @@ export function listPerDiemEntries(
 
 const BILLED_DAYS_SQL = `
   select day.value
-  from "invoices", json_each(coalesce(
-    invoices.record -> '$.sent.content.perDiemDays',
-    invoices.record -> '$.draftContent.perDiemDays'
-  )) as day
+  from "invoices", json_each(perDiemDaysJson) as day
   where invoices.id is not ? and invoices.id in (
     select invoiceId
     from "timeEntries" join "billedRecords" on recordId = timeEntries.id

@@ -1,17 +1,14 @@
-import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
-import { priceProject } from '../../data/pay/priceProject';
 import { hasRepeatedCharge } from '../../data/sync/hasRepeatedCharge';
 import { sumBy } from '../../utils/arithmetic';
-import { addDays, getWeekRange } from '../../utils/calendarDate';
 import { groupBy } from '../../utils/collections';
-import { loadPayScope, loadProjectWork } from '../pay/loadProjectWork';
 import { getRecord } from '../records';
 import { misbilledDates } from '../tables/syncTables';
 import type { WorkDateShare } from '../../data/sync/hasRepeatedCharge';
 import type { PayLine } from '../../models/payLine';
+import type { PerDiemDay } from '../../models/perDiem';
 import type { Invoice } from '../../models/records/invoice';
 import type { Reader, Transaction } from '../database/types';
-import type { ProjectDate } from '../pay/priceWeeks';
+import type { PricedWeeks, ProjectDate } from '../pay/priceWeeks';
 
 export type MisbilledDate = {
   /** In id order. */
@@ -22,73 +19,55 @@ export type MisbilledDate = {
 // Of two invoices that bill one entry, only the lower id counts, as in pricing.
 const SELECT_LINES = `select invoiceId, line from "billedPayLines" as billed
   where projectId = ? and workDate = ? and invoiceId =
-    (select min(invoiceId) from "billedPayLines" where entryId = billed.entryId)
+    (select min(invoiceId) from "billedPayLines" where recordId = billed.recordId)
   order by invoiceId, rowid`;
-const IN_DATES =
-  'projectId = ? and workDate in (select value from json_each(?))';
-const SELECT_SHARED_DATES = `select workDate from "billedPayLines" where ${IN_DATES}
+const SELECT_PER_DIEM_DAYS =
+  'select perDiemDaysJson from "invoices" where id = ?';
+const IN_RANGE = 'projectId = ? and workDate between ? and ?';
+const SELECT_SHARED_DATES = `select workDate from "billedPayLines" where ${IN_RANGE}
   group by workDate having min(invoiceId) != max(invoiceId)`;
-const DELETE_DATES = `delete from "misbilledDates" where ${IN_DATES}`;
+const DELETE_DATES = `delete from "misbilledDates" where ${IN_RANGE}`;
 const INSERT_DATE =
   'insert into "misbilledDates" (projectId, workDate) values (?, ?)';
 
 function listShares(
-  reader: Reader,
+  { executeSql }: Reader,
   { projectId, workDate }: ProjectDate,
-): (WorkDateShare & { invoice: Invoice })[] {
-  const { rows } = reader.executeSql(SELECT_LINES, [projectId, workDate]);
-  return [...groupBy(rows, ([id]) => String(id))].map(([id, invoiceRows]) => {
-    const invoice = getRecord(reader, 'invoices', id);
-    const perDiemDays = getInvoiceContent(invoice).perDiemDays.filter(
-      day => day.projectId === projectId && day.workDate === workDate,
-    );
-    return {
-      invoice,
-      lines: invoiceRows.map(([, json]) => JSON.parse(String(json)) as PayLine),
-      perDiemPercent: sumBy(perDiemDays, day => day.percent),
-    };
-  });
+): (WorkDateShare & { invoiceId: string })[] {
+  const { rows } = executeSql(SELECT_LINES, [projectId, workDate]);
+  return [...groupBy(rows, ([id]) => String(id))].map(
+    ([invoiceId, invoiceRows]) => {
+      const perDiemDays = executeSql(SELECT_PER_DIEM_DAYS, [invoiceId])
+        .rows.flatMap(([json]) => JSON.parse(String(json)) as PerDiemDay[])
+        .filter(
+          day => day.projectId === projectId && day.workDate === workDate,
+        );
+      return {
+        invoiceId,
+        lines: invoiceRows.map(
+          ([, json]) => JSON.parse(String(json)) as PayLine,
+        ),
+        perDiemPercent: sumBy(perDiemDays, day => day.percent),
+      };
+    },
+  );
 }
 
-function findMisbilledDate(
-  reader: Reader,
-  date: ProjectDate,
-): MisbilledDate | null {
-  const scope = loadPayScope(reader, date.projectId);
-  const { from } = getWeekRange(date.workDate, scope.weekStartDay);
-  const range = { from, to: date.workDate };
-  const day = priceProject(loadProjectWork(reader, scope, range)).at(-1);
-  const shares = listShares(reader, date);
-  if (!day || !hasRepeatedCharge(day, shares)) {
-    return null;
-  }
-  const lines = shares.flatMap(share => share.lines);
-  return {
-    invoices: shares.map(share => share.invoice),
-    entryIds: [...new Set(lines.map(line => line.entryId))],
-  };
-}
-
-/** Checks `staleDates` again, with the dates whose turnaround follows them. */
+/** Checks the dates of `weeks` that several invoices bill. */
 export function updateMisbilledDates(
   transaction: Transaction,
-  staleDates: ProjectDate[],
+  { projectId, weeks, days }: PricedWeeks,
 ): void {
   const { executeSql } = transaction;
-  for (const [projectId, dates] of groupBy(staleDates, it => it.projectId)) {
-    const { turnaroundDayCount } = loadPayScope(transaction, projectId);
-    const workDates = [...new Set(dates.map(it => it.workDate))].flatMap(date =>
-      Array.from({ length: turnaroundDayCount + 1 }, (_, dayCount) =>
-        addDays(date, dayCount),
-      ),
-    );
-    const parameters = [projectId, JSON.stringify(workDates)];
-    executeSql(DELETE_DATES, parameters);
-    for (const [value] of executeSql(SELECT_SHARED_DATES, parameters).rows) {
-      const workDate = String(value);
-      if (findMisbilledDate(transaction, { projectId, workDate })) {
-        executeSql(INSERT_DATE, [projectId, workDate]);
-      }
+  const parameters = [projectId, weeks.from, weeks.to];
+  executeSql(DELETE_DATES, parameters);
+  const sharedDates = new Set(
+    executeSql(SELECT_SHARED_DATES, parameters).rows.flat(),
+  );
+  for (const day of days.filter(({ date }) => sharedDates.has(date))) {
+    const shares = listShares(transaction, { projectId, workDate: day.date });
+    if (hasRepeatedCharge(day, shares)) {
+      executeSql(INSERT_DATE, [projectId, day.date]);
     }
   }
 }
@@ -100,5 +79,14 @@ export function listMisbilledDates(reader: Reader): MisbilledDate[] {
     .from(misbilledDates)
     .orderBy(misbilledDates.projectId, misbilledDates.workDate)
     .all()
-    .flatMap(date => findMisbilledDate(reader, date) ?? []);
+    .map(date => {
+      const shares = listShares(reader, date);
+      const lines = shares.flatMap(share => share.lines);
+      return {
+        invoices: shares.map(({ invoiceId }) =>
+          getRecord(reader, 'invoices', invoiceId),
+        ),
+        entryIds: [...new Set(lines.map(line => line.entryId))],
+      };
+    });
 }

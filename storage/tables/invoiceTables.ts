@@ -32,6 +32,8 @@ export const invoices = sqliteTable(
       .notNull(),
     poNumber: extractText(...getContentPaths('poNumber')).notNull(),
     projectsJson: extractText(...getContentPaths('projects')).notNull(),
+    payRulesJson: extractText(...getContentPaths('payRules')).notNull(),
+    perDiemDaysJson: extractText(...getContentPaths('perDiemDays')).notNull(),
     reminderDaysJson: extractText('reminderDays').notNull(),
     sentNumber: extractInteger('sent.number'),
     sentClientName: extractText('sent.client.name'),
@@ -80,3 +82,23 @@ export const openInvoices = sqliteTable('openInvoices', {
 export const doubleBilledRecords = sqliteTable('doubleBilledRecords', {
   recordId: text().primaryKey(),
 });
+
+/** Derived: the reimbursable expenses and trips, and the per diem entries, that no invoice bills. */
+export const unbilledReimbursements = sqliteTable(
+  'unbilledReimbursements',
+  {
+    recordId: text().notNull(),
+    projectId: text().notNull(),
+    date: text().notNull(),
+    /** `null` for per diem, which is priced by date. */
+    amount: integer().$type<Amount>(),
+  },
+  table => [
+    index('unbilledReimbursementsByRecord').on(table.recordId),
+    index('unbilledReimbursementsByAmount').on(
+      table.amount,
+      table.projectId,
+      table.date,
+    ),
+  ],
+);

@@ -33,7 +33,11 @@ export const payLines = sqliteTable(
     index('payLinesByEntry').on(table.entryId),
     index('payLinesByProject').on(table.projectId, table.workDate),
     index('payLinesByWorkDate').on(table.workDate),
-    index('payLinesByBilling').on(table.isUnbilled, table.projectId),
+    index('payLinesByBilling').on(
+      table.isUnbilled,
+      table.projectId,
+      table.amount,
+    ),
   ],
 );
 
@@ -42,14 +46,15 @@ export const billedPayLines = sqliteTable(
   'billedPayLines',
   {
     invoiceId: text().notNull(),
-    entryId: text().notNull(),
+    /** The entry or the adjustment that the line bills. */
+    recordId: text().notNull(),
     projectId: text().notNull(),
     workDate: text().notNull(),
     line: text({ mode: 'json' }).$type<PayLine>().notNull(),
   },
   table => [
     index('billedPayLinesByInvoice').on(table.invoiceId),
-    index('billedPayLinesByEntry').on(table.entryId, table.invoiceId),
+    index('billedPayLinesByRecord').on(table.recordId, table.invoiceId),
     index('billedPayLinesByProject').on(table.projectId, table.workDate),
   ],
 );

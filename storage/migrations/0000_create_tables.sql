@@ -101,6 +101,8 @@ CREATE TABLE `invoices` (
 	`total` integer GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.total',record ->> '$.draftContent.total')) STORED NOT NULL,
 	`poNumber` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.poNumber',record ->> '$.draftContent.poNumber')) STORED NOT NULL,
 	`projectsJson` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.projects',record ->> '$.draftContent.projects')) STORED NOT NULL,
+	`payRulesJson` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.payRules',record ->> '$.draftContent.payRules')) STORED NOT NULL,
+	`perDiemDaysJson` text GENERATED ALWAYS AS (coalesce(record ->> '$.sent.content.perDiemDays',record ->> '$.draftContent.perDiemDays')) STORED NOT NULL,
 	`reminderDaysJson` text GENERATED ALWAYS AS (record ->> '$.reminderDays') STORED NOT NULL,
 	`sentNumber` integer GENERATED ALWAYS AS (record ->> '$.sent.number') STORED,
 	`sentClientName` text GENERATED ALWAYS AS (record ->> '$.sent.client.name') STORED,
@@ -128,16 +130,25 @@ CREATE TABLE `payments` (
 --> statement-breakpoint
 CREATE INDEX `paymentsByInvoice` ON `payments` (`invoiceId`);--> statement-breakpoint
 CREATE INDEX `paymentsByDate` ON `payments` (`date`);--> statement-breakpoint
+CREATE TABLE `unbilledReimbursements` (
+	`recordId` text NOT NULL,
+	`projectId` text NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer
+);
+--> statement-breakpoint
+CREATE INDEX `unbilledReimbursementsByRecord` ON `unbilledReimbursements` (`recordId`);--> statement-breakpoint
+CREATE INDEX `unbilledReimbursementsByAmount` ON `unbilledReimbursements` (`amount`,`projectId`,`date`);--> statement-breakpoint
 CREATE TABLE `billedPayLines` (
 	`invoiceId` text NOT NULL,
-	`entryId` text NOT NULL,
+	`recordId` text NOT NULL,
 	`projectId` text NOT NULL,
 	`workDate` text NOT NULL,
 	`line` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `billedPayLinesByInvoice` ON `billedPayLines` (`invoiceId`);--> statement-breakpoint
-CREATE INDEX `billedPayLinesByEntry` ON `billedPayLines` (`entryId`,`invoiceId`);--> statement-breakpoint
+CREATE INDEX `billedPayLinesByRecord` ON `billedPayLines` (`recordId`,`invoiceId`);--> statement-breakpoint
 CREATE INDEX `billedPayLinesByProject` ON `billedPayLines` (`projectId`,`workDate`);--> statement-breakpoint
 CREATE TABLE `payLines` (
 	`entryId` text NOT NULL,
@@ -155,7 +166,7 @@ CREATE TABLE `payLines` (
 CREATE INDEX `payLinesByEntry` ON `payLines` (`entryId`);--> statement-breakpoint
 CREATE INDEX `payLinesByProject` ON `payLines` (`projectId`,`workDate`);--> statement-breakpoint
 CREATE INDEX `payLinesByWorkDate` ON `payLines` (`workDate`);--> statement-breakpoint
-CREATE INDEX `payLinesByBilling` ON `payLines` (`isUnbilled`,`projectId`);--> statement-breakpoint
+CREATE INDEX `payLinesByBilling` ON `payLines` (`isUnbilled`,`projectId`,`amount`);--> statement-breakpoint
 CREATE TABLE `workDays` (
 	`projectId` text GENERATED ALWAYS AS (record ->> '$.projectId') STORED NOT NULL,
 	`workDate` text GENERATED ALWAYS AS (record ->> '$.workDate') STORED NOT NULL,
