@@ -1,7 +1,8 @@
 import { groupEntriesByWeek } from '../../data/time/groupEntriesByWeek';
-import { createTestContext } from '../../test/createTestContext';
+import { createTestContext, saveRecords } from '../../test/createTestContext';
 import { buildProject, buildTimeEntry } from '../../test/factories';
 import { buildDraftInvoice } from '../../test/invoiceFactories';
+import { billRecords, createBillingContext } from '../../test/invoiceHelpers';
 import { testFormatter } from '../../test/testFormatter';
 import { parseTestTime } from '../../test/timeFactories';
 import { findContinuableEntry } from './entries';
@@ -127,6 +128,28 @@ describe('the entries of a project', () => {
       { title: 'Nov 30 – Dec 6, 2026', trailing: '8h · $400.00' },
     ]);
   });
+});
+
+test('gives a billed entry the premium that an earlier shift causes later', async () => {
+  const context = await createBillingContext({
+    timeEntries: [
+      buildTimeEntry({
+        id: 'billed',
+        date: '2027-01-05',
+        start: '07:00',
+        end: '15:00',
+      }),
+    ],
+  });
+  billRecords(context);
+
+  saveRecords(context.database, {
+    timeEntries: [buildTimeEntry({ start: '15:00', end: '23:00' })],
+  });
+
+  expect(findEntryRow(context.database, 'billed')?.unbilledAdjustment).toBe(
+    200_00,
+  );
 });
 
 describe('entries that need review', () => {
