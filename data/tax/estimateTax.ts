@@ -16,6 +16,8 @@ export const MINIMUM_PROJECTION_DAYS = 90;
 type YearProfit = {
   amount: Amount;
   basis: 'actual' | 'expected' | 'projected';
+  /** The figure that the user typed for the year, used or not. */
+  expectedAmount: Amount | null;
   dayCount: number;
   elapsedDayCount: number;
 };
@@ -50,20 +52,20 @@ function getYearProfit(
   { taxYear, today, settings }: EstimateInput,
 ): YearProfit {
   const { from, to } = getYearRange(taxYear);
-  const days = {
+  const inputs = {
+    expectedAmount: settings.expectedProfits[taxYear] ?? null,
     dayCount: countDaysBetween(from, to) + 1,
     elapsedDayCount: countDaysBetween(from, today) + 1,
   };
-  const expectedProfit = settings.expectedProfits[taxYear] ?? null;
   if (taxYear < getYear(today)) {
-    return { ...days, basis: 'actual', amount: netProfit };
+    return { ...inputs, basis: 'actual', amount: netProfit };
   }
-  if (expectedProfit !== null) {
-    return { ...days, basis: 'expected', amount: expectedProfit };
+  if (inputs.expectedAmount !== null) {
+    return { ...inputs, basis: 'expected', amount: inputs.expectedAmount };
   }
-  const divisor = Math.max(days.elapsedDayCount, MINIMUM_PROJECTION_DAYS);
-  const amount = scaleAmount(netProfit, days.dayCount, divisor);
-  return { ...days, basis: 'projected', amount };
+  const divisor = Math.max(inputs.elapsedDayCount, MINIMUM_PROJECTION_DAYS);
+  const amount = scaleAmount(netProfit, inputs.dayCount, divisor);
+  return { ...inputs, basis: 'projected', amount };
 }
 
 /** The further tax that `unpaidWork` brings once it is paid this year. */

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../utils/calendarDate';
 import { formatCount } from '../format/text';
-import { negateAmount } from '../money/arithmetic';
+import { negateAmount, toAmount } from '../money/arithmetic';
 import { MINIMUM_PROJECTION_DAYS } from './estimateTax';
 import type { TaxRules } from './computeTax';
 import type { TaxEstimate } from './estimateTax';
@@ -9,6 +9,8 @@ import type { CalendarDate } from '../../models/time';
 import type { Formatter } from '../format/createFormatter';
 
 const DUE_SOON_DAYS = 30;
+/** A recorded profit below this share of the expected one suggests missing records. */
+const COMPLETE_PROFIT_SHARE = 0.9;
 
 export type TaxLine = {
   label: string;
@@ -72,6 +74,7 @@ export function listTaxLines(
   formatter: Formatter,
 ): TaxLine[] {
   const { tax } = estimate;
+  const overpaid = toAmount(estimate.paid - tax.federal);
   const isUsd = rules.currency === 'USD';
   return [
     describeYearProfit(estimate),
@@ -103,7 +106,15 @@ export function listTaxLines(
       isTotal: true,
     },
     { label: 'Paid so far', amount: negateAmount(estimate.paid) },
-    { label: 'Left to pay', amount: estimate.balance, isTotal: true },
+    {
+      label: 'Left to pay',
+      detail:
+        overpaid > 0
+          ? `${formatter.formatAmount(overpaid)} overpaid`
+          : undefined,
+      amount: estimate.balance,
+      isTotal: true,
+    },
   ];
 }
 
@@ -132,13 +143,28 @@ function isQuarterPaid({ dueDates, paidThisQuarter }: TaxEstimate): boolean {
   return dueDates.length > 1 && paidThisQuarter > 0;
 }
 
-/** Returns `null` unless the quarter that is due next has a payment, and others follow. */
-export function describePaidQuarter(
+/** At New Year the records replace the typed profit, though they may cover only part of the year. */
+function isBelowExpectedProfit({ yearProfit, dueDates }: TaxEstimate): boolean {
+  const { basis, amount, expectedAmount } = yearProfit;
+  return (
+    basis === 'actual' &&
+    dueDates.length > 0 &&
+    expectedAmount !== null &&
+    amount < expectedAmount * COMPLETE_PROFIT_SHARE
+  );
+}
+
+/** Returns `null` unless the next payment could mislead on its own. */
+export function explainNextPayment(
   estimate: TaxEstimate,
   { formatAmount }: Formatter,
 ): string | null {
-  return isQuarterPaid(estimate) && estimate.nextPayment > 0
-    ? `You’ve already paid ${formatAmount(estimate.paidThisQuarter)} for this date. Anything more lowers the later payments.`
+  const { taxYear, yearProfit, nextPayment, paidThisQuarter } = estimate;
+  if (isBelowExpectedProfit(estimate)) {
+    return `${taxYear} is over, so this uses your recorded profit of ${formatAmount(yearProfit.amount)}, which is less than you expected. Add any missing income as a 1099.`;
+  }
+  return isQuarterPaid(estimate) && nextPayment > 0
+    ? `You’ve already paid ${formatAmount(paidThisQuarter)} for this date. Anything more lowers the later payments.`
     : null;
 }
 
@@ -153,7 +179,9 @@ export function describeTaxStatus(
     paid,
   } = estimate;
   if (nextPayment === 0) {
-    return paid > 0 ? { label: 'Paid up', tone: 'success' } : null;
+    return paid > 0 && !isBelowExpectedProfit(estimate)
+      ? { label: 'Paid up', tone: 'success' }
+      : null;
   }
   const dayCount = dueDate ? countDaysBetween(today, dueDate) : Infinity;
   if (dayCount > DUE_SOON_DAYS || isQuarterPaid(estimate)) {

@@ -1,5 +1,5 @@
 import { toAmount, toRate } from '../../data/money/arithmetic';
-import { describeTaxStatus } from '../../data/tax/taxTexts';
+import { describeTaxStatus, explainNextPayment } from '../../data/tax/taxTexts';
 import { createTestContext } from '../../test/createTestContext';
 import {
   buildExpense,
@@ -7,6 +7,7 @@ import {
   buildTimeEntry,
 } from '../../test/factories';
 import { buildPayment, buildSentInvoice } from '../../test/invoiceFactories';
+import { testFormatter } from '../../test/testFormatter';
 import { saveSettings } from '../saveSettings';
 import { getTaxEstimate } from './getTaxEstimate';
 import { buildTaxRecord } from '../../test/taxFactories';
@@ -128,6 +129,18 @@ describe('year profit', () => {
     );
 
     expect(result.yearProfit.amount).toBe(expected);
+  });
+
+  test('says when a finished year has far less than its expected profit', async () => {
+    const settings = { expectedProfits: { 2026: toAmount(80_000_00) } };
+
+    const result = await estimateFromRecords(buildIncome(9_000_00), {
+      settings,
+    });
+
+    expect(explainNextPayment(result, testFormatter)).toContain(
+      'your recorded profit of $9,000.00',
+    );
   });
 
   test('ignores the expected profit of a finished year', async () => {

@@ -3,6 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useServices } from '../../context/useServices';
 import { useGetMediaDataUriQuery } from '../../store/coreApi';
+import QueryView from '../shared/QueryView';
 import { useAction } from '../shared/useAction';
 import ZoomablePhoto from './ZoomablePhoto';
 import type { ScreenProps } from '../../models/routes/routes';
@@ -12,7 +13,8 @@ export default function ReceiptImageScreen({
 }: ScreenProps<'ReceiptImage'>): ReactElement {
   const { imageMediaId } = route.params;
   const { files, shareFile } = useServices();
-  const { data: uri } = useGetMediaDataUriQuery(imageMediaId);
+  const query = useGetMediaDataUriQuery(imageMediaId);
+  const uri = query.data;
   const { run } = useAction();
 
   const handleShare = () =>
@@ -21,22 +23,27 @@ export default function ReceiptImageScreen({
   return (
     <Screen
       variant="modal"
-      body="fixed"
+      body={uri ? 'fixed' : 'scroll'}
       title="Receipt"
       cancelLabel="Close"
       actions={
         uri ? [{ label: 'Share', icon: 'share', onPress: handleShare }] : []
       }
     >
-      {uri === null && (
+      {uri === null ? (
         <EmptyState
           icon="download-cloud"
           tone="neutral"
           title="This photo isn’t here yet"
           message="It arrives when the device that took it has synced."
         />
+      ) : (
+        <QueryView query={query}>
+          {photoUri => (
+            <ZoomablePhoto uri={photoUri} accessibilityLabel="Receipt photo" />
+          )}
+        </QueryView>
       )}
-      {!!uri && <ZoomablePhoto uri={uri} accessibilityLabel="Receipt photo" />}
     </Screen>
   );
 }

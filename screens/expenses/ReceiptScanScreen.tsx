@@ -23,12 +23,14 @@ export default function ReceiptScanScreen({
 }: ScreenProps<'ReceiptScan'>): ReactElement {
   const projectId = route.params?.projectId;
   const { permissions } = useServices();
-  const { data: status } = useGetPermissionStatusQuery('camera');
+  const statusQuery = useGetPermissionStatusQuery('camera');
+  const status = statusQuery.data;
   const [requestPermission, request] = useRequestPermissionMutation();
   const [addImage] = useAddReceiptImageMutation();
   const [pickImage] = usePickReceiptImageMutation();
   const { run, isRunning } = useAction();
-  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const [hasMountFailed, setHasMountFailed] = useState(false);
+  const hasCameraFailed = hasMountFailed || statusQuery.isError;
 
   // Tapping Scan is the moment to ask.
   useEffect(() => {
@@ -45,6 +47,10 @@ export default function ReceiptScanScreen({
       },
     });
   const handlePick = () => reviewImage(() => pickImage('library').unwrap());
+  const handleRetry = () => {
+    setHasMountFailed(false);
+    statusQuery.refetch();
+  };
   const handleType = () => navigation.replace('ExpenseEdit', { projectId });
 
   const isRefused =
@@ -62,7 +68,7 @@ export default function ReceiptScanScreen({
             reviewImage(async () => addImage(await takePhoto()).unwrap())
           }
           onPick={handlePick}
-          onError={() => setHasCameraFailed(true)}
+          onError={() => setHasMountFailed(true)}
         />
       </Screen>
     );
@@ -107,7 +113,7 @@ export default function ReceiptScanScreen({
         }
         action={
           hasCameraFailed
-            ? { label: 'Try again', onPress: () => setHasCameraFailed(false) }
+            ? { label: 'Try again', onPress: handleRetry }
             : allowAction
         }
       />

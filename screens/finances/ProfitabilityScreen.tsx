@@ -20,6 +20,8 @@ export default function ProfitabilityScreen({
   const query = useGetProfitsQuery(range);
   const client = query.data?.clients.find(({ id }) => id === clientId);
 
+  const isClientMissing = clientId !== undefined && query.data && !client;
+
   const handleOpen = (summary: ProfitSummary | ProjectProfit) =>
     'clientId' in summary
       ? navigation.push('ProjectProfit', { ...range, projectId: summary.id })
@@ -27,7 +29,7 @@ export default function ProfitabilityScreen({
 
   return (
     <Screen variant="pushed" title={client?.name ?? 'Profit'} body="list">
-      <QueryView query={query}>
+      <QueryView query={isClientMissing ? { ...query, data: null } : query}>
         {({ total, unassignedCosts, clients, projects }) => (
           <CardList<ProfitSummary | ProjectProfit>
             header={

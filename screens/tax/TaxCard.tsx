@@ -11,9 +11,9 @@ import { useToday } from '../../context/useToday';
 import { getLeadingTaxYear, isFilingSeason } from '../../data/tax/dueDates';
 import {
   describeNextPayment,
-  describePaidQuarter,
   describeTaxStatus,
   describeUnpaidWork,
+  explainNextPayment,
 } from '../../data/tax/taxTexts';
 import { useGetTaxEstimateQuery } from '../../store/taxApi';
 import { getYear } from '../../utils/calendarDate';
@@ -36,12 +36,10 @@ export default function TaxCard() {
     <QueryView query={query}>
       {estimate => {
         const status = describeTaxStatus(estimate, today);
-        const note = [
-          describePaidQuarter(estimate, formatter),
+        const notes = [
+          explainNextPayment(estimate, formatter),
           describeUnpaidWork(estimate, formatter),
-        ]
-          .filter(Boolean)
-          .join(' ');
+        ].filter(note => note !== null);
         return (
           <Card
             title={currency === 'USD' ? 'Quarterly tax' : 'Tax to set aside'}
@@ -60,11 +58,11 @@ export default function TaxCard() {
               />
             </Columns>
             {isReturnDue && <ReturnBalanceBanner taxYear={taxYear - 1} />}
-            {!!note && (
-              <Text variant="secondary" color="muted">
+            {notes.map(note => (
+              <Text key={note} variant="secondary" color="muted">
                 {note}
               </Text>
-            )}
+            ))}
             <Stack direction="row" justify="space-around" gap="none" isWrapping>
               <Button
                 variant="plain"

@@ -13,9 +13,9 @@ import { useToday } from '../../context/useToday';
 import { getLeadingTaxYear } from '../../data/tax/dueDates';
 import {
   describeNextPayment,
-  describePaidQuarter,
   describeTaxStatus,
   describeUnpaidWork,
+  explainNextPayment,
   listProfitLines,
   listTaxLines,
 } from '../../data/tax/taxTexts';
@@ -40,7 +40,7 @@ export default function TaxEstimateScreen({
 
   const renderEstimate = (estimate: TaxEstimate) => {
     const status = describeTaxStatus(estimate, today);
-    const paidQuarter = describePaidQuarter(estimate, formatter);
+    const explanation = explainNextPayment(estimate, formatter);
     const paymentCount = estimate.dueDates.length;
     const isOpenYear = taxYear >= getLeadingTaxYear(today, settings.currency);
     const unpaidWork = isOpenYear && describeUnpaidWork(estimate, formatter);
@@ -63,7 +63,7 @@ export default function TaxEstimateScreen({
               </Text>
             )}
           </Stack>
-          {!!paidQuarter && <Text variant="secondary">{paidQuarter}</Text>}
+          {!!explanation && <Text variant="secondary">{explanation}</Text>}
           <Button
             label="Record tax payment"
             onPress={() =>

@@ -16,7 +16,7 @@ export const TAX_RECORD_TEXTS: Record<TaxRecord['type'], TypeTexts> = {
   form1099: {
     sectionTitle: '1099s',
     name: '1099',
-    hint: 'Link a 1099 to its client, so that the same income isn’t counted twice.',
+    hint: 'Adds income that isn’t in the app. Link it to its client, so that nothing is counted twice.',
   },
 };
 
