@@ -38,7 +38,7 @@ const CHAIN_NAMES: Record<ExpenseCategory, string> = {
   supplies: `
     Home Depot, Lowe's, Ace Hardware, True Value, Menards, Staples,
     Office Depot, OfficeMax, Michaels Stores, Hobby Lobby, Sherwin-Williams, AutoZone,
-    FedEx, UPS Store, Walmart, Target, Costco, Sam's Club, Dollar Tree,
+    FedEx, UPS Store, USPS, Walmart, Target, Costco, Sam's Club, Dollar Tree,
     Dollar General, Family Dollar, Tractor Supply, O'Reilly Auto, Advance Auto`,
   other: `
     CVS, Walgreens, Rite Aid, Kohl's, Macy's, JCPenney, Nordstrom, Sears,

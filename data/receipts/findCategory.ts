@@ -27,7 +27,7 @@ const KEYWORDS: Record<ExpenseCategory, string> = {
     fuel, gas, gasoline, unleaded, unlead, diesel, pump, gal, gallon, price/g,
     shell oil, car wash, parking, garage, valet, toll, taxi, cab, fare, medallion,
     transit, metro, airline, airways, flight, baggage, boarding, rent a car,
-    car rental`,
+    car rental, ride, riding, kwh`,
   lodging: `
     hotel, motel, inn, suites, resort, lodge, lodging, hostel, folio, room,
     room charge, room rate, occupancy, night, arrival, departure, check out`,
@@ -37,7 +37,7 @@ const KEYWORDS: Record<ExpenseCategory, string> = {
     drill, equipment`,
   supplies: `
     hardware, lumber, supply, supplies, stationery, office, paper, ink, toner,
-    envelope, postage, shipping, tape, gaffer, batteries, battery, paint, screw,
+    envelope, postage, postal, shipping, tape, gaffer, batteries, battery, paint, screw,
     bolt, glue, marker`,
   other: `
     pharmacy, apparel, clothing, shoes, shirt, dress, thrift, salon, barber,

@@ -17,7 +17,7 @@ const SMALL_PRINT_PATTERN =
   /\.com|www|thank|welcome|shop|visit|store|survey|feedback|rewards|\b(at|your)\b/i;
 /** What follows a short name on the chain's own receipts. */
 const DESCRIPTOR_PATTERN =
-  /^(s|com\w*|stores?|inc|oil|markets?|foods?|pharmacy|wholesale|restaurants?|coffee|hotels?|station|office|express)?$/;
+  /^(s|com\w*|stores?|inc|homecenter\w*|oil|markets?|foods?|pharmacy|wholesale|restaurants?|coffee|hotels?|station|office|express)?$/;
 
 const CHAIN_TERMS = CHAINS.map(chain => ({
   chain,

@@ -19,7 +19,7 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 /** An abbreviation or a full name, so that "Decaf" and "Margarita" are no months. */
 const MONTH = `(${MONTH_NAMES.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
 /** Readers drop the space before a time, so 2012:59 is the year 20 at 12:59. */
-const YEAR = String.raw`(20\d\d(?!:)|\d\d(?=\D|$|\d\d?:))`;
+const YEAR = String.raw`(20\d\d(?!:)|\d\d(?=[^\d:]|$|\d\d?:))`;
 
 const NUMERIC_PATTERNS = [
   new RegExp(String.raw`(1[0-9]|[0-3]?\d) ?/ ?(\d\d?) ?/ ?${YEAR}`),

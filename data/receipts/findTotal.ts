@@ -74,6 +74,7 @@ function listRules(rows: AmountRow[]): ((candidate: Candidate) => boolean)[] {
   const subtotalCents =
     rows.filter(row => row.label === 'subtotal' && row.cents).at(-1)?.cents ??
     0;
+  const amountCount = rows.filter(row => row.cents !== null).length;
   // Discounts can follow a subtotal, but a far smaller figure is a shifted tax.
   const isPlausible = ({ cents, isShiftedTax }: Candidate) =>
     cents > subtotalCents / 2 && !isShiftedTax;
@@ -83,6 +84,8 @@ function listRules(rows: AmountRow[]): ((candidate: Candidate) => boolean)[] {
     c => c.isSum && c.label !== 'subtotal',
     c => c.label === 'total' && isPlausible(c),
     c => c.label === 'payment' && isPlausible(c) && !hasLabel('change'),
+    // A ticket or a toll slip has one amount and no total.
+    c => c.label === null && amountCount === 1 && !hasLabel('total'),
   ];
 }
 

@@ -47,6 +47,12 @@ const AMOUNT_PATTERN =
 /** Faded print loses the decimal point, or leaves a mark that reads as a colon. */
 const BROKEN_TOTAL_PATTERN = /((?:total|due)[ :$]*\d{1,4})[ :](\d\d)$/i;
 
+/** Parking and toll receipts print whole dollars. */
+const WHOLE_TOTAL_PATTERN = /((?:total|due|paid)[ :]*\$ ?\d{1,4})$/i;
+/** Some registers print a refund's total without a sign. */
+const REFUND_TOTAL_PATTERN = /^(total(refund|return)|(refund|return)total)/;
+const TIP_RATE_PATTERN = /\d ?%.*\btip\b|\btip\b.*\d ?%/i;
+
 function findLabel(text: string): Label | null {
   const letters = toLetters(text);
   return (
@@ -55,10 +61,9 @@ function findLabel(text: string): Label | null {
 }
 
 function readAmountRow({ text }: Row): AmountRow {
-  const digitText = fixMisreadDigits(text).replace(
-    BROKEN_TOTAL_PATTERN,
-    '$1.$2',
-  );
+  const digitText = fixMisreadDigits(text)
+    .replace(BROKEN_TOTAL_PATTERN, '$1.$2')
+    .replace(WHOLE_TOTAL_PATTERN, '$1.00');
   const [match, previousMatch] = [
     ...digitText.matchAll(AMOUNT_PATTERN),
   ].reverse();
@@ -73,13 +78,30 @@ function readAmountRow({ text }: Row): AmountRow {
     label: isSuggestion ? 'ignored' : label,
     hasText: toLetters(labelText).length > 1,
     cents: match ? Number(integer.replace(/\D/g, '') + fraction) : null,
-    isNegative: Boolean(prefixSign ?? suffixSign),
+    isNegative:
+      Boolean(prefixSign ?? suffixSign) ||
+      REFUND_TOTAL_PATTERN.test(toLetters(labelText)),
   };
+}
+
+/** One tip rate is the tip that was paid. Several are suggestions, each with its own total. */
+function isSuggestedTotal(rows: Row[], index: number): boolean {
+  const isTipRate = (row?: Row) => TIP_RATE_PATTERN.test(row?.text ?? '');
+  return (
+    isTipRate(rows[index - 1]) &&
+    (isTipRate(rows[index - 3]) || isTipRate(rows[index + 1]))
+  );
 }
 
 /** Gives a label without an amount the bare amount printed just below or above it. */
 export function readAmountRows(rows: Row[]): AmountRow[] {
-  const amountRows = rows.map(readAmountRow);
+  const amountRows = rows
+    .map(readAmountRow)
+    .map((row, index): AmountRow =>
+      row.label === 'total' && isSuggestedTotal(rows, index)
+        ? { ...row, label: 'ignored' }
+        : row,
+    );
   amountRows.forEach((row, index) => {
     const bareRow = [amountRows[index + 1], amountRows[index - 1]].find(
       other => other && other.cents !== null && !other.hasText && !other.label,
