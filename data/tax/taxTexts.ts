@@ -119,11 +119,12 @@ export function listTaxLines(
 }
 
 export function describeNextPayment(
-  { dueDates: [dueDate] }: TaxEstimate,
+  { dueDates: [dueDate], nextPayment }: TaxEstimate,
   formatter: Formatter,
 ): string {
   if (dueDate) {
-    return `Pay by ${formatter.formatDate(dueDate, 'monthDay')}`;
+    const prefix = nextPayment > 0 ? 'Pay by' : 'Nothing due';
+    return `${prefix} ${formatter.formatDate(dueDate, 'monthDay')}`;
   }
   return formatter.currency === 'USD' ? 'Due with your return' : 'Left to pay';
 }

@@ -78,9 +78,11 @@ export const flows: Flow[] = [
       await capture('tab', { isMainScreen: true });
       await pressButton(page, 'End trip');
       await capture('ended', { isTall: true });
-      await pressButton(page, 'Close');
+      await pressButton(page, 'Done');
       await pressControl(page, 'Trips');
       await pressButton(page, 'Type it in');
+      await pressButton(page, 'Save trip');
+      await capture('manual-errors');
       await fillField(page, 'Distance', '100');
       await capture('manual', { isMainScreen: true });
     },
@@ -94,6 +96,9 @@ export const flows: Flow[] = [
       await capture('mileage');
       await pressButton(page, 'From Jan 1, 2027');
       await capture('mileage-edit');
+      await fillField(page, 'Rate per mile', '70');
+      await pressButton(page, 'Save rate');
+      await capture('mileage-error');
       await fillField(page, 'Rate per mile', '0.70');
       await pressButton(page, 'Save rate');
       await capture('reprice');
@@ -101,7 +106,6 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await pressButton(page, 'Per diem rates');
       await fillField(page, 'ZIP code', '10001');
-      await pressButton(page, 'Refresh rates');
       await capture('per-diem');
     },
   },

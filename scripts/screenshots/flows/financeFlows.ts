@@ -76,6 +76,23 @@ export const flows: Flow[] = [
       await capture('estimate-projected', { isTall: true });
       await pressButton(page, 'Adjust');
       await capture('rates');
+      await fillField(page, 'Income tax', '120');
+      await pressButton(page, 'Save rates');
+      await capture('rates-error');
+    },
+  },
+  {
+    name: 'finances-tax-return',
+    data: 'demo',
+    now: '2027-04-08T09:00:00-07:00',
+    run: async (page, capture) => {
+      await openTab(page, 'Finances');
+      await pressButton(page, 'See the math');
+      await pressButton(page, 'Record tax payment');
+      await pressButton(page, 'Save tax payment');
+      await capture('quarter-paid');
+      await pressButton(page, 'Back');
+      await capture('card', { isTall: true });
     },
   },
   {
