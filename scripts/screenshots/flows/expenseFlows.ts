@@ -11,6 +11,8 @@ import {
   scanReceipt,
 } from '../../../test/e2e/expenseActions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
+import { dropRequest, FAKE_SERVER_ADDRESS } from '../../../test/fakeBackend';
+import { connectPage } from '../syncActions';
 import type { Flow } from '../types';
 
 export const flows: Flow[] = [
@@ -107,6 +109,24 @@ export const flows: Flow[] = [
       await pressButton(page, 'Per diem rates');
       await fillField(page, 'ZIP code', '10001');
       await capture('per-diem');
+    },
+  },
+  {
+    name: 'expenses-refresh',
+    data: 'fresh',
+    run: async (page, capture) => {
+      const connection = await connectPage(page);
+      await completeOnboarding(page);
+      await openTab(page, 'Settings');
+      await pressButton(page, 'Per diem rates');
+      await pressButton(page, 'Add your server to refresh');
+      await fillField(page, 'Server address', FAKE_SERVER_ADDRESS);
+      await pressButton(page, 'Save');
+      await waitForText(page, 'Refresh rates');
+      connection.interceptAll(dropRequest);
+      await pressButton(page, 'Refresh rates');
+      await waitForText(page, 'Couldn’t refresh the rates');
+      await capture('unreachable');
     },
   },
   {
