@@ -202,6 +202,18 @@ describe('one timer', () => {
     ]);
   });
 
+  test('lists no replaced edit when only its device id differs', async () => {
+    const { phone, tablet } = await createPairedDevices();
+    for (const device of [phone, tablet]) {
+      jest.spyOn(device.services, 'createId').mockReturnValueOnce('timer');
+      clockIn(device, { projectId: 'project' });
+    }
+
+    await syncDevices(phone, tablet);
+
+    expect(listRecords(tablet.database, 'replacedEdits')).toEqual([]);
+  });
+
   test('lists the older of two concurrent breaks as replaced', async () => {
     const { phone, tablet, advanceMinutes } = await shareTimer();
     advanceMinutes(60);
