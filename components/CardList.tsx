@@ -1,12 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { use, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
 import { radius, size, spacing } from '../styles/metrics';
 import { ListBodyContext } from './ListBodyContext';
 import { RowKeyContext } from './RowKeyContext';
+import { ScrollHandlerContext } from './ScrollHandlerContext';
+import ScrollToTop from './ScrollToTop';
 import SectionHeader from './SectionHeader';
 import { SurfaceContext } from './SurfaceContext';
 import type { SectionHeaderProps } from './SectionHeader';
@@ -85,6 +88,8 @@ export default function CardList<Item>({
 }: Props<Item>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  const handleScroll = use(ScrollHandlerContext);
   const cells = useMemo(() => listCells(sections, getKey), [sections, getKey]);
 
   const renderCell = (cell: Cell<Item>) => {
@@ -135,7 +140,9 @@ export default function CardList<Item>({
   }
   return (
     <ListBodyContext value={false}>
+      <ScrollToTop scrollRef={listRef} />
       <FlashList
+        ref={listRef}
         data={cells}
         keyExtractor={cell => cell.key}
         getItemType={cell => cell.type}
@@ -148,6 +155,7 @@ export default function CardList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
       />

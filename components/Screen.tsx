@@ -1,15 +1,17 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import {
   SafeAreaView,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
 import { size, spacing } from '../styles/metrics';
 import { ListBodyContext } from './ListBodyContext';
 import ScreenFooter from './ScreenFooter';
+import ScrollBody from './ScrollBody';
+import { ScrollHandlerContext } from './ScrollHandlerContext';
 import SearchField from './SearchField';
 import StackHeader from './StackHeader';
 import { SurfaceContext } from './SurfaceContext';
@@ -25,7 +27,8 @@ const useStyles = createUseStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   wideColumn: { maxWidth: size.wideColumn },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  headerBorder: { height: size.divider, marginTop: -size.divider },
+  visibleBorder: { backgroundColor: colors.divider },
 }));
 
 export type ScreenProps = Omit<StackHeaderProps, 'variant'> & {
@@ -56,6 +59,12 @@ export default function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const handleScroll = useCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      setIsScrolled(nativeEvent.contentOffset.y > 0),
+    [],
+  );
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   useToastOffset(footerHeight + (variant === 'tab' ? size.tabBar : 0));
@@ -87,27 +96,28 @@ export default function Screen({
             </View>
           )}
         </View>
-        {body === 'scroll' ? (
-          <KeyboardAwareScrollView
-            bottomOffset={footerHeight + spacing.xxl}
-            keyboardDismissMode="interactive"
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={[
-              columnStyle,
-              styles.content,
-              { paddingBottom: bottomInset + spacing.xl },
-            ]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={[styles.fill, body === 'list' && columnStyle]}>
-            <ListBodyContext value={body === 'list'}>
+        <View
+          style={[styles.headerBorder, isScrolled && styles.visibleBorder]}
+        />
+        <ScrollHandlerContext value={handleScroll}>
+          {body === 'scroll' ? (
+            <ScrollBody
+              footerHeight={footerHeight}
+              contentStyle={[
+                columnStyle,
+                { paddingBottom: bottomInset + spacing.xl },
+              ]}
+            >
               {children}
-            </ListBodyContext>
-          </View>
-        )}
+            </ScrollBody>
+          ) : (
+            <View style={[styles.fill, body === 'list' && columnStyle]}>
+              <ListBodyContext value={body === 'list'}>
+                {children}
+              </ListBodyContext>
+            </View>
+          )}
+        </ScrollHandlerContext>
         {!!footer && (
           <ScreenFooter
             isAboveTabBar={variant === 'tab'}

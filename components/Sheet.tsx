@@ -1,7 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -13,6 +12,7 @@ import { radius, size, spacing } from '../styles/metrics';
 import { SheetContext } from './SheetContext';
 import SheetHeader from './SheetHeader';
 import { SurfaceContext } from './SurfaceContext';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const useStyles = createUseStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.scrim },
@@ -73,9 +73,7 @@ export default function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
+  const keyboardHeight = useKeyboardHeight();
   const paddingBottom = spacing.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
 
   return (

@@ -4,6 +4,7 @@ import { LARGE_FONT_SCALE, size, spacing } from '../styles/metrics';
 import IconButton from './IconButton';
 import SearchField from './SearchField';
 import Text from './Text';
+import { useBackButton } from './useBackButton';
 import type { SearchFieldProps } from './SearchField';
 import type { Action } from './types';
 
@@ -35,6 +36,8 @@ export default function TabHeader({ title, actions = [], search }: Props) {
     search?.onChangeText('');
     setIsSearchOpen(!isSearchOpen);
   };
+
+  useBackButton(isSearchOpen, handleSearchToggle);
 
   return (
     <View style={styles.header}>

@@ -9,6 +9,7 @@ import type {
 } from 'react-native-toast-message';
 import { spacing } from '../styles/metrics';
 import ToastMessage from './ToastMessage';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import type { Action } from './types';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -34,14 +35,17 @@ type Props = { offset: number };
 
 export default function ToastHost({ offset }: Props) {
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(useKeyboardHeight(), insets.bottom) + offset;
   const isMotionReduced = useReducedMotion();
   // The library reads `bottomOffset` only as a toast appears, and the screen can change under it.
   const toast = (
-    <View style={[styles.area, { bottom: insets.bottom + offset }]}>
+    <View style={[styles.area, { bottom }]}>
       <Toast
         type="message"
         config={TOAST_CONFIG}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        // The library avoids the keyboard on iOS only.
+        avoidKeyboard={false}
         position="bottom"
         bottomOffset={spacing.md}
       />

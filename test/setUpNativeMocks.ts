@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanup, configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+// React Native then substitutes its `Animated` mock, which finishes at once.
+Object.assign(Platform.constants, { isDisableAnimations: true });
 
 // Each library's own mock replaces its native module.
 jest.mock('react-native-worklets', () =>
@@ -34,5 +39,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createLayout(60),
   };
 });
+
+// The automatic cleanup first yields to the event loop, where a pending timer
+// would update the tree outside `act`.
+afterEach(cleanup);
 
 configure({ asyncUtilTimeout: 15_000 });

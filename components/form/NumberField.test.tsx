@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 import Button from '../Button';
 import NumberField from './NumberField';
@@ -44,4 +45,14 @@ test('keeps invalid text and shows its error', async () => {
     'Enter whole hours.',
   );
   expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1..5');
+});
+
+test('announces its error to a screen reader', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await submitHours('1..5');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter whole hours.',
+  );
 });
