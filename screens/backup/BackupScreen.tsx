@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import Button from '../../components/Button';
 import Card from '../../components/Card';
-import HeroCard from '../../components/HeroCard';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import Stack from '../../components/Stack';
-import Text from '../../components/Text';
 import {
   useCreateBackupMutation,
   useListSafetyBackupsQuery,
@@ -17,14 +13,13 @@ import ProgressStep from '../transfer/ProgressStep';
 import { useSteps } from '../transfer/useSteps';
 import { useTransferTexts } from '../transfer/useTransferTexts';
 import BackupDoneStep from './BackupDoneStep';
-import { useLastBackup } from './useLastBackup';
+import LastBackupCard from './LastBackupCard';
 
 import type { CreatedBackup } from '../../store/transferApi';
 
 export default function BackupScreen() {
   const navigation = useNavigation();
-  const { formatInstant, formatCount } = useTransferTexts();
-  const lastBackup = useLastBackup();
+  const { formatCount } = useTransferTexts();
   const safetyCount = useListSafetyBackupsQuery().data?.length ?? 0;
   const [createBackup] = useCreateBackupMutation();
   const { step, reset, runTask } = useSteps<{
@@ -58,20 +53,7 @@ export default function BackupScreen() {
   }
   return (
     <Screen variant="pushed" title="Backup">
-      <HeroCard>
-        <Stack gap="xs">
-          <Text variant="secondary">Last backup on this device</Text>
-          <Text variant="amount">
-            {lastBackup === null ? 'None yet' : (lastBackup?.ageText ?? ' ')}
-          </Text>
-          <Text variant="secondary">
-            {lastBackup
-              ? formatInstant(lastBackup.timeMs)
-              : 'Keep a copy in case you lose this device.'}
-          </Text>
-        </Stack>
-        <Button label="Back up now" icon="share" onPress={handleCreate} />
-      </HeroCard>
+      <LastBackupCard onCreate={handleCreate} />
       <Card>
         <Row
           glyph={{ icon: 'rotate-ccw', color: 'purple', shape: 'square' }}

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 import {
   fillField,
@@ -18,10 +19,21 @@ Sam,Northern Coastal Heritage and Maritime Preservation Society,Permanent Exhibi
 Sam,Juniper Market,Autumn Catalog,,Yes,04/08/2026,10:00,04/08/2026,10:00,0:00:00,
 Sam,Juniper Market,Autumn Catalog,Timer left on,Yes,04/09/2026,10:00,04/11/2026,10:00,48:00:00,
 `;
+const REPEATED_CSV = `Client,Project,Start date,Start time,Duration
+Alder & Finch,Brand Refresh,2026-03-04,09:00,3:30:00
+`;
+const BACKUP_PATH = 'test/fixtures/backupVersion1.zip';
 
 async function openSetting(page: Page, name: string): Promise<void> {
   await openTab(page, 'Settings');
   await pressButton(page, name);
+}
+
+/** Makes a task stay in progress at its next file write. */
+function stallFileWrites(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.preview.services.files.write = () => Promise.race([]);
+  });
 }
 
 /** Starts the free period if it has not begun, and lets 18 days of it pass. */
@@ -89,11 +101,28 @@ export const flows: Flow[] = [
       await capture('safety-copies');
       await pressButton(page, 'Back');
       await page.evaluate(() => {
-        // Never settles, so the backup stays in progress.
-        window.preview.services.files.move = () => Promise.race([]);
+        window.preview.services.files.getFreeBytes = () => 0;
       });
       await pressButton(page, 'Back up now');
-      await capture('progress');
+      await capture('no-space');
+      await page.evaluate(() => {
+        window.preview.services.files.getFreeBytes = () => Infinity;
+      });
+      await stallFileWrites(page);
+      await pressButton(page, 'Try again');
+      await capture('progress', { isMainScreen: true });
+    },
+  },
+  {
+    name: 'transfer-new-install',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await pressButton(page, 'I already use Straight Time');
+      await pressButton(page, 'Restore from a backup');
+      await capture('start', { isMainScreen: true });
+      await chooseFile(page, 'Choose backup file', await readFile(BACKUP_PATH));
+      await waitForText(page, 'Ready to restore');
+      await capture('ready');
     },
   },
   {
@@ -110,6 +139,14 @@ export const flows: Flow[] = [
       await pressControl(page, 'Choose dates');
       await fillField(page, 'To', '2026-12-01');
       await capture('empty');
+      await pressButton(page, 'Show everything');
+      await stallFileWrites(page);
+      await pressButton(page, 'Time entries');
+      await capture('progress');
+      await pressButton(page, 'Xero invoices');
+      await fillField(page, 'Sales account code', '400');
+      await pressButton(page, 'Export for Xero');
+      await capture('xero-progress');
     },
   },
   {
@@ -143,6 +180,13 @@ export const flows: Flow[] = [
       await pressButton(page, 'Go to Projects');
       await openSetting(page, 'Import from another app');
       await capture('earlier-imports');
+      await chooseFile(page, 'Choose CSV file', REPEATED_CSV);
+      await capture('nothing-new');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Undo the import from Toggl Track');
+      await capture('undo');
+      await pressButton(page, 'Undo import');
+      await capture('undone');
     },
   },
   {
