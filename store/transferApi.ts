@@ -12,7 +12,7 @@ import {
   loadXeroOptions,
   saveXeroOptions,
 } from '../operations/exports/xeroOptions';
-import { previewImport } from '../operations/imports/planImport';
+import { previewImport } from '../operations/imports/previewImport';
 import { runImport } from '../operations/imports/runImport';
 import { undoImport } from '../operations/imports/undoImport';
 import { countExportRecords } from '../storage/exports/exportSources';

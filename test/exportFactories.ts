@@ -19,8 +19,8 @@ import {
 
 import type { TestContext } from './createTestContext';
 
-export const AWKWARD_NAME = '=Alder; "Finch" |  Co:\nWest';
-export const AWKWARD_NOTES = `Night, rain; crane\\dolly\n${'撮影🎬'.repeat(20)}`;
+export const SPECIAL_CHARACTER_NAME = '=Alder; "Finch" |  Co:\nWest';
+export const SPECIAL_CHARACTER_NOTES = `Night, rain; crane\\dolly\n${'撮影🎬'.repeat(20)}`;
 
 /** $2,000 of work, less 10%, plus 8.25% tax, and $48.20 reimbursed: $1,996.70. */
 const CREW_INVOICE = buildSentInvoice({
@@ -29,6 +29,7 @@ const CREW_INVOICE = buildSentInvoice({
   content: {
     discountRule: { kind: 'percent', percentThousandths: 10_000 },
     salesTaxThousandths: 8250,
+    projects: [{ id: 'project', name: 'Pilot' }],
     lines: (
       [
         {
@@ -77,13 +78,16 @@ const CREW_INVOICE = buildSentInvoice({
  * Harbor Light Films owes $1,596.70 on invoice 7. The other client has overpaid
  * the $1,000 of invoice 6, from 2026, by $50.
  */
-export function createBooksContext(): Promise<TestContext> {
+export function createAccountingContext(): Promise<TestContext> {
   const terms = buildTerms({
     kitFee: toAmount(25_00),
     mealPenalty: { afterMinutes: 360, amounts: [toAmount(8_50)] },
   });
   return createTestContext({
-    clients: [buildClient(), buildClient({ id: 'alder', name: AWKWARD_NAME })],
+    clients: [
+      buildClient(),
+      buildClient({ id: 'alder', name: SPECIAL_CHARACTER_NAME }),
+    ],
     projects: [
       buildProject({ terms: [terms] }),
       buildProject({ id: 'brand', clientId: 'alder', name: '-Brand' }),
@@ -94,7 +98,7 @@ export function createBooksContext(): Promise<TestContext> {
         start: '09:00',
         end: '23:00',
         breaks: [{ start: '15:30', end: '17:00' }],
-        notes: AWKWARD_NOTES,
+        notes: SPECIAL_CHARACTER_NOTES,
       }),
       buildTimeEntry({ date: '2027-01-05', start: '07:00', end: '07:40' }),
       buildTimeEntry({

@@ -4,7 +4,7 @@ import type { Unzipped } from 'fflate';
 import { createBackup } from '../operations/backup/createBackup';
 import { restoreBackup } from '../operations/backup/restoreBackup';
 import { shareExport } from '../operations/exports/shareExport';
-import { previewImport } from '../operations/imports/planImport';
+import { previewImport } from '../operations/imports/previewImport';
 import { runImport } from '../operations/imports/runImport';
 import { ALL_DATES } from '../data/exports/exportPeriods';
 import { createTestContext } from './createTestContext';

@@ -39,7 +39,7 @@ export const TRANSFER_ERROR_TEXTS = {
   importNotText:
     'This isn’t a UTF-8 CSV file. Choose the CSV that the other app exported, or save your spreadsheet as “CSV UTF-8”.',
   importUnknownColumns:
-    'No row of column names was found. The file needs a date column and either hours or an end time. Export the detailed report, not the summary, with the other app set to English.',
+    'It needs a date column, and hours or an end time. Export the detailed report, not the summary, with the other app set to English.',
   importDuplicateColumn:
     'The column “{name}” appears twice. Remove one and try again.',
   importBrokenQuotes:

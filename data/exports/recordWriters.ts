@@ -66,7 +66,7 @@ export function createExpensesWriter({
 export function createTripsWriter({ currency }: ExportOptions): ExportWriter {
   return createProjectRecordWriter(({ trips }) => trips, currency, [
     ['Purpose', trip => trip.purpose],
-    ['Recorded by', trip => (trip.route ? 'GPS' : 'Hand')],
+    ['Source', trip => (trip.route ? 'GPS' : 'Manual')],
     ['Reimbursable', trip => formatYesNo(trip.isReimbursable)],
     ['Miles', ({ mileage }) => toDecimalCell(mileage.milesTenths, 1)],
     ['Rate', ({ mileage }) => toRateCell(mileage.ratePerMile, currency)],

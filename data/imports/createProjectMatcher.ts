@@ -32,13 +32,15 @@ export function createProjectMatcher(
         client => normalizeName(client.name) === normalizeName(clientName),
       )?.id ?? deriveImportedId(`client ${normalizeName(clientName)}`);
     const derivedId = deriveImportedId(`project ${key}`);
-    const namesakes = projects.filter(
+    const sameNameProjects = projects.filter(
       project => normalizeName(project.name) === normalizeName(name),
     );
     const existing =
       projects.find(project => project.id === derivedId) ??
-      namesakes.find(project => project.clientId === clientId) ??
-      (!row.clientName && namesakes.length === 1 ? namesakes[0] : undefined);
+      sameNameProjects.find(project => project.clientId === clientId) ??
+      (!row.clientName && sameNameProjects.length === 1
+        ? sameNameProjects[0]
+        : undefined);
     return { key, id: existing?.id ?? derivedId, name, clientId, clientName };
   }
 

@@ -32,7 +32,7 @@ const WRITING_END = 0.7;
 /** The verified records stay as JSON until they are written, which takes half the memory. */
 export type LoadedBackup = Backup & { envelopeJson: string[] };
 
-function adoptSettings(transaction: Transaction, { settings }: Backup): void {
+function applySettings(transaction: Transaction, { settings }: Backup): void {
   updateSettings(transaction, { ...settings, isOnboarded: true });
 }
 
@@ -64,7 +64,7 @@ export function mergeBackup(
     );
     yield* scaleSteps(writes, 0, WRITING_END);
     if (isInstallEmpty) {
-      adoptSettings(transaction, backup);
+      applySettings(transaction, backup);
     }
     yield* scaleSteps(transaction.updateIndexesInSteps(), WRITING_END, 1);
     repairMergedRecords(context);
@@ -115,7 +115,7 @@ export function replaceWithBackup(
       transaction.mergeEnvelope(restamped, QUEUED);
     });
     yield* scaleSteps(writes, REMOVING_END, WRITING_END);
-    adoptSettings(transaction, backup);
+    applySettings(transaction, backup);
     yield* scaleSteps(transaction.updateIndexesInSteps(), WRITING_END, 1);
   }, onProgress);
 }

@@ -6,7 +6,7 @@ import {
 } from '../../test/transferFactories';
 import { MINUTES_PER_DAY } from '../../utils/duration';
 import {
-  forgetOrphanedMedia,
+  resetOrphanedMediaScan,
   removeOrphanedMedia,
 } from './removeOrphanedMedia';
 
@@ -79,7 +79,7 @@ test('removes nothing when a record changes during the scan', async () => {
 
 test('removes nothing when a restore starts during the scan', async () => {
   const context = await createScannedContext();
-  interruptScan(context, () => forgetOrphanedMedia(context));
+  interruptScan(context, () => resetOrphanedMediaScan(context));
 
   expect(await scanAfterDays(context, 7)).toContain('orphan.jpg');
 });

@@ -19,7 +19,7 @@ const scanSchema = z.object({
 });
 
 /** Restarts the grace period, so that no file is removed under a running restore. */
-export function forgetOrphanedMedia({ services }: Context): Promise<void> {
+export function resetOrphanedMediaScan({ services }: Context): Promise<void> {
   return services.deviceStorage.removeItem(STORAGE_KEY);
 }
 

@@ -5,7 +5,7 @@ import { MEDIA } from '../media';
 import { watchRecords } from '../transfer/watchRecords';
 import { mergeBackup, replaceWithBackup } from './applyBackup';
 import { readBackup } from './readBackup';
-import { forgetOrphanedMedia } from './removeOrphanedMedia';
+import { resetOrphanedMediaScan } from './removeOrphanedMedia';
 import {
   SAFETY_BACKUPS,
   createSafetyBackupUri,
@@ -77,7 +77,7 @@ export async function restoreBackup(
   if (mode === 'replace') {
     assertNoTimer(context);
   }
-  await forgetOrphanedMedia(context);
+  await resetOrphanedMediaScan(context);
   try {
     const envelopeJson: string[] = [];
     const content = await readBackup(context, uri, {

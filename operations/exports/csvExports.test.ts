@@ -4,9 +4,9 @@ import { saveSettings } from '../saveSettings';
 import { toAmount, toRate } from '../../data/money/arithmetic';
 import { createTestContext, saveRecords } from '../../test/createTestContext';
 import {
-  AWKWARD_NAME,
-  AWKWARD_NOTES,
-  createBooksContext,
+  SPECIAL_CHARACTER_NAME,
+  SPECIAL_CHARACTER_NOTES,
+  createAccountingContext,
   parseCsv,
 } from '../../test/exportFactories';
 import { buildClient, buildExpense } from '../../test/factories';
@@ -22,7 +22,9 @@ import type { ExportScope } from '../../data/exports/types';
 import type { TestContext } from '../../test/createTestContext';
 
 async function exportRows(format: ExportFormat, scope?: Partial<ExportScope>) {
-  return parseCsv(await exportText(await createBooksContext(), format, scope));
+  return parseCsv(
+    await exportText(await createAccountingContext(), format, scope),
+  );
 }
 
 async function countPartRows(
@@ -51,7 +53,7 @@ function createInvoicesContext(invoiceCount: number, lineCount: number) {
 
 describe('spreadsheet files', () => {
   test('start with a byte order mark', async () => {
-    const text = await exportText(await createBooksContext(), 'entries');
+    const text = await exportText(await createAccountingContext(), 'entries');
 
     expect(text).toMatch(/^\ufeffWork date,Client,Project,/);
   });
@@ -74,7 +76,7 @@ describe('spreadsheet files', () => {
       'Meal penalty pay': '8.50',
       'Kit fee pay': '25.00',
       Amount: '783.50',
-      Notes: AWKWARD_NOTES,
+      Notes: SPECIAL_CHARACTER_NOTES,
     });
   });
 
@@ -93,7 +95,7 @@ describe('spreadsheet files', () => {
     const [imported] = await exportRows('entries');
 
     expect(imported).toMatchObject({
-      Client: `'${AWKWARD_NAME}`,
+      Client: `'${SPECIAL_CHARACTER_NAME}`,
       Project: "'-Brand",
     });
   });
@@ -180,7 +182,7 @@ describe('scope', () => {
 
 describe('QuickBooks', () => {
   test('has the invoice header, and only sent invoices', async () => {
-    const context = await createBooksContext();
+    const context = await createAccountingContext();
 
     const text = await exportText(context, 'quickbooks-invoices', {
       clientId: 'alder',
@@ -206,12 +208,12 @@ describe('QuickBooks', () => {
         row['*ItemAmount'],
       ]),
     ).toEqual([
-      ['regular', '20', '90.00', '1800.00'],
-      ['overtime - 0:40 x 135.00', '1', '90.00', '90.00'],
-      ['turnaround', '1', '52.00', '52.00'],
-      ['mealPenalty', '1', '33.00', '33.00'],
-      ['kitFee', '1', '25.00', '25.00'],
-      ['expense', '1', '48.20', '48.20'],
+      ['Pilot - regular', '20', '90.00', '1800.00'],
+      ['Pilot - overtime - 0:40 x 135.00', '1', '90.00', '90.00'],
+      ['Pilot - turnaround', '1', '52.00', '52.00'],
+      ['Pilot - mealPenalty', '1', '33.00', '33.00'],
+      ['Pilot - kitFee', '1', '25.00', '25.00'],
+      ['Pilot - expense', '1', '48.20', '48.20'],
       ['Discount', '1', '-200.00', '-200.00'],
       ['Sales tax', '1', '148.50', '148.50'],
     ]);
@@ -286,7 +288,7 @@ describe('Xero', () => {
   });
 
   test('shares the $148.50 of sales tax among the taxable lines', async () => {
-    const context = await createBooksContext();
+    const context = await createAccountingContext();
     await saveXeroOptions(context, {
       accountCode: '400',
       untaxedType: 'None',

@@ -4,8 +4,8 @@ import ICAL from 'ical.js';
 
 import { createTestContext } from '../../test/createTestContext';
 import {
-  AWKWARD_NOTES,
-  createBooksContext,
+  SPECIAL_CHARACTER_NOTES,
+  createAccountingContext,
   parseCsv,
 } from '../../test/exportFactories';
 import { buildClient } from '../../test/factories';
@@ -45,7 +45,7 @@ function readBalances(journal: string): Record<string, string | undefined> {
 
 describe('hledger', () => {
   test('reads every balance, with the open invoices as receivables', async () => {
-    const journal = await exportText(await createBooksContext(), 'ledger');
+    const journal = await exportText(await createAccountingContext(), 'ledger');
 
     expect(readBalances(journal)).toEqual({
       'assets:bank': '1706.80 USD',
@@ -69,7 +69,7 @@ describe('hledger', () => {
   });
 
   test('settles an invoice from before the period against its opening balance', async () => {
-    const context = await createBooksContext();
+    const context = await createAccountingContext();
 
     const journal = await exportText(context, 'ledger', {
       ...JANUARY,
@@ -101,7 +101,7 @@ describe('hledger', () => {
 });
 
 test('Finance::QIF reads each transaction with its sign and text', async () => {
-  const qif = await exportText(await createBooksContext(), 'transactions');
+  const qif = await exportText(await createAccountingContext(), 'transactions');
 
   const records = JSON.parse(runReader('perl', ['-e', READ_QIF_SCRIPT], qif));
 
@@ -117,7 +117,7 @@ test('Finance::QIF reads each transaction with its sign and text', async () => {
 
 describe('calendar', () => {
   async function readEvents() {
-    const text = await exportText(await createBooksContext(), 'calendar');
+    const text = await exportText(await createAccountingContext(), 'calendar');
     return new ICAL.Component(ICAL.parse(text))
       .getAllSubcomponents('vevent')
       .map(component => new ICAL.Event(component));
@@ -139,12 +139,12 @@ describe('calendar', () => {
     const [, event] = await readEvents();
 
     expect(event?.description).toBe(
-      `Harbor Light Films\n12h 30m worked\n${AWKWARD_NOTES}`,
+      `Harbor Light Films\n12h 30m worked\n${SPECIAL_CHARACTER_NOTES}`,
     );
   });
 
   test('gives each event a stamp and a UID from its entry', async () => {
-    const text = await exportText(await createBooksContext(), 'calendar');
+    const text = await exportText(await createAccountingContext(), 'calendar');
 
     expect(text).toContain(
       'BEGIN:VEVENT\r\nUID:long@straight-time\r\nDTSTAMP:20270115T014200Z\r\n',
@@ -152,7 +152,7 @@ describe('calendar', () => {
   });
 
   test('ends each line with CRLF within 75 octets', async () => {
-    const text = await exportText(await createBooksContext(), 'calendar');
+    const text = await exportText(await createAccountingContext(), 'calendar');
     const lines = text.split('\r\n');
 
     expect(lines.pop()).toBe('');
@@ -165,7 +165,7 @@ describe('calendar', () => {
     const range = { from: '2020-01-01', to: '2020-12-31' };
 
     await expect(
-      exportText(await createBooksContext(), 'calendar', { range }),
+      exportText(await createAccountingContext(), 'calendar', { range }),
     ).rejects.toMatchObject({ code: 'exportEmpty' });
   });
 });

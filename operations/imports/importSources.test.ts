@@ -5,7 +5,7 @@ import { formatClockHours } from '../../data/invoices/formatLine';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { getRecord, listRecords } from '../../storage/records';
 import { createTestContext } from '../../test/createTestContext';
-import { createBooksContext, parseCsv } from '../../test/exportFactories';
+import { createAccountingContext, parseCsv } from '../../test/exportFactories';
 import {
   exportText,
   importText,
@@ -14,7 +14,7 @@ import {
 } from '../../test/transferFactories';
 import { sortBy } from '../../utils/collections';
 import { toWallClock } from '../../utils/wallClock';
-import { previewImport } from './planImport';
+import { previewImport } from './previewImport';
 
 const TOGGL = `User,Client,Project,Description,Billable,Start date,Start time,End date,End time,Duration,Amount (USD)
 Sam,Acme,Site,Design,Yes,2024-03-14,09:00:00,2024-03-14,10:30:00,01:30:00,1234.50
@@ -126,7 +126,7 @@ Site;Audit;7/27/22;10:23 AM;7/27/22;1:53 PM;3,5;40,25`;
           'Notes',
         ].map(name => row[name]),
       );
-    const text = await exportText(await createBooksContext(), 'entries');
+    const text = await exportText(await createAccountingContext(), 'entries');
     const target = await createTestContext();
 
     await importText(target, text);
@@ -137,7 +137,7 @@ Site;Audit;7/27/22;10:23 AM;7/27/22;1:53 PM;3,5;40,25`;
   });
 
   test('adds nothing when its own export returns to the same device', async () => {
-    const context = await createBooksContext();
+    const context = await createAccountingContext();
 
     const summary = await previewText(
       context,

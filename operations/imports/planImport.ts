@@ -3,8 +3,7 @@ import { countOverlaps } from '../../data/imports/countOverlaps';
 import { createDuplicateDetector } from '../../data/imports/createDuplicateDetector';
 import { createProjectMatcher } from '../../data/imports/createProjectMatcher';
 import { createRowReader } from '../../data/imports/createRowReader';
-import { createShiftPlacer } from '../../data/imports/createShiftPlacer';
-import { summarizePlan } from '../../data/imports/importPlan';
+import { createShiftScheduler } from '../../data/imports/createShiftScheduler';
 import { applyRate } from '../../data/imports/missingRates';
 import { MAXIMUM_FILE_BYTES, parseTable } from '../../data/imports/parseTable';
 import { isTimeOff } from '../../data/imports/readRow';
@@ -13,7 +12,6 @@ import { getSettings } from '../../storage/settings';
 import { sortBy } from '../../utils/collections';
 import { mapInSlices, scaleProgress } from '../../utils/progress';
 
-import type { ImportSummary } from '../../data/imports/importPlan';
 import type {
   ImportAnswers,
   ImportPlan,
@@ -79,7 +77,7 @@ export async function planImport(
   );
   const storedEntries = listRecords(database, 'timeEntries');
   const detectDuplicate = createDuplicateDetector(storedEntries, getUtcOffset);
-  const placeShift = createShiftPlacer(rows, getUtcOffset);
+  const scheduleShift = createShiftScheduler(rows, getUtcOffset);
   const planned = await mapInSlices(
     rows,
     row => {
@@ -87,7 +85,7 @@ export async function planImport(
       return {
         row: applyRate(row, answers.rates?.[project.id] ?? null),
         project,
-        shift: placeShift(row),
+        shift: scheduleShift(row),
         ...detectDuplicate(row, project),
       };
     },
@@ -105,19 +103,4 @@ export async function planImport(
     personCount: new Set(persons).size,
     refusals: results.filter(result => 'cause' in result),
   };
-}
-
-export async function previewImport(
-  context: Context,
-  request: ImportRequest,
-): Promise<ImportSummary | ImportQuestion> {
-  const plan = await planImport(context, request);
-  const { database } = context;
-  return 'kind' in plan
-    ? plan
-    : summarizePlan(
-        plan,
-        listRecords(database, 'projects'),
-        getSettings(database).currency,
-      );
 }

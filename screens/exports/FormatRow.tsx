@@ -36,6 +36,9 @@ export default function FormatRow({
       title={title}
       detail={percent === null ? countText : undefined}
       hasChevron={!isEmpty && percent === null}
+      accessibilityLabel={
+        percent === null ? title : `Exporting ${title}, ${percent}%`
+      }
       isDisabled={isEmpty}
       onPress={onPress}
     >

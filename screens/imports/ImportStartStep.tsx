@@ -25,7 +25,7 @@ export default function ImportStartStep({ onChooseFile, onUndo }: Props) {
   return (
     <StepScreen
       title="Bring your hours along"
-      message="Your history keeps its own hours and amounts. You’ll see a preview first, and you can undo it later."
+      message="Your history keeps its own hours and amounts. You see a preview first, and can undo it."
       footer={
         <Button label="Choose CSV file" icon="folder" onPress={onChooseFile} />
       }

@@ -45,7 +45,7 @@ export default function ImportSummaryStep({
     id: project.id,
     rowProps: {
       title: project.name,
-      subtitle: `${project.clientName} · ${formatDuration(project.workedMinutes)}`,
+      subtitle: `${formatDuration(project.workedMinutes)} · ${project.clientName}`,
       value: formatAmount(project.amount),
       tag: project.isNew ? { label: 'New project', tone: 'info' } : undefined,
     },

@@ -40,11 +40,10 @@ export function isInvoiceInScope({
   clientId,
   projectId,
 }: ExportScope): Condition {
-  const lines = sql`coalesce(${invoices.record} -> '$.sent.content.lines', ${invoices.record} -> '$.draftContent.lines')`;
   return and(
     clientId ? eq(invoices.clientId, clientId) : undefined,
     projectId
-      ? sql`exists (select 1 from json_each(${lines}) where value ->> '$.projectId' = ${projectId})`
+      ? sql`exists (select 1 from json_each(${invoices.projectsJson}) where value ->> '$.id' = ${projectId})`
       : undefined,
   );
 }

@@ -75,24 +75,28 @@ export function loadExportRecords(
 ): ExportRecords {
   function loadSource<Row>(
     source: ExportSource,
-    load: (reader: Reader, condition: Condition) => Row[],
+    load: (condition: Condition) => Row[],
   ): Row[] {
     return sources.includes(source)
-      ? load(reader, createSourceCondition(source, scope))
+      ? load(createSourceCondition(source, scope))
       : [];
   }
-  function createLoader<Table extends ProjectTable>(table: Table) {
-    return (_: Reader, condition: Condition) =>
-      loadNamedRecords(reader, table, condition);
-  }
   return {
-    entries: loadSource('entries', loadEntries),
-    paidImportedEntries: loadSource('paidImportedEntries', loadEntries),
-    flatItems: loadSource('flatItems', createLoader(flatItems)),
-    expenses: loadSource('expenses', createLoader(expenses)),
-    trips: loadSource('trips', createLoader(trips)),
-    invoices: loadSource('invoices', loadInvoices),
-    issuedInvoices: loadSource('issuedInvoices', loadInvoices),
-    payments: loadSource('payments', loadPayments),
+    entries: loadSource('entries', where => loadEntries(reader, where)),
+    paidImportedEntries: loadSource('paidImportedEntries', where =>
+      loadEntries(reader, where),
+    ),
+    flatItems: loadSource('flatItems', where =>
+      loadNamedRecords(reader, flatItems, where),
+    ),
+    expenses: loadSource('expenses', where =>
+      loadNamedRecords(reader, expenses, where),
+    ),
+    trips: loadSource('trips', where => loadNamedRecords(reader, trips, where)),
+    invoices: loadSource('invoices', where => loadInvoices(reader, where)),
+    issuedInvoices: loadSource('issuedInvoices', where =>
+      loadInvoices(reader, where),
+    ),
+    payments: loadSource('payments', where => loadPayments(reader, where)),
   };
 }

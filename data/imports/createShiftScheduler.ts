@@ -75,7 +75,7 @@ function findDateStarts(
  * Returns a function to call with each of `rows`, in start order. Rows with no
  * clock times follow one another, and rounding to whole minutes adds no overlap.
  */
-export function createShiftPlacer(
+export function createShiftScheduler(
   rows: ImportedRow[],
   getUtcOffset: GetUtcOffset,
 ): (row: ImportedRow) => Shift {
