@@ -25,10 +25,10 @@ export type Odometer = {
   /** The last point of the route. */
   vertex: GpsPoint | null;
   /** The latest points from `vertex` on that their successors have confirmed. */
-  trail: GpsPoint[];
+  stepPoints: GpsPoint[];
   /** The newest point, which its successor may still show to be an outlier. */
   candidate: GpsPoint | null;
-  /** From `vertex` to the end of `trail`. */
+  /** From `vertex` to the end of `stepPoints`. */
   speedIntegral: SpeedIntegral | null;
   /** The part of the route that bridges a loss of signal in a straight line. */
   gapMeters: number;

@@ -1,6 +1,4 @@
 export const expenseSize = {
-  /** In a narrower window the second footer button has no room for an icon. */
-  narrowWindow: 360,
   receiptWidth: 124,
   receiptHeight: 168,
   shutterRing: 4,

@@ -32,7 +32,7 @@ export function findAxisStep(minimum: number, unit: number): number {
 export function formatAxisAmount(formatter: Formatter, value: number): string {
   const majorUnit = 10 ** getMinorUnitDigits(formatter.currency);
   const { divisor = 1, suffix = '' } =
-    MAGNITUDES.find(it => value >= it.divisor * majorUnit) ?? {};
+    MAGNITUDES.find(magnitude => value >= magnitude.divisor * majorUnit) ?? {};
   const tenths = Math.round((10 * value) / (divisor * majorUnit));
   return formatter
     .formatWholeAmount(toAmount(0))

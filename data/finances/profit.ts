@@ -7,18 +7,20 @@ export function summarizeProfit(
   identity: Pick<ProfitSummary, 'id' | 'name' | 'color'>,
   parts: Partial<ProfitFigures>[],
 ): ProfitSummary {
-  const sum = (name: keyof ProfitFigures) =>
+  const sumFigure = (name: keyof ProfitFigures) =>
     sumBy(parts, part => part[name] ?? 0);
-  const minutes = sum('minutes');
-  const profit = toAmount(sum('earnings') - sum('expenses') - sum('mileage'));
+  const minutes = sumFigure('minutes');
+  const profit = toAmount(
+    sumFigure('earnings') - sumFigure('expenses') - sumFigure('mileage'),
+  );
   return {
     id: identity.id,
     name: identity.name,
     color: identity.color,
     minutes,
-    earnings: toAmount(sum('earnings')),
-    expenses: toAmount(sum('expenses')),
-    mileage: toAmount(sum('mileage')),
+    earnings: toAmount(sumFigure('earnings')),
+    expenses: toAmount(sumFigure('expenses')),
+    mileage: toAmount(sumFigure('mileage')),
     profit,
     hourlyProfit:
       minutes > 0 ? scaleAmount(profit, MINUTES_PER_HOUR, minutes) : null,

@@ -40,7 +40,7 @@ export function formatCoordinates({
 
 /** Returns a region that shows all of `points`, or `null` without any. */
 export function fitRegion(points: Coordinates[]): MapRegion | null {
-  const measure = (values: number[], limit: number) => {
+  const measureAxis = (values: number[], limit: number) => {
     const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
     const span = Math.max(
       (maximum - minimum) * SPAN_PADDING,
@@ -51,11 +51,11 @@ export function fitRegion(points: Coordinates[]): MapRegion | null {
   if (points.length === 0) {
     return null;
   }
-  const latitude = measure(
+  const latitude = measureAxis(
     points.map(point => point.latitude),
     170,
   );
-  const longitude = measure(
+  const longitude = measureAxis(
     points.map(point => point.longitude),
     350,
   );

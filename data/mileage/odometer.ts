@@ -20,7 +20,7 @@ const STEP_ACCURACY_FACTOR = 3;
 /** In multiples of a corner's accuracy: the length of each leg, and what they add to the step. */
 const LEG_ACCURACY_FACTOR = 4;
 const DETOUR_ACCURACY_FACTOR = 1.5;
-const TRAIL_LENGTH = 12;
+const MAXIMUM_STEP_POINT_COUNT = 12;
 /** A longer interval between points is a loss of signal. */
 const GAP_SECONDS = 30;
 /** A step this long at this mean speed is parking or walking, whose speeds are not mileage. */
@@ -30,7 +30,7 @@ const WALKING_METERS_PER_SECOND = 2;
 export const INITIAL_ODOMETER: Odometer = {
   routeMeters: 0,
   vertex: null,
-  trail: [],
+  stepPoints: [],
   candidate: null,
   speedIntegral: null,
   gapMeters: 0,
@@ -71,14 +71,14 @@ function isOutlier(
   );
 }
 
-/** The straight distance, or the distance by way of a corner that stands out from the jitter. */
+/** The straight distance, or the distance by way of a corner that exceeds the jitter. */
 function measureByPosition(
   from: GpsPoint,
-  trail: GpsPoint[],
+  stepPoints: GpsPoint[],
   to: GpsPoint,
 ): number {
   const straightMeters = getDistanceMeters(from, to);
-  const cornerDistances = trail.flatMap(corner => {
+  const cornerDistances = stepPoints.flatMap(corner => {
     const legs = [from, to].map(end => getDistanceMeters(end, corner));
     const meters = sumBy(legs, leg => leg);
     const isCorner =
@@ -89,7 +89,7 @@ function measureByPosition(
   return Math.max(straightMeters, ...cornerDistances);
 }
 
-/** Returns `null` unless the speeds cover the step and its positions bear them out. */
+/** Returns `null` unless the speeds cover the step and agree with its positions. */
 function measureBySpeed(
   from: GpsPoint,
   { meters }: SpeedIntegral,
@@ -108,18 +108,18 @@ function measureBySpeed(
 
 function startStep(
   vertex: GpsPoint,
-): Pick<Odometer, 'vertex' | 'trail' | 'speedIntegral'> {
+): Pick<Odometer, 'vertex' | 'stepPoints' | 'speedIntegral'> {
   return {
     vertex,
-    trail: [vertex],
+    stepPoints: [vertex],
     speedIntegral: { meters: 0, sample: vertex },
   };
 }
 
 /** Positions decide whether the vehicle has moved, and speeds, where usable, how far. */
 function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
-  const { vertex, trail } = odometer;
-  const previous = trail.at(-1);
+  const { vertex, stepPoints } = odometer;
+  const previous = stepPoints.at(-1);
   if (!vertex || !previous || !odometer.speedIntegral) {
     return { ...odometer, ...startStep(point) };
   }
@@ -130,13 +130,13 @@ function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
   ) {
     return {
       ...odometer,
-      trail: [...trail, point].slice(-TRAIL_LENGTH),
+      stepPoints: [...stepPoints, point].slice(-MAXIMUM_STEP_POINT_COUNT),
       speedIntegral,
     };
   }
   const stepMeters =
     measureBySpeed(vertex, speedIntegral, point) ??
-    measureByPosition(vertex, trail, point);
+    measureByPosition(vertex, stepPoints, point);
   const isGap = getSeconds(previous, point) > GAP_SECONDS;
   return {
     ...odometer,
@@ -150,7 +150,7 @@ function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
 /** Ignores a point that is inaccurate, out of order or an impossible jump. */
 export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
   const { candidate } = odometer;
-  const confirmed = odometer.trail.at(-1);
+  const confirmed = odometer.stepPoints.at(-1);
   const latest = candidate ?? confirmed;
   if (
     !isAccurate(point) ||
@@ -170,10 +170,10 @@ export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
 
 /** Includes the unfinished last step, unless the vehicle has never moved. */
 export function getOdometerMeters(odometer: Odometer): number {
-  const { routeMeters, vertex, trail, speedIntegral } = odometer.candidate
+  const { routeMeters, vertex, stepPoints, speedIntegral } = odometer.candidate
     ? confirmPoint(odometer, odometer.candidate)
     : odometer;
-  const last = trail.at(-1);
+  const last = stepPoints.at(-1);
   if (routeMeters === 0 || !vertex || !last || !speedIntegral) {
     return 0;
   }

@@ -4,7 +4,7 @@ import { containsKeyword, splitTerms, toSearchableText } from './receiptText';
 import type { Row } from './groupIntoRows';
 import type { ExpenseCategory } from '../../models/records/expense';
 
-/** A word in the merchant's name says more than one on an item. */
+/** The weight of a keyword in the merchant's name; one elsewhere has a weight of 1. */
 const MERCHANT_WEIGHT = 3;
 
 const KEYWORDS: Record<ExpenseCategory, string> = {

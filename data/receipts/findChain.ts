@@ -12,7 +12,7 @@ import type { Row } from './groupIntoRows';
 /** A shorter name is often one letter away from another word. */
 const MINIMUM_NEAR_MATCH_LENGTH = 9;
 
-/** A row below the header that speaks of the store, unlike an item. */
+/** A row below the header that refers to the store rather than an item. */
 const SMALL_PRINT_PATTERN =
   /\.com|www|thank|welcome|shop|visit|store|survey|feedback|rewards|\b(at|your)\b/i;
 /** What follows a short name on the chain's own receipts. */

@@ -63,9 +63,9 @@ function listReadings(text: string, isDayFirst: boolean): DateParts[] {
 }
 
 function toDate([year, month, day]: DateParts): CalendarDate | undefined {
-  const pad = (part: DateParts[number]) => String(part).padStart(2, '0');
+  const padPart = (part: DateParts[number]) => String(part).padStart(2, '0');
   return calendarDateSchema.safeParse(
-    `${year?.padStart(4, '20')}-${pad(month)}-${pad(day)}`,
+    `${year?.padStart(4, '20')}-${padPart(month)}-${padPart(day)}`,
   ).data;
 }
 

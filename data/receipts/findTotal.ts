@@ -47,7 +47,8 @@ function listCandidates(rows: AmountRow[]): Candidate[] {
         const first = figures[index - count];
         return (
           first !== undefined &&
-          sumBy(figures.slice(index - count, index), f => f.cents) === cents &&
+          sumBy(figures.slice(index - count, index), addend => addend.cents) ===
+            cents &&
           hasLabelBetween(rows, 'surcharge', first.rowIndex, rowIndex)
         );
       }),
@@ -68,7 +69,7 @@ function listCandidates(rows: AmountRow[]): Candidate[] {
   });
 }
 
-/** In order of trust. The largest figure that passes a rule is the total. */
+/** In order of precedence. The largest figure that passes a rule is the total. */
 function listRules(rows: AmountRow[]): ((candidate: Candidate) => boolean)[] {
   const hasLabel = (label: Label) => rows.some(row => row.label === label);
   const subtotalCents =
@@ -79,13 +80,16 @@ function listRules(rows: AmountRow[]): ((candidate: Candidate) => boolean)[] {
   const isPlausible = ({ cents, isShiftedTax }: Candidate) =>
     cents > subtotalCents / 2 && !isShiftedTax;
   return [
-    c => c.label === 'total' && (c.isSum || c.isPaidInCash || c.isPaidExactly),
-    c => c.isPaidInCash,
-    c => c.isSum && c.label !== 'subtotal',
-    c => c.label === 'total' && isPlausible(c),
-    c => c.label === 'payment' && isPlausible(c) && !hasLabel('change'),
+    figure =>
+      figure.label === 'total' &&
+      (figure.isSum || figure.isPaidInCash || figure.isPaidExactly),
+    figure => figure.isPaidInCash,
+    figure => figure.isSum && figure.label !== 'subtotal',
+    figure => figure.label === 'total' && isPlausible(figure),
+    figure =>
+      figure.label === 'payment' && isPlausible(figure) && !hasLabel('change'),
     // A ticket or a toll slip has one amount and no total.
-    c => c.label === null && amountCount === 1 && !hasLabel('total'),
+    figure => figure.label === null && amountCount === 1 && !hasLabel('total'),
   ];
 }
 

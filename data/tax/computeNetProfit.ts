@@ -85,11 +85,11 @@ export function computeNetProfit(records: TaxYearRecords): NetProfit {
       records.taxRecords.filter(record => record.type === 'depreciation'),
     ),
   };
-  const sum = (lines: Record<string, Amount>) =>
+  const sumLines = (lines: Record<string, Amount>) =>
     sumBy(Object.values(lines), amount => amount);
   return {
     ...income,
     ...deductions,
-    netProfit: toAmount(sum(income) - sum(deductions)),
+    netProfit: toAmount(sumLines(income) - sumLines(deductions)),
   };
 }

@@ -1,4 +1,8 @@
-import { getLeadingTaxYear, listRemainingDueDates } from './dueDates';
+import {
+  getLeadingTaxYear,
+  listDueDates,
+  listRemainingDueDates,
+} from './dueDates';
 
 test.each([
   ['2027-04-15', '2027-04-15', 4],
@@ -25,9 +29,7 @@ test.each([
   ['Martin Luther King Day', 2023, '2024-01-16'],
   ['a Sunday', 2025, '2025-06-16'],
 ])('moves a due date past %s', (_, taxYear, expected) => {
-  expect(listRemainingDueDates(taxYear, `${taxYear}-01-01`)).toContain(
-    expected,
-  );
+  expect(listDueDates(taxYear)).toContain(expected);
 });
 
 test.each([

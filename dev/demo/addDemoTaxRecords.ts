@@ -1,5 +1,5 @@
 import { toAmount } from '../../data/money/arithmetic';
-import { listRemainingDueDates } from '../../data/tax/dueDates';
+import { listDueDates } from '../../data/tax/dueDates';
 import { saveTaxRecord } from '../../operations/tax/taxRecords';
 import { getYear } from '../../utils/calendarDate';
 import { getToday } from '../../utils/wallClock';
@@ -16,7 +16,7 @@ export function addDemoTaxRecords(context: Context): void {
   const today = getToday(context.services.clock);
   const lastYear = getYear(today) - 1;
   for (const taxYear of [lastYear, lastYear + 1]) {
-    listRemainingDueDates(taxYear, `${taxYear}-01-01`)
+    listDueDates(taxYear)
       .filter(dueDate => dueDate < today)
       .forEach((paidDate, index) =>
         saveTaxRecord(context, {

@@ -25,12 +25,17 @@ const BILLED_EXPENSE = {
   ],
 };
 
-test('refuses to edit or delete a billed expense', async () => {
+test('refuses to edit a billed expense', async () => {
   const context = await createTestContext(BILLED_EXPENSE);
 
   expect(() =>
     saveExpense(context, buildExpense({ merchant: 'Lot 8' })),
   ).toThrow('locked');
+});
+
+test('refuses to delete a billed expense', async () => {
+  const context = await createTestContext(BILLED_EXPENSE);
+
   expect(() => deleteExpense(context, 'expense')).toThrow('locked');
 });
 

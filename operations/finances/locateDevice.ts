@@ -8,10 +8,13 @@ export async function locateDevice(context: Context): Promise<Coordinates> {
   if (status !== 'granted') {
     throw new AppError(
       'currentLocationDenied',
-      `location permission is ${status}`,
+      `location permission must be granted; received ${status}`,
     );
   }
   return context.services.getCurrentLocation().catch((error: unknown) => {
-    throw new AppError('currentLocationUnavailable', String(error));
+    throw new AppError(
+      'currentLocationUnavailable',
+      `getCurrentLocation failed: ${String(error)}`,
+    );
   });
 }

@@ -85,14 +85,21 @@ test('editing a rate does not report a trip with its own rate', async () => {
   expect(saveMileageRate(context, SEVENTY_CENTS).outdatedTripIds).toEqual([]);
 });
 
-test('a trip keeps its rate until it is repriced', async () => {
+test('editing a rate changes no trip', async () => {
+  const context = await setUp({ trips: [buildTrip()] });
+
+  saveMileageRate(context, SEVENTY_CENTS);
+
+  expect(getTripAmount(context)).toBe(76_50);
+});
+
+test('repricing applies the edited rate', async () => {
   const context = await setUp({ trips: [buildTrip()] });
   saveMileageRate(context, SEVENTY_CENTS);
-  const amountBefore = getTripAmount(context);
 
   repriceTrips(context, ['trip']);
 
-  expect([amountBefore, getTripAmount(context)]).toEqual([76_50, 70_00]);
+  expect(getTripAmount(context)).toBe(70_00);
 });
 
 test('never reprices a billed trip', async () => {
@@ -104,9 +111,14 @@ test('never reprices a billed trip', async () => {
   expect(getTripAmount(context)).toBe(76_50);
 });
 
-test('refuses to edit or delete a billed trip', async () => {
+test('refuses to edit a billed trip', async () => {
   const context = await setUp(BILLED_TRIP);
 
   expect(() => saveTrip(context, buildTrip({ purpose: '' }))).toThrow('locked');
+});
+
+test('refuses to delete a billed trip', async () => {
+  const context = await setUp(BILLED_TRIP);
+
   expect(() => deleteTrip(context, 'trip')).toThrow('locked');
 });

@@ -58,11 +58,11 @@ test.each([
   ['discarding', discardTrip],
 ])(
   '%s a trip stops location updates and deletes its points',
-  async (_name, finish) => {
+  async (_name, finishTrip) => {
     const runtime = await setUp();
     await runtime.services.tripTracker.deliverPoints(await startDrive(runtime));
 
-    await finish(runtime);
+    await finishTrip(runtime);
 
     expect(runtime.services.tripTracker.isStarted()).toBe(false);
     expect(sampleTripPoints(runtime.database, 10)).toEqual([]);
@@ -130,9 +130,9 @@ test.each<[string, (runtime: TestRuntime) => void]>([
         updateDeviceState(transaction, { isPaused: true }),
       ),
   ],
-])('refuses to start with %s', async (code, arrange) => {
+])('refuses to start with %s', async (code, blockStart) => {
   const runtime = await setUp();
-  arrange(runtime);
+  blockStart(runtime);
 
   await expect(startTrip(runtime, DETAILS)).rejects.toMatchObject({ code });
 });

@@ -32,7 +32,7 @@ function setUp(
   });
 }
 
-function price(
+function priceEntries(
   context: TestContext,
   entries: TimeEntry[],
   request: Partial<PerDiemRequest> = {},
@@ -47,12 +47,12 @@ function getTotal(result: PerDiemPrice): number | null {
 }
 
 /** Saves an invoice for `entries` and returns its per diem total. */
-function bill(
+function billEntries(
   context: TestContext,
   id: string,
   entries: TimeEntry[],
 ): number | null {
-  const result = price(context, entries);
+  const result = priceEntries(context, entries);
   const content = {
     recordIds: entries.map(entry => entry.id),
     perDiemDays: result.status === 'priced' ? result.days : [],
@@ -66,7 +66,7 @@ function bill(
 test('four days at $68 are one line of $272', async () => {
   const entries = buildDays(4, 5, 6, 7);
 
-  expect(price(await setUp(entries), entries)).toMatchObject({
+  expect(priceEntries(await setUp(entries), entries)).toMatchObject({
     charges: [{ dayCount: 4, rate: 68_0000, amount: 272_00 }],
   });
 });
@@ -75,7 +75,7 @@ test('four days at $68 are $238 with 75% on the first and last', async () => {
   const entries = buildDays(4, 5, 6, 7);
   const context = await setUp(entries, { isTravelDayReduced: true });
 
-  expect(price(context, entries)).toMatchObject({
+  expect(priceEntries(context, entries)).toMatchObject({
     charges: [
       { dayCount: 2, rate: 68_0000, amount: 136_00 },
       { dayCount: 2, rate: 51_0000, amount: 102_00 },
@@ -87,7 +87,7 @@ test('each run of consecutive dates has its own first and last day', async () =>
   const entries = buildDays(1, 4, 5, 6);
   const context = await setUp(entries, { isTravelDayReduced: true });
 
-  expect(getTotal(price(context, entries))).toBe(221_00);
+  expect(getTotal(priceEntries(context, entries))).toBe(221_00);
 });
 
 describe('with two entries on one date', () => {
@@ -105,44 +105,44 @@ describe('with two entries on one date', () => {
   test('counts the date once', async () => {
     const context = await setUp([morning, evening]);
 
-    expect(getTotal(price(context, [morning, evening]))).toBe(68_00);
+    expect(getTotal(priceEntries(context, [morning, evening]))).toBe(68_00);
   });
 
   test('does not bill a date that another invoice has billed', async () => {
     const context = await setUp([morning, evening]);
-    bill(context, 'first', [morning]);
+    billEntries(context, 'first', [morning]);
 
-    expect(getTotal(price(context, [evening]))).toBe(0);
+    expect(getTotal(priceEntries(context, [evening]))).toBe(0);
   });
 
   test('bills the date again once that invoice is void', async () => {
     const context = await setUp([morning, evening]);
-    bill(context, 'first', [morning]);
+    billEntries(context, 'first', [morning]);
     context.database.write(transaction =>
       transaction.update('invoices', 'first', { isVoid: true }),
     );
 
-    expect(getTotal(price(context, [evening]))).toBe(68_00);
+    expect(getTotal(priceEntries(context, [evening]))).toBe(68_00);
   });
 
   test('ignores what the edited draft itself has billed', async () => {
     const context = await setUp([morning, evening]);
-    bill(context, 'first', [morning]);
+    billEntries(context, 'first', [morning]);
 
-    expect(getTotal(price(context, [morning], { invoiceId: 'first' }))).toBe(
-      68_00,
-    );
+    expect(
+      getTotal(priceEntries(context, [morning], { invoiceId: 'first' })),
+    ).toBe(68_00);
   });
 });
 
 test('a run that grows after billing still totals $238', async () => {
   const context = await setUp(buildDays(4, 5), { isTravelDayReduced: true });
-  const firstTotal = bill(context, 'first', buildDays(4, 5));
+  const firstTotal = billEntries(context, 'first', buildDays(4, 5));
   saveRecords(context.database, { timeEntries: buildDays(6, 7) });
 
-  expect([firstTotal, bill(context, 'second', buildDays(6, 7))]).toEqual([
-    102_00, 136_00,
-  ]);
+  expect([firstTotal, billEntries(context, 'second', buildDays(6, 7))]).toEqual(
+    [102_00, 136_00],
+  );
 });
 
 test.each([
@@ -152,7 +152,7 @@ test.each([
 ])('leaves out an entry that %s', async (_name, fields) => {
   const entries = [buildTimeEntry({ hasPerDiem: true, ...fields })];
 
-  expect(getTotal(price(await setUp(entries), entries))).toBe(0);
+  expect(getTotal(priceEntries(await setUp(entries), entries))).toBe(0);
 });
 
 test.each([
@@ -166,20 +166,24 @@ test.each([
     const entries = buildDays(4, 5, 6, 7);
     const context = await setUp(entries, { isTravelDayReduced: true });
 
-    expect(getTotal(price(context, entries, { dayAdjustment }))).toBe(expected);
+    expect(getTotal(priceEntries(context, entries, { dayAdjustment }))).toBe(
+      expected,
+    );
   },
 );
 
 test('adds days when no entry is marked', async () => {
-  expect(getTotal(price(await setUp([]), [], { dayAdjustment: 2 }))).toBe(
-    136_00,
-  );
+  expect(
+    getTotal(priceEntries(await setUp([]), [], { dayAdjustment: 2 })),
+  ).toBe(136_00);
 });
 
 test('asks for a rate for a ZIP outside the table', async () => {
   const entries = buildDays(4);
 
-  expect(price(await setUp(entries, { zip: '96813' }), entries)).toMatchObject({
+  expect(
+    priceEntries(await setUp(entries, { zip: '96813' }), entries),
+  ).toMatchObject({
     status: 'missingRate',
     reason: 'zipNotFound',
   });
@@ -190,7 +194,7 @@ test('uses a typed amount only for the dates outside the table', async () => {
     buildTimeEntry({ date, hasPerDiem: true }),
   );
 
-  const result = price(await setUp(entries), entries, {
+  const result = priceEntries(await setUp(entries), entries, {
     fallbackAmount: toAmount(70_00),
   });
 
@@ -204,5 +208,5 @@ test('offers no GSA rate in another currency', async () => {
     projects: [buildProject({ perDiem: buildProjectPerDiem() })],
   });
 
-  expect(price(context, buildDays(4)).status).toBe('missingRate');
+  expect(priceEntries(context, buildDays(4)).status).toBe('missingRate');
 });

@@ -12,13 +12,13 @@ const BUNDLED_FILE = loadBundledPerDiemFile();
 const YEAR = BUNDLED_FILE.fiscalYears[2027];
 const NEXT_FILE = { ...BUNDLED_FILE, fiscalYears: { 2028: YEAR } };
 
-function respond(body: unknown, status = 200): HttpResult {
+function buildResponse(body: unknown, status = 200): HttpResult {
   const text = typeof body === 'string' ? body : JSON.stringify(body);
   return { outcome: 'response', status, headers: {}, body: text };
 }
 
-function respondWithYear(fields: object): HttpResult {
-  return respond({
+function buildYearResponse(fields: object): HttpResult {
+  return buildResponse({
     ...NEXT_FILE,
     fiscalYears: { 2028: { ...YEAR, ...fields } },
   });
@@ -39,7 +39,7 @@ async function setUp(
 }
 
 test('adds the fetched year and keeps the bundled ones', async () => {
-  const context = await setUp(respond(NEXT_FILE));
+  const context = await setUp(buildResponse(NEXT_FILE));
 
   await refreshPerDiemRates(context);
 
@@ -54,7 +54,7 @@ test('prefers the fetched rates for a bundled year', async () => {
   const standard = { ...YEAR?.areas.standard, mie: 70 };
   const year = { ...YEAR, areas: { ...YEAR?.areas, standard } };
   const context = await setUp(
-    respond({ ...NEXT_FILE, fiscalYears: { 2027: year } }),
+    buildResponse({ ...NEXT_FILE, fiscalYears: { 2027: year } }),
   );
 
   await refreshPerDiemRates(context);
@@ -65,7 +65,7 @@ test('prefers the fetched rates for a bundled year', async () => {
 });
 
 test('sends no key', async () => {
-  const context = await setUp(respond(NEXT_FILE));
+  const context = await setUp(buildResponse(NEXT_FILE));
 
   await refreshPerDiemRates(context);
 
@@ -86,7 +86,7 @@ test('explains a missing address', async () => {
 });
 
 test('sends no request to a stored HTTP address', async () => {
-  const context = await setUp(respond(NEXT_FILE));
+  const context = await setUp(buildResponse(NEXT_FILE));
   await saveDeviceSettings(context, { serverAddress: 'http://sync.example' });
 
   await expect(refreshPerDiemRates(context)).rejects.toMatchObject({
@@ -98,30 +98,38 @@ test('sends no request to a stored HTTP address', async () => {
 
 test.each<[string, HttpResult, string]>([
   ['a timeout', { outcome: 'timeout' }, 'perDiemServerUnreachable'],
-  ['a 404', respond({ code: 'not_found' }, 404), 'perDiemServerRefused'],
-  ['a web page', respond('<html></html>'), 'perDiemFileInvalid'],
-  ['an oversized file', respond(' '.repeat(2_000_001)), 'perDiemFileInvalid'],
+  ['a 404', buildResponse({ code: 'not_found' }, 404), 'perDiemServerRefused'],
+  ['a web page', buildResponse('<html></html>'), 'perDiemFileInvalid'],
+  [
+    'an oversized file',
+    buildResponse(' '.repeat(2_000_001)),
+    'perDiemFileInvalid',
+  ],
   [
     'a newer format',
-    respond({ ...NEXT_FILE, formatVersion: 2 }),
+    buildResponse({ ...NEXT_FILE, formatVersion: 2 }),
     'perDiemFileInvalid',
   ],
   [
     'no years',
-    respond({ ...NEXT_FILE, fiscalYears: {} }),
+    buildResponse({ ...NEXT_FILE, fiscalYears: {} }),
     'perDiemFileInvalid',
   ],
-  ['no ZIPs', respond({ ...NEXT_FILE, zipPrefixes: {} }), 'perDiemFileInvalid'],
-  ['missing areas', respondWithYear({ areas: {} }), 'perDiemFileInvalid'],
+  [
+    'no ZIPs',
+    buildResponse({ ...NEXT_FILE, zipPrefixes: {} }),
+    'perDiemFileInvalid',
+  ],
+  ['missing areas', buildYearResponse({ areas: {} }), 'perDiemFileInvalid'],
   [
     'a rate of zero',
-    respondWithYear({
+    buildYearResponse({
       areas: { ...YEAR?.areas, standard: { ...YEAR?.areas.standard, mie: 0 } },
     }),
     'perDiemFileInvalid',
   ],
 ])('keeps the current rates after %s', async (_name, result, code) => {
-  const context = await setUp(respond(NEXT_FILE), result);
+  const context = await setUp(buildResponse(NEXT_FILE), result);
   await refreshPerDiemRates(context);
 
   await expect(refreshPerDiemRates(context)).rejects.toMatchObject({ code });

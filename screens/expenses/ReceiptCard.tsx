@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import AmountInput from './AmountInput';
 import ReceiptTile from './ReceiptTile';
 import type { ExpenseFormHandle } from './useExpenseForm';
@@ -23,6 +24,7 @@ export default function ReceiptCard({
   autoFocus,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [imageMediaId, amount] = useWatch({
     control: form.control,
     name: ['imageMediaId', 'amount'],
@@ -33,7 +35,11 @@ export default function ReceiptCard({
 
   return (
     <Card isPadded>
-      <Stack direction="row" gap="lg" align="stretch">
+      <Stack
+        direction={isLargeText ? 'column' : 'row'}
+        gap="lg"
+        align="stretch"
+      >
         <ReceiptTile
           imageMediaId={imageMediaId}
           onPress={
@@ -42,7 +48,10 @@ export default function ReceiptCard({
               : choosePhoto
           }
         />
-        <Stack isFlexible justify={imageMediaId ? 'space-between' : 'center'}>
+        <Stack
+          isFlexible={!isLargeText}
+          justify={imageMediaId ? 'space-between' : 'center'}
+        >
           <Stack gap="xs">
             <AmountInput form={form} autoFocus={autoFocus} />
             <Stack direction="row">

@@ -28,7 +28,7 @@ const useStyles = createUseStyles(({ colors }) => ({
 
 type Props = { imageMediaId: string | null; onPress: () => void };
 
-/** The receipt's photo, or an invitation to add one. */
+/** The receipt's photo, or a button that adds one. */
 export default function ReceiptTile({
   imageMediaId,
   onPress,

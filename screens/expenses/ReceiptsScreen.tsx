@@ -7,7 +7,7 @@ import Columns from '../../components/Columns';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useGetRecordingQuery } from '../../store/mileageApi';
-import { expenseSize } from '../../styles/expenses';
+import { size } from '../../styles/metrics';
 import RecordingTripBanner from '../mileage/RecordingTripBanner';
 import TripList from '../mileage/TripList';
 import ExpenseList from './ExpenseList';
@@ -22,7 +22,7 @@ const BUTTON_WEIGHTS = [3, 2];
 
 export default function ReceiptsScreen(): ReactElement {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < expenseSize.narrowWindow;
+  const isNarrow = useWindowDimensions().width < size.narrowWindow;
   const [list, setList] = useState<'receipts' | 'trips'>('receipts');
   const [searchText, setSearchText] = useState('');
   // The distance changes every few seconds, which must not render the list.

@@ -5,6 +5,7 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../context/useFormatter';
 import { useTheme } from '../../context/useTheme';
 import { formatMiles } from '../../data/mileage/formatMiles';
@@ -44,6 +45,8 @@ export default function LiveTripCard({
   );
   const { data: status = 'granted' } = useGetPermissionStatusQuery('location');
   const elapsedText = useElapsedText(trip.startMs);
+  const isLargeText = useIsLargeText();
+  const statusTag = <Tag {...getStatusTag(trip, status !== 'granted')} />;
 
   return (
     <HeroCard>
@@ -58,8 +61,9 @@ export default function LiveTripCard({
             {project ? `Trip to ${project.name}` : trip.purpose || 'Trip'}
           </Text>
         </Stack>
-        <Tag {...getStatusTag(trip, status !== 'granted')} />
+        {!isLargeText && statusTag}
       </Stack>
+      {isLargeText && statusTag}
       <Stack direction="row" justify="space-between" isWrapping>
         <Stack gap="none">
           <Text variant={isLarge ? 'timer' : 'amount'} isFitted>

@@ -60,12 +60,7 @@ export default function LiveTripView({ trip, onEnded }: Props): ReactElement {
       }
     >
       <LiveTripCard trip={trip} isLarge />
-      {status !== 'granted' && (
-        <LocationNotice
-          status={status}
-          message="The miles so far are kept. Allow location to go on measuring."
-        />
-      )}
+      {status !== 'granted' && <LocationNotice status={status} />}
       {status === 'granted' && !hasPosition(trip.odometer) && (
         <Banner
           tone="info"

@@ -4,12 +4,9 @@ import { useServices } from '../../context/useServices';
 import { useRequestPermissionMutation } from '../../store/coreApi';
 import type { PermissionStatus } from '../../models/services/coreServices';
 
-type Props = { status: PermissionStatus; message: string };
+type Props = { status: PermissionStatus };
 
-export default function LocationNotice({
-  status,
-  message,
-}: Props): ReactElement {
+export default function LocationNotice({ status }: Props): ReactElement {
   const { permissions } = useServices();
   const [requestPermission] = useRequestPermissionMutation();
 
@@ -17,7 +14,7 @@ export default function LocationNotice({
     <PermissionNotice
       icon="map-pin"
       title="Location is off"
-      message={message}
+      message="The miles so far are kept. Allow location to go on measuring."
       action={
         status === 'denied'
           ? { label: 'Open Settings', onPress: permissions.openSystemSettings }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import HeroCard from '../../components/HeroCard';
@@ -25,7 +26,6 @@ import {
 } from '../../store/mileageApi';
 import { useProjectOptions } from '../expenses/useProjectOptions';
 import { useAction } from '../shared/useAction';
-import LocationNotice from './LocationNotice';
 import RecentTrips from './RecentTrips';
 
 type Props = {
@@ -39,7 +39,7 @@ export default function TripStartForm({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { haptics } = useServices();
+  const { haptics, permissions } = useServices();
   const { data: status } = useGetPermissionStatusQuery('location');
   const { data: rates } = useListMileageRatesQuery();
   const rate = findMileageRate(rates ?? [], useToday());
@@ -53,7 +53,6 @@ export default function TripStartForm({
     control,
     name: ['projectId', 'purpose'],
   });
-  const isDenied = status === 'denied';
   const projectOptions = useProjectOptions(projectId);
 
   const handleStart = handleSubmit(details =>
@@ -63,35 +62,48 @@ export default function TripStartForm({
     }),
   );
 
+  const typeAction = {
+    label: 'Type the miles in',
+    onPress: () => onTypeMiles(projectId),
+  };
+
+  if (status === 'denied') {
+    return (
+      <Screen
+        variant="pushed"
+        title="Trip"
+        footer={<Button variant="secondary" icon="edit-2" {...typeAction} />}
+      >
+        <EmptyState
+          icon="map-pin"
+          tone="neutral"
+          title="Location is off"
+          message="Allow location to measure your trips. You can still type the miles in."
+          action={{
+            label: 'Open Settings',
+            onPress: permissions.openSystemSettings,
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       variant="pushed"
       title="Trip"
       footer={
         <>
-          {!isDenied && (
-            <Button
-              label="Start recording"
-              icon="navigation"
-              isLoading={isRunning}
-              isDisabled={rates?.length === 0}
-              onPress={handleStart}
-            />
-          )}
           <Button
-            variant={isDenied ? 'primary' : 'plain'}
-            label="Type the miles in"
-            onPress={() => onTypeMiles(projectId)}
+            label="Start recording"
+            icon="navigation"
+            isLoading={isRunning}
+            isDisabled={rates?.length === 0}
+            onPress={handleStart}
           />
+          <Button variant="plain" {...typeAction} />
         </>
       }
     >
-      {isDenied && (
-        <LocationNotice
-          status={status}
-          message="Allow it to measure your trips. You can still type the miles in."
-        />
-      )}
       {rates?.length === 0 && (
         <Banner
           tone="warning"
@@ -102,7 +114,7 @@ export default function TripStartForm({
           }}
         />
       )}
-      {!isDenied && rate && (
+      {rate && (
         <HeroCard>
           <Text variant="label">Ready when you are</Text>
           <Stack gap="none">
@@ -113,33 +125,30 @@ export default function TripStartForm({
           </Stack>
         </HeroCard>
       )}
-      {!isDenied && (
-        <>
-          <RecentTrips
-            purpose={purpose}
-            onSelect={recent => {
-              setValue('purpose', recent.purpose);
-              setValue('projectId', recent.projectId);
-            }}
+
+      <RecentTrips
+        purpose={purpose}
+        onSelect={recent => {
+          setValue('purpose', recent.purpose);
+          setValue('projectId', recent.projectId);
+        }}
+      />
+      <Section footnote="Recording goes on with the screen locked or another app open.">
+        <Card>
+          <SelectField
+            control={control}
+            name="projectId"
+            label="Project"
+            options={projectOptions}
           />
-          <Section footnote="Recording goes on with the screen locked or another app open.">
-            <Card>
-              <SelectField
-                control={control}
-                name="projectId"
-                label="Project"
-                options={projectOptions}
-              />
-              <TextField
-                control={control}
-                name="purpose"
-                label="Purpose"
-                placeholder="Drive to set, client meeting…"
-              />
-            </Card>
-          </Section>
-        </>
-      )}
+          <TextField
+            control={control}
+            name="purpose"
+            label="Purpose"
+            placeholder="Drive to set, client meeting…"
+          />
+        </Card>
+      </Section>
     </Screen>
   );
 }

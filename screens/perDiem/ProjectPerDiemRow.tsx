@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import Row from '../../components/Row';
-import Sheet from '../../components/Sheet';
 import { useToday } from '../../context/useToday';
-import ProjectPerDiemForm from './ProjectPerDiemForm';
+import ProjectPerDiemSheet from './ProjectPerDiemSheet';
 import { useDailyRateText } from './useDailyRateText';
 import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
 
@@ -33,15 +32,13 @@ export default function ProjectPerDiemRow({
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isOpen={isOpen}
-        isFullHeight
-        title="Per diem"
-        subtitle="Billed once for each day that you mark"
-        onClose={() => setIsOpen(false)}
-      >
-        <ProjectPerDiemForm perDiem={value} onSubmit={handleSubmit} />
-      </Sheet>
+      {isOpen && (
+        <ProjectPerDiemSheet
+          perDiem={value}
+          onSubmit={handleSubmit}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

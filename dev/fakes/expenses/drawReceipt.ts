@@ -26,7 +26,7 @@ async function drawJpeg(
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-/** Returns a JPEG of `rows` on till paper, or a blank one without a canvas. */
+/** Returns a JPEG of `rows` as a printed receipt, or a blank one without a canvas. */
 export async function drawReceipt(rows: ReceiptRow[]): Promise<Uint8Array> {
   if (!hasCanvas()) {
     return strToU8(atob(BLANK_JPEG_BASE64), true);

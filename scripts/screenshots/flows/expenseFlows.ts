@@ -142,6 +142,8 @@ export const flows: Flow[] = [
       await fillField(page, 'ZIP code where you work', '96813');
       await pressButton(page, 'Use this rate');
       await capture('no-rate');
+      await pressButton(page, 'Close');
+      await capture('discard');
     },
   },
   {

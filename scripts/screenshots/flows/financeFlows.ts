@@ -82,7 +82,7 @@ export const flows: Flow[] = [
     },
   },
   {
-    name: 'finances-tax-return',
+    name: 'finances-tax-paid',
     data: 'demo',
     now: '2027-04-08T09:00:00-07:00',
     run: async (page, capture) => {
@@ -125,7 +125,6 @@ export const flows: Flow[] = [
       });
       await saveEntry(page);
       await pressButton(page, 'Back');
-      await capture('projects');
       await openTab(page, 'Finances');
       await pressControl(page, 'Year');
       await capture('tab', { isTall: true, isMainScreen: true });

@@ -10,13 +10,16 @@ import NumberField from '../../components/form/NumberField';
 import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
 import OptionRow from '../../components/OptionRow';
+import Sheet from '../../components/Sheet';
 import { useFormatter } from '../../context/useFormatter';
+import { useServices } from '../../context/useServices';
 import { findChosenArea } from '../../data/perDiem/findDailyRate';
 import {
   createPerDiemFormSchema,
   toPerDiemFormValues,
 } from '../../data/perDiem/perDiemForm';
 import { ZIP_LENGTH } from '../../data/perDiem/findPerDiemAreas';
+import { DISCARD_CHANGES } from '../shared/useDiscardGuard';
 import { describeArea } from './describeArea';
 import { useZipLookup } from './useZipLookup';
 import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
@@ -24,13 +27,16 @@ import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
 type Props = {
   perDiem: ProjectPerDiem | null;
   onSubmit: (perDiem: ProjectPerDiem | null) => void;
+  onClose: () => void;
 };
 
-export default function ProjectPerDiemForm({
+export default function ProjectPerDiemSheet({
   perDiem,
   onSubmit,
+  onClose,
 }: Props): ReactElement {
   const formatter = useFormatter();
+  const { dialogs } = useServices();
   const hasGsaRates = formatter.currency === 'USD';
   // The schema depends on the lookup, so the ZIP is known before the form is.
   const [zip, setZip] = useState(perDiem?.zip ?? '');
@@ -45,8 +51,23 @@ export default function ProjectPerDiemForm({
     useWatch({ control, name: 'areaId' }),
   );
 
+  const confirmAndClose = async (): Promise<void> => {
+    if (!formState.isDirty || (await dialogs.confirm(DISCARD_CHANGES))) {
+      onClose();
+    }
+  };
+
   return (
-    <>
+    <Sheet
+      isOpen
+      isFullHeight
+      title="Per diem"
+      subtitle="Billed once for each day that you mark"
+      isPanDownDisabled={formState.isDirty}
+      onClose={() => {
+        confirmAndClose();
+      }}
+    >
       {hasGsaRates && (
         <Card>
           <TextField
@@ -64,7 +85,10 @@ export default function ProjectPerDiemForm({
               description={describeArea(formatter, area)}
               isSelected={area === chosenArea}
               onPress={() =>
-                setValue('areaId', area.id, { shouldValidate: true })
+                setValue('areaId', area.id, {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
               }
             />
           ))}
@@ -107,6 +131,6 @@ export default function ProjectPerDiemForm({
           onPress={() => onSubmit(null)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
