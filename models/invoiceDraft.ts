@@ -59,6 +59,8 @@ export type ProjectPerDiemPrice = PerDiemPrice & {
   projectName: string;
   /** The selected work dates on which no entry has per diem. */
   unmarkedDateCount: number;
+  /** What a first day would cost. `null` when there are charges, or no rate. */
+  firstDayRate: Rate | null;
 };
 
 /** The priced selection, without custom lines, discount and tax. */

@@ -19,6 +19,6 @@ export function describeBalance(
         ? `Overpaid by ${formatAmount(state.overpayment)}`
         : `Paid in full on ${formatDate(payments.at(-1)?.date ?? issueDate, 'full')}`;
     case 'void':
-      return 'Nothing is due, and its work can be billed again.';
+      return 'Nothing is due. Its work can be billed again.';
   }
 }

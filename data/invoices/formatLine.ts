@@ -11,7 +11,7 @@ const MAXIMUM_LISTED_RANGE_COUNT = 4;
 export function formatClockHours(minutes: number): string {
   const hours = Math.floor(Math.abs(minutes) / MINUTES_PER_HOUR);
   const remainder = String(Math.abs(minutes) % MINUTES_PER_HOUR);
-  return `${minutes < 0 ? '-' : ''}${hours}:${remainder.padStart(2, '0')}`;
+  return `${minutes < 0 ? '−' : ''}${hours}:${remainder.padStart(2, '0')}`;
 }
 
 /** `5.5 h`, `0:40`, `4 days`, `100 mi`, `1` */

@@ -4,7 +4,7 @@ import {
 } from '../../test/invoiceFactories';
 import { testFormatter } from '../../test/testFormatter';
 import { toAmount } from '../money/arithmetic';
-import { listAdjustmentTexts } from './labels';
+import { listSubtotalTexts } from './labels';
 
 const SERVICE = buildInvoiceLine({ amount: toAmount(2000_00) });
 const PARKING = buildInvoiceLine({ kind: 'expense', amount: toAmount(100_00) });
@@ -53,7 +53,7 @@ test('names the base of a percentage that excludes reimbursements', () => {
     ...DISCOUNT_AND_TAX,
   });
 
-  expect(listAdjustmentTexts(testFormatter, content)).toEqual([
+  expect(listSubtotalTexts(testFormatter, content)).toEqual([
     { label: 'Subtotal', value: '$2,100.00' },
     { label: 'Discount, 10% of $2,000.00', value: '−$200.00' },
     { label: 'Sales tax, 8.25% of $1,800.00', value: '$148.50' },

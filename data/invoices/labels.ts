@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../../utils/calendarDate';
-import { toAmount } from '../money/arithmetic';
+import { negateAmount, toAmount } from '../money/arithmetic';
 import { PERCENT_SCALE, sumServiceLines } from './invoiceTotals';
 import type { Amount } from '../../models/money';
 import type { InvoiceStatus } from '../../models/records/invoice';
@@ -41,7 +41,7 @@ export function formatTerms(termsDays: number): string {
 export type AmountText = { label: string; value: string };
 
 export function formatDeduction(formatter: Formatter, amount: Amount): string {
-  return `−${formatter.formatAmount(amount)}`;
+  return formatter.formatAmount(negateAmount(amount));
 }
 
 export type TotalsContent = InvoiceTotals &
@@ -51,7 +51,7 @@ export type TotalsContent = InvoiceTotals &
  * The rows between the lines and the total: none without a discount or tax.
  * A percentage names its base when reimbursements make that less than the subtotal.
  */
-export function listAdjustmentTexts(
+export function listSubtotalTexts(
   formatter: Formatter,
   content: TotalsContent,
 ): AmountText[] {

@@ -1,6 +1,8 @@
 import type { Billing } from './types';
 import type { PayLine } from '../../models/payLine';
 
+export const ADJUSTMENT_ID_PREFIX = 'adjustment:';
+
 export const NO_BILLING: Billing = {
   entryIds: new Set(),
   lines: [],

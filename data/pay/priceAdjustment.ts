@@ -2,6 +2,7 @@ import { PAY_TIERS } from '../../models/payLine';
 import { sumBy } from '../../utils/arithmetic';
 import { sortBy } from '../../utils/collections';
 import { sumAmounts, toAmount } from '../money/arithmetic';
+import { ADJUSTMENT_ID_PREFIX } from './billing';
 import { createAmountLine, createLine } from './createLine';
 import { getPaidMinutes } from './getPaidMinutes';
 import { priceWorkDate } from './priceWorkDate';
@@ -75,7 +76,7 @@ function adjustCharges(comparison: Comparison): PayLine[] {
 /** Offline devices derive the same id, so that billing it on both is detected. */
 function getAdjustmentId(entry: TimeEntry, pricedLines: PayLine[]): string {
   const billedIds = new Set(pricedLines.map(line => line.adjustmentId));
-  const prefix = `adjustment:${entry.projectId}:${entry.shift.workDate}:`;
+  const prefix = `${ADJUSTMENT_ID_PREFIX}${entry.projectId}:${entry.shift.workDate}:`;
   let sequence = 1;
   while (billedIds.has(prefix + sequence)) {
     sequence += 1;

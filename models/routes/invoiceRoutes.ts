@@ -1,6 +1,11 @@
 export type InvoiceRoutes = {
-  /** Edits the draft `invoiceId`, or starts one for a project, a client or neither. */
-  InvoiceBuilder: { projectId?: string; clientId?: string; invoiceId?: string };
+  /** Edits the draft `invoiceId`, or starts one for a project, a client, a void invoice or none. */
+  InvoiceBuilder: {
+    projectId?: string;
+    clientId?: string;
+    invoiceId?: string;
+    voidInvoiceId?: string;
+  };
   InvoicePreview: { invoiceId: string };
   InvoiceDetail: { invoiceId: string };
   InvoiceReminder: { invoiceId: string };

@@ -4,7 +4,10 @@ import {
   createMileageLine,
 } from '../../data/invoices/createLines';
 import { sumAmounts } from '../../data/money/arithmetic';
-import { loadBillables } from '../../storage/invoices/billables';
+import {
+  listOverlappingIds,
+  loadBillables,
+} from '../../storage/invoices/billables';
 import { sumBy } from '../../utils/arithmetic';
 import type { BillableItem, InvoiceScope } from '../../models/invoiceDraft';
 import type { InvoiceLine } from '../../models/records/invoiceContent';
@@ -17,6 +20,12 @@ export function listBillableItems(
 ): BillableItem[] {
   const { projects, entries, adjustments, flatItems, expenses, trips } =
     loadBillables(database, scope);
+  const overlappingIds = new Set(
+    listOverlappingIds(
+      database,
+      entries.map(entry => entry.id),
+    ),
+  );
   const describeProject = (
     id: string | null,
   ): Pick<BillableItem, 'projectId' | 'projectName'> => ({
@@ -37,14 +46,14 @@ export function listBillableItems(
   });
 
   return [
-    ...entries.map(({ id, projectId, shift, payLines, hasOverlap }) => ({
+    ...entries.map(({ id, projectId, shift, payLines }) => ({
       kind: 'entry' as const,
       id,
       date: shift.workDate,
       shift,
       amount: sumAmounts(payLines),
       workedMinutes: sumBy(payLines, line => line.workedMinutes),
-      hasOverlap,
+      hasOverlap: overlappingIds.has(id),
       ...describeProject(projectId),
     })),
     ...adjustments.map(({ id, projectId, workDate, payLines }) => ({

@@ -20,9 +20,11 @@ import type {
   InvoiceSelection,
   ProjectPerDiemPrice,
 } from '../../models/invoiceDraft';
+import type { Rate } from '../../models/money';
 import type { InvoiceContent } from '../../models/records/invoiceContent';
 import type { Billables } from '../../storage/invoices/billables';
 import type { Context } from '../context';
+import type { PerDiemRequest } from '../perDiem/pricePerDiem';
 
 export type PricedInvoice = {
   content: InvoiceContent;
@@ -30,17 +32,9 @@ export type PricedInvoice = {
   perDiemPrices: ProjectPerDiemPrice[];
 };
 
-function selectBillables(billables: Billables, recordIds: string[]): Billables {
-  const selectedIds = new Set(recordIds);
-  const isSelected = ({ id }: { id: string }): boolean => selectedIds.has(id);
-  return {
-    projects: billables.projects,
-    entries: billables.entries.filter(isSelected),
-    adjustments: billables.adjustments.filter(isSelected),
-    flatItems: billables.flatItems.filter(isSelected),
-    expenses: billables.expenses.filter(isSelected),
-    trips: billables.trips.filter(isSelected),
-  };
+function findDayRate(context: Context, request: PerDiemRequest): Rate | null {
+  const price = pricePerDiem(context, { ...request, dayAdjustment: 1 });
+  return price.status === 'priced' ? (price.charges[0]?.rate ?? null) : null;
 }
 
 function listPerDiemPrices(
@@ -49,23 +43,33 @@ function listPerDiemPrices(
   { projects, entries }: Billables,
 ): ProjectPerDiemPrice[] {
   return projects.flatMap(({ id: projectId, name, perDiem }) => {
-    const price = pricePerDiem(context, {
+    const request = {
       ...perDiemAdjustments.find(item => item.projectId === projectId),
       projectId,
       entries,
       invoiceId,
-    });
+    };
+    const price = pricePerDiem(context, request);
     const isRelevant =
       perDiem !== null ||
       price.status !== 'priced' ||
       price.days.length > 0 ||
       price.charges.length > 0;
-    const unmarkedDateCount = countUnmarkedDates(
-      entries.filter(entry => entry.projectId === projectId),
-    );
-    return isRelevant
-      ? [{ ...price, projectId, projectName: name, unmarkedDateCount }]
-      : [];
+    if (!isRelevant) {
+      return [];
+    }
+    return {
+      ...price,
+      projectId,
+      projectName: name,
+      unmarkedDateCount: countUnmarkedDates(
+        entries.filter(entry => entry.projectId === projectId),
+      ),
+      firstDayRate:
+        price.status === 'priced' && price.charges.length === 0
+          ? findDayRate(context, request)
+          : null,
+    };
   });
 }
 
@@ -75,10 +79,7 @@ export function priceInvoice(
   draft: InvoiceDraft,
 ): PricedInvoice {
   const { database } = context;
-  const selected = selectBillables(
-    loadBillables(database, draft),
-    draft.recordIds,
-  );
+  const selected = loadBillables(database, draft, draft.recordIds);
   const { projects, entries, adjustments, flatItems, expenses, trips } =
     selected;
   const perDiemPrices = listPerDiemPrices(context, draft, selected);

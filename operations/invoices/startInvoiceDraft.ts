@@ -1,3 +1,4 @@
+import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { getTermsDays } from '../../data/invoices/labels';
 import { DEFAULT_TERMS_DAYS } from '../../models/records/client';
 import { findRecord } from '../../storage/records';
@@ -14,9 +15,10 @@ import type { Invoice } from '../../models/records/invoice';
 import type { InvoiceRoutes } from '../../models/routes/invoiceRoutes';
 import type { Context } from '../context';
 
-function toDraft({ id, draftContent: content }: Invoice): InvoiceDraft {
+function toDraft(invoice: Invoice): InvoiceDraft {
+  const content = getInvoiceContent(invoice);
   return {
-    invoiceId: id,
+    invoiceId: invoice.id,
     clientId: content.clientId,
     projectId: content.projectId,
     recordIds: content.recordIds,
@@ -61,11 +63,16 @@ export function createInvoiceDraft(
   };
 }
 
-/** Returns what the builder opens with, or `null` when `invoiceId` was deleted. */
+/** Returns what the builder opens with, or `null` when its invoice was deleted. */
 export function startInvoiceDraft(
   context: Context,
-  { invoiceId, ...origin }: InvoiceRoutes['InvoiceBuilder'],
+  { invoiceId, voidInvoiceId, ...origin }: InvoiceRoutes['InvoiceBuilder'],
 ): InvoiceDraft | null {
+  if (voidInvoiceId !== undefined) {
+    const invoice = findRecord(context.database, 'invoices', voidInvoiceId);
+    const issueDate = getToday(context.services.clock);
+    return invoice && { ...toDraft(invoice), invoiceId: null, issueDate };
+  }
   if (invoiceId === undefined) {
     return createInvoiceDraft(context, origin);
   }

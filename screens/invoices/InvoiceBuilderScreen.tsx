@@ -13,6 +13,7 @@ export default function InvoiceBuilderScreen({
   const clientsQuery = useListClientsQuery();
   const projectsQuery = useListProjectsQuery();
   const title = params.invoiceId ? 'Edit invoice' : 'New invoice';
+  const sourceInvoiceId = params.invoiceId ?? params.voidInvoiceId;
   const screen = { variant: 'pushed', title } as const;
 
   return (
@@ -23,7 +24,8 @@ export default function InvoiceBuilderScreen({
             <QueryView query={draftQuery} screen={screen}>
               {draft => (
                 <BuilderForm
-                  key={draft.invoiceId ?? draft.projectId}
+                  key={sourceInvoiceId ?? draft.projectId}
+                  preselectedIds={sourceInvoiceId ? draft.recordIds : null}
                   {...{ title, draft, clients, projects }}
                 />
               )}

@@ -20,8 +20,12 @@ import {
 import type { TestRecords } from '../../test/createTestContext';
 import type { TestRuntime } from '../../test/renderApp';
 
-async function openInvoices(records: TestRecords): Promise<TestRuntime> {
+async function openInvoices(
+  records: TestRecords,
+  businessName = 'Focus Pull LLC',
+): Promise<TestRuntime> {
   const runtime = await renderApp({
+    settings: { businessName },
     records: {
       clients: [buildClient()],
       projects: [buildProject()],
@@ -84,7 +88,27 @@ test('offers the share sheet when there is no mail account', async () => {
   await pressButton('Share PDF');
 
   await screen.findByText('Did you send the invoice?');
-  expect(services.receivedFiles).toMatchObject([{ name: 'Invoice-1.pdf' }]);
+  expect(services.receivedFiles).toMatchObject([
+    { name: 'Invoice-1-Focus-Pull-LLC.pdf' },
+  ]);
+});
+
+test('asks for a missing business name, and then sends', async () => {
+  const { services } = await openInvoices(
+    { invoices: [buildDraftInvoice()] },
+    '',
+  );
+  await pressButton('Invoice 1, Harbor Light Films');
+  await pressButton('Preview and send');
+
+  await pressButton('Send');
+  await fillField('Name', 'Second Unit Sound');
+  await pressButton('Save and continue');
+
+  await screen.findByText(/^Invoice 1 sent|^Did you send the invoice/);
+  expect(services.mail.listComposed()).toMatchObject([
+    { subject: 'Invoice 1 from Second Unit Sound' },
+  ]);
 });
 
 test('keeps a typed payment when its dismissal is cancelled', async () => {

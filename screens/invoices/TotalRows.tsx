@@ -1,6 +1,6 @@
 import AmountRow from '../../components/AmountRow';
 import { useFormatter } from '../../context/useFormatter';
-import { listAdjustmentTexts } from '../../data/invoices/labels';
+import { listSubtotalTexts } from '../../data/invoices/labels';
 import type { TotalsContent } from '../../data/invoices/labels';
 
 type Props = { content: TotalsContent };
@@ -11,7 +11,7 @@ export default function TotalRows({ content }: Props) {
 
   return (
     <>
-      {listAdjustmentTexts(formatter, content).map(text => (
+      {listSubtotalTexts(formatter, content).map(text => (
         <AmountRow key={text.label} {...text} />
       ))}
       <AmountRow

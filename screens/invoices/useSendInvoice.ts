@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { showToast } from '../../components/showToast';
 import { useServices } from '../../context/useServices';
 import {
@@ -7,20 +8,26 @@ import {
 } from '../../store/invoicesApi';
 import { useAction } from '../shared/useAction';
 import { MARK_AS_SENT, NO_MAIL_ACCOUNT, WAS_INVOICE_SENT } from './dialogTexts';
+import type { BusinessNameSheetProps } from './BusinessNameSheet';
 import type { InvoiceDetail } from '../../models/invoiceSummary';
 import type { Delivery } from '../../models/records/invoice';
 import type { ConfirmationRequest } from '../../models/services/uiServices';
+
+/** Resolves to whether the invoice was sent. */
+type Send = () => Promise<boolean>;
 
 type SendActions = {
   email: () => void;
   share: () => void;
   markAsSent: () => void;
   isRunning: boolean;
+  /** Set while sending waits for the business name. */
+  nameSheetProps: BusinessNameSheetProps | null;
 };
 
 /** The ways in which an invoice leaves the app. `onSent` runs once it has. */
 export function useSendInvoice(
-  { invoice, state }: InvoiceDetail,
+  { invoice, snapshot, state }: InvoiceDetail,
   onSent?: () => void,
 ): SendActions {
   const { dialogs, haptics } = useServices();
@@ -28,8 +35,7 @@ export function useSendInvoice(
   const [shareInvoice] = useShareInvoiceMutation();
   const [markInvoiceSent] = useMarkInvoiceSentMutation();
   const { run, isRunning } = useAction();
-
-  // Each step resolves to whether the invoice was sent.
+  const [pending, setPending] = useState<{ send: Send } | null>(null);
 
   async function confirmSent(
     question: ConfirmationRequest,
@@ -59,7 +65,7 @@ export function useSendInvoice(
     }
   }
 
-  const runSending = (send: () => Promise<boolean>): void => {
+  const runSending = (send: Send): Promise<boolean> =>
     run(send, {
       errorTitle: 'Couldn’t send the invoice',
       onSuccess: isSent => {
@@ -70,12 +76,23 @@ export function useSendInvoice(
         }
       },
     });
+
+  const startSending = (send: Send): void => {
+    if (state.status === 'draft' && snapshot.business.name === '') {
+      setPending({ send });
+    } else {
+      runSending(send);
+    }
   };
 
   return {
-    email: () => runSending(sendByMail),
-    share: () => runSending(sendByShareSheet),
-    markAsSent: () => runSending(() => confirmSent(MARK_AS_SENT)),
+    email: () => startSending(sendByMail),
+    share: () => startSending(sendByShareSheet),
+    markAsSent: () => startSending(() => confirmSent(MARK_AS_SENT)),
     isRunning,
+    nameSheetProps: pending && {
+      onSaved: () => runSending(pending.send),
+      onClose: () => setPending(null),
+    },
   };
 }

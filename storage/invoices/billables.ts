@@ -19,9 +19,10 @@ import type { Project } from '../../models/records/project';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { Trip } from '../../models/records/trip';
 import type { Reader } from '../database/types';
+import type { UnbilledScope } from '../pay/listUnbilledLines';
 import type { ProjectDate } from '../pay/priceWeeks';
 
-type BillableEntry = TimeEntry & { payLines: PayLine[]; hasOverlap: boolean };
+type BillableEntry = TimeEntry & { payLines: PayLine[] };
 
 /** What became due on one work date after it was billed. */
 type Adjustment = ProjectDate & { id: string; payLines: PayLine[] };
@@ -39,7 +40,7 @@ export type Billables = {
 type BillableTable =
   typeof timeEntries | typeof flatItems | typeof expenses | typeof trips;
 
-type Source = { reader: Reader; projectIds: string[]; draft: Invoice | null };
+type Source = UnbilledScope & { reader: Reader };
 
 /** A draft keeps its projects, even one that has since moved to another client. */
 function listScopeProjects(
@@ -67,7 +68,7 @@ function listScopeProjects(
 
 /** Holds for the rows of the projects that no other invoice bills. */
 function isAvailable(
-  { reader, projectIds, draft }: Source,
+  { reader, projectIds, draft, recordIds }: Source,
   table: BillableTable,
 ): SQL | undefined {
   const otherInvoices = reader.orm
@@ -79,7 +80,11 @@ function isAvailable(
         sql`${billedRecords.invoiceId} is not ${draft?.id ?? null}`,
       ),
     );
-  return and(isOneOf(table.projectId, projectIds), notExists(otherInvoices));
+  return and(
+    recordIds ? isOneOf(table.id, recordIds) : undefined,
+    isOneOf(table.projectId, projectIds),
+    notExists(otherInvoices),
+  );
 }
 
 function listItems<Table extends Exclude<BillableTable, typeof timeEntries>>(
@@ -107,10 +112,7 @@ function listEntries(
     isNull(timeEntries.importId),
   );
   return source.reader.orm
-    .select({
-      record: timeEntries.record,
-      isOverlapping: hasOverlap(source.reader),
-    })
+    .select({ record: timeEntries.record })
     .from(timeEntries)
     .where(
       and(
@@ -124,35 +126,54 @@ function listEntries(
     .orderBy(timeEntries.workDate, timeEntries.startMs, timeEntries.id)
     .all()
     .filter(({ record }) => record.isBillable)
-    .map(({ record, isOverlapping }) => ({
+    .map(({ record }) => ({
       ...record,
-      hasOverlap: isOverlapping,
       payLines: linesByEntry.get(record.id) ?? priceExemptEntry(record, false),
     }));
 }
 
-/** Loads the unbilled records of `scope`, with those of the draft being edited. */
-export function loadBillables(reader: Reader, scope: InvoiceScope): Billables {
+export function listOverlappingIds(
+  reader: Reader,
+  entryIds: string[],
+): string[] {
+  return reader.orm
+    .select({ id: timeEntries.id })
+    .from(timeEntries)
+    .where(and(isOneOf(timeEntries.id, entryIds), hasOverlap(reader)))
+    .all()
+    .map(({ id }) => id);
+}
+
+function listAdjustments(
+  { recordIds }: Source,
+  linesByAdjustment: Map<string, PayLine[]>,
+): Adjustment[] {
+  return [...linesByAdjustment].flatMap(([id, payLines]) => {
+    const [line] = payLines;
+    return line && (recordIds?.includes(id) ?? true)
+      ? { id, projectId: line.projectId, workDate: line.workDate, payLines }
+      : [];
+  });
+}
+
+/**
+ * Loads the unbilled records of `scope`, with those of the draft being edited.
+ * `recordIds` limits the result to those records.
+ */
+export function loadBillables(
+  reader: Reader,
+  scope: InvoiceScope,
+  recordIds: string[] | null = null,
+): Billables {
   const draft = findRecord(reader, 'invoices', scope.invoiceId ?? '');
   const scopeProjects = listScopeProjects(reader, scope, draft);
   const projectIds = scopeProjects.map(project => project.id);
-  const source = { reader, projectIds, draft };
-  const { linesByEntry, linesByAdjustment } = listUnbilledLines(
-    reader,
-    projectIds,
-    draft,
-  );
+  const source = { reader, projectIds, draft, recordIds };
+  const { linesByEntry, linesByAdjustment } = listUnbilledLines(reader, source);
   return {
     projects: scopeProjects,
     entries: listEntries(source, linesByEntry),
-    adjustments: [...linesByAdjustment].flatMap(([id, payLines]) =>
-      payLines.slice(0, 1).map(({ projectId, workDate }) => ({
-        id,
-        projectId,
-        workDate,
-        payLines,
-      })),
-    ),
+    adjustments: listAdjustments(source, linesByAdjustment),
     flatItems: listItems(source, flatItems),
     expenses: listItems(source, expenses, eq(expenses.isReimbursable, true)),
     trips: listItems(source, trips, eq(trips.isReimbursable, true)),

@@ -1,44 +1,77 @@
-import { and, eq, not, sql } from 'drizzle-orm';
-import { getBilledRecordId, isAdjustment } from '../../data/pay/billing';
+import {
+  ADJUSTMENT_ID_PREFIX,
+  getBilledRecordId,
+  isAdjustment,
+} from '../../data/pay/billing';
 import { groupBy } from '../../utils/collections';
-import { isNotBilled } from '../invoices/billedRecords';
-import { isOneOf } from '../sqlExpressions';
-import { payLines } from '../tables/payTables';
 import { findInvoiceDates } from './findStaleDates';
 import { priceWeeks } from './priceWeeks';
+import type { ProjectDate } from './priceWeeks';
 import type { PayLine } from '../../models/payLine';
 import type { Invoice } from '../../models/records/invoice';
 import type { Reader } from '../database/types';
 
-export type UnbilledLines = {
+export type UnbilledScope = {
+  projectIds: string[];
+  /** Its weeks are priced as if it did not exist. */
+  draft: Invoice | null;
+  /** `null` for all records. Otherwise the result holds at least these. */
+  recordIds: string[] | null;
+};
+
+type UnbilledLines = {
   linesByEntry: Map<string, PayLine[]>;
   linesByAdjustment: Map<string, PayLine[]>;
 };
 
-/** The weeks of `draft` are priced as if it did not exist. */
+const IN_ID_LIST = 'in (select value from json_each(?))';
+const IS_ENTRY_BILLED =
+  'exists (select 1 from "billedRecords" where recordId = entryId)';
+// SQLite builds the objects, which is several times faster than drizzle without a JIT.
+const SELECT_LINES = `select json_group_array(json_object('entryId', entryId,
+    'projectId', projectId, 'workDate', workDate, 'kind', kind, 'workedMinutes', workedMinutes,
+    'unit', unit, 'quantity', quantity, 'rate', rate, 'amount', amount) order by rowid)
+  from "payLines" where not ${IS_ENTRY_BILLED}`;
+const SELECT_PROJECT_LINES = `${SELECT_LINES} and isUnbilled = 1 and projectId ${IN_ID_LIST}`;
+// The plus keeps SQLite on the index of `entryId`.
+const SELECT_ENTRY_LINES = `${SELECT_LINES} and +isUnbilled = 1 and entryId ${IN_ID_LIST}`;
+const SELECT_ADJUSTMENT_DATES = `select distinct projectId, workDate from "payLines"
+  where isUnbilled = 1 and projectId ${IN_ID_LIST} and ${IS_ENTRY_BILLED}`;
+
+function listStoredLines(
+  { executeSql }: Reader,
+  { projectIds, recordIds }: UnbilledScope,
+): PayLine[] {
+  const { rows } = recordIds
+    ? executeSql(SELECT_ENTRY_LINES, [JSON.stringify(recordIds)])
+    : executeSql(SELECT_PROJECT_LINES, [JSON.stringify(projectIds)]);
+  return JSON.parse(String(rows[0]?.[0])) as PayLine[];
+}
+
+function listAdjustmentDates(
+  { executeSql }: Reader,
+  { projectIds, recordIds }: UnbilledScope,
+): ProjectDate[] {
+  if (recordIds?.every(id => !id.startsWith(ADJUSTMENT_ID_PREFIX))) {
+    return [];
+  }
+  const parameters = [JSON.stringify(projectIds)];
+  return executeSql(SELECT_ADJUSTMENT_DATES, parameters).rows.map(
+    ([projectId, workDate]) => ({
+      projectId: String(projectId),
+      workDate: String(workDate),
+    }),
+  );
+}
+
 export function listUnbilledLines(
   reader: Reader,
-  projectIds: string[],
-  draft: Invoice | null,
+  scope: UnbilledScope,
 ): UnbilledLines {
-  const isEntryUnbilled = isNotBilled(reader, payLines.entryId);
-  const selectLines = (condition: typeof isEntryUnbilled): PayLine[] =>
-    reader.orm
-      .select()
-      .from(payLines)
-      .where(
-        and(
-          eq(payLines.isUnbilled, true),
-          isOneOf(payLines.projectId, projectIds),
-          condition,
-        ),
-      )
-      .orderBy(sql`rowid`)
-      .all();
-
+  const { projectIds, draft } = scope;
   // `payLines` stores no `adjustmentId`, so the dates of adjustments are priced again.
   const dates = [
-    ...selectLines(not(isEntryUnbilled)),
+    ...listAdjustmentDates(reader, scope),
     ...findInvoiceDates(reader, draft ? [draft] : []),
   ].filter(({ projectId }) => projectIds.includes(projectId));
   const repricedLines = priceWeeks(reader, dates, draft?.id)
@@ -47,7 +80,7 @@ export function listUnbilledLines(
 
   return {
     linesByEntry: new Map([
-      ...groupBy(selectLines(isEntryUnbilled), line => line.entryId),
+      ...groupBy(listStoredLines(reader, scope), line => line.entryId),
       ...groupBy(
         repricedLines.filter(line => !isAdjustment(line)),
         line => line.entryId,

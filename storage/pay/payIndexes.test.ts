@@ -138,11 +138,11 @@ test('prices the entries of a draft as if it did not exist', async () => {
   const early = buildTimeEntry({ id: 'early', start: '06:00', end: '08:00' });
   saveRecords(database, { timeEntries: [early] });
 
-  const { linesByEntry } = listUnbilledLines(
-    database,
-    ['project'],
-    buildInvoiceOfEntries(database, ['day']),
-  );
+  const { linesByEntry } = listUnbilledLines(database, {
+    projectIds: ['project'],
+    draft: buildInvoiceOfEntries(database, ['day']),
+    recordIds: null,
+  });
 
   const lines = [...linesByEntry.values()].flat();
   expect(lines.map(line => [line.entryId, line.amount])).toEqual([

@@ -67,7 +67,12 @@ test('bills time, per diem, a trip and a receipt with its page on one invoice', 
   await pressButton(page, 'Northlight Pilot');
   await pressButton(page, 'New invoice');
   await pressControl(page, 'Increase Days');
-  const pdfText = await sendInvoiceAsPdf(preview.browser, page, 'job-costs');
+  const pdfText = await sendInvoiceAsPdf(
+    preview.browser,
+    page,
+    'job-costs',
+    'Focus Pull LLC',
+  );
 
   // Whether pdftotext keeps the space in `16 h` depends on the font.
   const lines = pdfText

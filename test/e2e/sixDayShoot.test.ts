@@ -44,7 +44,12 @@ before(async () => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'New invoice');
-  invoiceText = await sendInvoiceAsPdf(preview.browser, page, 'crew-invoice');
+  invoiceText = await sendInvoiceAsPdf(
+    preview.browser,
+    page,
+    'crew-invoice',
+    'Focus Pull LLC',
+  );
 });
 
 after(() => preview.close());

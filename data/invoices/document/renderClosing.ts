@@ -7,7 +7,7 @@ import {
   formatDeduction,
   formatTerms,
   getTermsDays,
-  listAdjustmentTexts,
+  listSubtotalTexts,
 } from '../labels';
 import type { InvoicePrintContext, PageReferences } from './types';
 import type { TextStyle } from '../../print/geometry';
@@ -42,7 +42,7 @@ function listPaymentTexts({
 function listTotalTexts(context: InvoicePrintContext): AmountText[] {
   const { formatter, snapshot, state, payments } = context;
   const texts = [
-    ...listAdjustmentTexts(formatter, snapshot.content),
+    ...listSubtotalTexts(formatter, snapshot.content),
     { label: 'Total', value: formatter.formatAmount(snapshot.content.total) },
   ];
   if (payments.length === 0) {

@@ -3,7 +3,7 @@ import {
   getMonthRange,
   getWeekRange,
 } from '../../../utils/calendarDate';
-import type { BillableItem, InvoiceDraft } from '../../../models/invoiceDraft';
+import type { BillableItem } from '../../../models/invoiceDraft';
 import type { CalendarDate, DateRange } from '../../../models/time';
 
 export const BILLING_PERIODS = [
@@ -46,18 +46,18 @@ function isInRange(
   );
 }
 
-/** A new invoice starts with every item selected, and a saved draft with its own. */
+/** `preselectedIds` is `null` when every item starts selected. */
 export function listSelectableItems(
   items: BillableItem[],
-  draft: InvoiceDraft,
+  preselectedIds: string[] | null,
   { range, toggledIds }: { range: DateRange | null; toggledIds: string[] },
 ): SelectableItem[] {
-  const draftIds = new Set(draft.recordIds);
+  const preselectedIdSet = preselectedIds && new Set(preselectedIds);
   const toggledIdSet = new Set(toggledIds);
   return items
     .filter(item => isInRange(item, range))
     .map(item => {
-      const isPreselected = draft.invoiceId === null || draftIds.has(item.id);
+      const isPreselected = preselectedIdSet?.has(item.id) ?? true;
       return {
         ...item,
         isSelected: isPreselected !== toggledIdSet.has(item.id),

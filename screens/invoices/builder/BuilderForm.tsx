@@ -28,6 +28,8 @@ const AS_EDIT = { shouldDirty: true };
 type Props = {
   title: string;
   draft: InvoiceDraft;
+  /** `null` selects everything unbilled. */
+  preselectedIds: string[] | null;
   clients: ClientOption[];
   projects: Project[];
 };
@@ -35,13 +37,14 @@ type Props = {
 export default function BuilderForm({
   title,
   draft,
+  preselectedIds,
   clients,
   projects,
 }: Props) {
   const navigation = useNavigation();
   const { formatAmount } = useFormatter();
   const { form, values, itemsQuery, items, recordIds, perDiemPrices, totals } =
-    useBuilderForm(draft, projects);
+    useBuilderForm(draft, projects, preselectedIds);
   const { control, formState, setValue } = form;
   const [saveInvoiceDraft] = useSaveInvoiceDraftMutation();
   const { run, isRunning } = useAction();

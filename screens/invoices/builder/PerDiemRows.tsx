@@ -1,7 +1,7 @@
 import NumberField from '../../../components/form/NumberField';
 import Stepper from '../../../components/Stepper';
 import { useFormatter } from '../../../context/useFormatter';
-import { sumAmounts } from '../../../data/money/arithmetic';
+import { describePerDiemPrice } from '../../../data/invoices/describePerDiemPrice';
 import { MISSING_RATE_TEXTS } from '../../../data/perDiem/missingRateTexts';
 import type { BuilderFormMethods } from './useBuilderForm';
 import type { ProjectPerDiemPrice } from '../../../models/invoiceDraft';
@@ -26,12 +26,11 @@ export default function PerDiemRows({
   dayAdjustment,
   hasTypedAmount,
 }: Props) {
-  const { formatAmount, currencySymbol } = useFormatter();
+  const formatter = useFormatter();
   const { dayCount } = price;
   const isMissingRate = price.status === 'missingRate';
   const description = [
-    isMissingRate ? 'Needs a rate' : formatAmount(sumAmounts(price.charges)),
-    `${dayCount} marked on entries`,
+    describePerDiemPrice(formatter, price),
     dayAdjustment > 0 && `${dayAdjustment} added`,
     dayAdjustment < 0 && `${Math.min(-dayAdjustment, dayCount)} taken off`,
   ];
@@ -59,7 +58,7 @@ export default function PerDiemRows({
               ? MISSING_RATE_TEXTS[price.reason]
               : 'For dates without a rate'
           }
-          prefix={currencySymbol}
+          prefix={formatter.currencySymbol}
         />
       )}
     </>

@@ -63,6 +63,7 @@ type Builder = {
 export function useBuilderForm(
   draft: InvoiceDraft,
   projects: Project[],
+  preselectedIds: string[] | null,
 ): Builder {
   const formatter = useFormatter();
   const { weekStartDay } = useSettings();
@@ -79,7 +80,7 @@ export function useBuilderForm(
   const { clientId, projectId, toggledIds } = values;
   const scope = { invoiceId: draft.invoiceId, clientId, projectId };
   const itemsQuery = useListBillableItemsQuery(scope);
-  const items = listSelectableItems(itemsQuery.data ?? [], draft, {
+  const items = listSelectableItems(itemsQuery.data ?? [], preselectedIds, {
     range: getPeriodRange(values, today, weekStartDay),
     toggledIds,
   });

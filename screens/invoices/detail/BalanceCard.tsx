@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import HeroCard from '../../../components/HeroCard';
 import Stack from '../../../components/Stack';
@@ -12,6 +12,7 @@ import {
   getStatusTag,
 } from '../../../data/invoices/describeSummary';
 import { isAwaitingPayment } from '../../../data/invoices/invoiceStatus';
+import { useRequireUnlock } from '../../purchase/useRequireUnlock';
 import { useSendReminder } from '../useSendReminder';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 
@@ -25,6 +26,12 @@ export default function BalanceCard({ detail, onRecordPayment }: Props) {
   const { total } = snapshot.content;
   const { sendReminder, isRunning } = useSendReminder(invoice.id);
   const isOverdue = state.overdueDayCount > 0;
+  const requireUnlock = useRequireUnlock();
+  // `popTo` after saving would otherwise return to this route, with the new invoice's id.
+  const openReissue = (): void =>
+    navigation.dispatch(
+      StackActions.replace('InvoiceBuilder', { voidInvoiceId: invoice.id }),
+    );
 
   return (
     <HeroCard>
@@ -58,6 +65,14 @@ export default function BalanceCard({ detail, onRecordPayment }: Props) {
           onPress={() =>
             navigation.navigate('InvoicePreview', { invoiceId: invoice.id })
           }
+        />
+      )}
+      {state.status === 'void' && (
+        <Button
+          label="Reissue"
+          icon="copy"
+          variant="secondary"
+          onPress={() => requireUnlock(openReissue)}
         />
       )}
       {isAwaitingPayment(state.status) && (

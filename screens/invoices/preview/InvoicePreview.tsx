@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
-import Columns from '../../../components/Columns';
 import Screen from '../../../components/Screen';
 import Stack from '../../../components/Stack';
 import { useServices } from '../../../context/useServices';
 import { useGetInvoiceDocumentQuery } from '../../../store/invoicesApi';
 import QueryView from '../../shared/QueryView';
+import BusinessNameSheet from '../BusinessNameSheet';
 import { useSendInvoice } from '../useSendInvoice';
 import PreviewWarning from './PreviewWarning';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
@@ -18,9 +18,10 @@ export default function InvoicePreview({ detail }: Props) {
   const { id: invoiceId, number } = detail.invoice;
   const { status } = detail.state;
   const query = useGetInvoiceDocumentQuery(invoiceId);
-  const { email, share, markAsSent, isRunning } = useSendInvoice(detail, () =>
-    navigation.dispatch(StackActions.popTo('InvoiceDetail', { invoiceId })),
-  );
+  const { email, share, markAsSent, isRunning, nameSheetProps } =
+    useSendInvoice(detail, () =>
+      navigation.dispatch(StackActions.popTo('InvoiceDetail', { invoiceId })),
+    );
   const edit = {
     label: 'Edit',
     onPress: () => navigation.navigate('InvoiceBuilder', { invoiceId }),
@@ -31,6 +32,11 @@ export default function InvoicePreview({ detail }: Props) {
       variant="pushed"
       title={`Invoice ${number}`}
       body="fixed"
+      actions={
+        status === 'void'
+          ? []
+          : [{ label: 'Share', icon: 'share', onPress: share }]
+      }
       textAction={status === 'draft' ? edit : undefined}
       footer={
         <Stack gap="sm">
@@ -38,23 +44,21 @@ export default function InvoicePreview({ detail }: Props) {
             detail={detail}
             missingImageCount={query.data?.missingImageCount ?? 0}
           />
-          <Columns gap="sm">
+          {status === 'void' ? (
             <Button
-              label="Share"
+              label="Share PDF"
               icon="share"
               variant="secondary"
-              isDisabled={isRunning}
               onPress={share}
             />
-            {status !== 'void' && (
-              <Button
-                label={status === 'draft' ? 'Send' : 'Send again'}
-                icon="send"
-                isLoading={isRunning}
-                onPress={email}
-              />
-            )}
-          </Columns>
+          ) : (
+            <Button
+              label={status === 'draft' ? 'Send' : 'Send again'}
+              icon="send"
+              isLoading={isRunning}
+              onPress={email}
+            />
+          )}
           {status === 'draft' && (
             <Button
               label="Mark as sent"
@@ -70,6 +74,7 @@ export default function InvoicePreview({ detail }: Props) {
       <QueryView query={query}>
         {({ document }) => <DocumentPreview document={document} />}
       </QueryView>
+      {nameSheetProps && <BusinessNameSheet {...nameSheetProps} />}
     </Screen>
   );
 }

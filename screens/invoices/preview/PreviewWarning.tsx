@@ -28,10 +28,10 @@ export default function PreviewWarning({ detail, missingImageCount }: Props) {
   if (snapshot.business.name === '') {
     return (
       <Banner
-        tone="warning"
-        title="Your name isn’t on this invoice"
+        tone="info"
+        title="Your details aren’t on this invoice"
         action={{
-          label: 'Add details',
+          label: 'Add them',
           onPress: () => navigation.navigate('BusinessProfile'),
         }}
       />

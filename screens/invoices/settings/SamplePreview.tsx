@@ -22,10 +22,12 @@ export default function SamplePreview() {
   const query = useGetSampleInvoiceQuery();
 
   return (
-    <View style={styles.frame}>
-      <QueryView query={query}>
-        {document => <DocumentPreview document={document} />}
-      </QueryView>
-    </View>
+    <QueryView query={query}>
+      {document => (
+        <View style={styles.frame}>
+          <DocumentPreview document={document} />
+        </View>
+      )}
+    </QueryView>
   );
 }

@@ -54,6 +54,8 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await openFirstInvoice(page, 'Void');
       await capture('void');
+      await pressButton(page, 'Reissue');
+      await capture('reissue');
     },
   },
   {
@@ -146,9 +148,12 @@ export const flows: Flow[] = [
       await fillField(page, 'Issue date', '2026-11-30');
       await pressButton(page, 'Preview');
       await capture('no-name');
-      await pressButton(page, 'Add details');
+      await pressButton(page, 'Mark as sent');
+      await pressButton(page, 'Save and continue');
+      await capture('name-required', { isMainScreen: true });
       await fillField(page, 'Name', LONG_CLIENT_NAME);
-      await pressButton(page, 'Save profile');
+      await pressButton(page, 'Save and continue');
+      await pressButton(page, 'Cancel');
       await capture('past-due');
       await pressButton(page, 'Mark as sent');
       await pressButton(page, 'Mark as sent');
@@ -160,7 +165,11 @@ export const flows: Flow[] = [
       await fillNewEntry(page, LATE_SHIFT);
       await saveEntry(page);
       await pressButton(page, 'New invoice');
-      await capture('missed-premium', { isMainScreen: true });
+      await capture('adjustment', { isMainScreen: true });
+      await pressControl(page, 'Tue, Jan 5');
+      await capture('adjustment-cleared');
+      await pressButton(page, /^Never bill this/);
+      await capture('adjustment-waived');
     },
   },
   {
