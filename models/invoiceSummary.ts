@@ -42,4 +42,6 @@ export type InvoiceDetail = {
   payments: Payment[];
   /** The client's current address, or else the frozen one. */
   recipientEmail: string;
+  /** Set on a void invoice whose records are all billed again. */
+  replacement: { id: string; number: number } | null;
 };

@@ -8,7 +8,7 @@ export const INVOICE_ERROR_TEXTS = {
   invoicePerDiemRateMissing:
     'Enter a daily per diem amount for {projectName} first.',
   invoiceNotDraft:
-    'Invoice {invoiceNumber} is no longer a draft. To correct it, void it and make a new one.',
+    'Invoice {invoiceNumber} is no longer a draft. To correct it, void it and reissue it.',
   invoiceNotSent: 'Send invoice {invoiceNumber} first, or mark it as sent.',
   invoiceVoid: 'Invoice {invoiceNumber} is void.',
   invoiceHasPayments:

@@ -4,7 +4,7 @@ import type { Formatter } from '../format/createFormatter';
 /** The sentence under an invoice's headline amount. */
 export function describeBalance(
   { formatAmount, formatDate }: Formatter,
-  { snapshot, state, payments }: InvoiceDetail,
+  { snapshot, state, payments, replacement }: InvoiceDetail,
 ): string {
   const { dueDate, issueDate } = snapshot.content;
   const dueText = `${state.overdueDayCount > 0 ? 'Was due' : 'Due'} ${formatDate(dueDate, 'full')}`;
@@ -19,6 +19,8 @@ export function describeBalance(
         ? `Overpaid by ${formatAmount(state.overpayment)}`
         : `Paid in full on ${formatDate(payments.at(-1)?.date ?? issueDate, 'full')}`;
     case 'void':
-      return 'Nothing is due. Its work can be billed again.';
+      return replacement
+        ? 'Nothing is due. Its work is on another invoice.'
+        : 'Nothing is due. Its work can be billed again.';
   }
 }

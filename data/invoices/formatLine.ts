@@ -35,6 +35,13 @@ export function formatQuantity(
   return formatter.formatNumber(quantity, 2) + suffix;
 }
 
+/** `5.5 h × $97.50`. Empty for one item, whose rate is its amount. */
+export function formatProduct(formatter: Formatter, line: InvoiceLine): string {
+  return line.unit === 'item' && line.quantity === HUNDREDTHS_PER_UNIT
+    ? ''
+    : `${formatQuantity(formatter, line)} × ${formatter.formatShortRate(line.rate)}`;
+}
+
 function listConsecutiveRanges(dates: CalendarDate[]): DateRange[] {
   const ranges: DateRange[] = [];
   for (const date of dates) {

@@ -15,6 +15,7 @@ const LETTER_REGIONS = 'US CA MX PH PR CL CO CR GT NI PA SV VE BZ'.split(' ');
 export const TEXT_STYLES = {
   title: { size: 32, height: 38, weight: 700, color: 'text' },
   amount: { size: 27, height: 36, weight: 700, color: 'accent-text' },
+  smallAmount: { size: 18, height: 26, weight: 700, color: 'accent-text' },
   accentLabel: { size: 13, height: 20, weight: 600, color: 'accent-text' },
   heading: { size: 18, height: 26, weight: 600, color: 'text' },
   name: { size: 15, height: 22, weight: 600, color: 'text' },

@@ -2,13 +2,26 @@ import { createInvoiceSnapshot } from '../../data/invoices/createInvoiceSnapshot
 import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { getInvoiceState } from '../../data/invoices/invoiceStatus';
 import { sumAmounts } from '../../data/money/arithmetic';
+import { findBillingInvoice } from '../../storage/invoices/billedRecords';
 import { listPayments } from '../../storage/invoices/payments';
 import { findRecord, getRecord } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { getToday } from '../../utils/wallClock';
 import type { InvoiceDetail } from '../../models/invoiceSummary';
 import type { Invoice } from '../../models/records/invoice';
+import type { Reader } from '../../storage/database/types';
+import type { BillingInvoice } from '../../storage/invoices/billedRecords';
 import type { Context } from '../context';
+
+function findReplacement(
+  reader: Reader,
+  invoice: Invoice,
+): BillingInvoice | null {
+  const invoices = getInvoiceContent(invoice).recordIds.map(recordId =>
+    findBillingInvoice(reader, recordId),
+  );
+  return invoices.includes(null) ? null : (invoices[0] ?? null);
+}
 
 function loadDetail(
   { database, services }: Context,
@@ -31,6 +44,7 @@ function loadDetail(
     state: getInvoiceState(invoice, sumAmounts(payments), today),
     payments,
     recipientEmail: client?.email || snapshot.client.email,
+    replacement: invoice.isVoid ? findReplacement(database, invoice) : null,
   };
 }
 

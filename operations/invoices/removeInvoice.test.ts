@@ -7,6 +7,7 @@ import {
   createBillingContext,
   hasErrorCode,
 } from '../../test/invoiceHelpers';
+import { getInvoiceDetail } from './getInvoiceDetail';
 import { setNextInvoiceNumber } from './invoiceNumbers';
 import { deleteInvoice, restoreInvoice, voidInvoice } from './removeInvoice';
 import type { Invoice } from '../../models/records/invoice';
@@ -36,6 +37,16 @@ describe.each([
       hasErrorCode('invoiceHasPayments'),
     );
   });
+});
+
+test('a void invoice names the one that bills its records again', async () => {
+  const context = await createBillingContext({ timeEntries: [ENTRY] });
+  const invoiceId = billRecords(context);
+  voidInvoice(context, invoiceId);
+
+  billRecords(context);
+
+  expect(getInvoiceDetail(context, invoiceId).replacement?.number).toBe(2);
 });
 
 describe('undoing a deletion', () => {

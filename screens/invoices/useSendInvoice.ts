@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { showToast } from '../../components/showToast';
 import { useServices } from '../../context/useServices';
+import { useRequestPermissionMutation } from '../../store/coreApi';
 import {
   useEmailInvoiceMutation,
   useMarkInvoiceSentMutation,
@@ -34,6 +35,7 @@ export function useSendInvoice(
   const [emailInvoice] = useEmailInvoiceMutation();
   const [shareInvoice] = useShareInvoiceMutation();
   const [markInvoiceSent] = useMarkInvoiceSentMutation();
+  const [requestPermission] = useRequestPermissionMutation();
   const { run, isRunning } = useAction();
   const [pending, setPending] = useState<{ send: Send } | null>(null);
 
@@ -72,6 +74,10 @@ export function useSendInvoice(
         if (isSent) {
           haptics.play('success');
           showToast(`Invoice ${invoice.number} sent`);
+          // Payment reminders need it. The system asks only once.
+          if (invoice.reminderDays.length > 0) {
+            requestPermission('notifications');
+          }
           onSent?.();
         }
       },

@@ -26,7 +26,7 @@ const LAYOUTS = {
     label: 'smallLabel',
     name: 'strong',
     body: 'small',
-    amount: 'heading',
+    amount: 'smallAmount',
   },
 } as const;
 
@@ -48,10 +48,12 @@ function createBalanceCell(
   padding: number,
   amountStyle: TextStyle,
 ): Cell {
-  const { formatter, state } = context;
+  const { formatter, snapshot, state } = context;
+  const amount =
+    state.status === 'paid' ? snapshot.content.total : state.balance;
   const paragraphs: Paragraph[] = [
     { text: getDueLabel(context), style: 'accentLabel' },
-    { text: formatter.formatAmount(state.balance), style: amountStyle },
+    { text: formatter.formatAmount(amount), style: amountStyle },
   ];
   const textWidth = measureParagraphs(paragraphs);
   const text = joinBlocks(renderLines(paragraphs, textWidth));

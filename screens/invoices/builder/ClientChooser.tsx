@@ -24,7 +24,7 @@ export default function ClientChooser({ clients, onChoose }: Props) {
   const navigation = useNavigation();
   const { formatAmount } = useFormatter();
   const { data: projects = [] } = useListProjectSummariesQuery();
-  const describeClient = ({ id, isArchived, email }: Client): string => {
+  const describeClient = ({ id, isArchived }: Client): string => {
     const amount = sumBy(
       projects.filter(project => project.clientId === id),
       project => project.unbilledAmount,
@@ -32,7 +32,7 @@ export default function ClientChooser({ clients, onChoose }: Props) {
     if (amount > 0) {
       return `${formatAmount(toAmount(amount))} not invoiced`;
     }
-    return isArchived ? 'Archived' : email;
+    return isArchived ? 'Archived' : 'Nothing to invoice';
   };
   const newClient = {
     label: 'New client',

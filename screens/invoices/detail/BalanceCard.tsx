@@ -1,10 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import HeroCard from '../../../components/HeroCard';
 import Stack from '../../../components/Stack';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import TierBar from '../../../components/TierBar';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useFormatter } from '../../../context/useFormatter';
 import { describeBalance } from '../../../data/invoices/describeBalance';
 import {
@@ -12,8 +13,8 @@ import {
   getStatusTag,
 } from '../../../data/invoices/describeSummary';
 import { isAwaitingPayment } from '../../../data/invoices/invoiceStatus';
-import { useRequireUnlock } from '../../purchase/useRequireUnlock';
 import { useSendReminder } from '../useSendReminder';
+import ReissueButton from './ReissueButton';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 
 type Props = { detail: InvoiceDetail; onRecordPayment: () => void };
@@ -26,18 +27,17 @@ export default function BalanceCard({ detail, onRecordPayment }: Props) {
   const { total } = snapshot.content;
   const { sendReminder, isRunning } = useSendReminder(invoice.id);
   const isOverdue = state.overdueDayCount > 0;
-  const requireUnlock = useRequireUnlock();
-  // `popTo` after saving would otherwise return to this route, with the new invoice's id.
-  const openReissue = (): void =>
-    navigation.dispatch(
-      StackActions.replace('InvoiceBuilder', { voidInvoiceId: invoice.id }),
-    );
+  const isLargeText = useIsLargeText();
 
   return (
     <HeroCard>
       <Stack gap="xxs">
-        <Stack direction="row" justify="space-between" align="flex-start">
-          <Stack isFlexible>
+        <Stack
+          direction={isLargeText ? 'column' : 'row'}
+          gap="sm"
+          align="flex-start"
+        >
+          <Stack isFlexible={!isLargeText}>
             <Text variant="section">{snapshot.client.name}</Text>
           </Stack>
           <Tag {...getStatusTag(state)} />
@@ -67,14 +67,7 @@ export default function BalanceCard({ detail, onRecordPayment }: Props) {
           }
         />
       )}
-      {state.status === 'void' && (
-        <Button
-          label="Reissue"
-          icon="copy"
-          variant="secondary"
-          onPress={() => requireUnlock(openReissue)}
-        />
-      )}
+      {state.status === 'void' && <ReissueButton detail={detail} />}
       {isAwaitingPayment(state.status) && (
         <Stack gap="sm">
           {isOverdue && (

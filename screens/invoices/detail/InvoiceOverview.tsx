@@ -28,6 +28,8 @@ export default function InvoiceOverview({ detail }: Props) {
 
   return (
     <Screen
+      // Voiding remounts the screen, which scrolls it up to Reissue.
+      key={String(invoice.isVoid)}
       variant="pushed"
       title={`Invoice ${invoice.number}`}
       textAction={state.status === 'draft' ? edit : undefined}

@@ -5,7 +5,7 @@ import Row from '../../../components/Row';
 import { useFormatter } from '../../../context/useFormatter';
 import {
   formatLineDetail,
-  formatQuantity,
+  formatProduct,
 } from '../../../data/invoices/formatLine';
 import type { InvoiceLine } from '../../../models/records/invoiceContent';
 
@@ -27,7 +27,7 @@ export default function LineCard({ lines }: Props) {
           title={line.description}
           subtitle={formatLineDetail(formatter, line)}
           value={formatter.formatAmount(line.amount)}
-          valueCaption={`${formatQuantity(formatter, line)} × ${formatter.formatShortRate(line.rate)}`}
+          valueCaption={formatProduct(formatter, line)}
         />
       ))}
       {shownLines.length < lines.length && (

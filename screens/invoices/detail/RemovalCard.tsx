@@ -43,8 +43,9 @@ export default function RemovalCard({ detail }: Props) {
       invoice.sent === null ||
       (await dialogs.confirm({
         title: `Delete invoice ${invoice.number}?`,
-        message:
-          'Your client already has it. Deleting leaves no record of it, whereas a void invoice stays in your books.',
+        message: invoice.isVoid
+          ? 'Your client already has it, and you would keep no record of it.'
+          : 'Your client already has it. To keep it in your books, void it instead.',
         confirmLabel: 'Delete',
         isDestructive: true,
       }));

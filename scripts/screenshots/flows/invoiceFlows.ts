@@ -54,8 +54,6 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await openFirstInvoice(page, 'Void');
       await capture('void');
-      await pressButton(page, 'Reissue');
-      await capture('reissue');
     },
   },
   {
@@ -101,6 +99,12 @@ export const flows: Flow[] = [
         window.dispatchEvent(new PopStateEvent('popstate'));
       });
       await capture('reminder');
+      await pressButton(page, 'View invoice');
+      await pressButton(page, 'Void invoice');
+      await pressButton(page, 'Void');
+      await capture('voided');
+      await pressButton(page, 'Reissue');
+      await capture('reissue');
     },
   },
   {
