@@ -7,6 +7,7 @@ import type {
   PerDiemAdjustment,
 } from './records/invoiceContent';
 import type { Shift } from './records/timeEntry';
+import type { DayType } from './records/workDay';
 import type { CalendarDate } from './time';
 
 /** Whose records an invoice can bill. */
@@ -49,6 +50,8 @@ export type BillableItem = {
       shift: Shift;
       workedMinutes: number;
       hasOverlap: boolean;
+      /** Set while the date has no day type, and probably should. */
+      suggestedDayType: DayType | null;
     }
   | { kind: 'adjustment'; payLines: PayLine[] }
   | { kind: 'flatItem' | 'expense' | 'trip'; line: InvoiceLine }

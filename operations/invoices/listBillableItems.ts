@@ -9,6 +9,7 @@ import {
   loadBillables,
 } from '../../storage/invoices/billables';
 import { sumBy } from '../../utils/arithmetic';
+import { listDayTypeSuggestions } from './listDayTypeSuggestions';
 import type { BillableItem, InvoiceScope } from '../../models/invoiceDraft';
 import type { InvoiceLine } from '../../models/records/invoiceContent';
 import type { Context } from '../context';
@@ -18,8 +19,10 @@ export function listBillableItems(
   { database }: Context,
   scope: InvoiceScope,
 ): BillableItem[] {
+  const billables = loadBillables(database, scope);
   const { projects, entries, adjustments, flatItems, expenses, trips } =
-    loadBillables(database, scope);
+    billables;
+  const suggestions = listDayTypeSuggestions(database, billables);
   const overlappingIds = new Set(
     listOverlappingIds(
       database,
@@ -54,6 +57,7 @@ export function listBillableItems(
       amount: sumAmounts(payLines),
       workedMinutes: sumBy(payLines, line => line.workedMinutes),
       hasOverlap: overlappingIds.has(id),
+      suggestedDayType: suggestions.get(id) ?? null,
       ...describeProject(projectId),
     })),
     ...adjustments.map(({ id, projectId, workDate, payLines }) => ({

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { showToast } from '../../components/showToast';
 import { useServices } from '../../context/useServices';
-import { useRequestPermissionMutation } from '../../store/coreApi';
+import { useRequestUndeterminedPermissionMutation } from '../../store/coreApi';
 import {
   useEmailInvoiceMutation,
   useMarkInvoiceSentMutation,
@@ -35,7 +35,7 @@ export function useSendInvoice(
   const [emailInvoice] = useEmailInvoiceMutation();
   const [shareInvoice] = useShareInvoiceMutation();
   const [markInvoiceSent] = useMarkInvoiceSentMutation();
-  const [requestPermission] = useRequestPermissionMutation();
+  const [requestPermission] = useRequestUndeterminedPermissionMutation();
   const { run, isRunning } = useAction();
   const [pending, setPending] = useState<{ send: Send } | null>(null);
 
@@ -74,7 +74,7 @@ export function useSendInvoice(
         if (isSent) {
           haptics.play('success');
           showToast(`Invoice ${invoice.number} sent`);
-          // Payment reminders need it. The system asks only once.
+          // Payment reminders are notifications.
           if (invoice.reminderDays.length > 0) {
             requestPermission('notifications');
           }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Banner from '../../../components/Banner';
 import Stack from '../../../components/Stack';
@@ -8,6 +7,7 @@ import { spacing } from '../../../styles/metrics';
 import { groupBy } from '../../../utils/collections';
 import ReviewBanner from '../../time/ReviewBanner';
 import BillableSection from './BillableSection';
+import EntryWarnings from './EntryWarnings';
 import type { SelectableItem } from '../../../data/invoices/forms/selection';
 
 const styles = StyleSheet.create({
@@ -41,31 +41,12 @@ export default function BillableSections({
   hiddenCount,
   onToggle,
 }: Props) {
-  const navigation = useNavigation();
-  const overlappingItems = items.filter(
-    item => item.kind === 'entry' && item.isSelected && item.hasOverlap,
-  );
-  const [firstOverlap] = overlappingItems;
   const itemsByProject = groupBy(items, item => item.projectId);
 
   return (
     <>
       <ReviewBanner {...(projectId ? { projectId } : { clientId })} />
-      {firstOverlap && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(overlappingItems.length, 'entry overlaps', 'entries overlap')} another`}
-          message="Check that you aren’t billing the same time twice."
-          action={{
-            label: 'Open',
-            onPress: () =>
-              navigation.navigate('EntryEdit', {
-                projectId: firstOverlap.projectId,
-                entryId: firstOverlap.id,
-              }),
-          }}
-        />
-      )}
+      <EntryWarnings items={items} />
       {hiddenCount > 0 && (
         <Banner
           tone="info"
