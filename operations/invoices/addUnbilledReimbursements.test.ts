@@ -14,6 +14,7 @@ import {
   getContent,
 } from '../../test/invoiceHelpers';
 import { addUnbilledReimbursements } from './addUnbilledReimbursements';
+import { deleteInvoice } from './removeInvoice';
 import type { Context } from '../context';
 
 function getUnbilledAmount(context: Context): number | undefined {
@@ -55,5 +56,14 @@ describe.each([
     billRecords(context);
 
     expect(getUnbilledAmount(context)).toBe(0);
+  });
+
+  test('returns when its draft is deleted', async () => {
+    const context = await createBillingContext(records);
+    const unbilledAmount = getUnbilledAmount(context);
+
+    deleteInvoice(context, billRecords(context));
+
+    expect(getUnbilledAmount(context)).toBe(unbilledAmount);
   });
 });
