@@ -9,16 +9,10 @@ import type { ContentColor } from './useContentColor';
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  title: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
 });
@@ -46,16 +40,16 @@ export default function AmountRow({
 
   return (
     <View accessible style={!isStacked && styles.row}>
-      <View style={[styles.labels, !isStacked && styles.fill]}>
-        <View style={styles.title}>
-          {tier && <TierDot tier={tier} />}
+      <View style={[styles.row, !isStacked && styles.fill]}>
+        {tier && <TierDot tier={tier} />}
+        <View style={[styles.labels, styles.fill]}>
           <Text variant={isTotal ? 'label' : 'rowTitle'}>{label}</Text>
+          {!!detail && (
+            <Text variant="secondary" color="muted">
+              {detail}
+            </Text>
+          )}
         </View>
-        {!!detail && (
-          <Text variant="secondary" color="muted">
-            {detail}
-          </Text>
-        )}
       </View>
       <Text
         variant={isTotal ? 'cardTitle' : 'label'}

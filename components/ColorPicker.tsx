@@ -1,14 +1,14 @@
 import { PROJECT_COLORS } from '../models/records/project';
 import Glyph from './Glyph';
-import Stack from './Stack';
 import Swatch from './Swatch';
+import SwatchGroup from './SwatchGroup';
 import type { ProjectColor } from '../models/records/project';
 
 type Props = { value: ProjectColor; onChange: (color: ProjectColor) => void };
 
 export default function ColorPicker({ value, onChange }: Props) {
   return (
-    <Stack direction="row" gap="none" isWrapping>
+    <SwatchGroup>
       {PROJECT_COLORS.map(color => (
         <Swatch
           key={color}
@@ -19,6 +19,6 @@ export default function ColorPicker({ value, onChange }: Props) {
           <Glyph color={color} icon={color === value ? 'check' : undefined} />
         </Swatch>
       ))}
-    </Stack>
+    </SwatchGroup>
   );
 }

@@ -4,8 +4,8 @@ import { PROJECT_ICONS } from '../models/records/project';
 import { radius, size } from '../styles/metrics';
 import Glyph from './Glyph';
 import Icon from './Icon';
-import Stack from './Stack';
 import Swatch from './Swatch';
+import SwatchGroup from './SwatchGroup';
 import type { ProjectColor, ProjectIcon } from '../models/records/project';
 
 const useStyles = createUseStyles(({ colors }) => ({
@@ -28,7 +28,7 @@ type Props = {
 export default function IconPicker({ value, color, onChange }: Props) {
   const styles = useStyles();
   return (
-    <Stack direction="row" gap="none" isWrapping>
+    <SwatchGroup>
       {PROJECT_ICONS.map(icon => (
         <Swatch
           key={icon}
@@ -45,6 +45,6 @@ export default function IconPicker({ value, color, onChange }: Props) {
           )}
         </Swatch>
       ))}
-    </Stack>
+    </SwatchGroup>
   );
 }
