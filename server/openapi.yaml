@@ -428,6 +428,7 @@ components:
         recordCount:
           type: integer
           description: With tombstones.
+          readOnly: true
         recordBytes:
           type: integer
         maxRecordBytes:

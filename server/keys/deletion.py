@@ -3,13 +3,14 @@ from django.db import transaction
 from keys.models import NO_TIMER_DOCUMENT
 from keys.services import lock_key
 from media.tasks import remove_key_media
+from sync.models import Record
 from sync.signals import send_change_signal
 
 
 def delete_key(*, key_id: int) -> None:
     """Deletes everything stored under the key. A task removes the media files."""
     with lock_key(key_id=key_id) as key:
-        key.records.all().delete()
+        Record.objects.filter(key_id=key_id).delete()
         key.pushes.all().delete()
         key.ended_timers.all().delete()
         key.is_deleted = True

@@ -4,6 +4,7 @@ from rest_framework import serializers
 from core.patterns import KEY_PATTERN
 from core.serializers import Serializer, build_pattern_field
 from keys.models import SyncKey
+from sync.models import Record
 
 
 class KeyRegistrationSerializer(Serializer):
@@ -12,7 +13,7 @@ class KeyRegistrationSerializer(Serializer):
 
 class KeyStatusSerializer(Serializer):
     deviceCount = serializers.SerializerMethodField("count_devices")
-    recordCount = serializers.IntegerField(source="records.count", help_text="With tombstones.")
+    recordCount = serializers.SerializerMethodField("count_records")
     recordBytes = serializers.IntegerField(source="record_bytes")
     maxRecordBytes = serializers.SerializerMethodField("get_max_record_bytes")
     mediaBytes = serializers.IntegerField(source="media_bytes")
@@ -21,6 +22,10 @@ class KeyStatusSerializer(Serializer):
     def count_devices(self, key: SyncKey) -> int:
         """The devices that have sent a push, also an empty one."""
         return len(key.device_ids)
+
+    def count_records(self, key: SyncKey) -> int:
+        """With tombstones."""
+        return Record.objects.filter(key_id=key.pk).count()
 
     def get_max_record_bytes(self, key: SyncKey) -> int:
         return settings.MAX_RECORD_BYTES_PER_KEY

@@ -34,7 +34,9 @@ def has_stored_file(media: MediaFile) -> bool:
 def find_removable_media() -> QuerySet[MediaFile]:
     """Returns the media of deleted keys, and of records deleted before the retention period."""
     cutoff = timezone.now() - settings.DELETED_MEDIA_RETENTION
-    expired_owners = Record.objects.filter(path=OuterRef("owner_path"), deleted_since__lt=cutoff)
+    expired_owners = Record.objects.filter(
+        path=OuterRef("owner_path"), deleted_since__lt=int(cutoff.timestamp() * 1000)
+    )
     # A recent upload is kept, because the push that restores its owner may follow it.
     return MediaFile.objects.filter(
         Q(key__is_deleted=True) | Q(Exists(expired_owners), uploaded_at__lt=cutoff)

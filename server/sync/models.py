@@ -10,20 +10,18 @@ def build_record_path(*, key_id: int, collection: str, record_id: str) -> str:
 class Record(models.Model):
     # One column, so that a lookup has only one usable index, also before a key has statistics.
     path = models.TextField(primary_key=True, db_collation="C")
-    # A key's row is never deleted, and a constraint would run a trigger for each pushed record.
-    key = models.ForeignKey(
-        SyncKey, models.CASCADE, related_name="records", db_index=False, db_constraint=False
-    )
+    # Not a ForeignKey, which costs time for each pushed record. A key's row is never deleted.
+    key_id = models.BigIntegerField()
     # The position of the latest change in the key's sequence, and the device that made it.
     sequence = models.BigIntegerField()
     device_id = models.TextField()
     # The envelope as JSON. A pull copies it unparsed, and jsonb would refuse NUL.
     document = models.TextField()
-    # Server time, so that a device with a slow clock cannot shorten the retention of media.
-    deleted_since = models.DateTimeField(null=True)
+    # Server time in epoch milliseconds, so that a slow device clock cannot shorten media retention.
+    deleted_since = models.BigIntegerField(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["key", "sequence"], name="record_key_sequence")]
+        indexes = [models.Index(fields=["key_id", "sequence"], name="record_key_sequence")]
 
 
 class Push(models.Model):

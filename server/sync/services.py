@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from typing import Any, TypedDict
 
 from django.db.models import F
-from django.utils import timezone
 
 from core.expressions import EqualsAny
 from core.json_codec import decode_json
@@ -48,10 +47,6 @@ def build_rejection(*, index: int, value: Any, error: RejectionError) -> Rejecti
     }
 
 
-def get_record_path(*, key: SyncKey, record: Envelope) -> str:
-    return build_record_path(key_id=key.pk, collection=record["collection"], record_id=record["id"])
-
-
 def count_document_bytes(rows: Iterable[Record]) -> int:
     return sum(len(row.document.encode()) for row in rows)
 
@@ -60,12 +55,11 @@ class PushBatch:
     """Merges the records of one push in memory, then writes the changed rows in bulk."""
 
     def __init__(
-        self, *, key: SyncKey, device_id: str, cursor: Checkpoint, records: Iterable[Envelope]
+        self, *, key: SyncKey, device_id: str, cursor: Checkpoint, paths: list[str]
     ) -> None:
         self.key = key
         self.device_id = device_id
         self.cursor = cursor
-        paths = [get_record_path(key=key, record=record) for record in records]
         self.stored_rows = {
             row.path: row for row in Record.objects.filter(EqualsAny(F("path"), paths))
         }
@@ -73,8 +67,7 @@ class PushBatch:
         # Whether the device lacks part of a merged record, and so has to pull it.
         self.has_unseen_merge = False
 
-    def add_record(self, record: Envelope) -> None:
-        path = get_record_path(key=self.key, record=record)
+    def add_record(self, *, path: str, record: Envelope) -> None:
         row = self.changed_rows.get(path) or self.stored_rows.get(path)
         if row is None:
             self.stage_row(path, record)
@@ -100,7 +93,7 @@ class PushBatch:
             sequence=self.key.sequence,
             device_id=self.device_id,
             document=document,
-            deleted_since=timezone.now() if is_deleted(record) else None,
+            deleted_since=get_server_time() if is_deleted(record) else None,
         )
 
     def save_changes(self) -> None:
@@ -144,15 +137,19 @@ def push_records(
             records[index] = parse_record(value, server_time=server_time)
         except RejectionError as error:
             errors[index] = error
+    paths = [
+        build_record_path(key_id=key_id, collection=record["collection"], record_id=record["id"])
+        for record in records.values()
+    ]
 
     with lock_key(key_id=key_id) as key:
         verify_checkpoints(key=key, checkpoints={cursor, acknowledgement})
         was_up_to_date = cursor == get_head(key)
         is_new_device = add_device(key=key, device_id=device_id)
-        batch = PushBatch(key=key, device_id=device_id, cursor=cursor, records=records.values())
-        for index, record in records.items():
+        batch = PushBatch(key=key, device_id=device_id, cursor=cursor, paths=paths)
+        for path, (index, record) in zip(paths, records.items(), strict=True):
             try:
-                batch.add_record(record)
+                batch.add_record(path=path, record=record)
             except RejectionError as error:
                 errors[index] = error
         batch.save_changes()

@@ -3,7 +3,7 @@ from pathlib import Path
 
 import pytest
 from django.core.management import call_command
-from django.db.models import F
+from django.db.models import BigIntegerField, F, Value
 from pytest_django import Settings
 
 from media.models import MediaFile
@@ -11,6 +11,7 @@ from sync.models import Record
 from testing.device import Device
 from testing.factories import PDF_CONTENT, build_clock, build_record
 
+DAY_MILLISECONDS = 86_400_000
 TOMBSTONE = build_record(deletedAt=build_clock(2))
 
 
@@ -20,7 +21,8 @@ def upload_media(device: Device) -> None:
 
 
 def age_rows(*, days: int) -> None:
-    Record.objects.update(deleted_since=F("deleted_since") - timedelta(days=days))
+    age_milliseconds = Value(days * DAY_MILLISECONDS, output_field=BigIntegerField())
+    Record.objects.update(deleted_since=F("deleted_since") - age_milliseconds)
     MediaFile.objects.update(uploaded_at=F("uploaded_at") - timedelta(days=days))
 
 
@@ -32,7 +34,7 @@ def remove_and_get_status(device: Device) -> int:
 def test_removes_the_file_of_a_record_deleted_31_days_ago(
     device: Device, settings: Settings
 ) -> None:
-    device.push_records([TOMBSTONE])
+    device.push_records([build_record("b"), TOMBSTONE])
     age_rows(days=31)
 
     assert remove_and_get_status(device) == 404

@@ -41,23 +41,16 @@ class Migration(migrations.Migration):
             name="Record",
             fields=[
                 ("path", models.TextField(db_collation="C", primary_key=True, serialize=False)),
+                ("key_id", models.BigIntegerField()),
                 ("sequence", models.BigIntegerField()),
                 ("device_id", models.TextField()),
                 ("document", models.TextField()),
-                ("deleted_since", models.DateTimeField(null=True)),
-                (
-                    "key",
-                    models.ForeignKey(
-                        db_constraint=False,
-                        db_index=False,
-                        on_delete=django.db.models.deletion.CASCADE,
-                        related_name="records",
-                        to="keys.synckey",
-                    ),
-                ),
+                ("deleted_since", models.BigIntegerField(null=True)),
             ],
             options={
-                "indexes": [models.Index(fields=["key", "sequence"], name="record_key_sequence")],
+                "indexes": [
+                    models.Index(fields=["key_id", "sequence"], name="record_key_sequence")
+                ],
             },
         ),
     ]
