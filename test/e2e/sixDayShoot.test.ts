@@ -44,12 +44,7 @@ before(async () => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'New invoice');
-  invoiceText = await sendInvoiceAsPdf(
-    preview.browser,
-    page,
-    'crew-invoice',
-    'Focus Pull LLC',
-  );
+  invoiceText = await sendInvoiceAsPdf(preview.browser, page, 'crew-invoice');
 });
 
 after(() => preview.close());
