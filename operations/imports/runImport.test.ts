@@ -82,6 +82,20 @@ test('gives a new project the latest rate in the file', async () => {
   ]);
 });
 
+test('gives a new project the color after those of the stored ones', async () => {
+  const context = await createTestContext({
+    projects: [buildProject({ color: 'blue' })],
+  });
+
+  await importText(context, HISTORY);
+
+  expect(
+    listRecords(context.database, 'projects')
+      .map(({ color }) => color)
+      .sort(),
+  ).toEqual(['blue', 'purple']);
+});
+
 test('adds to an existing project whose names differ only in case', async () => {
   const context = await createTestContext({
     clients: [buildClient({ name: 'ACME' })],

@@ -4,7 +4,7 @@ import {
   createImportedEntry,
   createImportedProject,
 } from '../../data/imports/importedRecords';
-import { findRecord } from '../../storage/records';
+import { findRecord, listRecords } from '../../storage/records';
 import { getSettings } from '../../storage/settings';
 import { groupBy } from '../../utils/collections';
 import { scaleProgress } from '../../utils/progress';
@@ -36,9 +36,10 @@ function addMissingProjects(
   entries: PlannedEntry[],
 ): number {
   const payRules = getSettings(transaction).defaultPayRules;
-  const groups = [...groupBy(entries, ({ project }) => project.id).values()];
+  const groups = groupBy(entries, ({ project }) => project.id).values();
+  let colorIndex = listRecords(transaction, 'projects').length;
   let unratedProjectCount = 0;
-  for (const [colorIndex, group] of groups.entries()) {
+  for (const group of groups) {
     const match = group[0]?.project;
     if (match && !findRecord(transaction, 'projects', match.id)) {
       if (!findRecord(transaction, 'clients', match.clientId)) {
@@ -50,6 +51,7 @@ function addMissingProjects(
         'projects',
         createImportedProject(match, { hourlyRate, payRules, colorIndex }),
       );
+      colorIndex += 1;
       unratedProjectCount += hourlyRate === null ? 1 : 0;
     }
   }
