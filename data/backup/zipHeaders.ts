@@ -1,4 +1,4 @@
-import { ZipPassThrough, strFromU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import { createDamageError, parseEntry } from './backupErrors';
 
@@ -93,12 +93,4 @@ export function parseDirectory(directory: Uint8Array): ZipEntry[] {
     }
     return entries;
   });
-}
-
-/** fflate exposes its CRC-32 only through an archive entry. The result is signed. */
-export function computeCrc32(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc;
 }

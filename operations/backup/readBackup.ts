@@ -12,10 +12,10 @@ import {
   getEnvelopeKey,
   readBackupSettings,
 } from '../../data/backup/restoredEnvelopes';
-import { computeCrc32 } from '../../data/backup/zipHeaders';
 import { AppError } from '../../data/errors/AppError';
 import { envelopeSchema } from '../../models/envelope';
 import { sumBy } from '../../utils/arithmetic';
+import { computeCrc32 } from '../../utils/crc32';
 import { scaleProgress } from '../../utils/progress';
 import { withTemporaryFiles } from '../transfer/withTemporaryFiles';
 import { assertFreeSpace } from './assertFreeSpace';

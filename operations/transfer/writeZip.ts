@@ -1,11 +1,14 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip } from 'fflate';
 
+import type { ZipInputFile } from 'fflate';
 import { sumBy } from '../../utils/arithmetic';
+import { computeCrc32 } from '../../utils/crc32';
 
 import type { Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 512 * 1024;
+const NO_COMPRESSION = 0;
 
 export type ZipSource = {
   path: string;
@@ -23,7 +26,7 @@ export function createZipSource(
 
 /**
  * Streams `sources` into a zip file at `uri`, holding one chunk in memory.
- * Nothing is compressed: in JavaScript that triples the time of a backup, and
+ * Nothing is compressed: in JavaScript that takes several times as long, and
  * photos and PDFs do not shrink.
  */
 export async function writeZip(
@@ -50,18 +53,25 @@ export async function writeZip(
   }
 
   async function addSource(source: ZipSource): Promise<void> {
-    const entry = new ZipPassThrough(source.path);
+    const entry: ZipInputFile = {
+      filename: source.path,
+      compression: NO_COMPRESSION,
+      size: 0,
+      crc: 0,
+    };
     zip.add(entry);
     const reader = files.openReader(source.uri);
     try {
       for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
         const chunk = await reader.read(offset, CHUNK_BYTES);
-        entry.push(chunk);
+        entry.size += chunk.length;
+        entry.crc = computeCrc32(chunk, entry.crc);
+        entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
         await flushChunks();
         completedBytes += chunk.length;
         onProgress?.(completedBytes / totalBytes);
       }
-      entry.push(new Uint8Array(), true);
+      entry.ondata?.(null, new Uint8Array(), true);
     } finally {
       reader.close();
     }
