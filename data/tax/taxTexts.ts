@@ -33,7 +33,7 @@ export function listProfitLines({
       { label: 'Imported paid work', amount: profit.importedIncome },
       {
         label: '1099s',
-        detail: 'not counted above',
+        detail: 'beyond payments',
         amount: profit.extra1099Income,
       },
       { label: 'Sales tax collected', amount: negateAmount(profit.salesTax) },
