@@ -171,6 +171,19 @@ describe('merged envelopes', () => {
     );
   });
 
+  test('reports no change of a collection when only clocks changed', async () => {
+    const { database } = await createTestContext({ clients: [client] });
+    const incoming = buildEnvelope({ fields: { name: client.name } });
+    const listener = jest.fn();
+    database.changes.subscribe(listener);
+
+    database.write(({ mergeEnvelope }) =>
+      mergeEnvelope(incoming, { isQueued: false }),
+    );
+
+    expect(listener.mock.calls).toEqual([[['envelopes']]]);
+  });
+
   test('keeps an unknown collection', async () => {
     const { database } = await createTestContext();
     const incoming = buildEnvelope({

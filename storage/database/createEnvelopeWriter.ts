@@ -2,6 +2,7 @@ import {
   getClocks,
   getLatestClock,
   isDeleted,
+  isSameValue,
   isSameVersion,
   mergeEnvelopes,
 } from '../../data/merge/envelopes';
@@ -37,6 +38,10 @@ export function createEnvelopeWriter(
     }
     const before = findRecord(reader, collection, id);
     const after = readRecord(envelope);
+    if (before && isSameValue(before, after)) {
+      // Only clocks changed, as in most records of a restore, so no index is affected.
+      return;
+    }
     if (after) {
       executeSql(
         `insert or replace into "${collection}" (id, record) values (?, ?)`,
