@@ -1,20 +1,13 @@
-import EmptyState from '../../components/EmptyState';
-import ProgressBar from '../../components/ProgressBar';
-import Screen from '../../components/Screen';
+import ProgressStep from '../transfer/ProgressStep';
 
 type Props = { fraction: number };
 
 export default function RebuildScreen({ fraction }: Props) {
   return (
-    <Screen
-      variant="plain"
-      footer={<ProgressBar fraction={fraction} accessibilityLabel="Progress" />}
-    >
-      <EmptyState
-        icon="refresh-cw"
-        title="Updating your records"
-        message="This happens once after an app update. A running timer keeps counting."
-      />
-    </Screen>
+    <ProgressStep
+      title="Updating your records"
+      message="This happens once after an app update. A running timer keeps counting."
+      percent={Math.floor(fraction * 100)}
+    />
   );
 }
