@@ -5,8 +5,9 @@ export const TIME_ERROR_TEXTS = {
   breakOutsideShift: 'A break must be between the start and the end.',
   breaksOverlap: 'This break overlaps another one.',
   breakOutsideTimer: 'A break must be between the start and now.',
-  timerStartInFuture:
-    'The start must be in the past, and before a break that’s running.',
+  breakAfterRunningBreak: 'This break must end before the one you’re on.',
+  timerStartInFuture: 'The start can’t be in the future.',
+  timerStartAfterBreak: 'The start must be before the break you’re on.',
   timerStartTooEarly: 'The start must be within the last 24 hours.',
   timerNotRunning: 'You’re not clocked in.',
   timerAlreadyRunning: 'Another timer is running. Clock out of it first.',

@@ -15,16 +15,13 @@ export type ShiftProblem = {
   breakIndex: number | null;
 };
 
-export function findShiftProblem(
-  shift: Interval & { breaks: Interval[] },
-): ShiftProblem | null {
-  const { startMs, endMs, breaks } = shift;
-  if (endMs <= startMs) {
-    return { code: 'shiftEmpty', breakIndex: null };
-  }
-  if (endMs - startMs > MAXIMUM_SHIFT_MS) {
-    return { code: 'shiftTooLong', breakIndex: null };
-  }
+type ShiftInterval = Interval & { breaks: Interval[] };
+
+export function findBreakProblem({
+  startMs,
+  endMs,
+  breaks,
+}: ShiftInterval): ShiftProblem | null {
   for (const [breakIndex, current] of breaks.entries()) {
     const isInside = (timeMs: number) => timeMs >= startMs && timeMs <= endMs;
     if (!isInside(current.startMs) || !isInside(current.endMs)) {
@@ -39,4 +36,14 @@ export function findShiftProblem(
     }
   }
   return null;
+}
+
+export function findShiftProblem(shift: ShiftInterval): ShiftProblem | null {
+  if (shift.endMs <= shift.startMs) {
+    return { code: 'shiftEmpty', breakIndex: null };
+  }
+  if (shift.endMs - shift.startMs > MAXIMUM_SHIFT_MS) {
+    return { code: 'shiftTooLong', breakIndex: null };
+  }
+  return findBreakProblem(shift);
 }

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { floorToMinute } from '../../utils/wallClock';
 import { editShift } from '../time/editShift';
 import { entryFormSchema, getWorkDate, toEntryValues } from '../time/entryForm';
-import { findShiftProblem, MAXIMUM_SHIFT_MS } from '../time/findShiftProblem';
+import { findBreakProblem, MAXIMUM_SHIFT_MS } from '../time/findShiftProblem';
 import { toShiftTimes } from '../time/shiftTimes';
 import { findRunningBreak, getLastRecordedMs } from './timerDurations';
 import { toRunningEntry } from './timerEntries';
@@ -25,8 +25,10 @@ export type TimerProblem = {
   code:
     | ShiftProblem['code']
     | 'timerStartInFuture'
+    | 'timerStartAfterBreak'
     | 'timerStartTooEarly'
-    | 'breakOutsideTimer';
+    | 'breakOutsideTimer'
+    | 'breakAfterRunningBreak';
   /** `null` when the start is at fault. */
   breakIndex: number | null;
 };
@@ -76,7 +78,42 @@ export function applyTimerValues(
   };
 }
 
-/** Checks what an edit changed, so that notes can be added to any timer. */
+function findStartProblemCode(
+  timer: ActiveTimer,
+  nowMs: number,
+): TimerProblem['code'] | null {
+  const runningBreak = findRunningBreak(timer);
+  if (timer.start > nowMs) {
+    return 'timerStartInFuture';
+  }
+  if (runningBreak && timer.start > runningBreak.startMs) {
+    return 'timerStartAfterBreak';
+  }
+  return nowMs - timer.start > MAXIMUM_SHIFT_MS ? 'timerStartTooEarly' : null;
+}
+
+function findFinishedBreakProblem(
+  timer: ActiveTimer,
+  nowMs: number,
+): TimerProblem | null {
+  const breaks = timer.breaks.flatMap(({ startMs, endMs }) =>
+    endMs === null ? [] : [{ startMs, endMs }],
+  );
+  const startMs = floorToMinute(timer.start);
+  const problem = findBreakProblem({ startMs, endMs: nowMs, breaks });
+  if (problem) {
+    return problem.code === 'breakOutsideShift'
+      ? { ...problem, code: 'breakOutsideTimer' }
+      : problem;
+  }
+  const runningBreakStartMs = findRunningBreak(timer)?.startMs ?? Infinity;
+  const breakIndex = breaks.findIndex(it => it.endMs > runningBreakStartMs);
+  return breakIndex === -1
+    ? null
+    : { code: 'breakAfterRunningBreak', breakIndex };
+}
+
+/** Checks only an edit of the times, so that notes can be added to any timer. */
 export function findTimerProblem(
   original: ActiveTimer,
   edited: ActiveTimer,
@@ -85,23 +122,8 @@ export function findTimerProblem(
   if (edited.start === original.start && edited.breaks === original.breaks) {
     return null;
   }
-  const endMs = findRunningBreak(edited)?.startMs ?? nowMs;
-  if (edited.start > endMs) {
-    return { code: 'timerStartInFuture', breakIndex: null };
-  }
-  if (nowMs - edited.start > MAXIMUM_SHIFT_MS) {
-    return { code: 'timerStartTooEarly', breakIndex: null };
-  }
-  const problem = findShiftProblem({
-    startMs: floorToMinute(edited.start),
-    endMs: floorToMinute(endMs),
-    breaks: edited.breaks.flatMap(interval =>
-      interval.endMs === null ? [] : [{ ...interval, endMs: interval.endMs }],
-    ),
-  });
-  if (problem?.code === 'breakOutsideShift') {
-    return { ...problem, code: 'breakOutsideTimer' };
-  }
-  // A timer may have started this very minute, which an entry may not.
-  return problem?.breakIndex === null ? null : problem;
+  const code = findStartProblemCode(edited, nowMs);
+  return code
+    ? { code, breakIndex: null }
+    : findFinishedBreakProblem(edited, nowMs);
 }

@@ -86,6 +86,27 @@ test.each<[string, Partial<TimerValues>]>([
   expect(() => applyEdit(fields)).toThrow(expect.objectContaining({ code }));
 });
 
+test.each<[string, Partial<TimerValues>]>([
+  ['timerStartInFuture', { startMinuteOfDay: parseMinuteOfDay('14:01') }],
+  ['timerStartAfterBreak', { startMinuteOfDay: parseMinuteOfDay('13:01') }],
+  [
+    'breakAfterRunningBreak',
+    { breaks: [buildClockInterval('12:45', '13:15')] },
+  ],
+])('refuses an edit with %s during a break', (code, fields) => {
+  startBreak(context, { timeMs: parseTestTime('13:00') });
+
+  expect(() => applyEdit(fields)).toThrow(expect.objectContaining({ code }));
+});
+
+test('refuses a future break in the first minute of a timer', () => {
+  setClock(context, '07:00:50');
+
+  expect(() =>
+    applyEdit({ breaks: [buildClockInterval('12:00', '12:30')] }),
+  ).toThrow(expect.objectContaining({ code: 'breakOutsideTimer' }));
+});
+
 test('refuses an edit of a timer that has been replaced', () => {
   const timer = getActiveTimer(context.database);
   const values = toTimerValues(timer, context.services.clock.getUtcOffset);
