@@ -24,8 +24,6 @@ export type PayForecast = {
   }[];
   /** When the next meal must start; in the past once it is late. */
   mealDeadlineMs: number | null;
-  /** The first start of the next work date that is no short turnaround. */
-  earliestCallMs: number | null;
 };
 
 const UNTIERED_CAPACITIES: TierMinutes = {
@@ -48,21 +46,8 @@ function getMealDeadlineMs(
   return startMs + terms.mealPenalty.afterMinutes * MS_PER_MINUTE;
 }
 
-export function getEarliestCallMs(
-  nextTerms: PayTerms,
-  lastEndMs: number,
-): number | null {
-  return nextTerms.turnaround && nextTerms.pricing !== 'flat'
-    ? lastEndMs + nextTerms.turnaround.minimumMinutes * MS_PER_MINUTE
-    : null;
-}
-
 /** `entry` ends now. Its minutes are unrounded, so that a tier starts on the minute. */
-export function getForecast(
-  day: WorkDate,
-  entry: TimeEntry,
-  nextTerms: PayTerms,
-): PayForecast {
+export function getForecast(day: WorkDate, entry: TimeEntry): PayForecast {
   const { shift } = entry;
   const isPriced = entry.isBillable && day.terms.pricing !== 'flat';
   const capacities = isPriced ? day.tierCapacities : UNTIERED_CAPACITIES;
@@ -93,6 +78,5 @@ export function getForecast(
     mealDeadlineMs: isPriced
       ? getMealDeadlineMs(day.terms, [...earlierEntries, entry], shift.endMs)
       : null,
-    earliestCallMs: isPriced ? getEarliestCallMs(nextTerms, shift.endMs) : null,
   };
 }

@@ -1,7 +1,4 @@
 import { getForecast } from '../../data/pay/getForecast';
-import { getTermsOnDate } from '../../data/pay/getTermsOnDate';
-import { loadPayScope } from '../../storage/pay/loadProjectWork';
-import { addDays } from '../../utils/calendarDate';
 import { previewWorkDate } from './previewWorkDate';
 import type { PayForecast } from '../../data/pay/getForecast';
 import type { PricedLine } from '../../data/pay/types';
@@ -14,10 +11,8 @@ export function getPayForecast(
   entry: TimeEntry,
 ): PayForecast & { lines: PricedLine[] } {
   const day = previewWorkDate(context, entry);
-  const { history } = loadPayScope(context.database, entry.projectId);
-  const nextTerms = getTermsOnDate(history, addDays(day.date, 1));
   return {
-    ...getForecast(day, entry, nextTerms),
+    ...getForecast(day, entry),
     lines: day.lines.filter(line => line.entryId === entry.id),
   };
 }

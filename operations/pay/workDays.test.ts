@@ -60,15 +60,27 @@ test('locks the choices of a date that is fully billed', async () => {
 });
 
 test('gives the earliest call after today’s last entry', async () => {
-  const context = await createContext([buildTimeEntry({ date: '2027-01-14' })]);
+  const context = await createContext([
+    buildTimeEntry({ date: '2027-01-14', end: '21:00' }),
+  ]);
 
   expect(findEarliestCall(context, 'project')?.timeMs).toBe(
-    Date.parse('2027-01-15T03:00:00-08:00'),
+    Date.parse('2027-01-15T07:00:00-08:00'),
   );
 });
 
+test('gives no earliest call when the rest ends by 05:00', async () => {
+  const context = await createContext([
+    buildTimeEntry({ date: '2027-01-14', end: '19:00' }),
+  ]);
+
+  expect(findEarliestCall(context, 'project')).toBeNull();
+});
+
 test('gives no earliest call once the rest is over', async () => {
-  const context = await createContext([buildTimeEntry({ date: '2027-01-13' })]);
+  const context = await createContext([
+    buildTimeEntry({ date: '2027-01-13', end: '21:00' }),
+  ]);
 
   expect(findEarliestCall(context, 'project')).toBeNull();
 });

@@ -34,7 +34,7 @@ export default function EarliestCallBanner({ projectId }: Props) {
     <Banner
       tone="info"
       icon="moon"
-      title={`Earliest call: ${formatTime(minuteOfDay)} ${day}`}
+      title={`Earliest start: ${formatTime(minuteOfDay)} ${day}`}
       message={`A new day with less than ${formatDuration(rest)} of rest is a short turnaround.`}
     />
   );

@@ -56,7 +56,11 @@ export default function ClockInCard({ project, runningProjectName }: Props) {
           <Text variant="display" isFitted>
             {summary ? formatter.formatAmount(summary.unbilledAmount) : '–'}
           </Text>
-          <Text variant="secondary">not invoiced yet</Text>
+          <Text variant="secondary">
+            {summary?.unbilledAmount === 0
+              ? 'nothing to invoice'
+              : 'not invoiced yet'}
+          </Text>
         </Stack>
         {project.isArchived ? (
           <Stack gap="sm">

@@ -113,7 +113,7 @@ export const flows: Flow[] = [
       await waitForText(page, /Meal/);
       await capture('meal-countdown');
       await pressButton(page, 'Clock Out');
-      await waitForText(page, /Earliest call/);
+      await waitForText(page, /Earliest start/);
       await capture('earliest-call');
     },
   },
