@@ -1,25 +1,23 @@
 import { getYear } from '../../utils/calendarDate';
 import { formatDuration } from '../format/text';
-import { sumAmounts } from '../money/arithmetic';
 import { summarizeTerms } from '../pay/labels';
-import { isPaidWork, listBreakdownRows } from '../pay/listBreakdownRows';
+import { isPaidWork } from '../pay/listBreakdownRows';
 import { getPageGeometry } from '../print/geometry';
 import { createSpacer, paginateBlocks } from '../print/paginateBlocks';
 import { renderDocument } from '../print/renderDocument';
 import { joinBlocks, renderLines, renderRow } from '../print/renderRow';
-import { renderTable } from '../print/renderTable';
 import { renderDaysTable } from './renderDaysTable';
+import { renderPayTable } from './renderPayTable';
 import type { TimeCard } from './timeCard';
-import type { PayLine } from '../../models/payLine';
 import type { PaperSize, PrintDocument } from '../../models/print';
 import type { Settings } from '../../models/records/settings';
 import type { Formatter } from '../format/createFormatter';
 import type { PrintBlock } from '../print/paginateBlocks';
 import type { Cell } from '../print/renderRow';
 
-const SECTION_GAP = 32;
+const SECTION_GAP = 20;
 const COLUMN_GAP = 24;
-const SIGNATURE_HEIGHT = 48;
+const SIGNATURE_HEIGHT = 40;
 
 type TimeCardOptions = {
   isPayShown: boolean;
@@ -43,29 +41,6 @@ function renderFacts(facts: [string, string][], width: number): PrintBlock[] {
       { width: COLUMN_GAP },
     ]),
   );
-}
-
-function renderPayTable(
-  lines: PayLine[],
-  width: number,
-  formatter: Formatter,
-): PrintBlock[] {
-  const { formatAmount } = formatter;
-  return renderTable({
-    width,
-    density: 'compact',
-    columns: [
-      { title: 'Pay', isFlexible: true },
-      { title: 'Quantity', isFlexible: true },
-      { title: 'Amount', align: 'right' },
-    ],
-    rows: [
-      ...listBreakdownRows(lines, formatter).map(row => ({
-        cells: [row.label, row.detail, formatAmount(row.amount)],
-      })),
-      { kind: 'total', cells: ['Total', '', formatAmount(sumAmounts(lines))] },
-    ],
-  });
 }
 
 function renderSignatures(width: number): PrintBlock[] {

@@ -1,6 +1,14 @@
+import { toAmount } from '../../data/money/arithmetic';
 import { createGetUtcOffset } from '../../dev/fakes/core/createFakeClock';
 import { createTestContext } from '../../test/createTestContext';
 import { buildProject, buildTimeEntry } from '../../test/factories';
+import {
+  buildDayRateTerms,
+  buildWorkDay,
+  DAY_TYPE_PERCENTS,
+  MEAL_PENALTY,
+} from '../../test/payFactories';
+import { listDates } from '../../utils/calendarDate';
 import { createTimeCardDocument } from './createTimeCardDocument';
 import { loadTimeCard } from './loadTimeCard';
 import type { TimeCard } from '../../data/timeCard/timeCard';
@@ -86,4 +94,43 @@ test('prints no amount when pay is hidden', async () => {
 
 test('prints a project name as text', async () => {
   expect(await renderHtml('<b>Pilot</b>', true)).not.toContain('<b>');
+});
+
+test('fits seven days with two meals, penalties and premiums on one page', async () => {
+  const terms = buildDayRateTerms({
+    turnaround: {
+      minimumMinutes: 600,
+      multiplierPercent: 150,
+      mode: 'shortfall',
+    },
+    mealPenalty: MEAL_PENALTY,
+    kitFee: toAmount(75_00),
+    dayTypePercents: DAY_TYPE_PERCENTS,
+  });
+  const context = await createTestContext({
+    projects: [buildProject({ terms: [terms] })],
+    timeEntries: listDates({ from: '2027-01-04', to: '2027-01-10' }).map(date =>
+      buildTimeEntry({
+        date,
+        start: '07:00',
+        end: '22:00',
+        breaks: [
+          { start: '13:30', end: '14:00' },
+          { start: '20:00', end: '20:30' },
+        ],
+      }),
+    ),
+    workDays: [
+      buildWorkDay({ workDate: '2027-01-04', dayType: 'travel' }),
+      buildWorkDay({ workDate: '2027-01-09', dayType: 'sixthDay' }),
+      buildWorkDay({ workDate: '2027-01-10', dayType: 'seventhDay' }),
+    ],
+  });
+
+  const { pageCount } = createTimeCardDocument(context, {
+    projectId: 'project',
+    isPayShown: true,
+  });
+
+  expect(pageCount).toBe(1);
 });
