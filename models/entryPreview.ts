@@ -1,6 +1,6 @@
 import type { PayLine } from './payLine';
 import type { Shift, TimeEntry } from './records/timeEntry';
-import type { WorkDayChanges } from './records/workDay';
+import type { DayType, WorkDayChanges } from './records/workDay';
 
 /** What the entry form saves. */
 export type EntryEdit = { entry: TimeEntry; workDayChanges: WorkDayChanges };
@@ -15,5 +15,7 @@ export type Overlap = {
 export type EntryPreview = {
   entry: TimeEntry;
   lines: PayLine[];
+  /** The day type that scales `lines`, and its percentage. */
+  dayType: { name: DayType; percent: number } | null;
   overlaps: Overlap[];
 };

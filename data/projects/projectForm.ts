@@ -74,17 +74,3 @@ export function createProjectSchema(
     };
   });
 }
-
-/** Leaves out what the user did not change, so that a synced edit of it is kept. */
-export function pickChangedFields(
-  original: ProjectFields,
-  edited: ProjectFields,
-): Partial<ProjectFields> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !==
-        JSON.stringify(original[name as keyof ProjectFields]),
-    ),
-  );
-}

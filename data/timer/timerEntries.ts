@@ -7,14 +7,19 @@ import type { ActiveTimer } from '../../models/activeTimer';
 import type { Interval, TimeEntry } from '../../models/records/timeEntry';
 import type { GetUtcOffset } from '../../models/time';
 
-/** From this span on, a timer was more likely forgotten than worked. */
+/** The span from which a missed clock-out is more likely than continuous work. */
 const FORGOTTEN_TIMER_MS = 18 * MINUTES_PER_HOUR * MS_PER_MINUTE;
 
 export function isLikelyForgotten({ startMs, endMs }: Interval): boolean {
   return endMs - startMs >= FORGOTTEN_TIMER_MS;
 }
 
-/** Why the end of a stopped timer is only a guess. */
+/** Whether the user should check the end of a stopped timer's `entry`. */
+export function isEndUncertain(entry: TimeEntry): boolean {
+  return entry.needsReview || isLikelyForgotten(entry.shift);
+}
+
+/** Why the end of a stopped timer is unreliable. */
 export type ReviewReason = 'over24Hours' | 'clockSetBack';
 
 /** Cuts the breaks to whole minutes inside `shift`, and drops those left empty. */

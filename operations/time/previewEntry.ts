@@ -1,5 +1,7 @@
+import { isPayable } from '../../data/pay/getPaidMinutes';
 import { isOverlapping } from '../../data/time/overlaps';
 import { toRunningEntry } from '../../data/timer/timerEntries';
+import { getWorkDay } from '../../storage/pay/workDays';
 import { findRecord } from '../../storage/records';
 import { listOverlappingEntries } from '../../storage/time/entries';
 import { findActiveTimer } from '../../storage/timer/activeTimer';
@@ -25,14 +27,31 @@ export function previewEntry(
     ...listOverlappingEntries(database, entry),
     ...runningEntries.filter(({ shift }) => isOverlapping(shift, entry.shift)),
   ];
-  const { lines } = previewWorkDate(context, entry, workDayChanges);
+  const {
+    projectId,
+    shift: { workDate },
+  } = entry;
+  const workDay = {
+    ...getWorkDay(database, { projectId, workDate }),
+    ...workDayChanges,
+  };
+  const { lines, terms, dayPercent } = previewWorkDate(context, entry, workDay);
+  const isScaled =
+    isPayable(entry) &&
+    terms.pricing !== 'flat' &&
+    terms.dayTypePercents !== null;
   return {
     entry,
     lines: lines.filter(line => line.entryId === entry.id),
-    overlaps: overlappingEntries.map(({ id, projectId, shift }) => ({
-      projectName: findRecord(database, 'projects', projectId)?.name ?? null,
-      shift,
-      isRunning: id === timer?.id,
+    dayType:
+      isScaled && workDay.dayType
+        ? { name: workDay.dayType, percent: dayPercent }
+        : null,
+    overlaps: overlappingEntries.map(other => ({
+      projectName:
+        findRecord(database, 'projects', other.projectId)?.name ?? null,
+      shift: other.shift,
+      isRunning: other.id === timer?.id,
     })),
   };
 }

@@ -7,7 +7,7 @@ import {
   buildTerms,
   buildTimeEntry,
 } from '../../test/factories';
-import { DAY_TYPE_PERCENTS } from '../../test/payFactories';
+import { buildWorkDay, DAY_TYPE_PERCENTS } from '../../test/payFactories';
 import { fillField, pressButton, renderApp } from '../../test/renderApp';
 import { fillNewEntry, openProject, saveEntry } from '../../test/timeActions';
 import { parseTestTime } from '../../test/timeFactories';
@@ -27,16 +27,16 @@ const RECORDS: TestRecords = {
   ),
 };
 
-async function chooseTravelDay(): Promise<void> {
+async function chooseDayType(label: string): Promise<void> {
   await pressButton('Day type');
-  await fireEvent.press(await screen.findByLabelText('Travel day'));
+  await fireEvent.press(await screen.findByLabelText(label));
 }
 
 test('saves a day type only on the date that the entry is saved with', async () => {
   const { database } = await renderApp({ records: RECORDS });
   await openProject();
   await fillNewEntry({ date: '2027-01-13', start: '09:00', end: '17:00' });
-  await chooseTravelDay();
+  await chooseDayType('Travel day');
 
   await fillField('Date', '2027-01-07');
   await saveEntry();
@@ -50,13 +50,57 @@ test('discards a day type with the form', async () => {
   const { database } = await renderApp({ records: RECORDS });
   await openProject();
   await pressButton('Wed, Jan 13, 9:00 AM – 5:00 PM');
-  await chooseTravelDay();
+  await chooseDayType('Travel day');
   await screen.findByText('8 h × $25');
 
   await pressButton('Cancel');
   await pressButton('Discard');
 
   expect(listRecords(database, 'workDays')).toEqual([]);
+});
+
+test('does not apply an accepted sixth day to another date', async () => {
+  const { database } = await renderApp({ records: RECORDS });
+  await openProject();
+  await pressButton('Add entry');
+  await pressButton('Apply');
+  await screen.findByText('Sixth day: 150% of your rate.');
+
+  await fillField('Date', '2027-01-07');
+  await saveEntry();
+
+  expect(listRecords(database, 'workDays')).toEqual([]);
+});
+
+test('saves no day type with an entry that was made non-billable', async () => {
+  const { database } = await renderApp({ records: RECORDS });
+  await openProject();
+  await fillNewEntry({ date: '2027-01-13', start: '18:00', end: '19:00' });
+  await chooseDayType('Travel day');
+
+  await pressButton('More options');
+  await fireEvent.press(
+    await screen.findByRole('switch', { name: 'Billable' }),
+  );
+  await saveEntry();
+
+  expect(listRecords(database, 'workDays')).toEqual([]);
+});
+
+test('keeps the day type of the new date after a choice was reverted', async () => {
+  const holiday = buildWorkDay({ workDate: '2027-01-12', dayType: 'holiday' });
+  const { database } = await renderApp({
+    records: { ...RECORDS, workDays: [holiday] },
+  });
+  await openProject();
+  await pressButton('Add entry');
+  await chooseDayType('Travel day');
+  await chooseDayType('Normal day');
+
+  await fillField('Date', '2027-01-12');
+  await saveEntry();
+
+  expect(listRecords(database, 'workDays')).toEqual([holiday]);
 });
 
 test('tags a sixth day that was saved as a normal day', async () => {
@@ -92,7 +136,7 @@ describe('with a timer running for two hours', () => {
     await openProject();
     await pressButton('Edit timer');
 
-    await chooseTravelDay();
+    await chooseDayType('Travel day');
     await pressButton('Save timer');
 
     expect(await screen.findByText('$50.00 so far')).toBeVisible();

@@ -3,6 +3,7 @@ import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import { useFormatter } from '../../context/useFormatter';
 import { formatDuration } from '../../data/format/text';
+import { pickChangedFields } from '../../data/projects/pickChangedFields';
 import { useGetWorkDayOptionsQuery } from '../../store/payApi';
 import DayTypeRow from './DayTypeRow';
 import type { TimeEntry } from '../../models/records/timeEntry';
@@ -32,6 +33,8 @@ export default function WorkDayFields({
   }
   const { terms, shortRestMinutes, mealPenaltyAmount, isBilled } = data;
   const workDay = { ...data.workDay, ...changes };
+  const handleChange = (fields: WorkDayChanges) =>
+    onChange(pickChangedFields(data.workDay, { ...changes, ...fields }));
   // A waiver has a description while its charge applies. One that is on stays visible.
   const waivers = [
     {
@@ -73,7 +76,7 @@ export default function WorkDayFields({
             value={workDay.dayType}
             percents={terms.dayTypePercents}
             isDisabled={isBilled}
-            onChange={dayType => onChange({ ...changes, dayType })}
+            onChange={dayType => handleChange({ dayType })}
           />
         )}
         {waivers.map(({ name, ...rowProps }) => (
@@ -82,7 +85,7 @@ export default function WorkDayFields({
             {...rowProps}
             value={workDay[name]}
             isDisabled={isBilled}
-            onChange={isWaived => onChange({ ...changes, [name]: isWaived })}
+            onChange={isWaived => handleChange({ [name]: isWaived })}
           />
         ))}
       </Card>

@@ -7,7 +7,7 @@ import { showToast } from '../../components/showToast';
 import { useFormatter } from '../../context/useFormatter';
 import { parseTerms, toTermsValues } from '../../data/pay/forms/termsForm';
 import { applyTerms, areTermsEqual } from '../../data/pay/termsHistory';
-import { pickChangedFields } from '../../data/projects/projectForm';
+import { pickChangedFields } from '../../data/projects/pickChangedFields';
 import { useSaveProjectMutation } from '../../store/projectEditApi';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';

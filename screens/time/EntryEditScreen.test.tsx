@@ -100,7 +100,7 @@ test('restores a deleted entry with Undo', async () => {
   expect(await screen.findByRole('button', { name: ROW_NAME })).toBeVisible();
 });
 
-test('deletes a recovered timer from its review banner', async () => {
+test('deletes a recovered timer with the button beside Confirm', async () => {
   await openProjectWithEntry({
     timeEntries: [{ ...ENTRY, source: 'recoveredTimer', needsReview: true }],
   });

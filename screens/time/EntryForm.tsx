@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
@@ -10,6 +8,7 @@ import { applyEntryValues, entryFormSchema } from '../../data/time/entryForm';
 import { findShiftProblem } from '../../data/time/findShiftProblem';
 import { useSaveEntryWithWorkDayMutation } from '../../store/entriesApi';
 import DayTypeSuggestion from '../pay/DayTypeSuggestion';
+import { useWorkDayChanges } from '../pay/useWorkDayChanges';
 import WorkDayFields from '../pay/WorkDayFields';
 import PerDiemSwitchRow from '../perDiem/PerDiemSwitchRow';
 import { useAction } from '../shared/useAction';
@@ -17,6 +16,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { useStoredValues } from '../shared/useStoredValues';
 import BreaksCard from './BreaksCard';
 import EntryActionsCard from './EntryActionsCard';
+import EntryFooter from './EntryFooter';
 import EntryNotice from './EntryNotice';
 import EntryOptions from './EntryOptions';
 import EntryPreviewCards from './EntryPreviewCards';
@@ -24,7 +24,6 @@ import ShiftCard from './ShiftCard';
 import { useEntryDeletion } from './useEntryDeletion';
 import type { EntryBase, EntryValues } from '../../data/time/entryForm';
 import type { TimeEntry } from '../../models/records/timeEntry';
-import type { WorkDayChanges } from '../../models/records/workDay';
 
 type Props = {
   base: EntryBase;
@@ -45,19 +44,21 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
     control,
     compute: (all: EntryValues) => ({ ...all, notes: '' }),
   });
-  const [workDayChanges, setWorkDayChanges] = useState<WorkDayChanges>({});
-  const isEdited = formState.isDirty || Object.keys(workDayChanges).length > 0;
-  const [saveEntry] = useSaveEntryWithWorkDayMutation();
-  const deleteEntry = useEntryDeletion();
-  const { run, isRunning } = useAction();
-  const { leave } = useDiscardGuard(isEdited);
-
   const entry = applyEntryValues(base, values, clock.getUtcOffset);
   const problem = findShiftProblem(entry.shift);
   const day = { projectId: entry.projectId, workDate: entry.shift.workDate };
   const validEntry = problem ? undefined : entry;
   const isPricedByTerms = entry.isBillable && !entry.imported;
   const isReview = !!storedEntry?.needsReview;
+
+  const [chosenChanges, setWorkDayChanges] = useWorkDayChanges(day);
+  // Hidden fields must not reprice the date's other entries.
+  const workDayChanges = isPricedByTerms ? chosenChanges : {};
+  const isEdited = formState.isDirty || Object.keys(workDayChanges).length > 0;
+  const [saveEntry] = useSaveEntryWithWorkDayMutation();
+  const deleteEntry = useEntryDeletion();
+  const { run, isRunning } = useAction();
+  const { leave } = useDiscardGuard(isEdited);
 
   const handleChange = (fields: Partial<EntryValues>) =>
     setValues(fields, { shouldDirty: true });
@@ -81,16 +82,15 @@ export default function EntryForm({ base, storedEntry, initialValues }: Props) {
       title={storedEntry ? storedTitle : 'New entry'}
       cancelLabel={isReview ? 'Later' : undefined}
       footer={
-        <Button
-          label={isReview ? 'Confirm entry' : 'Save entry'}
-          isLoading={isRunning}
-          onPress={handleSave}
+        <EntryFooter
+          storedEntry={storedEntry}
+          isSaving={isRunning}
+          onSave={handleSave}
+          onDelete={handleDelete}
         />
       }
     >
-      {storedEntry && (
-        <EntryNotice entry={storedEntry} onDelete={handleDelete} />
-      )}
+      {storedEntry && <EntryNotice entry={storedEntry} />}
       <EntryPreviewCards edit={{ entry, workDayChanges }} isValid={!problem} />
       {isPricedByTerms && !workDayChanges.dayType && (
         <DayTypeSuggestion

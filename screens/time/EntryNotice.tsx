@@ -7,22 +7,12 @@ import type { EntrySource, TimeEntry } from '../../models/records/timeEntry';
 
 const TIMER_SOURCES: EntrySource[] = ['timer', 'geofence', 'voice'];
 
-type Props = { entry: TimeEntry; onDelete: () => void };
+type Props = { entry: TimeEntry };
 
 /** Says why the times of a stored entry may be wrong. */
-export default function EntryNotice({ entry, onDelete }: Props) {
+export default function EntryNotice({ entry }: Props) {
   if (entry.needsReview) {
-    return (
-      <Banner
-        tone="warning"
-        {...explainReview(entry)}
-        action={
-          entry.source === 'recoveredTimer'
-            ? { label: 'Delete', onPress: onDelete }
-            : undefined
-        }
-      />
-    );
+    return <Banner tone="warning" {...explainReview(entry)} />;
   }
   if (TIMER_SOURCES.includes(entry.source) && isLikelyForgotten(entry.shift)) {
     return (

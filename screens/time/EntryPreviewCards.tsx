@@ -51,7 +51,11 @@ export default function EntryPreviewCards({ edit, isValid }: Props) {
   const [overlap, ...otherOverlaps] = preview.overlaps;
   return (
     <>
-      <EntryPayCard entry={preview.entry} lines={preview.lines} />
+      <EntryPayCard
+        entry={preview.entry}
+        lines={preview.lines}
+        dayType={preview.dayType}
+      />
       {overlap && (
         <Banner
           tone="warning"

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import ActionRow from '../../components/ActionRow';
 import Button from '../../components/Button';
@@ -25,15 +24,15 @@ import {
   useResumeTimerMutation,
 } from '../../store/timerApi';
 import { MS_PER_MINUTE } from '../../utils/duration';
+import { useWorkDayChanges } from '../pay/useWorkDayChanges';
 import WorkDayFields from '../pay/WorkDayFields';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useStoredValues } from '../shared/useStoredValues';
 import BreaksCard from '../time/BreaksCard';
 import ContinuationRow from '../time/ContinuationRow';
-import { useStoredValues } from '../shared/useStoredValues';
 import type { TimerValues } from '../../data/timer/timerForm';
 import type { ActiveTimer } from '../../models/activeTimer';
-import type { WorkDayChanges } from '../../models/records/workDay';
 
 type Props = { timer: ActiveTimer };
 
@@ -47,7 +46,14 @@ export default function TimerForm({ timer }: Props) {
   useStoredValues(form, storedValues);
   const { control, formState, handleSubmit, setValues } = form;
   const values = useWatch({ control, compute: (all: TimerValues) => all });
-  const [workDayChanges, setWorkDayChanges] = useState<WorkDayChanges>({});
+  const nowMs = useClockTick(MS_PER_MINUTE);
+  const edited = applyTimerValues(timer, values, clock.getUtcOffset);
+  const problem = findTimerProblem(timer, edited, nowMs);
+  const entry = toRunningEntry(edited, nowMs, clock.getUtcOffset);
+  const { endMinuteOfDay } = toShiftTimes(entry.shift, clock.getUtcOffset);
+  const day = { projectId: timer.projectId, workDate: edited.workDate };
+
+  const [workDayChanges, setWorkDayChanges] = useWorkDayChanges(day);
   const [editTimer] = useEditTimerMutation();
   const [discardTimer] = useDiscardTimerMutation();
   const [resumeTimer] = useResumeTimerMutation();
@@ -55,12 +61,6 @@ export default function TimerForm({ timer }: Props) {
   const { leave } = useDiscardGuard(
     formState.isDirty || Object.keys(workDayChanges).length > 0,
   );
-
-  const nowMs = useClockTick(MS_PER_MINUTE);
-  const edited = applyTimerValues(timer, values, clock.getUtcOffset);
-  const problem = findTimerProblem(timer, edited, nowMs);
-  const entry = toRunningEntry(edited, nowMs, clock.getUtcOffset);
-  const { endMinuteOfDay } = toShiftTimes(entry.shift, clock.getUtcOffset);
 
   const handleChange = (fields: Partial<TimerValues>) =>
     setValues(fields, { shouldDirty: true });
@@ -138,8 +138,7 @@ export default function TimerForm({ timer }: Props) {
         />
       </Card>
       <WorkDayFields
-        projectId={timer.projectId}
-        workDate={edited.workDate}
+        {...day}
         entry={problem ? undefined : entry}
         changes={workDayChanges}
         onChange={setWorkDayChanges}

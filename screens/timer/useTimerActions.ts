@@ -4,7 +4,7 @@ import { useServices } from '../../context/useServices';
 import { formatDuration } from '../../data/format/text';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { findRunningBreak } from '../../data/timer/timerDurations';
-import { isLikelyForgotten } from '../../data/timer/timerEntries';
+import { isEndUncertain } from '../../data/timer/timerEntries';
 import { useRequestUndeterminedPermissionMutation } from '../../store/coreApi';
 import {
   useClockInMutation,
@@ -24,10 +24,6 @@ type TimerActions = {
   handleClockIn: (projectId: string) => void;
   handleClockOut: () => void;
 };
-
-function isEndDoubtful(entry: TimeEntry): boolean {
-  return entry.needsReview || isLikelyForgotten(entry.shift);
-}
 
 function describeClockOut(timer: ActiveTimer, entry: TimeEntry | null): string {
   if (!entry) {
@@ -64,7 +60,7 @@ export function useTimerActions(): TimerActions {
       onPress: () => run(undo, { errorTitle: 'Couldn’t undo that' }),
     });
 
-  const askForEnd = ({ id, projectId }: TimeEntry) =>
+  const openEntry = ({ id, projectId }: TimeEntry) =>
     navigation.navigate('EntryEdit', { projectId, entryId: id });
 
   const startTimer = (projectId: string) =>
@@ -74,8 +70,8 @@ export function useTimerActions(): TimerActions {
         haptics.play('impact');
         // Shift alerts and Android's live status are notifications.
         requestPermission('notifications');
-        if (previous?.entry && isEndDoubtful(previous.entry)) {
-          askForEnd(previous.entry);
+        if (previous?.entry && isEndUncertain(previous.entry)) {
+          openEntry(previous.entry);
         } else if (previous) {
           offerUndo(describeSwitch(previous.entry), () =>
             undoSwitch({
@@ -94,8 +90,8 @@ export function useTimerActions(): TimerActions {
       errorTitle: 'Couldn’t clock out',
       onSuccess: stopped => {
         haptics.play(stopped?.entry?.needsReview ? 'warning' : 'success');
-        if (stopped?.entry && isEndDoubtful(stopped.entry)) {
-          askForEnd(stopped.entry);
+        if (stopped?.entry && isEndUncertain(stopped.entry)) {
+          openEntry(stopped.entry);
         } else if (stopped) {
           offerUndo(describeClockOut(stopped.timer, stopped.entry), () =>
             resumeTimer(stopped.timer).unwrap(),
