@@ -2,6 +2,7 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import Text from '../../components/Text';
 import { formatCount, getInitials } from '../../data/format/text';
 import { useListClientsQuery } from '../../store/clientsApi';
 import QueryView from '../shared/QueryView';
@@ -39,12 +40,16 @@ export default function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
                   color: client.color,
                 }}
                 title={client.name}
-                subtitle={`${formatCount(client.projectCount, 'project')} · ${client.email || 'no email yet'}`}
+                subtitle={client.email || 'No email yet'}
                 hasChevron
                 onPress={() =>
                   navigation.navigate('ClientEdit', { clientId: client.id })
                 }
-              />
+              >
+                <Text variant="caption" color="muted">
+                  {formatCount(client.projectCount, 'project')}
+                </Text>
+              </Row>
             )}
             empty={
               <EmptyState

@@ -8,10 +8,12 @@ import Section from '../../components/Section';
 import SegmentedControl from '../../components/SegmentedControl';
 import Stack from '../../components/Stack';
 import { useSettings } from '../../context/useSettings';
+import { formatCount } from '../../data/format/text';
 import {
   useListGroupsQuery,
   useMoveGroupMutation,
 } from '../../store/groupsApi';
+import { useListProjectSummariesQuery } from '../../store/projectsApi';
 import { GROUPING_OPTIONS } from '../settings/settingOptions';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';
 import QueryView from '../shared/QueryView';
@@ -21,6 +23,7 @@ import type { Group } from '../../models/records/group';
 
 export default function GroupsScreen() {
   const query = useListGroupsQuery();
+  const { data: projects } = useListProjectSummariesQuery();
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
   const [moveGroup] = useMoveGroupMutation();
@@ -60,13 +63,21 @@ export default function GroupsScreen() {
               </Section>
               <Section
                 title="Your groups"
-                footnote="Choose a project’s group when you edit the project."
+                footnote="Tap a group to rename or delete it. Choose a project’s group when you edit the project."
               >
                 <Card>
                   {groups.map((group, index) => (
                     <Row
                       key={group.id}
+                      glyph={{ icon: 'folder', color: 'blue' }}
                       title={group.name}
+                      subtitle={
+                        projects &&
+                        formatCount(
+                          projects.filter(it => it.groupId === group.id).length,
+                          'project',
+                        )
+                      }
                       onPress={() => setEditedGroup(group)}
                       trailing={
                         <Stack direction="row" gap="none">

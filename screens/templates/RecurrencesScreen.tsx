@@ -17,15 +17,16 @@ export default function RecurrencesScreen({
   const query = useListRecurrencesQuery(projectId);
   const createAction = {
     label: 'New recurring entry',
+    icon: 'plus',
     onPress: () =>
       requireUnlock(() => navigation.navigate('RecurrenceEdit', { projectId })),
-  };
+  } as const;
 
   return (
     <Screen
       variant="pushed"
       title="Recurring"
-      actions={query.data?.length ? [{ ...createAction, icon: 'plus' }] : []}
+      actions={query.data?.length ? [createAction] : []}
     >
       <QueryView query={query}>
         {rows =>

@@ -29,8 +29,9 @@ export default function TemplatesScreen({
   const query = useListTemplatesQuery(projectId);
   const createAction = {
     label: 'New template',
+    icon: 'plus',
     onPress: () => navigation.navigate('TemplateEdit', { projectId }),
-  };
+  } as const;
 
   const renderRow = (template: Template) => {
     const params = { projectId, templateId: template.id };
@@ -76,7 +77,7 @@ export default function TemplatesScreen({
     <Screen
       variant="pushed"
       title="Templates"
-      actions={query.data?.length ? [{ ...createAction, icon: 'plus' }] : []}
+      actions={query.data?.length ? [createAction] : []}
     >
       <QueryView query={query}>
         {templates =>

@@ -57,6 +57,7 @@ test('the time card of a six-day shoot has its times, tiers and penalties', () =
     'Wed, Jan 6 7:00 AM 2:10 PM 2:40 PM 5:30 PM 10:00 – – 10:00 $658.00',
     '3 meal penalties',
     'Thu, Jan 7 9:00 AM 3:00 PM 3:30 PM 11:00 PM 10:00 2:00 1:00 13:00 $875.00',
+    'Day rate 1 day × $275 + 4 days × $550 + 1 day × $825 $3,300.00',
     'Short turnaround 2 h × $25 $50.00',
     'Week 55:00 3:00 1:00 59:00 $4,120.50',
     'Signature',

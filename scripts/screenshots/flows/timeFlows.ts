@@ -9,6 +9,8 @@ import {
 import { fillCrewProject } from '../../../test/e2e/crewActions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
+import { buildTimeEntry } from '../../../test/factories';
+import { saveRecords } from '../syncActions';
 import type { Flow } from '../types';
 
 function advanceMinutes(page: Page, minutes: number): Promise<void> {
@@ -115,6 +117,27 @@ export const flows: Flow[] = [
       await pressButton(page, /^Fri, Jan 15/);
       await pressButton(page, 'Confirm entry');
       await capture('done');
+    },
+  },
+  {
+    name: 'time-recovered',
+    data: 'demo',
+    run: async (page, capture) => {
+      await pressButton(page, 'Northlight Pilot');
+      await saveRecords(page, 'timeEntries', [
+        buildTimeEntry({
+          projectId: 'northlight',
+          date: '2027-01-13',
+          start: '07:10',
+          end: '15:00',
+          source: 'recoveredTimer',
+          needsReview: true,
+        }),
+      ]);
+      await pressButton(page, 'Review');
+      await capture('review', { isMainScreen: true });
+      await pressButton(page, 'Delete');
+      await capture('deleted');
     },
   },
   {
