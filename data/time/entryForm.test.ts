@@ -58,6 +58,14 @@ describe('in another time zone', () => {
     );
   });
 
+  test('names both offsets when the end has another', () => {
+    const shift = { ...entry.shift, endOffsetMinutes: 540 };
+
+    expect(explainTimeZone(shift, getTokyoOffset)).toBe(
+      'These are local times: the start in UTC−8 and the end in UTC+9.',
+    );
+  });
+
   test('reads a new end in the time zone of the entry', () => {
     const { shift } = editEntry(
       entry,

@@ -101,9 +101,14 @@ export function explainTimeZone(
   shift: Shift,
   getUtcOffset: GetUtcOffset,
 ): string | null {
-  return isInDeviceZone(shift, getUtcOffset)
-    ? null
-    : `These are the local times where you worked (${formatUtcOffset(shift.startOffsetMinutes)}).`;
+  if (isInDeviceZone(shift, getUtcOffset)) {
+    return null;
+  }
+  const startOffset = formatUtcOffset(shift.startOffsetMinutes);
+  const endOffset = formatUtcOffset(shift.endOffsetMinutes);
+  return startOffset === endOffset
+    ? `These are the local times where you worked (${startOffset}).`
+    : `These are local times: the start in ${startOffset} and the end in ${endOffset}.`;
 }
 
 /** Says what to check on an entry that is marked `needsReview`. */

@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/duration';
 import { floorToMinute } from '../../utils/wallClock';
 import { createTimeEntry } from '../time/createTimeEntry';
 import { MAXIMUM_SHIFT_MS } from '../time/findShiftProblem';
-import { getLastRecordedMs } from './timerDurations';
+import { findRunningBreak, getLastRecordedMs } from './timerDurations';
 import type { ActiveTimer } from '../../models/activeTimer';
 import type { Interval, TimeEntry } from '../../models/records/timeEntry';
 import type { GetUtcOffset } from '../../models/time';
@@ -85,6 +85,18 @@ export function toStoppedEntry(
   if (timeMs < earliestEndMs && !needsReview) {
     return null;
   }
-  const endMs = Math.max(timeMs, earliestEndMs, getLastRecordedMs(timer));
-  return { ...toRunningEntry(timer, endMs, getUtcOffset), needsReview };
+  // A trailing break would count toward the rounded span and shorten the rest before the next date.
+  const workEndMs = findRunningBreak(timer)?.startMs ?? timeMs;
+  const endMs = Math.max(
+    needsReview ? timeMs : workEndMs,
+    earliestEndMs,
+    getLastRecordedMs(timer),
+  );
+  const entry = { ...toRunningEntry(timer, endMs, getUtcOffset), needsReview };
+  // The user corrects a forgotten timer's end in the time zone of the work.
+  const isZoneChanged = getUtcOffset(timer.start) !== timer.startOffsetMinutes;
+  const endOffsetMinutes = timer.startOffsetMinutes;
+  return isZoneChanged && isLikelyForgotten(entry.shift)
+    ? { ...entry, shift: { ...entry.shift, endOffsetMinutes } }
+    : entry;
 }

@@ -78,11 +78,22 @@ test('drops a break that starts and ends in one minute', () => {
   expect(clockOutAt('15:00')[0]?.shift.breaks).toEqual([]);
 });
 
-test('ends a running break with the entry', () => {
+test('ends the entry where a running break started', () => {
   startBreak(context, { timeMs: parseTestTime('14:00') });
 
-  expect(clockOutAt('15:00')[0]?.shift.breaks).toEqual([
-    { startMs: parseTestTime('14:00'), endMs: parseTestTime('15:00') },
+  expect(clockOutAt('23:00')).toMatchObject([
+    { shift: { endMs: parseTestTime('14:00'), breaks: [] } },
+  ]);
+});
+
+test('saves 24 hours for review when a break runs past them', () => {
+  startBreak(context, { timeMs: parseTestTime('14:00') });
+
+  expect(clockOutAt('09:00', '2027-01-15')).toMatchObject([
+    {
+      needsReview: true,
+      shift: { endMs: parseTestTime('07:00', '2027-01-15') },
+    },
   ]);
 });
 
@@ -120,6 +131,14 @@ test('saves up to the last break for review when the clock is set back past it',
 
   expect(clockOutAt('10:00')).toMatchObject([
     { needsReview: true, shift: { endMs: parseTestTime('12:30') } },
+  ]);
+});
+
+test('ends a forgotten timer in the time zone where it started', () => {
+  context.services.clock.setTimeZone('America/New_York');
+
+  expect(clockOutAt('01:00', '2027-01-15')).toMatchObject([
+    { shift: { startOffsetMinutes: -480, endOffsetMinutes: -480 } },
   ]);
 });
 
