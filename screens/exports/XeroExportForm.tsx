@@ -46,14 +46,14 @@ export default function XeroExportForm({ scope, options }: Props) {
         />
       }
     >
-      <Section footnote="Type these exactly as they appear in Xero, where you import the file as tax exclusive. They’re remembered for next time.">
+      <Section footnote="Type these exactly as they appear in Xero’s chart of accounts and tax rates, and import the file there as tax exclusive. They’re remembered for next time.">
         <Card>
           <TextField
             control={control}
             name="accountCode"
             label="Sales account code"
             kind="code"
-            placeholder="From your chart of accounts, like 400"
+            placeholder="Like 400"
           />
           <TextField
             control={control}
