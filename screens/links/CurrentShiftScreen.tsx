@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
+import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
+import { getErrorText } from '../../data/errors/getErrorText';
 import { useGetActiveTimerQuery } from '../../store/timerApi';
 import { useOpenProject } from './useOpenProject';
 import type { ScreenProps } from '../../models/routes/routes';
@@ -9,11 +11,17 @@ import type { ScreenProps } from '../../models/routes/routes';
 export default function CurrentShiftScreen({
   navigation,
 }: ScreenProps<'CurrentShift'>) {
-  const { data: timer, isFetching } = useGetActiveTimerQuery();
+  const {
+    data: timer,
+    error,
+    isFetching,
+    isError,
+    refetch,
+  } = useGetActiveTimerQuery();
   const openProject = useOpenProject();
 
   useEffect(() => {
-    if (isFetching) {
+    if (isFetching || isError) {
       return;
     }
     if (timer) {
@@ -21,11 +29,15 @@ export default function CurrentShiftScreen({
     } else {
       navigation.goBack();
     }
-  }, [isFetching, navigation, openProject, timer]);
+  }, [isError, isFetching, navigation, openProject, timer]);
 
   return (
     <Screen variant="pushed" title="Project">
-      <LoadingState />
+      {isError ? (
+        <ErrorState message={getErrorText(error)} onRetry={refetch} />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

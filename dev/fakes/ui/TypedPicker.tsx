@@ -4,6 +4,8 @@ import ValuePill from '../../../components/ValuePill';
 
 const styles = StyleSheet.create({
   input: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // An overlay, so that a blur does not move the control that is being pressed.
+  draft: { position: 'absolute', minWidth: '100%', right: 0 },
 });
 
 type Props = {
@@ -35,7 +37,12 @@ export default function TypedPicker({
 
   return (
     <View>
-      <ValuePill text={draft ?? valueText} />
+      <ValuePill text={valueText} />
+      {draft !== null && (
+        <View style={styles.draft}>
+          <ValuePill text={draft} />
+        </View>
+      )}
       <TextInput
         aria-label={accessibilityLabel}
         value={draft ?? inputText}
