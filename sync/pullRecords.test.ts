@@ -90,3 +90,26 @@ test('is not synced while pages remain', async () => {
     needsRepair: true,
   });
 });
+
+test('keeps a page that arrives while a stepped transaction pauses and then fails', async () => {
+  const { tablet } = await preparePull();
+  let outcome: Promise<unknown> | undefined;
+  tablet.connection.interceptNext('GET /sync/pull', async forward => {
+    const response = await forward();
+    outcome = tablet.database
+      .writeInSteps(function* failAfterPause(transaction) {
+        transaction.remove('expenses', 'expense');
+        // Ends the time slice.
+        jest.spyOn(performance, 'now').mockReturnValueOnce(Infinity);
+        yield 0.5;
+        throw new Error('injected failure');
+      })
+      .catch(String);
+    return response;
+  });
+
+  await runSync(tablet);
+
+  expect(await outcome).toBe('Error: injected failure');
+  expect(readRecord(tablet, 'expenses', 'expense')?.amount).toBe(60_00);
+});

@@ -109,3 +109,42 @@ test('arriving clocks in after 3 seconds without a response', async () => {
 
   expect(findActiveTimer(phone.database)?.source).toBe('geofence');
 });
+
+test('a queued voice action does not extend the 3 seconds', async () => {
+  const { phone } = await startInBackground(STUDIO);
+  phone.connection.interceptAll(() => new Promise(() => {}));
+  phone.services.shortcuts.queueAction('clockIn');
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
+  phone.services.geofences.moveTo(HOME);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(await phone.services.shortcuts.listQueuedActions()).toEqual([]);
+});
+
+describe('when the clock advances during the sync', () => {
+  async function startWithSlowPull() {
+    const { phone, advanceMinutes } = await startInBackground(HOME);
+    phone.connection.interceptNext('GET /sync/pull', forward => {
+      advanceMinutes(1);
+      return forward();
+    });
+    return phone;
+  }
+
+  test('an arrival keeps its own time', async () => {
+    const { database, services } = await startWithSlowPull();
+
+    await services.geofences.moveTo(STUDIO);
+
+    expect(findActiveTimer(database)?.start).toBe(toTestTimeMs('08:01'));
+  });
+
+  test('a voice action keeps its own time', async () => {
+    const { database, services } = await startWithSlowPull();
+
+    await services.shortcuts.speak('clockIn');
+
+    expect(findActiveTimer(database)?.start).toBe(toTestTimeMs('08:01'));
+  });
+});

@@ -44,9 +44,6 @@ function applyAction(
 export async function applyVoiceActions(context: Context): Promise<void> {
   const { database, services } = context;
   const actions = await services.shortcuts.listQueuedActions();
-  if (actions.length > 0 && !getDeviceState(database).isPaused) {
-    await syncInBackground(context);
-  }
   for (const action of sortBy(actions, ({ timeMs }) => timeMs)) {
     if (getDeviceState(database).isPaused) {
       return;
@@ -55,5 +52,17 @@ export async function applyVoiceActions(context: Context): Promise<void> {
       await applyAction(context, action)?.catch(services.logError);
     }
     await services.shortcuts.removeQueuedAction(action.id);
+  }
+}
+
+/** Syncs only if an action is queued, because this runs after every write. */
+export async function syncAndApplyVoiceActions(
+  context: Context,
+): Promise<void> {
+  const { database, services } = context;
+  const actions = await services.shortcuts.listQueuedActions();
+  if (actions.length > 0 && !getDeviceState(database).isPaused) {
+    await syncInBackground(context);
+    await applyVoiceActions(context);
   }
 }

@@ -1,6 +1,6 @@
 import { DEVICE_SETTINGS } from '../deviceSettings';
 import { PERMISSIONS } from '../permissions';
-import { applyVoiceActions } from './applyVoiceActions';
+import { syncAndApplyVoiceActions } from './applyVoiceActions';
 import { publishSnapshot, publishTrip } from './publishStatus';
 import { updateGeofences } from './updateGeofences';
 import type { Listener } from '../listeners';
@@ -13,7 +13,7 @@ export const FRAME_DUE = 'frameDue';
 const STATE_TABLES = ['deviceState', 'projects', 'activeTimer', PERMISSIONS];
 
 export const SYSTEM_LISTENERS: Listener[] = [
-  { tableNames: [VOICE_QUEUE, 'deviceState'], run: applyVoiceActions },
+  { tableNames: [VOICE_QUEUE, 'deviceState'], run: syncAndApplyVoiceActions },
   {
     tableNames: [
       ...STATE_TABLES,
