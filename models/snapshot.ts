@@ -56,6 +56,8 @@ export type HoursView = {
   dayText: string;
   weekText: string;
   days: DayView[];
+  /** The week's time in each tier that has any, lowest first. */
+  tierTotals: { tier: PayTier; text: string }[];
 };
 
 /** What every surface shows from `timeMs` until the next frame. */

@@ -87,5 +87,9 @@ export function describeHours(
         })),
       };
     }),
+    tierTotals: PAY_TIERS.flatMap(tier => {
+      const minutes = sumBy(days, day => day.minutes[tier]);
+      return minutes > 0 ? { tier, text: formatDuration(minutes) } : [];
+    }),
   };
 }

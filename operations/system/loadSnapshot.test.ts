@@ -55,6 +55,18 @@ test('counts earlier work of the date toward the tiers and the day', async () =>
   });
 });
 
+test('totals the week by tier, with the running timer', async () => {
+  const context = await startShift(toTestTimeMs('07:00'), {
+    timeEntries: [buildTimeEntry({ date: '2027-01-12', end: '18:30' })],
+  });
+  context.services.clock.advanceMinutes(120);
+
+  expect(loadSnapshot(context).frames[0].hours.tierTotals).toEqual([
+    { tier: 'regular', text: '10h' },
+    { tier: 'overtime', text: '1h 30m' },
+  ]);
+});
+
 test('has no tier change and no bar without overtime', async () => {
   const terms = [
     buildTerms({ overtimeAfterMinutes: null, doubleTimeAfterMinutes: null }),

@@ -1,9 +1,13 @@
 import Card from '../../components/Card';
+import ChartLegend from '../../components/charts/ChartLegend';
 import HeroCard from '../../components/HeroCard';
+import RowFrame from '../../components/RowFrame';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import { useTheme } from '../../context/useTheme';
+import { LINE_LABELS } from '../../data/pay/labels';
 import { useGetHoursQuery } from '../../store/systemApi';
 import { MS_PER_MINUTE } from '../../utils/duration';
 import QueryView from '../shared/QueryView';
@@ -11,6 +15,7 @@ import DayHoursRow from './DayHoursRow';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function HoursScreen({ route }: ScreenProps<'Hours'>) {
+  const { colors } = useTheme();
   const isWeek = route.params.period === 'week';
   // Polled, because a running timer adds to the totals.
   const query = useGetHoursQuery(undefined, {
@@ -21,7 +26,7 @@ export default function HoursScreen({ route }: ScreenProps<'Hours'>) {
   return (
     <Screen variant="pushed" title="Hours">
       <QueryView query={query}>
-        {({ dayLabel, dayText, weekText, days }) => (
+        {({ dayLabel, dayText, weekText, days, tierTotals }) => (
           <>
             <HeroCard>
               <Stack gap="xs" align="center">
@@ -44,6 +49,19 @@ export default function HoursScreen({ route }: ScreenProps<'Hours'>) {
                 {days.map(day => (
                   <DayHoursRow key={day.name} day={day} />
                 ))}
+                {tierTotals.length > 0 && (
+                  <RowFrame>
+                    <Stack isFlexible>
+                      <ChartLegend
+                        items={tierTotals.map(({ tier, text }) => ({
+                          label: LINE_LABELS[tier],
+                          value: text,
+                          color: colors.tier[tier],
+                        }))}
+                      />
+                    </Stack>
+                  </RowFrame>
+                )}
               </Card>
             </Section>
           </>
