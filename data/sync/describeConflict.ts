@@ -30,7 +30,7 @@ export function describeConflict({ kind, invoices, records }: SyncConflict): {
     case 'repeatedCharge':
       return {
         title: 'A day was charged twice',
-        message: `These invoices each charge the same day’s day rate, premiums, fees or per diem. ${repricingAdvice}`,
+        message: `These invoices each charge the same day’s day rate, overtime, premiums, fees or per diem. ${repricingAdvice}`,
         dismissLabel: 'Keep both invoices',
       };
     case 'billedRecordChanged':

@@ -21,7 +21,8 @@ const COLLECTION_LABELS: Record<string, string> = {
   payments: 'Payment',
   taxRecords: 'Tax record',
   timer: 'Timer',
-} satisfies Partial<Record<Collection | 'timer', string>>;
+  adjustments: 'Still owed',
+} satisfies Partial<Record<Collection | 'timer' | 'adjustments', string>>;
 
 const NAME_FIELDS = ['name', 'merchant', 'description', 'purpose'];
 const shiftDateSchema = z.object({ workDate: calendarDateSchema });

@@ -8,6 +8,7 @@ const { shift } = buildTimeEntry({
 
 test.each([
   ['amount', 48_20, '$48.20'],
+  ['waivedAdjustmentAmount', 200_00, '$200.00'],
   ['shift', shift, 'Jan 4, 9:00 AM – 5:00 PM, 30 min break'],
   ['date', '2027-01-05', 'Jan 5, 2027'],
   ['isBillable', false, 'No'],

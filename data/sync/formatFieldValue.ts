@@ -71,6 +71,10 @@ function formatContent(
   return `${formatCount(lines.length, 'line')}, ${formatter.formatAmount(total)}`;
 }
 
+const formatAmount = defineFormat(amountSchema, (amount, formatter) =>
+  formatter.formatAmount(amount),
+);
+
 const formatMinutes = defineFormat(z.int(), minutes =>
   minutes === 0 ? 'None' : formatDuration(minutes),
 );
@@ -107,9 +111,8 @@ const formatPayRules = defineFormat(
 );
 
 const FORMATS_BY_FIELD: Record<string, FormatValue> = {
-  amount: defineFormat(amountSchema, (amount, formatter) =>
-    formatter.formatAmount(amount),
-  ),
+  amount: formatAmount,
+  waivedAdjustmentAmount: formatAmount,
   ratePerMile: defineFormat(rateSchema, (rate, formatter) =>
     formatter.formatRate(rate),
   ),

@@ -16,6 +16,7 @@ const FIELD_LABELS: Record<string, string> = {
   reminderDays: 'Reminders',
   defaultReminderDays: 'Reminders',
   isReimbursable: 'Bill to client',
+  waivedAdjustmentAmount: 'Waived amount',
   gapMilesTenths: 'Distance without GPS',
 };
 

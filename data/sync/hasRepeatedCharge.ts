@@ -22,15 +22,6 @@ function sumKindAmounts(lines: PayLine[], kind: PayLine['kind']): number {
   return sumBy(lines, line => (line.kind === kind ? line.amount : 0));
 }
 
-/** Another device can bill the same amount with an entry, under another record id. */
-function hasRepeatedAdjustment(lines: PayLine[], dueLines: PayLine[]): boolean {
-  // Each line is rounded once, so the sums can differ by one minor unit per line.
-  return (
-    lines.some(isAdjustment) &&
-    sumAmounts(lines) > sumAmounts(dueLines) + lines.length
-  );
-}
-
 /**
  * An invoice subtracts what earlier ones billed of a work date. Offline devices
  * price their `shares` without each other, and can both bill one charge.
@@ -41,14 +32,24 @@ export function hasRepeatedCharge(
 ): boolean {
   const dueLines = priceWorkDate(day);
   const kinds: PayLine['kind'][] = ['dayRate', 'kitFee', 'mealPenalty'];
-  // The whole-day premium is per entry, so it cannot repeat.
-  if (day.terms.turnaround?.mode === 'shortfall') {
+  // Each invoice has a part of a whole-day premium, so one that has lapsed is no repeat.
+  if (
+    day.terms.turnaround?.mode === 'shortfall' ||
+    dueLines.some(line => line.kind === 'turnaround')
+  ) {
     kinds.push('turnaround');
   }
   const billedLines = shares
     .flatMap(share => share.lines)
     .filter(line => line.kind !== 'imported');
+  // Each line is rounded once, so sums can differ by one minor unit per line.
+  const tolerance = billedLines.length;
+  // Another device can bill an adjustment's amount with an entry, under another record id.
+  const isAdjustmentRepeated =
+    billedLines.some(isAdjustment) &&
+    sumAmounts(billedLines) > sumAmounts(dueLines) + tolerance;
   return (
+    isAdjustmentRepeated ||
     isJointlyExceeded(
       shares.map(share => share.perDiemPercent),
       FULL_DAY_PERCENT,
@@ -56,9 +57,8 @@ export function hasRepeatedCharge(
     kinds.some(kind =>
       isJointlyExceeded(
         shares.map(({ lines }) => sumKindAmounts(lines, kind)),
-        sumKindAmounts(dueLines, kind),
+        sumKindAmounts(dueLines, kind) + tolerance,
       ),
-    ) ||
-    hasRepeatedAdjustment(billedLines, dueLines)
+    )
   );
 }

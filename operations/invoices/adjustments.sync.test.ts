@@ -1,7 +1,7 @@
 import { saveRecords } from '../../test/createTestContext';
 import { buildProject, buildTerms, buildTimeEntry } from '../../test/factories';
 import { billRecords, getContent } from '../../test/invoiceHelpers';
-import { sendInvoice } from '../../test/syncedInvoices';
+import { saveDraft, sendInvoice } from '../../test/syncedInvoices';
 import { createPairedDevices, syncDevices } from '../../test/syncDevices';
 import { listConflicts } from '../sync/listConflicts';
 import { listBillableItems } from './listBillableItems';
@@ -97,6 +97,18 @@ test('an adjustment that two devices sent is a conflict', async () => {
   expect(listBillingConflictKinds(tablet)).toEqual(['doubleBilling']);
 });
 
+test('the conflict of an adjustment names its work date', async () => {
+  const { phone, tablet } = await billOnEach();
+  sendUnbilled(phone);
+  sendUnbilled(tablet);
+
+  await syncDevices(phone, tablet);
+
+  expect(listConflicts(tablet)[0]?.records).toMatchObject([
+    { collection: 'adjustments', fields: { workDate: '2027-01-09' } },
+  ]);
+});
+
 test('an adjustment that another device billed with its entry is a conflict', async () => {
   const { phone, tablet } = await billOnEach();
   sendUnbilled(phone);
@@ -106,4 +118,71 @@ test('an adjustment that another device billed with its entry is a conflict', as
   await syncDevices(phone, tablet);
 
   expect(listBillingConflictKinds(tablet)).toEqual(['repeatedCharge']);
+});
+
+describe('a premium that a billed entry still owes', () => {
+  /**
+   * A late Sunday makes the billed 2 hours of Monday a short turnaround. Offline,
+   * each device then adds an hour to Monday, which carries their $50 premium.
+   */
+  async function addHourOnEach(): Promise<PairedDevices> {
+    const turnaround = {
+      minimumMinutes: 600,
+      multiplierPercent: 150,
+      mode: 'wholeDay',
+    } as const;
+    const devices = await createPairedDevices({
+      projects: [buildProject({ terms: [buildTerms({ turnaround })] })],
+      timeEntries: [buildTimeEntry({ start: '06:00', end: '08:00' })],
+    });
+    const { phone, tablet } = devices;
+    sendUnbilled(phone);
+    saveRecords(phone.database, {
+      timeEntries: [
+        buildTimeEntry({ date: '2027-01-03', start: '20:00', end: '23:00' }),
+      ],
+    });
+    await syncDevices(phone, tablet);
+    saveRecords(phone.database, {
+      timeEntries: [
+        buildTimeEntry({ id: 'early', start: '09:00', end: '10:00' }),
+      ],
+    });
+    saveRecords(tablet.database, {
+      timeEntries: [
+        buildTimeEntry({ id: 'late', start: '11:00', end: '12:00' }),
+      ],
+    });
+    return devices;
+  }
+
+  test('is a conflict when two devices sent it', async () => {
+    const { phone, tablet } = await addHourOnEach();
+    sendInvoice(phone, 'early');
+    sendInvoice(tablet, 'late');
+
+    await syncDevices(phone, tablet);
+
+    expect(listBillingConflictKinds(tablet)).toEqual(['repeatedCharge']);
+  });
+
+  test('leaves a draft when another device sent it', async () => {
+    const { phone, tablet } = await addHourOnEach();
+    sendInvoice(phone, 'early');
+    const draftId = saveDraft(tablet, 'late');
+
+    await syncDevices(phone, tablet);
+
+    expect(getContent(tablet, draftId).total).toBe(75_00);
+  });
+
+  test('is no conflict when the devices bill one after the other', async () => {
+    const { phone, tablet } = await addHourOnEach();
+    sendInvoice(phone, 'early');
+    await syncDevices(phone, tablet);
+
+    sendInvoice(tablet, 'late');
+
+    expect(listBillingConflictKinds(tablet)).toEqual([]);
+  });
 });

@@ -2,7 +2,10 @@ import { getInvoiceContent } from '../../data/invoices/getInvoiceContent';
 import { deriveId } from '../../data/sync/deriveId';
 import { BILLABLE_COLLECTIONS } from '../../data/sync/getBillingFingerprint';
 import { findRecord, getRecord } from '../../storage/records';
-import { findRecordReference } from '../../storage/sync/findRecordReference';
+import {
+  findAdjustmentReference,
+  findRecordReference,
+} from '../../storage/sync/findRecordReference';
 import {
   listInvoicesSharingNumber,
   listInvoicesSharingRecord,
@@ -28,9 +31,12 @@ type Collision = Pick<SyncConflict, 'kind' | 'records'> & {
 
 /** Returns no reference for a record that has not arrived. */
 function listReferences(reader: Reader, recordId: string): RecordReference[] {
-  return BILLABLE_COLLECTIONS.flatMap(
-    collection => findRecordReference(reader, collection, recordId) ?? [],
-  );
+  return [
+    ...BILLABLE_COLLECTIONS.map(collection =>
+      findRecordReference(reader, collection, recordId),
+    ),
+    findAdjustmentReference(reader, recordId),
+  ].filter(reference => reference !== null);
 }
 
 /** Returns one collision for each kind and set of invoices. */

@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { isDeleted } from '../../data/merge/envelopes';
 import { findEnvelope, findRecord } from '../records';
+import { billedPayLines } from '../tables/payTables';
 import { TIMER_COLLECTION } from '../timer/activeTimer';
 import { findTimerRow } from '../timer/timerQueue';
 import type { Envelope } from '../../models/envelope';
@@ -32,5 +34,27 @@ export function findRecordReference(
     fields,
     isDeleted: isDeleted(envelope),
     projectName: project?.name ?? null,
+  };
+}
+
+/** An adjustment has no record, so it is described by an invoice line that bills it. */
+export function findAdjustmentReference(
+  reader: Reader,
+  id: string,
+): RecordReference | null {
+  const line = reader.orm
+    .select()
+    .from(billedPayLines)
+    .where(eq(billedPayLines.recordId, id))
+    .get()?.line;
+  if (line?.adjustmentId !== id) {
+    return null;
+  }
+  return {
+    collection: 'adjustments',
+    id,
+    fields: { workDate: line.workDate },
+    isDeleted: false,
+    projectName: findRecord(reader, 'projects', line.projectId)?.name ?? null,
   };
 }
