@@ -1,6 +1,6 @@
-import { getLatestClock, isSameValue } from '../../data/merge/envelopes';
+import { getLatestClock } from '../../data/merge/envelopes';
+import { findUnseenShift } from '../../data/sync/findUnseenShift';
 import { toReplacedEdits } from '../../data/sync/listReplacedEdits';
-import { toRunningEntry } from '../../data/timer/timerEntries';
 import { clockOut } from '../../operations/timer/clockOut';
 import { findEnvelope, findRecord } from '../../storage/records';
 import { addRecoveredTimerNotice } from '../../storage/sync/recoveredTimerNotices';
@@ -23,42 +23,39 @@ function queueNotice({ database }: Context, timer: ActiveTimer): void {
   }
 }
 
-/** Lists the unsent edits of `timer` that `entry` lacks, and holds it for review. */
-function keepUnsentEdits(
+/** Lists the edits of `timer` that `entry` lacks. If they change its times, it needs review. */
+function keepUnseenEdits(
   { database, services }: Context,
   timer: ActiveTimer,
   entry: TimeEntry,
 ): void {
   database.write(transaction => {
     const row = findTimerRow(transaction);
-    if (!row?.isQueued) {
+    const entryClocks = findEnvelope(transaction, 'timeEntries', entry.id);
+    if (!row || !entryClocks) {
       return;
     }
-    const { getUtcOffset } = services.clock;
-    const { shift, notes } = toRunningEntry(
-      timer,
-      entry.shift.endMs,
-      getUtcOffset,
+    const hasUnsentEdits = row.isQueued;
+    const shift = findUnseenShift(
+      { timer, hasUnsentEdits, savedShift: entry.shift, entryClocks },
+      services.clock.getUtcOffset,
     );
-    const isShiftChanged =
-      shift.endMs > shift.startMs &&
-      (shift.startMs !== entry.shift.startMs ||
-        !isSameValue(shift.breaks, entry.shift.breaks));
+    const { notes } = timer;
     const fields = {
-      ...(isShiftChanged && { shift }),
-      ...(notes !== '' && notes !== entry.notes && { notes }),
+      ...(shift && { shift }),
+      ...(hasUnsentEdits && notes !== '' && notes !== entry.notes && { notes }),
     };
-    const unsent = {
+    const unseen = {
       ...row.envelope,
       collection: 'timeEntries',
       fields,
       updatedAt: getLatestClock(row.envelope),
       fieldUpdatedAt: {},
     };
-    for (const edit of toReplacedEdits(unsent, Object.keys(fields))) {
+    for (const edit of toReplacedEdits(unseen, Object.keys(fields))) {
       transaction.seed('replacedEdits', edit);
     }
-    if (isShiftChanged) {
+    if (shift) {
       transaction.update('timeEntries', entry.id, { needsReview: true });
     }
   });
@@ -73,7 +70,7 @@ export function endTimerWithEntry(context: Context): void {
     }
     const entry = findRecord(transaction, 'timeEntries', timer.id);
     if (entry) {
-      keepUnsentEdits(context, timer, entry);
+      keepUnseenEdits(context, timer, entry);
     }
     if (entry?.source === 'recoveredTimer') {
       queueNotice(context, timer);

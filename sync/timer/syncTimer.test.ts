@@ -202,6 +202,79 @@ describe('one timer', () => {
     ]);
   });
 
+  test('needs review when an offline device stops it without a synced break', async () => {
+    const { phone, tablet, advanceMinutes } = await shareTimer();
+    advanceMinutes(60);
+    startBreak(phone);
+    advanceMinutes(30);
+    endBreak(phone);
+    await syncDevices(phone);
+    advanceMinutes(60);
+
+    clockOut(tablet);
+    await syncDevices(tablet, phone, tablet);
+
+    expect(listEntries(tablet)).toMatchObject([{ needsReview: true }]);
+  });
+
+  test('needs no review when the stopping device adds a break offline', async () => {
+    const { phone, tablet, advanceMinutes } = await shareTimer();
+    advanceMinutes(60);
+    startBreak(tablet);
+    advanceMinutes(30);
+    endBreak(tablet);
+    advanceMinutes(60);
+
+    clockOut(tablet);
+    await syncDevices(tablet, phone);
+
+    expect(listEntries(phone)).toMatchObject([{ needsReview: false }]);
+  });
+
+  test('needs no review when it is stopped during a synced break', async () => {
+    const { phone, tablet, advanceMinutes } = await shareTimer();
+    advanceMinutes(60.5);
+    startBreak(phone);
+    await syncDevices(phone, tablet);
+    advanceMinutes(30);
+
+    clockOut(tablet);
+    await syncDevices(tablet, phone);
+
+    expect(listEntries(phone)).toMatchObject([{ needsReview: false }]);
+  });
+
+  test.each([
+    ['unsent', false],
+    ['synced', true],
+  ])(
+    'offers the work after a break whose %s end the stopping device never saw',
+    async (_name, isSynced) => {
+      const { phone, tablet, advanceMinutes } = await shareTimer();
+      advanceMinutes(60);
+      startBreak(phone);
+      await syncDevices(phone, tablet);
+      advanceMinutes(30);
+      endBreak(phone);
+      await syncDevices(...(isSynced ? [phone] : []));
+      advanceMinutes(240);
+
+      clockOut(tablet);
+      await syncDevices(tablet, phone);
+
+      expect(listRecords(phone.database, 'replacedEdits')).toMatchObject([
+        {
+          fields: {
+            shift: {
+              endMs: Date.parse('2027-01-14T13:31:00-08:00'),
+              breaks: [{ endMs: Date.parse('2027-01-14T09:31:00-08:00') }],
+            },
+          },
+        },
+      ]);
+    },
+  );
+
   test('lists no replaced edit when only its device id differs', async () => {
     const { phone, tablet } = await createPairedDevices();
     for (const device of [phone, tablet]) {
