@@ -16,6 +16,7 @@ import {
   syncDevices,
 } from '../../test/syncDevices';
 import { saveDraft, sendInvoice } from '../../test/syncedInvoices';
+import { buildTemplate } from '../../test/timeFactories';
 import { freezeInvoice } from '../invoices/markInvoiceSent';
 import { deleteInvoice, voidInvoice } from '../invoices/removeInvoice';
 import { saveInvoiceDraft } from '../invoices/saveInvoiceDraft';
@@ -94,6 +95,19 @@ describe.each(SYNC_ORDERS)(
 
       expectOnBoth(device => readRecord(device, 'projects', 'other'), {
         name: 'Juniper Spot',
+        isArchived: true,
+      });
+    });
+
+    test('a deleted project that meets a new template comes back archived', async () => {
+      saveRecords(tablet.database, {
+        templates: [buildTemplate({ projectId: 'other' })],
+      });
+      deleteRecord(phone, 'projects', 'other');
+
+      await syncBoth();
+
+      expectOnBoth(device => readRecord(device, 'projects', 'other'), {
         isArchived: true,
       });
     });

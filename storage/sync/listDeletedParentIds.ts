@@ -5,6 +5,7 @@ const CHILD_REFERENCES = {
   invoices: [['payments', 'invoiceId']],
   projects: [
     ['timeEntries', 'projectId'],
+    ['templates', 'projectId'],
     ['flatItems', 'projectId'],
     ['expenses', 'projectId'],
     ['trips', 'projectId'],
