@@ -5,6 +5,7 @@ import {
   undoTimerChange,
 } from '../operations/system/undoTimerChange';
 import { getGeofenceSelection } from '../operations/system/updateGeofences';
+import { startBreak } from '../operations/timer/breaks';
 import { clockIn } from '../operations/timer/clockIn';
 import { clockOut } from '../operations/timer/clockOut';
 import { listRecords } from '../storage/records';
@@ -160,6 +161,32 @@ describe('leaving', () => {
     await runtime.services.geofences.moveTo(HOME);
 
     expect(findActiveTimer(runtime.database)?.projectId).toBe('other');
+  });
+
+  test('points to the end of an entry of 18 hours', async () => {
+    const { services, timerId } = await startAtStudio();
+    services.clock.advanceMinutes(18 * 60);
+
+    await services.geofences.moveTo(HOME);
+
+    expect(services.notifications.listShown().at(-1)).toMatchObject({
+      body: 'Stopped at 1:00 AM. Saved 18h. If you finished earlier, set the real end.',
+      path: `projects/project/entries/${timerId}`,
+    });
+  });
+
+  test('reports the start of a running break as the end', async () => {
+    const runtime = await startAtStudio();
+    const { clock, geofences, notifications } = runtime.services;
+    clock.advanceMinutes(120);
+    startBreak(runtime);
+    clock.advanceMinutes(30);
+
+    await geofences.moveTo(HOME);
+
+    expect(notifications.listShown().at(-1)?.body).toBe(
+      'Stopped at 9:00 AM. Saved 2h.',
+    );
   });
 
   test('asks for a review after more than 24 hours', async () => {

@@ -1,6 +1,7 @@
 import { formatDuration } from '../../data/format/text';
 import { getPaidMinutes } from '../../data/pay/getPaidMinutes';
 import { getProjectPath } from '../../data/system/titles';
+import { isEndUncertain } from '../../data/timer/timerEntries';
 import { findRecord } from '../../storage/records';
 import { replaceTimerUndo } from '../../storage/system/timerUndo';
 import { clockIn } from '../timer/clockIn';
@@ -40,9 +41,13 @@ function describeSavedEntry(entry: TimeEntry | null): string {
   if (!entry) {
     return 'Under a minute, so nothing was saved.';
   }
-  return entry.needsReview
-    ? 'Check the end time before it counts toward your pay.'
-    : `Saved ${formatDuration(getPaidMinutes(entry))}.`;
+  if (entry.needsReview) {
+    return 'Check the end time before it counts toward your pay.';
+  }
+  const savedText = `Saved ${formatDuration(getPaidMinutes(entry))}.`;
+  return isEndUncertain(entry)
+    ? `${savedText} If you finished earlier, set the real end.`
+    : savedText;
 }
 
 export function clockInUnattended(
@@ -77,10 +82,12 @@ export function clockOutUnattended(
     return null;
   }
   const { timer, entry } = stopped;
-  const timeText = getClockFormatter(context).formatInstant(timeMs);
+  // During a break, the entry ends before `timeMs`.
+  const endMs = entry && !entry.needsReview ? entry.shift.endMs : timeMs;
+  const timeText = getClockFormatter(context).formatInstant(endMs);
   return {
     ...recordUndo(context, { kind: 'clockOut', timer }),
-    ...(entry?.needsReview && { path: getEntryPath(entry) }),
+    ...(entry && isEndUncertain(entry) && { path: getEntryPath(entry) }),
     title: `Clocked out of ${getProjectName(context, timer.projectId)}`,
     body: `Stopped at ${timeText}. ${describeSavedEntry(entry)}`,
   };
