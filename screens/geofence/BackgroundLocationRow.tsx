@@ -9,7 +9,7 @@ export default function BackgroundLocationRow({ onGranted }: Props) {
       permission="backgroundLocation"
       glyph={{ icon: 'map-pin', color: 'green' }}
       title="Location all the time"
-      subtitle="Your precise location clocks you in on arrival, even when the app is closed."
+      subtitle="Precise location clocks you in on arrival, even when the app is closed."
       onGranted={onGranted}
     />
   );

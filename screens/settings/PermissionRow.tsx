@@ -1,14 +1,21 @@
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Tag from '../../components/Tag';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useServices } from '../../context/useServices';
 import {
   useGetPermissionStatusQuery,
   useRequestPermissionMutation,
 } from '../../store/coreApi';
+import { spacing } from '../../styles/metrics';
 import { useAction } from '../shared/useAction';
 import type { GlyphProps } from '../../components/Glyph';
 import type { Permission } from '../../models/services/coreServices';
+
+const styles = StyleSheet.create({
+  stackedControl: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});
 
 type Props = {
   permission: Permission;
@@ -27,6 +34,7 @@ export default function PermissionRow({
   const { data: status } = useGetPermissionStatusQuery(permission);
   const [requestPermission] = useRequestPermissionMutation();
   const { run } = useAction();
+  const isLargeText = useIsLargeText();
 
   const handleAllow = () =>
     run(() => requestPermission(permission).unwrap(), {
@@ -55,5 +63,13 @@ export default function PermissionRow({
     ),
   };
 
-  return <Row {...rowProps} trailing={status && controls[status]} />;
+  const control = status && controls[status];
+
+  return isLargeText ? (
+    <Row {...rowProps}>
+      <View style={styles.stackedControl}>{control}</View>
+    </Row>
+  ) : (
+    <Row {...rowProps} trailing={control} />
+  );
 }
