@@ -53,7 +53,7 @@ test('keeps the order of an edit and its deletion when restamping', async () => 
   expect(readRecord(tablet, 'expenses', 'expense')).toBeNull();
 });
 
-test('a restamped edit beats the slightly leading value that it overwrote', async () => {
+test('a restamped edit wins over the slightly leading value that it overwrote', async () => {
   const { phone, tablet } = await createPairedDevices();
   tablet.services.clock.advanceMinutes(4);
   editRecord(tablet, 'clients', 'client', { name: 'Four minutes ahead' });

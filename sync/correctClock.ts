@@ -26,7 +26,7 @@ function restampClocks(transaction: Transaction, limitMs: number): void {
   const clocks = [
     ...records,
     timerRow?.envelope,
-    // A new clock must also beat the server's value that its edit overwrote.
+    // A new clock must also exceed the server's value that its edit overwrote.
     timerRow?.baseClocks,
     ...orm
       .select()

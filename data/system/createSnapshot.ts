@@ -16,7 +16,7 @@ import type { HoursState } from './describeHours';
 import type { Frame, Snapshot } from '../../models/snapshot';
 import type { TimerStatus } from '../timer/timerStatus';
 
-/** The frames reach into the next week, so that its totals start again unaided. */
+/** The frames extend into the next week, so that the totals reset without the app. */
 export const FORECAST_DAY_COUNT = 7;
 /** Bars and Android's texts do not tick, so a running shift gets a frame this often. */
 const PROGRESS_INTERVAL_MS = 60 * MS_PER_MINUTE;

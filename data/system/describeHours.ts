@@ -34,7 +34,7 @@ function listTimerLines(status: TimerStatus, timeMs: number): WorkedLine[] {
   }));
 }
 
-function formatWorked(workedMs: number): string {
+function formatWorkedTime(workedMs: number): string {
   return formatDuration(Math.floor(workedMs / MS_PER_MINUTE));
 }
 
@@ -72,14 +72,14 @@ export function describeHours(
     dateText: formatDate(currentDate, 'weekdayMonthDay'),
     dayMs,
     weekMs,
-    dayText: formatWorked(dayMs),
-    weekText: formatWorked(weekMs),
+    dayText: formatWorkedTime(dayMs),
+    weekText: formatWorkedTime(weekMs),
     days: days.map(({ date, workedMs, minutes }) => {
       const name = formatDate(date, 'longWeekday');
       return {
         name,
         initial: name.charAt(0).toUpperCase(),
-        text: formatWorked(workedMs),
+        text: formatWorkedTime(workedMs),
         isCurrent: date === currentDate,
         bars: PAY_TIERS.filter(tier => minutes[tier] > 0).map(tier => ({
           tier,

@@ -4,7 +4,7 @@ import { findRunningBreak, getTimerWorkedMs } from '../timer/timerDurations';
 import type { PayTier } from '../../models/payLine';
 import type { TimerStatus } from '../timer/timerStatus';
 
-// These extend a status to a later `timeMs`, on the assumption that the timer is left alone.
+// These extend a status to a later `timeMs`, on the assumption that the timer is not edited.
 
 /** When the timer has run for the longest time that an entry can hold. */
 export function getLimitMs({ entry }: TimerStatus): number {

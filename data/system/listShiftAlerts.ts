@@ -72,7 +72,7 @@ function listForgottenTimerAlerts(
   ];
 }
 
-/** The alerts after `nowMs`, if the timer is left alone. */
+/** The alerts after `nowMs`, if the timer is not edited. */
 export function listShiftAlerts(
   status: TimerStatus,
   nowMs: number,

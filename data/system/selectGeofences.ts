@@ -49,6 +49,6 @@ export function isRegionWithin(
   inner: GeofenceRegion,
   outer: GeofenceRegion,
 ): boolean {
-  const reachMeters = getDistanceMeters(inner, outer) + inner.radiusMeters;
-  return reachMeters <= outer.radiusMeters + PIN_TOLERANCE_METERS;
+  const extentMeters = getDistanceMeters(inner, outer) + inner.radiusMeters;
+  return extentMeters <= outer.radiusMeters + PIN_TOLERANCE_METERS;
 }

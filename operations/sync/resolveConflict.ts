@@ -22,7 +22,7 @@ export function restoreConflict(
   );
 }
 
-/** Gives an invoice the next unused number, and returns it. Its PDF shows the old one, so it goes. */
+/** Gives an invoice the next unused number, and returns it. Its PDF has the old number and is removed. */
 export function renumberInvoice(
   { database }: Context,
   invoiceId: string,

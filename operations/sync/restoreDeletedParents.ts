@@ -4,19 +4,19 @@ import { listDeletedParentIds } from '../../storage/sync/listDeletedParentIds';
 import type { Transaction } from '../../storage/database/types';
 
 /**
- * The one field whose new clock revives each parent; the others keep theirs, so
- * a concurrent edit still wins. In this order, because a revived invoice or
+ * The one field whose new clock restores each parent; the others keep theirs, so
+ * a concurrent edit still wins. In this order, because a restored invoice or
  * project is a child of its client.
  */
-const REVIVING_FIELDS = [
+const RESTORING_FIELDS = [
   ['invoices', { isVoid: false }],
   ['projects', { isArchived: true }],
   ['clients', { isArchived: true }],
 ] as const;
 
-/** Undoes each deletion that met a new child from another device. */
+/** Undoes each deletion of a record that has a new child from another device. */
 export function restoreDeletedParents(transaction: Transaction): void {
-  for (const [collection, fields] of REVIVING_FIELDS) {
+  for (const [collection, fields] of RESTORING_FIELDS) {
     for (const id of listDeletedParentIds(transaction, collection)) {
       const stored = findEnvelope(transaction, collection, id);
       if (stored && isDeleted(stored)) {

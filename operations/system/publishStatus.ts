@@ -6,7 +6,7 @@ import { getClockFormatter } from './getClockFormatter';
 import { loadSnapshotState } from './loadSnapshot';
 import type { Context } from '../context';
 
-/** A surface that fails does not hold up the others. */
+/** A surface that fails does not block the others. */
 export async function publishSnapshot(context: Context): Promise<void> {
   const { widgets, liveStatus, shortcuts, notifications, logError } =
     context.services;
@@ -25,7 +25,7 @@ export async function publishSnapshot(context: Context): Promise<void> {
   ]);
 }
 
-/** Apart from the snapshot, because a trip changes every few seconds. */
+/** Separate from the snapshot, because a trip changes every few seconds. */
 export function publishTrip(context: Context): Promise<void> {
   const trip = findRecordingTrip(context.database);
   return context.services.liveStatus.publishTrip(
