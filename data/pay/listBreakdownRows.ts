@@ -14,7 +14,7 @@ import type { NumberFormatter } from '../format/createNumberFormatter';
 type BreakdownRow = {
   key: string;
   label: string;
-  /** How the amount comes about, such as `8 h × $50`. */
+  /** The calculation of `amount`, such as `8 h × $50`. */
   detail: string;
   tier: PayTier | null;
   amount: Amount;

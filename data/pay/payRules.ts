@@ -33,9 +33,8 @@ export function listPayRules(
 }
 
 /**
- * Limits `billed` to what the loaded work can answer: the current week start
- * decides which dates form a week, and the current minimum rest how far back
- * entries are loaded.
+ * Restricts billed rules to the entries that are loaded: `weekStartDay` defines
+ * the loaded weeks, and the minimum rest of `current` the dates before them.
  */
 export function limitBilledRules(
   { terms, dayPercent, ...billed }: PayRules,

@@ -1,7 +1,7 @@
+import { payTermsSchema } from '../../models/records/payTerms';
 import { getTermsOnDate } from './getTermsOnDate';
 import type { PayTerms } from '../../models/records/payTerms';
 import type { CalendarDate } from '../../models/time';
-import { payTermsSchema } from '../../models/records/payTerms';
 
 /** Whether both pay the same, whatever their effective dates. */
 export function areTermsEqual(first: PayTerms, second: PayTerms): boolean {

@@ -4,7 +4,7 @@ import type { Interval } from '../../models/records/timeEntry';
 
 export const MAXIMUM_SHIFT_MS = MS_PER_DAY;
 
-/** `code` is an error code. `breakIndex` is `null` when the end is at fault. */
+/** `code` is an error code. `breakIndex` is `null` when the end is invalid. */
 export type ShiftProblem = {
   code:
     | 'shiftEmpty'

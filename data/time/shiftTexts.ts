@@ -18,7 +18,7 @@ export function formatClockInterval(
 }
 
 /** Lets `7:00 AM – 6:30 PM` wrap only after the dash. */
-export function preventBreaksInTimes(times: string): string {
+export function preventWrapInTimes(times: string): string {
   return times.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
 }
 

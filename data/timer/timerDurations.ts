@@ -15,7 +15,7 @@ function getTimerBreakMs(timer: ActiveTimer, nowMs: number): number {
   );
 }
 
-/** The time since the start, less breaks. It stands still during a break. */
+/** The time since the start, less breaks. It is constant during a break. */
 export function getTimerWorkedMs(timer: ActiveTimer, nowMs: number): number {
   return Math.max(0, nowMs - timer.start - getTimerBreakMs(timer, nowMs));
 }

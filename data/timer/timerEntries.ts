@@ -22,7 +22,7 @@ export function isEndUncertain(entry: TimeEntry): boolean {
 /** Why the end of a stopped timer is unreliable. */
 export type ReviewReason = 'over24Hours' | 'clockSetBack';
 
-/** Cuts the breaks to whole minutes inside `shift`, and drops those left empty. */
+/** Clips the breaks to whole minutes inside `shift`, and drops those left empty. */
 function clipBreaks(timer: ActiveTimer, shift: Interval): Interval[] {
   return timer.breaks
     .map(({ startMs, endMs }) => ({
@@ -32,7 +32,7 @@ function clipBreaks(timer: ActiveTimer, shift: Interval): Interval[] {
     .filter(({ startMs, endMs }) => endMs > startMs);
 }
 
-/** The unrounded entry that `timer` amounts to at `timeMs`: between 0 and 24 hours long. */
+/** The unrounded entry of `timer` at `timeMs`: between 0 and 24 hours long. */
 export function toRunningEntry(
   timer: ActiveTimer,
   timeMs: number,

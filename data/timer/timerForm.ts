@@ -29,7 +29,7 @@ export type TimerProblem = {
     | 'timerStartTooEarly'
     | 'breakOutsideTimer'
     | 'breakAfterRunningBreak';
-  /** `null` when the start is at fault. */
+  /** `null` when the start is invalid. */
   breakIndex: number | null;
 };
 

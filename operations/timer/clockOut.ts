@@ -39,8 +39,8 @@ function saveTimerEntry(transaction: Transaction, entry: TimeEntry): TimeEntry {
 }
 
 /**
- * Stops the timer and saves its entry, or returns `null` when none runs. Nothing
- * refuses it: an end that cannot be right is saved as `needsReview`.
+ * Stops the timer and saves its entry, or returns `null` when none runs. It is
+ * never refused: an invalid end is saved as `needsReview`.
  */
 export function clockOut(
   { database, services: { clock } }: Context,

@@ -9,7 +9,7 @@ import { getPayForecast } from '../pay/getPayForecast';
 import type { TimerStatus } from '../../data/timer/timerStatus';
 import type { Context } from '../context';
 
-/** Returns `null` off the clock. */
+/** Returns `null` when no timer runs. */
 export function getTimerStatus(
   context: Context,
   nowMs: number,

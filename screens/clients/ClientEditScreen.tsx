@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFindClientQuery } from '../../store/clientsApi';
 import QueryView from '../shared/QueryView';
-import ClientForm from './ClientForm';
 import { useLastFound } from '../shared/useLastFound';
+import ClientForm from './ClientForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function ClientEditScreen({ route }: ScreenProps<'ClientEdit'>) {

@@ -4,26 +4,26 @@ import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import NumberField from '../../components/form/NumberField';
+import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import { useFormatter } from '../../context/useFormatter';
 import {
   createClientFormSchema,
   getClientFormValues,
 } from '../../data/clients/clientForm';
+import { ERROR_TEXTS } from '../../data/errors/errorTexts';
 import {
   useDeleteClientMutation,
   useHasClientRecordsQuery,
   useListClientsQuery,
   useSaveClientMutation,
 } from '../../store/clientsApi';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { useStoredValues } from '../shared/useStoredValues';
-import SwitchField from '../../components/form/SwitchField';
-import Section from '../../components/Section';
-import DeleteRecordCard from '../shared/DeleteRecordCard';
-import { ERROR_TEXTS } from '../../data/errors/errorTexts';
 import type { Client } from '../../models/records/client';
 
 type Props = { client: Client | null };

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFindFlatItemQuery } from '../../store/flatItemsApi';
 import QueryView from '../shared/QueryView';
-import FlatItemForm from './FlatItemForm';
 import { useLastFound } from '../shared/useLastFound';
+import FlatItemForm from './FlatItemForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function FlatItemEditScreen({

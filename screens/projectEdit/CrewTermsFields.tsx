@@ -70,7 +70,7 @@ export default function CrewTermsFields({ values }: Props) {
           />
         )}
       </Card>
-      <MealPenaltyFields isOn={values.hasMealPenalty} />
+      <MealPenaltyFields isEnabled={values.hasMealPenalty} />
       <Card>
         <SwitchField
           control={control}

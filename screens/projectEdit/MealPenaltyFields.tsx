@@ -14,9 +14,9 @@ function getAmountLabel(index: number, amountCount: number): string {
   return index === 0 ? 'Each half hour' : 'Each half hour after';
 }
 
-type Props = { isOn: boolean };
+type Props = { isEnabled: boolean };
 
-export default function MealPenaltyFields({ isOn }: Props) {
+export default function MealPenaltyFields({ isEnabled }: Props) {
   const { currencySymbol } = useFormatter();
   const { control } = useProjectFields();
   const { fields, append, remove } = useFieldArray({
@@ -32,7 +32,7 @@ export default function MealPenaltyFields({ isOn }: Props) {
         label="Meal penalty"
         description="For each half hour that a meal is late"
       />
-      {isOn && (
+      {isEnabled && (
         <>
           <NumberField
             control={control}

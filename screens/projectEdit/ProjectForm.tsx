@@ -33,7 +33,9 @@ export default function ProjectForm({ title, ...data }: Props) {
   const { leave } = useDiscardGuard(form.formState.isDirty);
   const { run, isRunning } = useAction();
   const [saveProject] = useSaveProjectMutation();
-  const [undated, setUndated] = useState<ProjectSubmission | null>(null);
+  // Changed terms wait here until the user chooses their effective date.
+  const [pendingSubmission, setPendingSubmission] =
+    useState<ProjectSubmission | null>(null);
 
   const saveWithTerms = (submission: ProjectSubmission, terms: PayTerms[]) => {
     const { newClientName, newGroupName } = submission;
@@ -62,7 +64,7 @@ export default function ProjectForm({ title, ...data }: Props) {
     if (shownTerms && areTermsEqual(shownTerms, typedTerms)) {
       saveWithTerms(submission, fields.terms);
     } else if (project?.hasEntries) {
-      setUndated(submission);
+      setPendingSubmission(submission);
     } else {
       saveWithTerms(submission, [typedTerms]);
     }
@@ -102,19 +104,19 @@ export default function ProjectForm({ title, ...data }: Props) {
             }
           />
         )}
-        {undated && (
+        {pendingSubmission && (
           <EffectiveDateSheet
-            history={undated.fields.terms}
-            terms={undated.typedTerms}
+            history={pendingSubmission.fields.terms}
+            terms={pendingSubmission.typedTerms}
             onConfirm={date => {
-              setUndated(null);
-              const { fields, typedTerms } = undated;
+              setPendingSubmission(null);
+              const { fields, typedTerms } = pendingSubmission;
               saveWithTerms(
-                undated,
+                pendingSubmission,
                 applyTerms(fields.terms, typedTerms, date),
               );
             }}
-            onClose={() => setUndated(null)}
+            onClose={() => setPendingSubmission(null)}
           />
         )}
       </Screen>

@@ -12,8 +12,8 @@ import { sumBy } from '../../utils/arithmetic';
 import { getWeekRange } from '../../utils/calendarDate';
 import { MS_PER_MINUTE } from '../../utils/duration';
 import RecordingTripBanner from '../mileage/RecordingTripBanner';
-import ReviewBanner from '../time/ReviewBanner';
 import SyncPausedBanner from '../sync/SyncPausedBanner';
+import ReviewBanner from '../time/ReviewBanner';
 import TimerBanner from '../timer/TimerBanner';
 import type { ProjectSummary } from '../../models/projectSummary';
 

@@ -36,7 +36,7 @@ test('asks for notifications after the first clock-in', async () => {
   );
 });
 
-test('ignores a second tap that lands on Clock Out as the timer starts', async () => {
+test('ignores a second tap on Clock Out as the timer starts', async () => {
   const { database } = await renderApp({
     records: { projects: [buildProject()] },
   });
@@ -47,7 +47,7 @@ test('ignores a second tap that lands on Clock Out as the timer starts', async (
   expect(findActiveTimer(database)?.projectId).toBe('project');
 });
 
-test('ignores a second tap that lands on Clock In as the timer stops', async () => {
+test('ignores a second tap on Clock In as the timer stops', async () => {
   const { database, services } = await renderApp({
     records: { projects: [buildProject()] },
   });

@@ -20,12 +20,12 @@ import {
   useDeleteRecurrenceMutation,
   useSaveRecurrenceMutation,
 } from '../../store/templatesApi';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
-import DeleteRecordCard from '../shared/DeleteRecordCard';
+import { useStoredValues } from '../shared/useStoredValues';
 import TemplateField from './TemplateField';
 import WeekdaysField from './WeekdaysField';
-import { useStoredValues } from '../shared/useStoredValues';
 import type { RecurrenceValues } from '../../data/time/recurrenceForm';
 import type { Recurrence } from '../../models/records/recurrence';
 

@@ -16,11 +16,11 @@ import {
   useDeleteTemplateMutation,
   useSaveTemplateMutation,
 } from '../../store/templatesApi';
+import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
-import BreaksCard from '../time/BreaksCard';
-import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useStoredValues } from '../shared/useStoredValues';
+import BreaksCard from '../time/BreaksCard';
 import type { TemplateValues } from '../../data/time/templates';
 
 type Props = {

@@ -1,8 +1,6 @@
 import SwitchRow from '../../components/SwitchRow';
 import { useFormatter } from '../../context/useFormatter';
-import { useFindContinuableEntryQuery } from '../../store/entriesApi';
-import { addDays } from '../../utils/calendarDate';
-import { toWallClock } from '../../utils/wallClock';
+import { useContinuation } from './useContinuation';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
 type Props = {
@@ -13,24 +11,16 @@ type Props = {
 /** Shown while it is on, or when the previous date's work ended shortly before `entry`. */
 export default function ContinuationRow({ entry, onChange }: Props) {
   const { formatDate } = useFormatter();
-  const { id, projectId, shift } = entry;
-  const { date } = toWallClock(shift.startMs, shift.startOffsetMinutes);
-  const { data: previous } = useFindContinuableEntryQuery({
-    id,
-    projectId,
-    date,
-    startMs: shift.startMs,
-  });
-  const isContinuation = shift.workDate < date;
+  const { previousDate, isContinuation, previousEntry } =
+    useContinuation(entry);
 
-  if (!previous && !isContinuation) {
+  if (!previousEntry && !isContinuation) {
     return null;
   }
-  const previousDate = formatDate(addDays(date, -1), 'weekdayMonthDay');
   return (
     <SwitchRow
       label="Continues yesterday’s shift"
-      description={`Count these hours toward ${previousDate}`}
+      description={`Count these hours toward ${formatDate(previousDate, 'weekdayMonthDay')}`}
       value={isContinuation}
       onChange={onChange}
     />

@@ -7,9 +7,9 @@ import {
   useGetEntryDraftQuery,
 } from '../../store/entriesApi';
 import QueryView from '../shared/QueryView';
+import { useLastFound } from '../shared/useLastFound';
 import BilledEntryView from './BilledEntryView';
 import EntryForm from './EntryForm';
-import { useLastFound } from '../shared/useLastFound';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function EntryEditScreen({ route }: ScreenProps<'EntryEdit'>) {

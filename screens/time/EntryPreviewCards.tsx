@@ -4,7 +4,7 @@ import Text from '../../components/Text';
 import { useFormatter } from '../../context/useFormatter';
 import { getErrorText } from '../../data/errors/getErrorText';
 import { formatCount } from '../../data/format/text';
-import { formatShift, preventBreaksInTimes } from '../../data/time/shiftTexts';
+import { formatShift, preventWrapInTimes } from '../../data/time/shiftTexts';
 import { usePreviewEntryQuery } from '../../store/entriesApi';
 import EntryPayCard from './EntryPayCard';
 import type { Formatter } from '../../data/format/createFormatter';
@@ -18,7 +18,7 @@ function describeOverlaps(
   const name = projectName ?? 'another project';
   const first = isRunning
     ? `the timer on ${name}`
-    : `${name}, ${preventBreaksInTimes(formatShift(formatter, shift))}`;
+    : `${name}, ${preventWrapInTimes(formatShift(formatter, shift))}`;
   const others =
     otherCount > 0
       ? `, and ${formatCount(otherCount, 'other entry', 'other entries')}`

@@ -4,7 +4,7 @@ import Text from '../../components/Text';
 import TierBar from '../../components/TierBar';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { sumTierMinutes } from '../../data/pay/tiers';
-import { preventBreaksInTimes } from '../../data/time/shiftTexts';
+import { preventWrapInTimes } from '../../data/time/shiftTexts';
 import { PAY_TIERS } from '../../models/payLine';
 import { size } from '../../styles/metrics';
 import type { PayLine } from '../../models/payLine';
@@ -36,7 +36,7 @@ export default function EntrySummary({
   return (
     <Stack direction={isStacked ? 'column' : 'row'} gap="sm">
       <Stack gap="sm" isFlexible={!isStacked}>
-        <Text variant="rowTitle">{preventBreaksInTimes(times)}</Text>
+        <Text variant="rowTitle">{preventWrapInTimes(times)}</Text>
         {lines.length > 0 && (
           <TierBar
             total={BAR_MINUTES}

@@ -13,7 +13,7 @@ import type { ShiftProblem } from '../../data/time/findShiftProblem';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
 type Props = {
-  /** What `values` amount to. */
+  /** The entry that `values` produce. */
   entry: TimeEntry;
   values: EntryValues;
   problem: ShiftProblem | null;

@@ -1,9 +1,9 @@
 import Banner from '../../components/Banner';
 import { useFormatter } from '../../context/useFormatter';
-import { useFindContinuableEntryQuery } from '../../store/entriesApi';
 import { useContinuePreviousShiftMutation } from '../../store/timerApi';
 import { toWallClock } from '../../utils/wallClock';
 import { useAction } from '../shared/useAction';
+import { useContinuation } from '../time/useContinuation';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
 type Props = { runningEntry: TimeEntry };
@@ -13,17 +13,11 @@ export default function ContinuationBanner({ runningEntry }: Props) {
   const { formatDate, formatTime } = useFormatter();
   const { run } = useAction();
   const [continuePreviousShift] = useContinuePreviousShiftMutation();
-  const { id, projectId, shift } = runningEntry;
-  const { date } = toWallClock(shift.startMs, shift.startOffsetMinutes);
-  const { data: previous } = useFindContinuableEntryQuery({
-    id,
-    projectId,
-    date,
-    startMs: shift.startMs,
-  });
+  const { previousDate, isContinuation, previousEntry } =
+    useContinuation(runningEntry);
 
-  if (shift.workDate < date) {
-    const workDate = formatDate(shift.workDate, 'weekdayMonthDay');
+  if (isContinuation) {
+    const workDate = formatDate(previousDate, 'weekdayMonthDay');
     return (
       <Banner
         tone="info"
@@ -32,13 +26,11 @@ export default function ContinuationBanner({ runningEntry }: Props) {
       />
     );
   }
-  if (!previous) {
+  if (!previousEntry) {
     return null;
   }
-  const end = toWallClock(
-    previous.shift.endMs,
-    previous.shift.endOffsetMinutes,
-  );
+  const { endMs, endOffsetMinutes } = previousEntry.shift;
+  const end = toWallClock(endMs, endOffsetMinutes);
   return (
     <Banner
       tone="info"

@@ -5,8 +5,8 @@ import IconButton from '../../components/IconButton';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useFormatter } from '../../context/useFormatter';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useFormatter } from '../../context/useFormatter';
 import {
   formatPaySoFar,
   formatTierCountdown,
@@ -21,11 +21,11 @@ import { useTimerStatus } from './useTimerStatus';
 import WorkedTimeText from './WorkedTimeText';
 
 const styles = StyleSheet.create({
-  // Reaches over the title row, so that the whole card opens the project.
+  // Extends the touch target over the title row, so that the whole card opens the project.
   summary: { flex: 1, marginTop: -spacing.xxl, paddingTop: spacing.xxl },
 });
 
-/** The running timer on the Projects tab. Renders nothing off the clock. */
+/** The running timer on the Projects tab. Renders nothing when no timer runs. */
 export default function TimerBanner() {
   const navigation = useNavigation();
   const formatter = useFormatter();

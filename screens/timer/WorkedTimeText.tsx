@@ -14,7 +14,7 @@ type Props = {
   align?: 'center';
 };
 
-/** The time worked, less breaks. It stands still during a break. */
+/** The time worked, less breaks. It is constant during a break. */
 export default function WorkedTimeText({ timer, ...textProps }: Props) {
   const recordedMs = getLastRecordedMs(timer);
   const workedMs = getTimerWorkedMs(timer, recordedMs);

@@ -100,7 +100,7 @@ export function useTimerActions(): TimerActions {
       },
     });
 
-  // Starting or stopping the timer moves another timer control under the finger.
+  // Starting or stopping the timer renders another timer control at the tapped position.
   const ignoreDoubleTap = (action: () => void) => {
     const lastTapMs =
       runningTimer?.start ?? lastStopped?.stoppedAtMs ?? -Infinity;

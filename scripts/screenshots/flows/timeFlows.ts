@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-import { listDates } from '../../../utils/calendarDate';
 import {
   fillField,
   pressButton,
@@ -10,6 +9,7 @@ import { fillCrewProject } from '../../../test/e2e/crewActions';
 import { completeOnboarding } from '../../../test/e2e/onboardingActions';
 import { fillNewEntry, saveEntry } from '../../../test/e2e/timeActions';
 import { buildTimeEntry } from '../../../test/factories';
+import { listDates } from '../../../utils/calendarDate';
 import { saveRecords } from '../syncActions';
 import type { Flow } from '../types';
 
