@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
-import { fillField, pressButton, pressControl } from './actions';
+import { formatDuration } from '../../data/format/text';
+import { fillField, pressButton, pressControl, waitForText } from './actions';
 import { fillNewEntry, saveEntry } from './timeActions';
 
 type ShootDay = {
@@ -58,6 +59,8 @@ async function addMeals(page: Page, starts: string[]): Promise<void> {
     const label = index === 0 ? 'Break' : `Break ${index + 1}`;
     await pressButton(page, 'Add break');
     await fillField(page, `${label} start`, start);
+    // The repriced card changes height, which would move the next button during its click.
+    await waitForText(page, `less ${formatDuration(30 * (index + 1))} break`);
   }
 }
 
