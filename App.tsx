@@ -17,6 +17,7 @@ import type { StartupOptions } from './screens/startup/useStartup';
 
 type AppProps = StartupOptions & {
   services: Services;
+  /** Receives the navigation container, for an entry point that opens routes itself. */
   navigationRef?: NavigationRef;
   /** Called when there is a screen to show in place of the splash screen. */
   onReady?: () => void;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
+import { columnStyle } from '../styles/columnStyle';
 import { radius, size, spacing } from '../styles/metrics';
 import { ListBodyContext } from './ListBodyContext';
 import { RowKeyContext } from './RowKeyContext';
@@ -120,7 +121,9 @@ export default function CardList<Item>({
     );
   };
 
+  // The scroll view spans the window, so that a drag beside the column scrolls too.
   const contentStyle = {
+    ...columnStyle,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md + insets.bottom,
   };

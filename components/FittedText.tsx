@@ -1,4 +1,4 @@
-import { Text, useWindowDimensions } from 'react-native';
+import { Platform, Text, useWindowDimensions } from 'react-native';
 import type { TextProps } from 'react-native';
 
 type Props = TextProps & { lineHeight: number; maxFontSizeMultiplier: number };
@@ -11,10 +11,11 @@ export default function FittedText({
   ...textProps
 }: Props) {
   const { fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, textProps.maxFontSizeMultiplier);
   // iOS shrinks the font but not `lineHeight`, so a frame that is rounded below
   // the line's height never fits, and the text falls to the minimum size.
-  const minHeight =
-    lineHeight * Math.min(fontScale, textProps.maxFontSizeMultiplier) + 1;
+  // Android 14 scales large fonts by less than `fontScale`, so it would leave a gap.
+  const minHeight = Platform.OS === 'ios' ? lineHeight * scale + 1 : undefined;
 
   return (
     <Text

@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
+import { columnStyle } from '../styles/columnStyle';
 import { size, spacing } from '../styles/metrics';
 import { ListBodyContext } from './ListBodyContext';
 import ScreenFooter from './ScreenFooter';
@@ -24,7 +25,6 @@ const useStyles = createUseStyles(({ colors }) => ({
   fill: { flex: 1 },
   background: { backgroundColor: colors.background },
   card: { backgroundColor: colors.card },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   wideColumn: { maxWidth: size.wideColumn },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   headerBorder: { height: size.divider, marginTop: -size.divider },
@@ -34,7 +34,7 @@ const useStyles = createUseStyles(({ colors }) => ({
 export type ScreenProps = Omit<StackHeaderProps, 'variant'> & {
   /** `plain` has no header. */
   variant: 'tab' | 'pushed' | 'modal' | 'plain';
-  /** `list` and `fixed` neither scroll nor pad; `fixed` spans the window. */
+  /** `list`, for a `CardList`, and `fixed` span the window, and neither scroll nor pad. */
   body?: 'scroll' | 'list' | 'fixed';
   surface?: 'background' | 'card';
   search?: SearchFieldProps;
@@ -68,7 +68,7 @@ export default function Screen({
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   useToastOffset(footerHeight + (variant === 'tab' ? size.tabBar : 0));
-  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const contentStyle = [columnStyle, isWide && styles.wideColumn];
   const bottomInset = footer || variant === 'tab' ? 0 : insets.bottom;
 
   return (
@@ -78,7 +78,7 @@ export default function Screen({
       style={[styles.fill, styles[surface]]}
     >
       <SurfaceContext value={surface}>
-        <View style={columnStyle}>
+        <View style={contentStyle}>
           {variant === 'tab' && (
             <TabHeader title={title} actions={actions} search={search} />
           )}
@@ -104,14 +104,14 @@ export default function Screen({
             <ScrollBody
               footerHeight={footerHeight}
               contentStyle={[
-                columnStyle,
+                contentStyle,
                 { paddingBottom: bottomInset + spacing.xl },
               ]}
             >
               {children}
             </ScrollBody>
           ) : (
-            <View style={[styles.fill, body === 'list' && columnStyle]}>
+            <View style={styles.fill}>
               <ListBodyContext value={body === 'list'}>
                 {children}
               </ListBodyContext>

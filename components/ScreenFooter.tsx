@@ -3,6 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReactNode } from 'react';
 import { createUseStyles } from '../context/createUseStyles';
+import { columnStyle } from '../styles/columnStyle';
 import { size, spacing } from '../styles/metrics';
 import { SurfaceContext } from './SurfaceContext';
 
@@ -10,9 +11,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card },
   border: { borderTopWidth: size.divider, borderTopColor: colors.divider },
   content: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
+    ...columnStyle,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
@@ -44,7 +43,7 @@ export default function ScreenFooter({
   );
 
   return isAboveTabBar ? (
-    content
+    <View style={styles.border}>{content}</View>
   ) : (
     <KeyboardStickyView
       offset={{ opened: bottom }}

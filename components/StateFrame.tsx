@@ -1,14 +1,15 @@
 import { use } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { PropsWithChildren } from 'react';
+import { columnStyle } from '../styles/columnStyle';
 import { spacing } from '../styles/metrics';
 import { ListBodyContext } from './ListBodyContext';
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { ...columnStyle, flexGrow: 1, paddingHorizontal: spacing.lg },
 });
 
-/** Adds the gutter and scrolling to a state that is shown in place of a `CardList`. */
+/** Adds the column, the gutter and scrolling to a state that is shown in place of a `CardList`. */
 export default function StateFrame({ children }: PropsWithChildren) {
   return use(ListBodyContext) ? (
     <ScrollView

@@ -37,7 +37,7 @@ export default function TabHeader({ title, actions = [], search }: Props) {
     setIsSearchOpen(!isSearchOpen);
   };
 
-  useBackButton(isSearchOpen, handleSearchToggle);
+  useBackButton(!!search && isSearchOpen, handleSearchToggle);
 
   return (
     <View style={styles.header}>

@@ -1,16 +1,13 @@
 import { View } from 'react-native';
 import { createUseStyles } from '../context/createUseStyles';
-import { radius, size, spacing } from '../styles/metrics';
+import { columnStyle } from '../styles/columnStyle';
+import { radius, spacing } from '../styles/metrics';
 import Text from './Text';
 import Touchable from './Touchable';
 import type { Action } from './types';
 
 const useStyles = createUseStyles(({ colors }) => ({
-  container: {
-    width: '100%',
-    maxWidth: size.column,
-    paddingHorizontal: spacing.lg,
-  },
+  container: { ...columnStyle, paddingHorizontal: spacing.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

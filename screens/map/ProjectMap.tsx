@@ -8,11 +8,14 @@ import { useFormatter } from '../../context/useFormatter';
 import { useTheme } from '../../context/useTheme';
 import { formatDuration } from '../../data/format/text';
 import { fitRegion } from '../../data/map/coordinates';
+import { columnStyle } from '../../styles/columnStyle';
 import { spacing } from '../../styles/metrics';
 import MapFrame from './MapFrame';
 import type { ProjectProfit } from '../../models/finances';
 
-const styles = StyleSheet.create({ map: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  map: { ...columnStyle, paddingHorizontal: spacing.lg },
+});
 
 type Props = { projects: ProjectProfit[] };
 
