@@ -1,8 +1,16 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { toCalendarDate } from '../../utils/calendarDate';
 import NativePicker from './NativePicker';
 import type { DatePickerProps } from '../../models/services/uiServices';
+import type { CalendarDate } from '../../models/time';
+
+/**
+ * Noon stays on `date` when the time zone that Hermes cached is up to 11 hours
+ * from the device's. A picker in UTC would mark the wrong day as today.
+ */
+function toLocalNoon(date: CalendarDate): Date {
+  return parseISO(`${date}T12:00`);
+}
 
 export default function DatePicker({
   accessibilityLabel,
@@ -16,10 +24,10 @@ export default function DatePicker({
     <NativePicker
       mode="date"
       accessibilityLabel={accessibilityLabel}
-      value={parseISO(value)}
+      value={toLocalNoon(value)}
       valueText={valueText}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      maximumDate={maximumDate ? endOfDay(parseISO(maximumDate)) : undefined}
+      minimumDate={minimumDate ? toLocalNoon(minimumDate) : undefined}
+      maximumDate={maximumDate ? toLocalNoon(maximumDate) : undefined}
       onChange={date => onChange(toCalendarDate(date))}
     />
   );

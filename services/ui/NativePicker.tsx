@@ -12,6 +12,8 @@ type Props = {
   valueText: string;
   minimumDate?: Date;
   maximumDate?: Date;
+  /** The device's time zone by default. */
+  timeZoneName?: string;
   is24Hour?: boolean;
   onChange: (value: Date) => void;
 };

@@ -9,8 +9,9 @@ export default function TimePicker({
   uses24HourClock,
   onChange,
 }: TimePickerProps) {
-  // A fixed date without a daylight saving transition, so that every time exists.
-  const time = new Date(2021, 0, 12, 0, value);
+  // In UTC, because Hermes caches its time zone: after the device changes zones,
+  // the local time of a `Date` differs from the one that the picker shows.
+  const time = new Date(Date.UTC(2021, 0, 12, 0, value));
 
   return (
     <NativePicker
@@ -18,9 +19,10 @@ export default function TimePicker({
       accessibilityLabel={accessibilityLabel}
       value={time}
       valueText={valueText}
+      timeZoneName="UTC"
       is24Hour={uses24HourClock}
       onChange={date =>
-        onChange(date.getHours() * MINUTES_PER_HOUR + date.getMinutes())
+        onChange(date.getUTCHours() * MINUTES_PER_HOUR + date.getUTCMinutes())
       }
     />
   );

@@ -22,23 +22,32 @@ async function pickDate(label: string, date: Date): Promise<void> {
   await fireEvent.press(screen.getByLabelText(label));
 }
 
-test('the date picker reports the local calendar date', async () => {
+/** Returns the options that the system picker receives. */
+async function getPickerOptions(label: string): Promise<unknown> {
+  if (Platform.OS === 'ios') {
+    return screen.getByLabelText(label).props;
+  }
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  await fireEvent.press(screen.getByLabelText(label));
+  return open.mock.lastCall?.[0];
+}
+
+async function renderDatePicker() {
   const onChange = jest.fn();
   await render(
     <DatePicker
       accessibilityLabel="Date"
       value="2027-01-04"
       valueText="Mon, Jan 4"
+      minimumDate="2027-01-01"
+      maximumDate="2027-01-14"
       onChange={onChange}
     />,
   );
+  return onChange;
+}
 
-  await pickDate('Date', new Date(2027, 0, 7, 23, 30));
-
-  expect(onChange).toHaveBeenCalledWith('2027-01-07');
-});
-
-test('the time picker reports minutes since midnight', async () => {
+async function renderTimePicker() {
   const onChange = jest.fn();
   await render(
     <TimePicker
@@ -49,8 +58,40 @@ test('the time picker reports minutes since midnight', async () => {
       onChange={onChange}
     />,
   );
+  return onChange;
+}
 
-  await pickDate('End', new Date(2021, 0, 12, 20, 7));
+test('the date picker passes its dates at local noon', async () => {
+  await renderDatePicker();
+
+  expect(await getPickerOptions('Date')).toMatchObject({
+    value: new Date(2027, 0, 4, 12),
+    minimumDate: new Date(2027, 0, 1, 12),
+    maximumDate: new Date(2027, 0, 14, 12),
+  });
+});
+
+test('the date picker reports the local calendar date', async () => {
+  const onChange = await renderDatePicker();
+
+  await pickDate('Date', new Date(2027, 0, 7, 23, 30));
+
+  expect(onChange).toHaveBeenCalledWith('2027-01-07');
+});
+
+test('the time picker passes its time in UTC', async () => {
+  await renderTimePicker();
+
+  expect(await getPickerOptions('End')).toMatchObject({
+    value: new Date('2021-01-12T07:00Z'),
+    timeZoneName: 'UTC',
+  });
+});
+
+test('the time picker reports minutes since midnight', async () => {
+  const onChange = await renderTimePicker();
+
+  await pickDate('End', new Date('2021-01-12T20:07Z'));
 
   expect(onChange).toHaveBeenCalledWith(1207);
 });
