@@ -71,17 +71,21 @@ DELETED_MEDIA_RETENTION = timedelta(
 
 # PostgreSQL
 
+# Below the app's 15 s request timeout, so that the app receives the 503.
+DATABASE_TIMEOUT_SECONDS = read_positive_integer("DATABASE_TIMEOUT_SECONDS", default=10)
+
 DATABASES = {"default": read_database()}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 # Quoting the arrays of a bulk insert on the client would double the time of a push.
 DATABASES["default"].setdefault("OPTIONS", {})["server_side_binding"] = True
-# Planning is otherwise two fifths of PostgreSQL's time on a small push or pull.
-DATABASES["default"]["OPTIONS"]["prepare_threshold"] = 5
 DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
     "max_size": read_positive_integer("DATABASE_POOL_SIZE", default=10),
-    # Below the app's 15 s request timeout, so that the app receives the 503.
-    "timeout": read_positive_integer("DATABASE_TIMEOUT_SECONDS", default=10),
+    "timeout": DATABASE_TIMEOUT_SECONDS,
+    # The pool backs off exponentially after each failed reconnection and each broken connection.
+    # With the defaults of these two, requests fail long after PostgreSQL has restarted.
+    "reconnect_timeout": DATABASE_TIMEOUT_SECONDS,
+    "max_idle": 1,
 }
 
 # Redis. Without it, one process holds the channel layer and the rate counters, and runs the tasks.
