@@ -11,19 +11,16 @@ django_application = get_wsgi_application()
 from channels.routing import ProtocolTypeRouter, URLRouter  # noqa: E402
 from django.urls import path  # noqa: E402
 
-from core.body_limit import BodyLimitMiddleware  # noqa: E402
 from core.wsgi_adapter import WsgiAdapter  # noqa: E402
 from sync.consumers import SignalConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(WsgiAdapter(django_application)),
+        "http": WsgiAdapter(django_application),
         # The stubs of path() accept only Django views.
         "websocket": URLRouter([path("sync/signals", SignalConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )
 
-# A large push allocates many short-lived objects. With the defaults, the garbage collector would
-# scan them, and the modules loaded above, many times per request.
+# Otherwise each full garbage collection during a large push would scan the modules loaded above.
 gc.freeze()
-gc.set_threshold(50_000)

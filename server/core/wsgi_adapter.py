@@ -1,7 +1,8 @@
 """Serves Django's WSGI application inside the ASGI process that holds the WebSockets.
 
-Every view is synchronous, and Django's ASGI handler starts a thread for each request and switches
-to it for each signal and middleware hook. docs/performance.md compares the alternatives.
+Django's ASGI handler starts a thread per request and switches to it for each signal and middleware
+hook, which slows a pull by a third. a2wsgi reads the body in the view, so a slow upload holds a
+database connection. asgiref's WsgiToAsgi runs all requests on one thread and closes no response.
 """
 
 import sys
@@ -15,7 +16,9 @@ from typing import IO, Any
 from asgiref.sync import sync_to_async
 from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, HTTPScope
 
-from core.limits import MEBIBYTE
+from core.errors import ApiError
+from core.json_codec import encode_json
+from core.limits import MAX_JSON_BODY_BYTES, MAX_MEDIA_BYTES, MEBIBYTE
 
 # Threads start on demand. The maximum is high so that requests wait for a database connection,
 # which has a timeout, and not for a thread.
@@ -29,15 +32,27 @@ class BufferedResponse:
     headers: list[tuple[bytes, bytes]] = field(default_factory=list)
     body: bytes = b""
 
-    def start(self, status_line: str, headers: list[tuple[str, str]]) -> None:
+    def start_response(self, status_line: str, headers: list[tuple[str, str]]) -> None:
         self.status = int(status_line.split()[0])
         self.headers = [(name.lower().encode(), value.encode("latin-1")) for name, value in headers]
 
 
-async def receive_body(receive: ASGIReceiveCallable, body_file: IO[bytes]) -> bool:
-    """Writes the body to body_file, and returns whether it is complete."""
+def check_body_size(scope: HTTPScope, *, size_bytes: int) -> None:
+    is_upload = scope["method"] == "PUT" and scope["path"].startswith("/media/")
+    max_bytes = MAX_MEDIA_BYTES if is_upload else MAX_JSON_BODY_BYTES
+    if size_bytes > max_bytes:
+        raise ApiError("too_large", f"body must have at most {max_bytes} bytes")
+
+
+async def receive_body(
+    scope: HTTPScope, receive: ASGIReceiveCallable, body_file: IO[bytes]
+) -> bool:
+    """Writes the body to body_file, and returns False if the client disconnected first."""
+    check_body_size(scope, size_bytes=int(dict(scope["headers"]).get(b"content-length", 0)))
     while (event := await receive())["type"] == "http.request":
         body_file.write(event.get("body", b""))
+        # A chunked body has no Content-Length.
+        check_body_size(scope, size_bytes=body_file.tell())
         if not event.get("more_body"):
             return True
     return False
@@ -103,15 +118,19 @@ class WsgiAdapter:
     async def __call__(
         self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
-        with SpooledTemporaryFile(MAX_IN_MEMORY_BODY_BYTES) as body_file:
-            if not await receive_body(receive, body_file):
-                return
-            response = await self.run_application_in_thread(build_environ(scope, body_file))
+        try:
+            with SpooledTemporaryFile(MAX_IN_MEMORY_BODY_BYTES) as body_file:
+                if not await receive_body(scope, receive, body_file):
+                    return
+                response = await self.run_application_in_thread(build_environ(scope, body_file))
+        except ApiError as error:
+            headers = [(b"content-type", b"application/json")]
+            response = BufferedResponse(error.status_code, headers, encode_json(error.build_body()))
         await send_response(send, response)
 
     def run_application(self, environ: dict[str, Any]) -> BufferedResponse:
         response = BufferedResponse()
         # Closing the result returns this thread's database connection to the pool.
-        with closing(self.application(environ, response.start)) as chunks:
+        with closing(self.application(environ, response.start_response)) as chunks:
             response.body = b"".join(chunks)
         return response
