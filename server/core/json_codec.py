@@ -17,13 +17,23 @@ def parse_finite_number(text: str) -> float:
     return number
 
 
+def parse_finite_integer(text: str) -> int:
+    # JavaScript parses an integer beyond the range of a double as Infinity.
+    parse_finite_number(text)
+    return int(text)
+
+
 def decode_json(document: bytes | str) -> Any:
     """Raises ValueError or RecursionError if document is not JSON."""
     try:
         return orjson.loads(document)
     except orjson.JSONDecodeError:
-        text = document if isinstance(document, str) else document.decode()
-        return json.loads(text, parse_float=parse_finite_number, parse_constant=parse_finite_number)
+        return json.loads(
+            document if isinstance(document, str) else document.decode(),
+            parse_int=parse_finite_integer,
+            parse_float=parse_finite_number,
+            parse_constant=parse_finite_number,
+        )
 
 
 def encode_json(value: Any) -> bytes:

@@ -7,8 +7,8 @@ NO_TIMER_DOCUMENT = "null"
 class SyncKey(models.Model):
     """One user's data set. Its row lock serializes every write under the key.
 
-    The row outlives a deletion, so that a device can tell a deleted key from one that a
-    restored dump lacks.
+    The row remains after a deletion, so that a device can distinguish a deleted key from one
+    that a restored dump lacks.
     """
 
     digest = models.CharField(max_length=64, unique=True)

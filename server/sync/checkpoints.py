@@ -1,4 +1,4 @@
-"""Positions in a key's history. The token tells a restored history from the one a device saw."""
+"""Positions in a key's history. A token that the history lacks reveals a restored dump."""
 
 from typing import NamedTuple
 

@@ -34,7 +34,7 @@ def find_page_end(*, key: SyncKey, after: int, limit: int) -> int:
     """Returns the last sequence of the page that is within limit and MAX_PULL_BYTES."""
     if key.sequence - after <= min(limit, MAX_PULL_BYTES // MAX_RECORD_BYTES):
         return key.sequence
-    # The range starts narrow because, without statistics, PostgreSQL sorts all of it.
+    # range_length starts small because, without statistics, PostgreSQL sorts the whole range.
     range_length = limit
     while True:
         through = min(after + range_length, key.sequence)

@@ -1,4 +1,4 @@
-"""Tells a key's connected devices that there is something to pull."""
+"""Notifies a key's connected devices of changes to pull."""
 
 from asgiref.sync import async_to_sync
 from channels.layers import channel_layers

@@ -55,7 +55,7 @@ def get_acknowledged_ids(writers: list[Writer]) -> list[str]:
     return [record_id for writer in writers for record_id in writer.acknowledged_ids]
 
 
-def assert_nothing_lost_or_doubled(reader: Device, writers: list[Writer]) -> None:
+def assert_no_lost_or_duplicate_record(reader: Device, writers: list[Writer]) -> None:
     pulled_ids = [record["id"] for record in reader.pull_records()]
     assert set(pulled_ids) >= set(get_acknowledged_ids(writers))
     assert len(pulled_ids) % BATCH_SIZE == 0, "a push was committed in part"
@@ -79,7 +79,7 @@ def test_killing_the_server_during_pushes_loses_nothing(
 
     isolated_server.start()
 
-    assert_nothing_lost_or_doubled(phone, writers)
+    assert_no_lost_or_duplicate_record(phone, writers)
 
 
 def test_crashing_postgres_during_pushes_loses_nothing(
@@ -90,7 +90,7 @@ def test_crashing_postgres_during_pushes_loses_nothing(
     postgres.start()
     wait_until(lambda: phone.http.get("/health").is_success)
 
-    assert_nothing_lost_or_doubled(phone, writers)
+    assert_no_lost_or_duplicate_record(phone, writers)
 
 
 def test_a_pull_resumes_after_postgres_crashed_between_pages(

@@ -57,7 +57,7 @@ def test_two_processes_deliver_each_others_signals(servers: tuple[Server, Server
         assert receive_signal(phone_connection) == "changed"
 
 
-def test_a_socket_outlives_a_blocking_read_on_redis(servers: tuple[Server, Server]) -> None:
+def test_a_socket_stays_open_after_a_blocking_read_on_redis(servers: tuple[Server, Server]) -> None:
     phone = Device.register(servers[0].http)
 
     with subscribe_to_signals(servers[0], phone.pair_device("tablet")) as connection:

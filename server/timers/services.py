@@ -27,7 +27,7 @@ def get_running_timer(key: SyncKey) -> Envelope | None:
 
 
 def end_timers(*, key: SyncKey, timer_ids: set[str], status: TimerStatus) -> None:
-    """Also stores ids that the server never saw, since a stop can overtake its start."""
+    """Also stores ids that the server never saw, since a stop can arrive before its start."""
     new_row_count = len(timer_ids) - key.ended_timers.filter(timer_id__in=timer_ids).count()
     reserve_record_bytes(key=key, document_bytes=0, new_row_count=new_row_count)
     EndedTimer.objects.bulk_create(

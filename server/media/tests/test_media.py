@@ -102,7 +102,7 @@ def test_the_file_of_another_key_counts_as_missing(
     assert find_missing_ids(device, ["m.pdf"]) == ["m.pdf"]
 
 
-def test_two_keys_keep_one_id_apart(device: Device, other_key_device: Device) -> None:
+def test_isolates_equal_ids_of_two_keys(device: Device, other_key_device: Device) -> None:
     device.put_media("m.pdf", PDF_CONTENT)
 
     other_key_device.put_media("m.pdf", b"%PDF-other %%EOF")

@@ -1,8 +1,12 @@
+import json
 from typing import Any
 
 import pytest
 
 from core.limits import MEBIBYTE
+from keys.selectors import get_key
+from sync.checkpoints import parse_checkpoint
+from sync.selectors import get_pull_page
 from testing.device import Device
 from testing.factories import build_clock, build_record
 from testing.transport import get_error
@@ -46,7 +50,7 @@ def test_the_remaining_count_includes_replaced_versions(device: Device) -> None:
     assert device.pair_device("tablet").request_page(limit=1).json()["remainingCount"] == 2
 
 
-def test_fills_a_page_across_the_gaps_that_edits_leave(device: Device) -> None:
+def test_fills_a_page_across_gaps_in_the_sequence(device: Device) -> None:
     device.push_records([build_record("a")])
     for milliseconds in range(1, 10):
         device.push_records([build_record("b", updatedAt=build_clock(milliseconds))])
@@ -81,6 +85,19 @@ def test_a_page_cursor_stays_valid_after_a_push(device: Device) -> None:
     device.push_records([build_record("c")])
 
     assert get_ids(tablet.pull_records()) == ["b", "c"]
+
+
+def test_the_next_pull_returns_a_record_edited_during_a_pull(device: Device) -> None:
+    device.push_records([build_record("a"), build_record("b"), build_record("c")])
+    key_before_edit = get_key(secret=device.key)
+    device.push_records([build_record("b", updatedAt=build_clock(2))])
+    start = parse_checkpoint("0")
+
+    page = get_pull_page(key=key_before_edit, since=start, acknowledgement=start, limit=1000)
+    next_page = device.request_page(since=str(page.cursor)).json()
+
+    assert get_ids([json.loads(document) for document in page.documents]) == ["a", "c"]
+    assert get_ids(next_page["records"]) == ["b"]
 
 
 @pytest.mark.parametrize("later_ids", [[], ["b", "c"]], ids=["latest token", "earlier token"])
