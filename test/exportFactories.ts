@@ -152,6 +152,31 @@ export function createAccountingContext(): Promise<TestContext> {
   });
 }
 
+/** Moves 2 billed hours at $50 to overtime, adds 3 hours, and 8.25% tax: $216.50. */
+export function createAdjustmentContext(): Promise<TestContext> {
+  const lines = (
+    [
+      ['regular', 'Saturday', -2, 50],
+      ['overtime', 'Saturday overtime', 2, 75],
+      ['regular', 'Monday', 3, 50],
+    ] as const
+  ).map(([kind, description, hours, dollarsPerHour]) => ({
+    ...buildInvoiceLine(),
+    kind,
+    description,
+    unit: 'hour' as const,
+    quantity: hours * 60,
+    rate: toRate(dollarsPerHour * 10_000),
+    amount: toAmount(hours * dollarsPerHour * 100),
+  }));
+  return createTestContext({
+    clients: [buildClient()],
+    invoices: [
+      buildSentInvoice({ content: { lines, salesTaxThousandths: 8250 } }),
+    ],
+  });
+}
+
 export function parseCsv(text: string): Record<string, string>[] {
   return Papa.parse<Record<string, string>>(text, {
     header: true,

@@ -8,6 +8,7 @@ import {
   toDecimalCell,
   toSingleLine,
 } from './csv';
+import { deductNegativeRows } from './deductNegativeRows';
 import { createFlatRow, listAccountingRows } from './listAccountingRows';
 
 import type { Column } from './csv';
@@ -23,10 +24,13 @@ function formatTerms({ content }: ExportedInvoice): string {
 
 function listRows(invoice: ExportedInvoice, currency: string): AccountingRow[] {
   const { salesTax } = invoice.content;
-  const rows = listAccountingRows(invoice, currency);
-  if (salesTax !== 0) {
-    rows.push(createFlatRow(invoice, 'Sales tax', salesTax));
-  }
+  const taxRows =
+    salesTax === 0 ? [] : [createFlatRow(invoice, 'Sales tax', salesTax)];
+  // QuickBooks' invoice import refuses a negative row.
+  const rows = deductNegativeRows(
+    [...listAccountingRows(invoice, currency), ...taxRows],
+    currency,
+  );
   if (rows.length > QUICKBOOKS_ROW_LIMIT) {
     throw new AppError(
       'exportInvoiceTooLong',

@@ -11,7 +11,7 @@ import type { ExportedInvoice } from './types';
 import type { InvoiceLine } from '../../models/records/invoice';
 import type { CalendarDate } from '../../models/time';
 
-const ONE_UNIT = 100;
+export const ONE_UNIT = 100;
 
 /** `quantityHundredths` × `unitAmount` is exactly `amount`, with no rounding. */
 export type AccountingRow = {

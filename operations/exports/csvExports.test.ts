@@ -7,6 +7,7 @@ import {
   SPECIAL_CHARACTER_NAME,
   SPECIAL_CHARACTER_NOTES,
   createAccountingContext,
+  createAdjustmentContext,
   parseCsv,
 } from '../../test/exportFactories';
 import { buildClient, buildExpense } from '../../test/factories';
@@ -126,6 +127,19 @@ describe('spreadsheet files', () => {
     ]);
   });
 
+  test("net a negative adjustment in its kind's column", async () => {
+    const text = await exportText(await createAdjustmentContext(), 'invoices');
+
+    expect(parseCsv(text)).toMatchObject([
+      {
+        Regular: '50.00',
+        Overtime: '150.00',
+        Subtotal: '200.00',
+        Total: '216.50',
+      },
+    ]);
+  });
+
   test('write a flat item in a currency with no minor unit', async () => {
     const context = await createTestContext();
     saveSettings(context, { currency: 'JPY' });
@@ -208,14 +222,40 @@ describe('QuickBooks', () => {
         row['*ItemAmount'],
       ]),
     ).toEqual([
-      ['Pilot - regular', '20', '90.00', '1800.00'],
+      [
+        'Pilot - regular - 20 x 90.00 - less 200.00 (Discount)',
+        '1',
+        '1600.00',
+        '1600.00',
+      ],
       ['Pilot - overtime - 0:40 x 135.00', '1', '90.00', '90.00'],
       ['Pilot - turnaround', '1', '52.00', '52.00'],
       ['Pilot - mealPenalty', '1', '33.00', '33.00'],
       ['Pilot - kitFee', '1', '25.00', '25.00'],
       ['Pilot - expense', '1', '48.20', '48.20'],
-      ['Discount', '1', '-200.00', '-200.00'],
       ['Sales tax', '1', '148.50', '148.50'],
+    ]);
+  });
+
+  test('deducts a negative adjustment from a row of the same item', async () => {
+    const rows = parseCsv(
+      await exportText(await createAdjustmentContext(), 'quickbooks-invoices'),
+    );
+
+    expect(
+      rows.map(row => [
+        row.ItemDescription,
+        row.ItemQuantity,
+        row['*ItemAmount'],
+      ]),
+    ).toEqual([
+      ['Saturday overtime', '2', '150.00'],
+      [
+        'Monday - 3 x 50.00 - less 100.00 (Saturday - −2:00 x 50.00)',
+        '1',
+        '50.00',
+      ],
+      ['Sales tax', '1', '16.50'],
     ]);
   });
 
@@ -309,6 +349,25 @@ describe('Xero', () => {
       ['400', 'Sales', '2.06'],
       ['400', 'None', '0.00'],
       ['400', 'Sales', '-16.50'],
+    ]);
+  });
+
+  test('gives a negative adjustment a negative share of the sales tax', async () => {
+    const rows = parseCsv(
+      await exportText(await createAdjustmentContext(), 'xero-invoices'),
+    );
+
+    expect(
+      rows.map(row => [
+        row['*Quantity'],
+        row['*UnitAmount'],
+        row.TaxAmount,
+        row.Total,
+      ]),
+    ).toEqual([
+      ['1', '-100.00', '-8.25', '216.50'],
+      ['2', '75.00', '12.38', '216.50'],
+      ['3', '50.00', '12.37', '216.50'],
     ]);
   });
 

@@ -6,6 +6,7 @@ import { createTestContext } from '../../test/createTestContext';
 import {
   SPECIAL_CHARACTER_NOTES,
   createAccountingContext,
+  createAdjustmentContext,
   parseCsv,
 } from '../../test/exportFactories';
 import { buildClient } from '../../test/factories';
@@ -65,6 +66,16 @@ describe('hledger', () => {
       'liabilities:overpayments:=Alder "Finch" Co West': '-50.00 USD',
       'liabilities:sales tax': '-148.50 USD',
       total: '0',
+    });
+  });
+
+  test('nets a negative adjustment in its income account', async () => {
+    const journal = await exportText(await createAdjustmentContext(), 'ledger');
+
+    expect(readBalances(journal)).toMatchObject({
+      'assets:receivable:Harbor Light Films': '216.50 USD',
+      'income:regular': '-50.00 USD',
+      'income:overtime': '-150.00 USD',
     });
   });
 
