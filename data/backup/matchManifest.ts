@@ -20,7 +20,7 @@ function createUnsafePathError(path: string): AppError {
 }
 
 function isEscapingPath(path: string): boolean {
-  return /^[/\\]|(^|[/\\])\.\.([/\\]|$)/.test(path);
+  return /^\/|(^|\/)\.\.(\/|$)/.test(path);
 }
 
 /** Pairs each file of the manifest with its zip entry. Other entries are never extracted. */

@@ -9,8 +9,6 @@ export const TRANSFER_ERROR_TEXTS = {
   fileMissing: 'That file is no longer there. Choose it again.',
   notEnoughSpace:
     'This device is out of storage. Free at least {megabytes} MB and try again.',
-  recordsChanging:
-    'Your records are still changing. Wait for sync to finish, then try again.',
   notABackup:
     'This isn’t a Straight Time backup. Look for a file named like straight-time-backup-2027-01-14.zip.',
   backupIncomplete:

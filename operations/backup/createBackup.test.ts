@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { strFromU8, unzipSync } from 'fflate';
 
+import { findRecord } from '../../storage/records';
 import { createTestContext, saveRecords } from '../../test/createTestContext';
 import { buildExpense } from '../../test/factories';
 import {
@@ -9,12 +10,31 @@ import {
   createBackupBytes,
   createPopulatedContext,
   getSharedFile,
-  getSharedText,
   restoreBytes,
   writeMedia,
+  writePickedFile,
 } from '../../test/transferFactories';
 import { loadDeviceSettings } from '../deviceSettings';
 import { createBackup } from './createBackup';
+import { previewRestore } from './previewRestore';
+
+/** Edits the oldest of 200 expenses at each progress report, as a long pull would. */
+async function createBytesDuringEdits(): Promise<Uint8Array> {
+  const context = await createTestContext({
+    expenses: Array.from({ length: 200 }, (_, index) =>
+      buildExpense({ id: `id${index}`, merchant: 'Original' }),
+    ),
+  });
+  await createBackup(context, {
+    onProgress: () =>
+      context.database.write(({ update }) =>
+        update('expenses', 'id0', {
+          merchant: `Edit ${context.services.createId()}`,
+        }),
+      ),
+  });
+  return getSharedFile(context).bytes;
+}
 
 test('shares one dated zip file with the manifest, the records and the named media', async () => {
   const context = await createPopulatedContext();
@@ -75,16 +95,33 @@ test('counts the media files that have not reached the device', async () => {
   });
 });
 
-test('holds a record that was saved while the records were written', async () => {
-  const context = await createPopulatedContext();
-  const lateExpense = buildExpense({ id: 'late', merchant: 'Late Diner' });
+test('holds a later edit of a record that it had already written', async () => {
+  const target = await createTestContext();
 
-  await createBackup(context, {
-    onProgress: () =>
-      saveRecords(context.database, { expenses: [lateExpense] }),
+  await restoreBytes(target, await createBytesDuringEdits(), 'replace');
+
+  expect(findRecord(target.database, 'expenses', 'id0')?.merchant).toMatch(
+    /^Edit/,
+  );
+});
+
+test('counts a record once although it was written twice', async () => {
+  const target = await createTestContext();
+  const uri = await writePickedFile(target, await createBytesDuringEdits());
+
+  const { changes } = await previewRestore(target, { uri });
+
+  expect(changes.merge).toContainEqual(expect.objectContaining({ added: 200 }));
+});
+
+test('compresses only the records', async () => {
+  const bytes = await createBackupBytes(await createPopulatedContext());
+
+  const compressedEntries = unzipSync(bytes, {
+    filter: ({ compression }) => compression !== 0,
   });
 
-  expect(getSharedText(context)).toContain('Late Diner');
+  expect(Object.keys(compressedEntries)).toEqual(['records.jsonl']);
 });
 
 test('does not count the missing receipt of a deleted expense', async () => {

@@ -1,5 +1,6 @@
 import { getToday } from '../../utils/wallClock';
 import { saveDeviceSettings } from '../deviceSettings';
+import { shareInForeground } from '../transfer/shareInForeground';
 import { writeBackup } from './writeBackup';
 
 import type { WrittenBackup } from './writeBackup';
@@ -10,8 +11,8 @@ const FILE_NAME_PREFIX = 'straight-time-backup-';
 
 export type CreatedBackup = WrittenBackup & { uri: string };
 
-export function shareBackup({ services }: Context, uri: string): Promise<void> {
-  return services.shareFile(uri, 'application/zip');
+export function shareBackup(context: Context, uri: string): Promise<void> {
+  return shareInForeground(context, uri, 'application/zip');
 }
 
 /** Writes a backup and opens the share sheet for it. */

@@ -69,14 +69,15 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   const { database } = context;
   const isInstallEmpty = !hasUserRecords(database);
-  const outcomes: Outcome[] = [];
+  const outcomesByKey = new Map<string, Outcome>();
   const backup = await readBackup(context, uri, {
     onProgress: scaleProgress(onProgress, 0, READING_SHARE),
-    onEnvelope: incoming => {
+    onEnvelope: (incoming, key) => {
       const stored = findEnvelope(database, incoming.collection, incoming.id);
-      outcomes.push(findOutcome(stored, incoming, isInstallEmpty));
+      outcomesByKey.set(key, findOutcome(stored, incoming, isInstallEmpty));
     },
   });
+  const outcomes = [...outcomesByKey.values()];
   const removals = await mapInSlices(
     listEnvelopePages(database),
     page =>

@@ -12,6 +12,7 @@ import {
   getEnvelopeKey,
   readBackupSettings,
 } from '../../data/backup/restoredEnvelopes';
+import { stripRootDirectory } from '../../data/backup/stripRootDirectory';
 import { AppError } from '../../data/errors/AppError';
 import { envelopeSchema } from '../../models/envelope';
 import { sumBy } from '../../utils/arithmetic';
@@ -44,8 +45,11 @@ export type Backup = {
 
 type ReadOptions = {
   onProgress?: OnProgress;
-  /** Receives each record after the checksum of all has matched, and before the media is verified. */
-  onEnvelope: (envelope: Envelope) => void;
+  /**
+   * Receives each record after the checksum of all has matched, and before the
+   * media is verified. A later call with the same `key` supersedes an earlier one.
+   */
+  onEnvelope: (envelope: Envelope, key: string) => void;
   /** Receives each verified media file that this device lacks, and may move it. */
   onNewMedia?: (mediaId: string, uri: string) => Promise<void>;
 };
@@ -103,11 +107,12 @@ async function readRecords(
     const envelope = parseEntry(RECORDS_PATH, () =>
       envelopeSchema.parse(JSON.parse(json)),
     );
-    keys.add(getEnvelopeKey(envelope));
+    const key = getEnvelopeKey(envelope);
+    keys.add(key);
     if (envelope.collection === 'settings') {
       settings = readBackupSettings(envelope.fields);
     }
-    onEnvelope(envelope);
+    onEnvelope(envelope, key);
   }
   await extractVerifiedEntry(archive, entry);
   await readLines(archive.files, archive.scratchUri, readLine, onProgress);
@@ -164,7 +169,9 @@ export async function readBackup(
   }
   const reader = files.openReader(uri);
   try {
-    const entries = await listZipEntries(reader, archiveBytes);
+    const entries = stripRootDirectory(
+      await listZipEntries(reader, archiveBytes),
+    );
     return await withTemporaryFiles(context, createTemporaryUri =>
       readArchive(
         { files, reader, scratchUri: createTemporaryUri() },

@@ -79,17 +79,18 @@ export async function restoreBackup(
   }
   await resetOrphanedMediaScan(context);
   try {
-    const envelopeJson: string[] = [];
+    const jsonByKey = new Map<string, string>();
     const content = await readBackup(context, uri, {
       onProgress: scaleProgress(onProgress, 0, READING_SHARE),
-      onEnvelope: envelope => envelopeJson.push(JSON.stringify(envelope)),
+      onEnvelope: (envelope, key) =>
+        jsonByKey.set(key, JSON.stringify(envelope)),
       onNewMedia: async (mediaId, verifiedUri) => {
         const mediaUri = files.getUri('media', mediaId);
         createdUris.push(mediaUri);
         await files.move(verifiedUri, mediaUri);
       },
     });
-    const backup = { ...content, envelopeJson };
+    const backup = { ...content, envelopeJson: [...jsonByKey.values()] };
     const onWriteProgress = scaleProgress(onProgress, READING_SHARE, 1);
     if (mode === 'replace') {
       const safetyUri = createSafetyBackupUri(context);

@@ -19,6 +19,7 @@ import { listStoredLines } from '../../test/payFactories';
 import {
   createBackupBytes,
   createPopulatedContext,
+  editArchive,
   restoreBytes,
   writeMedia,
 } from '../../test/transferFactories';
@@ -106,6 +107,10 @@ async function readContent(
   };
 }
 
+function readReceipt({ services: { files } }: TestContext): Promise<string> {
+  return files.readBase64(files.getUri('media', 'receipt.jpg'));
+}
+
 test('a merge into a new install reproduces every envelope and file', async () => {
   await fc.assert(
     fc.asyncProperty(daysArbitrary, async days => {
@@ -156,6 +161,37 @@ test('keeps characters that straddle the chunks in which records are read', asyn
     { notes },
   ]);
 });
+
+test('restores a receipt whose bytes are themselves a zip file', async () => {
+  const source = await createPopulatedContext();
+  await writeMedia(source, 'receipt.jpg', await createBackupBytes(source));
+  const target = await createTestContext();
+
+  await restoreBytes(target, await createBackupBytes(source), 'merge');
+
+  expect(await readReceipt(target)).toBe(await readReceipt(source));
+});
+
+test.each(['', './', 'backup/', 'backup\\'])(
+  'restores a backup that was extracted and zipped again under "%s"',
+  async rootPath => {
+    const source = await createPopulatedContext();
+    const bytes = editArchive(await createBackupBytes(source), entries => ({
+      '__MACOSX/backup/._manifest.json': new Uint8Array(4),
+      ...Object.fromEntries(
+        Object.entries(entries).map(([name, content]) => [
+          rootPath + name,
+          content,
+        ]),
+      ),
+    }));
+    const target = await createTestContext();
+
+    await restoreBytes(target, bytes, 'merge');
+
+    expect(await readReceipt(target)).toBe(await readReceipt(source));
+  },
+);
 
 test('restores the backup that format version 1 wrote', async () => {
   const bytes = readFileSync(

@@ -8,13 +8,13 @@ import {
   createManifest,
 } from '../../data/backup/manifest';
 import {
+  getLastRowid,
+  getPageAfter,
   listEnvelopeJson,
-  listEnvelopePages,
   listMediaReferences,
 } from '../../storage/backup/envelopes';
 import { sumBy } from '../../utils/arithmetic';
 import { mapInSlices, scaleProgress } from '../../utils/progress';
-import { readConsistently } from '../transfer/watchRecords';
 import { withTemporaryFiles } from '../transfer/withTemporaryFiles';
 import { createZipSource, writeZip } from '../transfer/writeZip';
 import { assertFreeSpace } from './assertFreeSpace';
@@ -37,24 +37,32 @@ export type WrittenBackup = {
   missingMediaCount: number;
 };
 
-/** Writes each envelope as a line, a page at a time, and returns the media that they name. */
+/**
+ * Writes each envelope as a line, in rowid order, and returns the media that
+ * they name. A record that changes meanwhile moves to a later page, so the last
+ * line of each record is its state when the last page was read.
+ */
 async function writeRecords(
   { database, services }: Context,
   uri: string,
   onProgress: OnProgress,
 ): Promise<MediaReference[]> {
-  const pages = listEnvelopePages(database);
   const references: MediaReference[] = [];
   const writer = services.files.openWriter(uri);
   try {
-    for (const [index, page] of pages.entries()) {
+    let readRowid = 0;
+    let lastRowid: number;
+    do {
+      const page = getPageAfter(readRowid);
       const lines = listEnvelopeJson(database, page);
+      references.push(...listMediaReferences(database, page));
+      lastRowid = getLastRowid(database);
+      [, readRowid] = page;
       if (lines.length > 0) {
-        references.push(...listMediaReferences(database, page));
         await writer.append(strToU8(`${lines.join('\n')}\n`));
       }
-      onProgress((index + 1) / pages.length);
-    }
+      onProgress(Math.min(readRowid / lastRowid, 1));
+    } while (readRowid < lastRowid);
   } finally {
     writer.close();
   }
@@ -88,12 +96,10 @@ export function writeBackup(
   const { files, clock } = context.services;
   return withTemporaryFiles(context, async createTemporaryUri => {
     const recordsUri = createTemporaryUri();
-    const references = await readConsistently(context, () =>
-      writeRecords(
-        context,
-        recordsUri,
-        scaleProgress(onProgress, 0, RECORDS_END),
-      ),
+    const references = await writeRecords(
+      context,
+      recordsUri,
+      scaleProgress(onProgress, 0, RECORDS_END),
     );
     const storedIds = new Set(files.listNames('media'));
     const mediaSources = await mapInSlices(
@@ -106,7 +112,10 @@ export function writeBackup(
         ),
     );
     const sources = [
-      createZipSource(files, RECORDS_PATH, recordsUri),
+      {
+        ...createZipSource(files, RECORDS_PATH, recordsUri),
+        isCompressed: true,
+      },
       ...mediaSources,
     ];
     assertWithinLimits(sources);

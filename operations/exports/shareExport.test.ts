@@ -70,18 +70,18 @@ test('starts again when a record changes while the months are read', async () =>
   ]);
 });
 
-test('fails with a cause when the records keep changing', async () => {
+test('completes while the records keep changing', async () => {
   const context = await createExpensesContext('2027-01-04');
   const addExpense = () =>
     saveRecords(context.database, {
       expenses: [buildExpense({ id: context.services.createId() })],
     });
 
-  await expect(
-    shareExport(context, {
-      format: 'expenses',
-      scope: EVERYTHING,
-      onProgress: addExpense,
-    }),
-  ).rejects.toMatchObject({ code: 'recordsChanging' });
+  await shareExport(context, {
+    format: 'expenses',
+    scope: EVERYTHING,
+    onProgress: addExpense,
+  });
+
+  expect(listDates(getSharedText(context))).toContain('2027-01-04');
 });

@@ -8,13 +8,20 @@ import { loadExportRecords } from '../../storage/exports/loadExportRecords';
 import { getSettings } from '../../storage/settings';
 import { mapInSlices, scaleProgress } from '../../utils/progress';
 import { getToday } from '../../utils/wallClock';
-import { readConsistently } from '../transfer/watchRecords';
+import { shareInForeground } from '../transfer/shareInForeground';
+import { watchRecords } from '../transfer/watchRecords';
 import { withTemporaryFiles } from '../transfer/withTemporaryFiles';
 import { createZipSource, writeZip } from '../transfer/writeZip';
 import { loadXeroOptions } from './xeroOptions';
 
 import type { ExportFormat } from '../../data/exports/exportFormats';
-import type { ExportScope } from '../../data/exports/types';
+import type {
+  ExportScope,
+  ExportWriter,
+  TextBlock,
+  XeroOptions,
+} from '../../data/exports/types';
+import type { DateRange } from '../../models/time';
 import type { OnProgress } from '../../utils/progress';
 import type { Context } from '../context';
 import type { ZipSource } from '../transfer/writeZip';
@@ -29,14 +36,19 @@ type ExportRequest = {
   onProgress?: OnProgress;
 };
 
-/** Returns the text of each file. Only one month's records are in memory at a time. */
-async function formatFiles(
-  context: Context,
-  { format, scope, onProgress }: ExportRequest,
-): Promise<string[]> {
-  const { database, services } = context;
+type ExportPlan = {
+  writer: ExportWriter;
+  months: DateRange[];
+  formatMonth: (range: DateRange) => TextBlock[];
+};
+
+/** Only one month's records are in memory at a time. */
+function planExport(
+  { database, services }: Context,
+  { format, scope }: ExportRequest,
+  xeroOptions: XeroOptions,
+): ExportPlan {
   const { sources, createWriter } = EXPORT_FORMATS[format];
-  const xeroOptions = await loadXeroOptions(context);
   const months = listExportMonths(database, sources, scope);
   if (months.length === 0) {
     throw new AppError('exportEmpty', `scope has no records for ${format}`);
@@ -50,15 +62,37 @@ async function formatFiles(
     openingReceivables:
       format === 'ledger' ? loadOpeningReceivables(database, scope) : [],
   });
-  const blocks = await mapInSlices(
-    months,
-    range =>
-      writer.formatRecords(
-        loadExportRecords(database, sources, { ...scope, range }),
-      ),
-    scaleProgress(onProgress, 0, FORMATTING_SHARE),
-  );
-  return joinBlocks(writer, blocks.flat());
+  const formatMonth = (range: DateRange) =>
+    writer.formatRecords(
+      loadExportRecords(database, sources, { ...scope, range }),
+    );
+  return { writer, months, formatMonth };
+}
+
+/** Returns the text of each file, from one state of the records. */
+async function formatFiles(
+  context: Context,
+  request: ExportRequest,
+): Promise<string[]> {
+  const xeroOptions = await loadXeroOptions(context);
+  return watchRecords(context, async hasChanged => {
+    const plan = planExport(context, request, xeroOptions);
+    const blocks = await mapInSlices(
+      plan.months,
+      plan.formatMonth,
+      scaleProgress(request.onProgress, 0, FORMATTING_SHARE),
+    );
+    if (!hasChanged()) {
+      return joinBlocks(plan.writer, blocks.flat());
+    }
+    // A pull or a geofence committed between two slices. This pass never yields, so none can.
+    const { writer, months, formatMonth } = planExport(
+      context,
+      request,
+      xeroOptions,
+    );
+    return joinBlocks(writer, months.flatMap(formatMonth));
+  });
 }
 
 function getBaseName({ format, scope: { range } }: ExportRequest): string {
@@ -92,10 +126,8 @@ export async function shareExport(
   context: Context,
   request: ExportRequest,
 ): Promise<void> {
-  const { files, shareFile } = context.services;
-  const texts = await readConsistently(context, () =>
-    formatFiles(context, request),
-  );
+  const { files } = context.services;
+  const texts = await formatFiles(context, request);
   const isSplit = texts.length > 1;
   const extension = isSplit ? 'zip' : EXPORT_FORMATS[request.format].extension;
   const uri = files.getUri('cache', `${getBaseName(request)}.${extension}`);
@@ -105,5 +137,5 @@ export async function shareExport(
     await files.write(uri, texts.join(''));
   }
   request.onProgress?.(1);
-  await shareFile(uri, MIME_TYPES[extension]);
+  await shareInForeground(context, uri, MIME_TYPES[extension]);
 }

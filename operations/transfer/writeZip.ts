@@ -1,4 +1,4 @@
-import { Zip } from 'fflate';
+import { Deflate, Zip } from 'fflate';
 
 import type { ZipInputFile } from 'fflate';
 import { sumBy } from '../../utils/arithmetic';
@@ -7,36 +7,72 @@ import { computeCrc32 } from '../../utils/crc32';
 import type { Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
 
-const CHUNK_BYTES = 512 * 1024;
-const NO_COMPRESSION = 0;
+/** `id` is the zip compression method. `costPerByte` weights the progress bar. */
+const STORE_METHOD = { id: 0, chunkBytes: 512 * 1024, costPerByte: 1 };
+/** The chunk is small, because it is deflated without yielding. */
+const DEFLATE_METHOD = { id: 8, chunkBytes: 64 * 1024, costPerByte: 12 };
+
+/** The fastest level, which already shrinks records to a tenth. */
+const DEFLATE_LEVEL = 1;
 
 export type ZipSource = {
   path: string;
   uri: string;
   sizeBytes: number;
+  isCompressed: boolean;
 };
 
+type Encoder = { push: (chunk: Uint8Array, isLast: boolean) => void };
+
+/** The source is uncompressed, as suits photos and PDFs, which do not shrink. */
 export function createZipSource(
   files: Files,
   path: string,
   uri: string,
 ): ZipSource {
-  return { path, uri, sizeBytes: files.getSizeBytes(uri) ?? 0 };
+  const sizeBytes = files.getSizeBytes(uri) ?? 0;
+  return { path, uri, sizeBytes, isCompressed: false };
 }
 
-/**
- * Streams `sources` into a zip file at `uri`, holding one chunk in memory.
- * Nothing is compressed: in JavaScript that takes several times as long, and
- * photos and PDFs do not shrink.
- */
+function getMethod({ isCompressed }: ZipSource) {
+  return isCompressed ? DEFLATE_METHOD : STORE_METHOD;
+}
+
+/** fflate's own entry classes are not used, because their CRC-32 is slower than `computeCrc32`. */
+function addEntry(zip: Zip, source: ZipSource): Encoder {
+  const entry: ZipInputFile = {
+    filename: source.path,
+    compression: getMethod(source).id,
+    size: 0,
+    crc: 0,
+  };
+  zip.add(entry);
+  const emitChunk: Encoder['push'] = (chunk, isLast) =>
+    entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isLast);
+  const encoder: Encoder = source.isCompressed
+    ? new Deflate({ level: DEFLATE_LEVEL }, emitChunk)
+    : { push: emitChunk };
+  return {
+    push: (chunk, isLast) => {
+      entry.size += chunk.length;
+      entry.crc = computeCrc32(chunk, entry.crc);
+      encoder.push(chunk, isLast);
+    },
+  };
+}
+
+/** Streams `sources` into a zip file at `uri`, holding one chunk in memory. */
 export async function writeZip(
   files: Files,
   uri: string,
   sources: ZipSource[],
   onProgress?: OnProgress,
 ): Promise<void> {
-  const totalBytes = sumBy(sources, source => source.sizeBytes);
-  let completedBytes = 0;
+  const totalCost = sumBy(
+    sources,
+    source => source.sizeBytes * getMethod(source).costPerByte,
+  );
+  let completedCost = 0;
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) {
@@ -53,25 +89,18 @@ export async function writeZip(
   }
 
   async function addSource(source: ZipSource): Promise<void> {
-    const entry: ZipInputFile = {
-      filename: source.path,
-      compression: NO_COMPRESSION,
-      size: 0,
-      crc: 0,
-    };
-    zip.add(entry);
+    const { chunkBytes, costPerByte } = getMethod(source);
+    const encoder = addEntry(zip, source);
     const reader = files.openReader(source.uri);
     try {
-      for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
-        const chunk = await reader.read(offset, CHUNK_BYTES);
-        entry.size += chunk.length;
-        entry.crc = computeCrc32(chunk, entry.crc);
-        entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
+      for (let offset = 0; offset < source.sizeBytes; offset += chunkBytes) {
+        const chunk = await reader.read(offset, chunkBytes);
+        encoder.push(chunk, false);
         await flushChunks();
-        completedBytes += chunk.length;
-        onProgress?.(completedBytes / totalBytes);
+        completedCost += chunk.length * costPerByte;
+        onProgress?.(completedCost / totalCost);
       }
-      entry.ondata?.(null, new Uint8Array(), true);
+      encoder.push(new Uint8Array(), true);
     } finally {
       reader.close();
     }

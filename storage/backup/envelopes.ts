@@ -21,13 +21,21 @@ export type EnvelopePage = [number, number];
 /** `isLive` is false when the record is deleted. */
 export type MediaReference = { mediaId: string; isLive: boolean };
 
-export function listEnvelopePages({ executeSql }: Reader): EnvelopePage[] {
+/** Every write gives its envelope a rowid above all others, through `insert or replace`. */
+export function getLastRowid({ executeSql }: Reader): number {
   const { rows } = executeSql('select max(rowid) from "envelopes"', []);
-  const pageCount = Math.ceil(Number(rows[0]?.[0]) / ROWIDS_PER_PAGE);
-  return Array.from({ length: pageCount }, (_, index) => [
-    index * ROWIDS_PER_PAGE + 1,
-    (index + 1) * ROWIDS_PER_PAGE,
-  ]);
+  return Number(rows[0]?.[0]);
+}
+
+export function getPageAfter(rowid: number): EnvelopePage {
+  return [rowid + 1, rowid + ROWIDS_PER_PAGE];
+}
+
+export function listEnvelopePages(reader: Reader): EnvelopePage[] {
+  const pageCount = Math.ceil(getLastRowid(reader) / ROWIDS_PER_PAGE);
+  return Array.from({ length: pageCount }, (_, index) =>
+    getPageAfter(index * ROWIDS_PER_PAGE),
+  );
 }
 
 /** Returns the envelopes as stored, without parsing them. */
