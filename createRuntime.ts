@@ -4,7 +4,7 @@ import { startListeners } from './operations/listeners';
 import { PERMISSIONS } from './operations/permissions';
 import { SYSTEM_LISTENERS } from './operations/system/systemListeners';
 import { TIME_LISTENERS } from './operations/time/timeListeners';
-import { TRANSFER_LISTENERS } from './operations/transfer/transferListeners';
+import { createTransferListeners } from './operations/transfer/transferListeners';
 import { watchToday } from './operations/watchToday';
 import { openDatabase } from './storage/database/openDatabase';
 import { createStore } from './store/createStore';
@@ -33,7 +33,7 @@ export async function createRuntime(
     ...SYSTEM_LISTENERS,
     ...INVOICE_LISTENERS,
     ...EXPENSE_LISTENERS,
-    ...TRANSFER_LISTENERS,
+    ...createTransferListeners(),
     ...SYNC_LISTENERS,
   ]);
   const stopWatchingToday = watchToday(context);

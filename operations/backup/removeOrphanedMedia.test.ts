@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { saveRecords } from '../../test/createTestContext';
 import { buildExpense } from '../../test/factories';
 import {
@@ -6,6 +8,7 @@ import {
 } from '../../test/transferFactories';
 import { MINUTES_PER_DAY } from '../../utils/duration';
 import {
+  createMediaScanListener,
   resetOrphanedMediaScan,
   removeOrphanedMedia,
 } from './removeOrphanedMedia';
@@ -19,16 +22,19 @@ async function createScannedContext(): Promise<TestContext> {
   return context;
 }
 
-/** Calls `interrupt` as the scan lists the media directory. */
+/** Calls `interrupt` after the scan has read the records, as it reads its stored state again. */
 function interruptScan(
-  { services: { files } }: TestContext,
-  interrupt: () => void,
+  { services: { deviceStorage } }: TestContext,
+  interrupt: () => unknown,
 ): void {
-  const { listNames } = files;
-  jest.spyOn(files, 'listNames').mockImplementationOnce(directory => {
-    interrupt();
-    return listNames(directory);
-  });
+  const { getItem } = deviceStorage;
+  jest
+    .spyOn(deviceStorage, 'getItem')
+    .mockImplementationOnce(getItem)
+    .mockImplementationOnce(async key => {
+      await interrupt();
+      return getItem(key);
+    });
 }
 
 async function scanAfterDays(
@@ -68,10 +74,12 @@ test('keeps an orphan that a record has named since', async () => {
   expect(await scanAfterDays(context, 7)).toContain('orphan.jpg');
 });
 
-test('removes nothing when a record changes during the scan', async () => {
+test('keeps an orphan that a record comes to name during the scan', async () => {
   const context = await createScannedContext();
   interruptScan(context, () =>
-    saveRecords(context.database, { expenses: [buildExpense({ id: 'late' })] }),
+    context.database.write(({ update }) =>
+      update('expenses', 'expense', { imageMediaId: 'orphan.jpg' }),
+    ),
   );
 
   expect(await scanAfterDays(context, 7)).toContain('orphan.jpg');
@@ -90,4 +98,22 @@ test('keeps the receipt of a deleted expense', async () => {
   await scanAfterDays(context, 7);
 
   expect(await scanAfterDays(context, 7)).toEqual(['receipt.jpg']);
+});
+
+test('keeps the photo of a form that stays open for two weeks', async () => {
+  const context = await createPopulatedContext();
+  const listener = createMediaScanListener();
+  async function enterForeground(): Promise<void> {
+    listener.run(context);
+    await setImmediate();
+  }
+  await enterForeground();
+  await writeMedia(context, 'unsaved.jpg', 'its form is open');
+
+  for (const dayCount of [7, 7]) {
+    context.services.clock.advanceMinutes(dayCount * MINUTES_PER_DAY);
+    await enterForeground();
+  }
+
+  expect(context.services.files.listNames('media')).toContain('unsaved.jpg');
 });

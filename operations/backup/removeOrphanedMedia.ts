@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
 import {
+  getLastRowid,
   listEnvelopePages,
   listMediaReferences,
 } from '../../storage/backup/envelopes';
 import { MS_PER_DAY } from '../../utils/duration';
 import { mapInSlices } from '../../utils/progress';
-import { watchRecords } from '../transfer/watchRecords';
 
+import type { EnvelopePage } from '../../storage/backup/envelopes';
 import type { Context } from '../context';
+import type { Listener } from '../listeners';
 
 const STORAGE_KEY = 'orphanedMedia';
 const SCAN_INTERVAL_MS = 7 * MS_PER_DAY;
@@ -23,25 +25,11 @@ export function resetOrphanedMediaScan({ services }: Context): Promise<void> {
   return services.deviceStorage.removeItem(STORAGE_KEY);
 }
 
-async function listOrphanIds({
+/** Removes the media files that no record or tombstone named at two scans a week apart. */
+export async function removeOrphanedMedia({
   database,
-  services,
-}: Context): Promise<string[]> {
-  const orphanIds = new Set(services.files.listNames('media'));
-  await mapInSlices(listEnvelopePages(database), page =>
-    listMediaReferences(database, page).forEach(({ mediaId }) =>
-      orphanIds.delete(mediaId),
-    ),
-  );
-  return [...orphanIds];
-}
-
-/**
- * Removes the media files that no record or tombstone named at two scans a week
- * apart. The delay protects a file whose form is still open.
- */
-export async function removeOrphanedMedia(context: Context): Promise<void> {
-  const { files, deviceStorage, clock } = context.services;
+  services: { files, deviceStorage, clock },
+}: Context): Promise<void> {
   const lastJson = await deviceStorage.getItem(STORAGE_KEY);
   const lastScan = scanSchema.safeParse(JSON.parse(lastJson ?? 'null')).data;
   const timeMs = clock.getTimeMs();
@@ -49,32 +37,46 @@ export async function removeOrphanedMedia(context: Context): Promise<void> {
     return;
   }
 
-  await watchRecords(context, async hasChanged => {
-    const orphanIds = await listOrphanIds(context);
-    const isSuperseded =
-      (await deviceStorage.getItem(STORAGE_KEY)) !== lastJson;
-    // A record or a restore may need a file by now. The next run scans again.
-    if (isSuperseded || hasChanged()) {
-      return;
-    }
-    const earlierIds = new Set(lastScan?.orphanIds);
-    orphanIds
-      .filter(id => earlierIds.has(id))
-      .forEach(id => files.remove(files.getUri('media', id)));
-    await deviceStorage.setItem(
-      STORAGE_KEY,
-      JSON.stringify({
-        timeMs,
-        orphanIds: orphanIds.filter(id => !earlierIds.has(id)),
-      }),
+  const orphanIds = new Set(files.listNames('media'));
+  const excludeNamedMedia = (page: EnvelopePage) =>
+    listMediaReferences(database, page).forEach(({ mediaId }) =>
+      orphanIds.delete(mediaId),
     );
-  });
+  const startRowid = getLastRowid(database);
+  await mapInSlices(listEnvelopePages(database), excludeNamedMedia);
+  const isReset = (await deviceStorage.getItem(STORAGE_KEY)) !== lastJson;
+  if (isReset) {
+    return;
+  }
+  // These records were written during the scan. Nothing yields before the removal.
+  excludeNamedMedia([startRowid + 1, getLastRowid(database)]);
+  for (const id of lastScan?.orphanIds ?? []) {
+    if (orphanIds.has(id)) {
+      files.remove(files.getUri('media', id));
+      orphanIds.delete(id);
+    }
+  }
+  await deviceStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ timeMs, orphanIds: [...orphanIds] }),
+  );
 }
 
-/** Returns at once, because listeners run one at a time and the scan must not delay the others. */
-export function startOrphanedMediaScan(context: Context): void {
-  const { appState, logError } = context.services;
-  if (appState.isForeground()) {
-    removeOrphanedMedia(context).catch(logError);
-  }
+/**
+ * Scans only the first time that the app is in the foreground. Later, a form
+ * may have held an unsaved photo since the previous scan.
+ */
+export function createMediaScanListener(): Listener {
+  let hasStarted = false;
+  return {
+    tableNames: [],
+    run: context => {
+      const { appState, logError } = context.services;
+      if (!hasStarted && appState.isForeground()) {
+        hasStarted = true;
+        // Not awaited, because listeners run one at a time.
+        removeOrphanedMedia(context).catch(logError);
+      }
+    },
+  };
 }

@@ -1,9 +1,11 @@
-import { startOrphanedMediaScan } from '../backup/removeOrphanedMedia';
+import { createMediaScanListener } from '../backup/removeOrphanedMedia';
 import { refreshEntitlement } from '../purchase/refreshEntitlement';
 
 import type { Listener } from '../listeners';
 
-export const TRANSFER_LISTENERS: Listener[] = [
-  { tableNames: ['settings'], run: refreshEntitlement },
-  { tableNames: [], run: startOrphanedMediaScan },
-];
+export function createTransferListeners(): Listener[] {
+  return [
+    { tableNames: ['settings'], run: refreshEntitlement },
+    createMediaScanListener(),
+  ];
+}
