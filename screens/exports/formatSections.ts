@@ -64,7 +64,7 @@ export const FORMAT_SECTIONS: FormatSection[] = [
   {
     title: 'Accounting',
     footnote:
-      'Drafts and void invoices are left out. An export too long for one import comes as a zip of parts.',
+      'Drafts and void invoices are left out. QuickBooks takes no negative lines, so a discount comes off the other lines. An export too long for one import comes as a zip of parts.',
     color: 'blue',
     options: [
       {
