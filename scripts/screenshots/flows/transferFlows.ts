@@ -91,6 +91,7 @@ export const flows: Flow[] = [
       );
       await capture('replace', { isMainScreen: true });
       await pressButton(page, 'Replace my records');
+      await capture('confirm-replace');
       await pressButton(page, 'Replace');
       await waitForText(page, 'Backup restored');
       await capture('restored');
@@ -99,6 +100,9 @@ export const flows: Flow[] = [
       await capture('last-backup');
       await pressButton(page, 'Restore from a backup');
       await capture('safety-copies');
+      await pressButton(page, /^Jan 14, 2027/);
+      await capture('safety-copy-actions');
+      await pressButton(page, 'Cancel');
       await pressButton(page, 'Back');
       await page.evaluate(() => {
         window.preview.services.files.getFreeBytes = () => 0;
@@ -136,6 +140,7 @@ export const flows: Flow[] = [
       await capture('xero');
       await pressButton(page, 'Back');
       await pressButton(page, 'Period');
+      await capture('periods');
       await pressControl(page, 'Choose dates');
       await fillField(page, 'To', '2026-12-01');
       await capture('empty');
