@@ -114,14 +114,17 @@ test('counts a record once although it was written twice', async () => {
   expect(changes.merge).toContainEqual(expect.objectContaining({ added: 200 }));
 });
 
-test('compresses only the records', async () => {
+test('compresses everything but the media', async () => {
   const bytes = await createBackupBytes(await createPopulatedContext());
 
   const compressedEntries = unzipSync(bytes, {
     filter: ({ compression }) => compression !== 0,
   });
 
-  expect(Object.keys(compressedEntries)).toEqual(['records.jsonl']);
+  expect(Object.keys(compressedEntries)).toEqual([
+    'manifest.json',
+    'records.jsonl',
+  ]);
 });
 
 test('does not count the missing receipt of a deleted expense', async () => {

@@ -112,10 +112,7 @@ export function writeBackup(
         ),
     );
     const sources = [
-      {
-        ...createZipSource(files, RECORDS_PATH, recordsUri),
-        isCompressed: true,
-      },
+      createZipSource(files, RECORDS_PATH, recordsUri),
       ...mediaSources,
     ];
     assertWithinLimits(sources);

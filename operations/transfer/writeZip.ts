@@ -14,44 +14,44 @@ const DEFLATE_METHOD = { id: 8, chunkBytes: 64 * 1024, costPerByte: 12 };
 
 /** The fastest level, which already shrinks records to a tenth. */
 const DEFLATE_LEVEL = 1;
+const INCOMPRESSIBLE_PATH = /\.(jpg|png|pdf)$/;
 
 export type ZipSource = {
   path: string;
   uri: string;
   sizeBytes: number;
-  isCompressed: boolean;
 };
 
 type Encoder = { push: (chunk: Uint8Array, isLast: boolean) => void };
 
-/** The source is uncompressed, as suits photos and PDFs, which do not shrink. */
 export function createZipSource(
   files: Files,
   path: string,
   uri: string,
 ): ZipSource {
-  const sizeBytes = files.getSizeBytes(uri) ?? 0;
-  return { path, uri, sizeBytes, isCompressed: false };
+  return { path, uri, sizeBytes: files.getSizeBytes(uri) ?? 0 };
 }
 
-function getMethod({ isCompressed }: ZipSource) {
-  return isCompressed ? DEFLATE_METHOD : STORE_METHOD;
+function getMethod({ path }: ZipSource) {
+  return INCOMPRESSIBLE_PATH.test(path) ? STORE_METHOD : DEFLATE_METHOD;
 }
 
 /** fflate's own entry classes are not used, because their CRC-32 is slower than `computeCrc32`. */
 function addEntry(zip: Zip, source: ZipSource): Encoder {
+  const method = getMethod(source);
   const entry: ZipInputFile = {
     filename: source.path,
-    compression: getMethod(source).id,
+    compression: method.id,
     size: 0,
     crc: 0,
   };
   zip.add(entry);
   const emitChunk: Encoder['push'] = (chunk, isLast) =>
     entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isLast);
-  const encoder: Encoder = source.isCompressed
-    ? new Deflate({ level: DEFLATE_LEVEL }, emitChunk)
-    : { push: emitChunk };
+  const encoder: Encoder =
+    method === DEFLATE_METHOD
+      ? new Deflate({ level: DEFLATE_LEVEL }, emitChunk)
+      : { push: emitChunk };
   return {
     push: (chunk, isLast) => {
       entry.size += chunk.length;
