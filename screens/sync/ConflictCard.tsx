@@ -15,13 +15,14 @@ import {
   useRestoreConflictMutation,
 } from '../../store/syncApi';
 import { useAction } from '../shared/useAction';
+import type { GuardTap } from './useDoubleTapGuard';
 import type { SyncConflict } from '../../models/sync';
 
 const MAXIMUM_RECORD_COUNT = 5;
 
-type Props = { conflict: SyncConflict };
+type Props = { conflict: SyncConflict; guardTap: GuardTap };
 
-export default function ConflictCard({ conflict }: Props) {
+export default function ConflictCard({ conflict, guardTap }: Props) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { dialogs } = useServices();
@@ -105,7 +106,7 @@ export default function ConflictCard({ conflict }: Props) {
       {conflict.kind === 'duplicateNumber' && (
         <ActionRow label="Give one a new number" onPress={handleRenumber} />
       )}
-      <ActionRow label={dismissLabel} onPress={handleDismiss} />
+      <ActionRow label={dismissLabel} onPress={() => guardTap(handleDismiss)} />
     </Card>
   );
 }

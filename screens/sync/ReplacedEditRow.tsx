@@ -16,11 +16,12 @@ import {
   useUndoReplacedEditRestoreMutation,
 } from '../../store/syncApi';
 import { useAction } from '../shared/useAction';
+import type { GuardTap } from './useDoubleTapGuard';
 import type { ReplacedEditView } from '../../models/sync';
 
-type Props = { edit: ReplacedEditView };
+type Props = { edit: ReplacedEditView; guardTap: GuardTap };
 
-export default function ReplacedEditRow({ edit }: Props) {
+export default function ReplacedEditRow({ edit, guardTap }: Props) {
   const formatter = useFormatter();
   const { getUtcOffset } = useServices().clock;
   const { run } = useAction();
@@ -75,14 +76,14 @@ export default function ReplacedEditRow({ edit }: Props) {
             icon="rotate-ccw"
             variant="secondary"
             isCompact
-            onPress={handleRestore}
+            onPress={() => guardTap(handleRestore)}
           />
           <Button
             label="Dismiss"
             accessibilityLabel={`Dismiss ${title}`}
             variant="secondary"
             isCompact
-            onPress={handleDismiss}
+            onPress={() => guardTap(handleDismiss)}
           />
         </Columns>
       </Stack>

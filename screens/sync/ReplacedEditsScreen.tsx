@@ -5,11 +5,13 @@ import Text from '../../components/Text';
 import { useListReplacedEditsInfiniteQuery } from '../../store/syncApi';
 import QueryView from '../shared/QueryView';
 import ReplacedEditRow from './ReplacedEditRow';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const SCREEN = { variant: 'pushed', title: 'Replaced edits' } as const;
 
 export default function ReplacedEditsScreen() {
   const editsQuery = useListReplacedEditsInfiniteQuery();
+  const guardTap = useDoubleTapGuard();
 
   return (
     <QueryView query={editsQuery} screen={SCREEN}>
@@ -33,7 +35,9 @@ export default function ReplacedEditsScreen() {
               }
               sections={edits.map(edit => ({ key: edit.id, items: [edit] }))}
               getKey={edit => edit.id}
-              renderItem={edit => <ReplacedEditRow edit={edit} />}
+              renderItem={edit => (
+                <ReplacedEditRow edit={edit} guardTap={guardTap} />
+              )}
               onEndReached={editsQuery.fetchNextPage}
             />
           </Screen>

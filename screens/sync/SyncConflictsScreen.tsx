@@ -3,9 +3,11 @@ import Screen from '../../components/Screen';
 import { useListSyncConflictsQuery } from '../../store/syncApi';
 import QueryView from '../shared/QueryView';
 import ConflictCard from './ConflictCard';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export default function SyncConflictsScreen() {
   const conflictsQuery = useListSyncConflictsQuery();
+  const guardTap = useDoubleTapGuard();
 
   return (
     <Screen variant="pushed" title="Conflicts">
@@ -18,7 +20,11 @@ export default function SyncConflictsScreen() {
             />
           ) : (
             conflicts.map(conflict => (
-              <ConflictCard key={conflict.id} conflict={conflict} />
+              <ConflictCard
+                key={conflict.id}
+                conflict={conflict}
+                guardTap={guardTap}
+              />
             ))
           )
         }

@@ -144,6 +144,26 @@ test('restores a replaced edit with one tap', async () => {
   );
 });
 
+test('ignores a second tap that lands on the next replaced edit', async () => {
+  const { runtime } = await renderSyncedApp({
+    setUp: (context, { phone, advanceMinutes }) => {
+      editRecord(context, 'clients', 'client', { email: 'older@example.com' });
+      editRecord(context, 'projects', 'project', { name: 'Older' });
+      advanceMinutes(1);
+      editRecord(phone, 'clients', 'client', { email: 'newer@example.com' });
+      editRecord(phone, 'projects', 'project', { name: 'Newer' });
+      return syncDevices(phone);
+    },
+  });
+  await openSync();
+  await pressButton('Replaced edits');
+  await pressButton('Restore Client · Harbor Light Films');
+
+  await pressButton('Restore Project · Newer');
+
+  expect(readRecord(runtime, 'projects', 'project')?.name).toBe('Newer');
+});
+
 test('resolves a duplicate invoice number from the banner in Settings', async () => {
   const second = { id: 'second', content: { total: toAmount(250_00) } };
   const { runtime } = await renderSyncedApp({
