@@ -1,10 +1,8 @@
 import Stepper from '../../components/Stepper';
 import SwitchRow from '../../components/SwitchRow';
 import { useFormatter } from '../../context/useFormatter';
-import {
-  useGetDeviceSettingsQuery,
-  useGetPermissionStatusQuery,
-} from '../../store/coreApi';
+import { useGetDeviceSettingsQuery } from '../../store/coreApi';
+import { usePermissionStatus } from '../settings/usePermissionStatus';
 import BackgroundLocationRow from './BackgroundLocationRow';
 import type { Project } from '../../models/records/project';
 
@@ -20,7 +18,7 @@ type Props = {
 /** Rows for a `Card`. */
 export default function GeofenceFields({ location, value, onChange }: Props) {
   const { formatNumber } = useFormatter();
-  const { data: status } = useGetPermissionStatusQuery('backgroundLocation');
+  const status = usePermissionStatus('backgroundLocation');
   const { data: deviceSettings } = useGetDeviceSettingsQuery();
   const geofence = location && value;
   const isGranted = status === 'granted';

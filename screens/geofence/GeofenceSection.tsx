@@ -8,12 +8,12 @@ import { useFormatter } from '../../context/useFormatter';
 import { formatCount } from '../../data/format/text';
 import {
   useGetDeviceSettingsQuery,
-  useGetPermissionStatusQuery,
   useSaveDeviceSettingsMutation,
 } from '../../store/coreApi';
 import { useGetGeofenceSelectionQuery } from '../../store/systemApi';
 import QueryView from '../shared/QueryView';
 import { useAction } from '../shared/useAction';
+import { usePermissionStatus } from '../settings/usePermissionStatus';
 import BackgroundLocationRow from './BackgroundLocationRow';
 import type { TagProps } from '../../components/Tag';
 import type { ProjectRegion } from '../../data/system/selectGeofences';
@@ -24,7 +24,7 @@ export default function GeofenceSection() {
   const { formatNumber } = useFormatter();
   const query = useGetGeofenceSelectionQuery();
   const { data: deviceSettings } = useGetDeviceSettingsQuery();
-  const { data: status } = useGetPermissionStatusQuery('backgroundLocation');
+  const status = usePermissionStatus('backgroundLocation');
   const [saveDeviceSettings] = useSaveDeviceSettingsMutation();
   const { run } = useAction();
   const isGranted = status === 'granted';

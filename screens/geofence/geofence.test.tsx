@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildClient, buildProject } from '../../test/factories';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { openTab, pressButton, renderApp } from '../../test/renderApp';
 import { STUDIO, buildGeofencedProject } from '../../test/systemFactories';
 import { openProject } from '../../test/timeActions';
 
@@ -60,4 +60,22 @@ test('turns the geofence on when background location is allowed beside it', asyn
   await pressButton('Allow Location all the time');
 
   expect(await screen.findByText('200 m')).toBeVisible();
+});
+
+test('offers to request the permission when its status cannot be read', async () => {
+  await renderApp({
+    setUp: ({ services }) => {
+      jest.spyOn(services, 'logError').mockReturnValue();
+      jest
+        .spyOn(services.permissions, 'getStatus')
+        .mockRejectedValue(new Error('injected failure'));
+    },
+  });
+  await openTab('Settings');
+
+  await pressButton('Automation');
+
+  expect(
+    await screen.findByRole('button', { name: 'Allow Location all the time' }),
+  ).toBeVisible();
 });

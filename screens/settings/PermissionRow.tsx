@@ -4,12 +4,10 @@ import Row from '../../components/Row';
 import Tag from '../../components/Tag';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useServices } from '../../context/useServices';
-import {
-  useGetPermissionStatusQuery,
-  useRequestPermissionMutation,
-} from '../../store/coreApi';
+import { useRequestPermissionMutation } from '../../store/coreApi';
 import { spacing } from '../../styles/metrics';
 import { useAction } from '../shared/useAction';
+import { usePermissionStatus } from './usePermissionStatus';
 import type { GlyphProps } from '../../components/Glyph';
 import type { Permission } from '../../models/services/coreServices';
 
@@ -31,7 +29,7 @@ export default function PermissionRow({
   ...rowProps
 }: Props) {
   const { permissions } = useServices();
-  const { data: status } = useGetPermissionStatusQuery(permission);
+  const status = usePermissionStatus(permission);
   const [requestPermission] = useRequestPermissionMutation();
   const { run } = useAction();
   const isLargeText = useIsLargeText();

@@ -1,12 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import PermissionNotice from '../../components/PermissionNotice';
 import { useServices } from '../../context/useServices';
-import {
-  useGetPermissionStatusQuery,
-  useRequestPermissionMutation,
-} from '../../store/coreApi';
+import { useRequestPermissionMutation } from '../../store/coreApi';
 import { radius, size } from '../../styles/metrics';
 import { scannerStyle } from '../../styles/sync';
+import { usePermissionStatus } from '../settings/usePermissionStatus';
 import type { QrScannerProps } from '../../models/services/syncServices';
 
 const styles = StyleSheet.create({
@@ -32,7 +30,7 @@ const styles = StyleSheet.create({
 
 export default function PairingScanner({ onScan }: QrScannerProps) {
   const { QrScanner, permissions } = useServices();
-  const { data: status } = useGetPermissionStatusQuery('camera');
+  const status = usePermissionStatus('camera');
   const [requestPermission] = useRequestPermissionMutation();
   const height =
     useWindowDimensions().height * scannerStyle.windowHeightFraction;
