@@ -8,6 +8,7 @@ import {
   setNextInvoiceNumber,
 } from '../operations/invoices/invoiceNumbers';
 import { listBillableItems } from '../operations/invoices/listBillableItems';
+import { listOverbilledDates } from '../operations/invoices/listOverbilledDates';
 import { markInvoiceSent } from '../operations/invoices/markInvoiceSent';
 import {
   deletePayment,
@@ -58,6 +59,7 @@ export const {
   useListInvoicesInfiniteQuery,
   useGetReceivablesQuery,
   useFindInvoiceDetailQuery,
+  useListOverbilledDatesQuery,
   useGetInvoiceDocumentQuery,
   useStartInvoiceDraftQuery,
   useListBillableItemsQuery,
@@ -100,6 +102,7 @@ export const {
           findInvoiceDetail(context, invoiceId),
       ),
     ),
+    listOverbilledDates: build.query(defineQuery(listOverbilledDates)),
     getInvoiceDocument: build.query({
       ...NOT_RETAINED,
       ...defineAsyncQuery(PRINTED_TABLES, async (context, id: string) => {

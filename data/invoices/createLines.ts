@@ -78,9 +78,12 @@ function getTimeDetail(payLine: PayLine): string {
   if (!isAdjustment(payLine)) {
     return '';
   }
-  return payLine.amount < 0
+  if (payLine.amount >= 0) {
+    return 'Due on work invoiced earlier';
+  }
+  return payLine.unit === 'minute'
     ? 'Credit for hours invoiced earlier at this rate'
-    : 'Due on work invoiced earlier';
+    : 'Credit for a charge invoiced earlier';
 }
 
 export function createTimeLine(

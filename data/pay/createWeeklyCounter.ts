@@ -8,9 +8,10 @@ import type { CalendarDate } from '../../models/time';
 type WeeklyCounter = {
   /** The regular minutes that weekly overtime still leaves to `date`. */
   getRegularLimit: (date: CalendarDate, rules: DayRules) => number;
+  /** Counts nothing if one of the rules that priced `lines` exempts `date`. */
   countLines: (
     date: CalendarDate,
-    rules: DayRules,
+    ruleSets: DayRules[],
     lines: readonly PayLine[],
   ) => void;
 };
@@ -35,8 +36,8 @@ export function createWeeklyCounter(weekStartDay: number): WeeklyCounter {
         ? Math.max(threshold - getWeek(date).regularMinutes, 0)
         : Infinity;
     },
-    countLines: (date, rules, lines) => {
-      if (isCounted(rules)) {
+    countLines: (date, ruleSets, lines) => {
+      if (ruleSets.every(isCounted)) {
         getWeek(date).regularMinutes += sumBy(lines, line =>
           line.kind === 'regular' ? line.workedMinutes : 0,
         );

@@ -33,30 +33,22 @@ export function listPayRules(
 }
 
 /**
- * Restricts billed rules to the entries that are loaded: `weekStartDay` defines
- * the loaded weeks, and the minimum rest of `current` the dates before them.
+ * Whether the turnaround or weekly rule of `billed` was relaxed or its week start
+ * changed. The loaded entries and weeks follow `current`, so they cannot price it.
  */
-export function limitBilledRules(
-  { terms, dayPercent, ...billed }: PayRules,
+export function isSuperseded(
+  billed: PayRules,
   current: DayRules,
   weekStartDay: number,
-): DayRules {
-  const minimumMinutes = current.terms.turnaround?.minimumMinutes ?? 0;
-  return {
-    dayPercent,
-    terms: {
-      ...terms,
-      turnaround: terms.turnaround && {
-        ...terms.turnaround,
-        minimumMinutes: Math.min(
-          terms.turnaround.minimumMinutes,
-          minimumMinutes,
-        ),
-      },
-      weeklyOvertimeAfterMinutes:
-        billed.weekStartDay === weekStartDay
-          ? terms.weeklyOvertimeAfterMinutes
-          : null,
-    },
-  };
+): boolean {
+  const getMinimumRest = ({ terms }: DayRules): number =>
+    terms.turnaround?.minimumMinutes ?? 0;
+  const getWeeklyThreshold = ({ terms }: DayRules): number =>
+    terms.weeklyOvertimeAfterMinutes ?? Infinity;
+  return (
+    getMinimumRest(current) < getMinimumRest(billed) ||
+    getWeeklyThreshold(current) > getWeeklyThreshold(billed) ||
+    (billed.weekStartDay !== weekStartDay &&
+      billed.terms.weeklyOvertimeAfterMinutes !== null)
+  );
 }

@@ -40,7 +40,7 @@ function adjustTime(comparison: Comparison): PayLine[] {
   const { day, entry } = comparison;
   const dueMinutes = sumTierMinutes(comparison.dueLines);
   const pricedMinutes = sumTierMinutes(comparison.pricedLines);
-  const lines = PAY_TIERS.flatMap(tier => {
+  return PAY_TIERS.flatMap(tier => {
     const minutes = dueMinutes[tier] - pricedMinutes[tier];
     if (tier === 'regular' && day.terms.pricing === 'dayRate') {
       const amount = toAmount(
@@ -61,15 +61,14 @@ function adjustTime(comparison: Comparison): PayLine[] {
           rate: getHourlyRate(day, TIER_PERCENTS[tier]),
         });
   });
-  return sumAmounts(lines) > 0 ? lines : [];
 }
 
 function adjustCharges(comparison: Comparison): PayLine[] {
   return CHARGE_KINDS.flatMap(kind => {
     const amount = subtractAmounts(comparison, line => line.kind === kind);
-    return amount > 0
-      ? createAmountLine(comparison.entry, kind, toAmount(amount))
-      : [];
+    return amount === 0
+      ? []
+      : createAmountLine(comparison.entry, kind, toAmount(amount));
   });
 }
 
@@ -85,9 +84,9 @@ function getAdjustmentId(entry: TimeEntry, pricedLines: PayLine[]): string {
 }
 
 /**
- * Returns what a billed date is due beyond `pricedLines`, as lines of `entry`.
- * `days` holds the date under each set of rules that priced it. The least
- * result counts, so that a change of terms alone adjusts nothing.
+ * Returns what a billed date is due less `pricedLines`, as lines of `entry` whose
+ * sum can be negative. `days` holds the date under each set of rules that priced
+ * it. The result nearest zero counts, so that a change of terms alone adjusts nothing.
  */
 export function priceAdjustment(
   days: WorkDate[],
@@ -107,7 +106,11 @@ export function priceAdjustment(
     const comparison = { day, entry, dueLines, pricedLines };
     return [...adjustTime(comparison), ...adjustCharges(comparison)];
   });
-  const [lines = []] = sortBy(adjustments, sumAmounts);
+  const signs = new Set(adjustments.map(it => Math.sign(sumAmounts(it))));
+  if (signs.size > 1 || signs.has(0)) {
+    return [];
+  }
+  const [lines = []] = sortBy(adjustments, it => Math.abs(sumAmounts(it)));
   return lines.map(line => ({
     ...line,
     adjustmentId: getAdjustmentId(entry, pricedLines),

@@ -3,6 +3,7 @@ import { sumAmounts } from '../money/arithmetic';
 import { getBilledRecordId } from './billing';
 import { createWeeklyCounter } from './createWeeklyCounter';
 import { countMinutes, isPayable } from './getPaidMinutes';
+import { isSuperseded } from './payRules';
 import { priceAdjustment } from './priceAdjustment';
 import { priceExemptEntry } from './priceExemptEntry';
 import { priceRemainder } from './priceRemainder';
@@ -53,21 +54,6 @@ function priceUnbilled(
     : priceRemainder(day, unbilled, billedLines);
 }
 
-/** `days` holds one date under each set of rules that priced it. */
-function priceUnwaivedAdjustment(
-  days: WorkDate[],
-  billing: Billing,
-  pricedLines: PayLine[],
-): PayLine[] {
-  const entry = days[0]?.entries.findLast(({ id }) => billing.entryIds.has(id));
-  if (!entry) {
-    return [];
-  }
-  const lines = priceAdjustment(days, entry, pricedLines);
-  const waivedAmount = billing.waivedAmountsByDate.get(entry.shift.workDate);
-  return sumAmounts(lines) === waivedAmount ? [] : lines;
-}
-
 /** The pay engine: returns every work date of `work` in order, with its lines. */
 export function priceProject({
   entries,
@@ -90,7 +76,8 @@ export function priceProject({
       previousEntries = payableEntries;
     }
     const createDay = (rules: DayRules): WorkDate => ({
-      ...rules,
+      terms: rules.terms,
+      dayPercent: rules.dayPercent,
       date,
       entries: payableEntries,
       tierCapacities: getTierCapacities(
@@ -105,14 +92,26 @@ export function priceProject({
     const ruleLines = billedLines.filter(line => line.kind !== 'imported');
     const remainder = priceUnbilled(day, billing.entryIds, ruleLines);
 
-    const billedDays = (billing.rulesByDate.get(date) ?? []).map(createDay);
+    const billedRules = billing.rulesByDate.get(date) ?? [];
+    const billedDays = billedRules.map(createDay);
     const pricedDays = remainder.length > 0 ? [day, ...billedDays] : billedDays;
-    const pricedLines = [...ruleLines, ...remainder];
+    const billedEntry = payableEntries.findLast(({ id }) =>
+      billing.entryIds.has(id),
+    );
+    const adjustment =
+      billedEntry &&
+      !billedRules.some(it => isSuperseded(it, day, weekStartDay))
+        ? priceAdjustment(pricedDays, billedEntry, [...ruleLines, ...remainder])
+        : [];
+    const adjustmentAmount = sumAmounts(adjustment);
+    const isAdjustmentDue =
+      adjustmentAmount > 0 &&
+      adjustmentAmount !== billing.waivedAmountsByDate.get(date);
     const unbilledLines = [
       ...remainder,
-      ...priceUnwaivedAdjustment(pricedDays, billing, pricedLines),
+      ...(isAdjustmentDue ? adjustment : []),
     ];
-    weeklyCounter.countLines(date, pricedDays[0] ?? day, [
+    weeklyCounter.countLines(date, pricedDays.length > 0 ? pricedDays : [day], [
       ...ruleLines,
       ...unbilledLines,
     ]);
@@ -130,6 +129,10 @@ export function priceProject({
         ...unbilledLines.map(line => ({ ...line, isUnbilled: true })),
         ...exemptLines,
       ],
+      billedDays,
+      overbilledKinds: adjustment
+        .filter(line => adjustmentAmount < 0 && line.amount < 0)
+        .map(line => line.kind),
     };
   });
 }

@@ -1,5 +1,6 @@
 import type { Amount } from '../../models/money';
 import type { PayLine, PayTier } from '../../models/payLine';
+import type { PayRules } from '../../models/records/invoiceContent';
 import type { PayTerms } from '../../models/records/payTerms';
 import type { TimeEntry } from '../../models/records/timeEntry';
 import type { CalendarDate } from '../../models/time';
@@ -29,10 +30,16 @@ export type Billing = {
   entryIds: ReadonlySet<string>;
   lines: readonly PayLine[];
   /** For each billed date, the rules of every invoice that bills its entries. */
-  rulesByDate: ReadonlyMap<CalendarDate, DayRules[]>;
+  rulesByDate: ReadonlyMap<CalendarDate, PayRules[]>;
   waivedAmountsByDate: ReadonlyMap<CalendarDate, Amount | null>;
 };
 
 export type PricedLine = PayLine & { isUnbilled: boolean };
 
-export type PricedWorkDate = WorkDate & { lines: PricedLine[] };
+export type PricedWorkDate = WorkDate & {
+  lines: PricedLine[];
+  /** The date under the rules of each invoice that bills its entries. */
+  billedDays: WorkDate[];
+  /** The kinds of line that are billed in excess, while the date as a whole is. */
+  overbilledKinds: PayLine['kind'][];
+};

@@ -2,6 +2,7 @@ import { sumBy } from '../../utils/arithmetic';
 import { sumAmounts } from '../money/arithmetic';
 import { isAdjustment } from '../pay/billing';
 import { priceWorkDate } from '../pay/priceWorkDate';
+import { sumTierMinutes } from '../pay/tiers';
 import { FULL_DAY_PERCENT } from '../perDiem/listUnbilledDays';
 import type { PayLine } from '../../models/payLine';
 import type { WorkDate } from '../pay/types';
@@ -44,9 +45,15 @@ export function hasRepeatedCharge(
     .filter(line => line.kind !== 'imported');
   // Each line is rounded once, so sums can differ by one minor unit per line.
   const tolerance = billedLines.length;
-  // Another device can bill an adjustment's amount with an entry, under another record id.
+  // Another device can bill an adjustment's overtime with an entry, under another record id.
   const isAdjustmentRepeated =
     billedLines.some(isAdjustment) &&
+    (['overtime', 'doubleTime'] as const).some(tier =>
+      isJointlyExceeded(
+        shares.map(({ lines }) => sumTierMinutes(lines)[tier]),
+        sumTierMinutes(dueLines)[tier],
+      ),
+    ) &&
     sumAmounts(billedLines) > sumAmounts(dueLines) + tolerance;
   return (
     isAdjustmentRepeated ||

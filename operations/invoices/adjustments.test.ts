@@ -9,7 +9,12 @@ import {
   getContent,
   listLineTexts,
 } from '../../test/invoiceHelpers';
-import { buildDayRateTerms } from '../../test/payFactories';
+import {
+  buildDayRateTerms,
+  buildWorkDay,
+  DAY_TYPE_PERCENTS,
+} from '../../test/payFactories';
+import { listConflicts } from '../sync/listConflicts';
 import { listBillableItems } from './listBillableItems';
 import { voidInvoice } from './removeInvoice';
 import { waiveAdjustment } from './waiveAdjustment';
@@ -135,6 +140,24 @@ describe('a billed Tuesday that a late Monday makes a short turnaround', () => {
     expect(listUnbilled(context)).toHaveLength(itemCount);
   });
 
+  test('is no conflict when Monday is deleted after the premium is billed', async () => {
+    const { context } = await billTuesdayThenAddMonday();
+    billRecords(context, { recordIds: ['adjustment:project:2027-01-05:1'] });
+
+    context.database.write(it => it.remove('timeEntries', 'monday'));
+
+    expect(listConflicts(context)).toEqual([]);
+  });
+
+  test('is no conflict when the rate is lowered after the premium is billed', async () => {
+    const { context } = await billTuesdayThenAddMonday();
+    billRecords(context);
+
+    saveTerms(context, { hourlyRate: toRate(40_0000) });
+
+    expect(listConflicts(context)).toEqual([]);
+  });
+
   test('owes nothing when the rule was turned on after billing', async () => {
     const context = await createBillingContext({ timeEntries: [tuesday] });
     saveTerms(context, { turnaround: null });
@@ -148,13 +171,18 @@ describe('a billed Tuesday that a late Monday makes a short turnaround', () => {
 });
 
 describe('40 billed hours from Tuesday to Saturday', () => {
+  const WEEKLY_TERMS = {
+    weeklyOvertimeAfterMinutes: 2400,
+    dayTypePercents: DAY_TYPE_PERCENTS,
+  };
+
   async function billWeek(): Promise<Context> {
     const context = await createBillingContext({
       timeEntries: ['05', '06', '07', '08', '09'].map(dayOfMonth =>
         buildTimeEntry({ date: `2027-01-${dayOfMonth}` }),
       ),
     });
-    saveTerms(context, { weeklyOvertimeAfterMinutes: 2400 });
+    saveTerms(context, WEEKLY_TERMS);
     context.database.write(it => updateSettings(it, { weekStartDay: 1 }));
     billRecords(context);
     return context;
@@ -172,6 +200,31 @@ describe('40 billed hours from Tuesday to Saturday', () => {
       'Work on Northlight Pilot: −2 h × $50.00 = −$100.00',
       'Overtime: 2 h × $75.00 = $150.00',
     ]);
+  });
+
+  test('owe nothing once weekly overtime is turned off for them', async () => {
+    const context = await billWeek();
+    saveTerms(context, { weeklyOvertimeAfterMinutes: null });
+
+    saveRecords(context.database, { timeEntries: [buildTimeEntry()] });
+
+    expect(listUnbilled(context)).toEqual([['entry', '2027-01-04', 400_00]]);
+  });
+
+  test('owe nothing for a Monday that was billed as a holiday', async () => {
+    const context = await billWeek();
+    saveRecords(context.database, {
+      timeEntries: [buildTimeEntry({ start: '09:00', end: '13:00' })],
+      workDays: [buildWorkDay({ workDate: '2027-01-04', dayType: 'holiday' })],
+    });
+    billRecords(context);
+
+    saveRecords(context.database, {
+      timeEntries: [buildTimeEntry({ start: '14:00', end: '15:00' })],
+      workDays: [buildWorkDay({ workDate: '2027-01-04', dayType: null })],
+    });
+
+    expect(listUnbilled(context)).toEqual([['entry', '2027-01-04', 50_00]]);
   });
 
   test('owe nothing when a new week start joins them to a billed Sunday', async () => {
@@ -202,4 +255,51 @@ test('offers the day rate when the entry that carried it is voided and deleted',
   context.database.write(it => it.remove('timeEntries', 'early'));
 
   expect(listUnbilled(context)).toEqual([['adjustment', '2027-01-04', 350_00]]);
+});
+
+describe('a billed Tuesday whose $100 premium lapses while its overtime rises', () => {
+  /** Monday moves from the evening to the morning, and then lasts until `end`. */
+  async function moveMonday(end: string): Promise<Context> {
+    const context = await createBillingContext({
+      timeEntries: [
+        buildTimeEntry({ id: 'monday', start: '22:00', end: '23:00' }),
+        buildTimeEntry({
+          id: 'tuesday',
+          date: '2027-01-05',
+          start: '07:00',
+          end: '15:00',
+        }),
+      ],
+    });
+    saveTerms(context, {
+      weeklyOvertimeAfterMinutes: 540,
+      turnaround: {
+        minimumMinutes: 600,
+        multiplierPercent: 125,
+        mode: 'wholeDay',
+      },
+    });
+    billRecords(context, { recordIds: ['tuesday'] });
+    saveRecords(context.database, {
+      timeEntries: [buildTimeEntry({ id: 'monday', start: '08:00', end })],
+    });
+    return context;
+  }
+
+  test('owes nothing while the premium exceeds the rise', async () => {
+    const context = await moveMonday('11:00');
+
+    expect(listUnbilled(context)).toEqual([['entry', '2027-01-04', 150_00]]);
+  });
+
+  test('owes the rise less the premium', async () => {
+    const context = await moveMonday('16:00');
+
+    expect(listLineTexts(context, billRecords(context))).toEqual([
+      'Work on Northlight Pilot: 8 h × $50.00 = $400.00',
+      'Work on Northlight Pilot: −7 h × $50.00 = −$350.00',
+      'Overtime: 7 h × $75.00 = $525.00',
+      'Short turnaround: 1 × −$100.00 = −$100.00',
+    ]);
+  });
 });

@@ -1,6 +1,5 @@
 import { getDayRules } from '../../data/pay/getDayRules';
 import { FLAT_TERMS } from '../../data/pay/flatTerms';
-import { limitBilledRules } from '../../data/pay/payRules';
 import { addDays } from '../../utils/calendarDate';
 import { MINUTES_PER_DAY } from '../../utils/duration';
 import { findRecord } from '../records';
@@ -105,14 +104,11 @@ export function loadProjectWork(
   ])
     .flatMap(([json]) => JSON.parse(String(json)) as PayRules[])
     .filter(rules => rules.projectId === projectId);
-  const rulesByDate = new Map<CalendarDate, DayRules[]>();
+  const rulesByDate = new Map<CalendarDate, PayRules[]>();
   for (const rules of billedRules) {
     for (const date of rules.workDates) {
       if (weeks.from <= date && date <= weeks.to) {
-        rulesByDate.set(date, [
-          ...(rulesByDate.get(date) ?? []),
-          limitBilledRules(rules, getRules(date), weekStartDay),
-        ]);
+        rulesByDate.set(date, [...(rulesByDate.get(date) ?? []), rules]);
       }
     }
   }

@@ -66,7 +66,8 @@ export function updateMisbilledDates(
   );
   for (const day of days.filter(({ date }) => sharedDates.has(date))) {
     const shares = listShares(transaction, { projectId, workDate: day.date });
-    if (hasRepeatedCharge(day, shares)) {
+    // Lower terms alone repeat no charge, so the billed rules must agree.
+    if ([day, ...day.billedDays].every(it => hasRepeatedCharge(it, shares))) {
       executeSql(INSERT_DATE, [projectId, day.date]);
     }
   }

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Screen from '../../../components/Screen';
 import { isAwaitingPayment } from '../../../data/invoices/invoiceStatus';
+import { useListOverbilledDatesQuery } from '../../../store/invoicesApi';
 import SyncConflictsBanner from '../../sync/SyncConflictsBanner';
+import OverbilledBanner from '../OverbilledBanner';
 import BalanceCard from './BalanceCard';
 import DetailSection from './DetailSection';
 import DocumentTiles from './DocumentTiles';
@@ -19,6 +21,9 @@ type Props = { detail: InvoiceDetail };
 export default function InvoiceOverview({ detail }: Props) {
   const navigation = useNavigation();
   const { invoice, snapshot, state, payments } = detail;
+  const { data: overbilledDates = [] } = useListOverbilledDatesQuery(
+    invoice.id,
+  );
   const [sheet, setSheet] = useState<{ payment: Payment | null } | null>(null);
   const edit = {
     label: 'Edit',
@@ -35,6 +40,7 @@ export default function InvoiceOverview({ detail }: Props) {
       textAction={state.status === 'draft' ? edit : undefined}
     >
       <SyncConflictsBanner invoiceId={invoice.id} />
+      <OverbilledBanner invoice={invoice} dates={overbilledDates} />
       <BalanceCard
         detail={detail}
         onRecordPayment={() => setSheet({ payment: null })}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Banner from '../../../components/Banner';
 import { useToday } from '../../../context/useToday';
 import { formatCount } from '../../../data/format/text';
+import { useListOverbilledDatesQuery } from '../../../store/invoicesApi';
+import OverbilledBanner from '../OverbilledBanner';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 
 type Props = { detail: InvoiceDetail; missingImageCount: number };
@@ -12,7 +14,13 @@ export default function PreviewWarning({ detail, missingImageCount }: Props) {
   const today = useToday();
   const { invoice, snapshot, state, recipientEmail } = detail;
   const { clientId, dueDate } = snapshot.content;
+  const { data: overbilledDates = [] } = useListOverbilledDatesQuery(
+    invoice.id,
+  );
 
+  if (overbilledDates.length > 0) {
+    return <OverbilledBanner invoice={invoice} dates={overbilledDates} />;
+  }
   if (missingImageCount > 0) {
     return (
       <Banner

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Banner from '../../components/Banner';
+import { useFormatter } from '../../context/useFormatter';
+import { formatCount } from '../../data/format/text';
+import type { Invoice } from '../../models/records/invoice';
+import type { CalendarDate } from '../../models/time';
+
+type Props = { invoice: Invoice; dates: CalendarDate[] };
+
+/** Renders nothing while `dates` is empty. */
+export default function OverbilledBanner({ invoice, dates }: Props) {
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const [firstDate, ...otherDates] = dates;
+  if (!firstDate) {
+    return null;
+  }
+  const dateText = formatDate(firstDate, 'weekdayMonthDay');
+  const title =
+    otherDates.length === 0
+      ? `${dateText} now pays less`
+      : `${dateText} and ${formatCount(otherDates.length, 'more day')} now pay less`;
+
+  return invoice.sent ? (
+    <Banner
+      tone="warning"
+      title={title}
+      message="Other hours changed after you sent this invoice. To correct it, void and reissue it."
+    />
+  ) : (
+    <Banner
+      tone="warning"
+      title={title}
+      message="Save this draft again to correct it."
+      action={{
+        label: 'Open',
+        onPress: () =>
+          navigation.navigate('InvoiceBuilder', { invoiceId: invoice.id }),
+      }}
+    />
+  );
+}
