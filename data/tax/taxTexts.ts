@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../utils/calendarDate';
 import { formatCount } from '../format/text';
-import { negateAmount, toAmount } from '../money/arithmetic';
+import { negateAmount, scaleAmount, toAmount } from '../money/arithmetic';
 import { MINIMUM_PROJECTION_DAYS } from './estimateTax';
 import type { TaxRules } from './computeTax';
 import type { TaxEstimate } from './estimateTax';
@@ -118,15 +118,45 @@ export function listTaxLines(
   ];
 }
 
+/** What `nextPayment` would be without `paidThisQuarter`. */
+function getQuarterShare({
+  balance,
+  paidThisQuarter,
+  dueDates,
+}: TaxEstimate): Amount {
+  return scaleAmount(toAmount(balance + paidThisQuarter), 1, dueDates.length);
+}
+
+/** A due date counts until it has passed, so `nextPayment` stays positive after a payment. */
+function hasQuarterPayment({
+  dueDates,
+  paidThisQuarter,
+}: TaxEstimate): boolean {
+  return dueDates.length > 1 && paidThisQuarter > 0;
+}
+
+function isQuarterPaid(estimate: TaxEstimate): boolean {
+  return (
+    hasQuarterPayment(estimate) &&
+    estimate.paidThisQuarter >= getQuarterShare(estimate)
+  );
+}
+
 export function describeNextPayment(
-  { dueDates: [dueDate], nextPayment }: TaxEstimate,
+  estimate: TaxEstimate,
   formatter: Formatter,
 ): string {
-  if (dueDate) {
-    const prefix = nextPayment > 0 ? 'Pay by' : 'Nothing due';
-    return `${prefix} ${formatter.formatDate(dueDate, 'monthDay')}`;
+  const [dueDate] = estimate.dueDates;
+  if (!dueDate) {
+    return formatter.currency === 'USD'
+      ? 'Due with your return'
+      : 'Left to pay';
   }
-  return formatter.currency === 'USD' ? 'Due with your return' : 'Left to pay';
+  const dateText = formatter.formatDate(dueDate, 'monthDay');
+  if (estimate.nextPayment === 0) {
+    return `Nothing due ${dateText}`;
+  }
+  return `${isQuarterPaid(estimate) ? 'Optional' : 'Pay'} by ${dateText}`;
 }
 
 /** Returns `null` when all work is paid. */
@@ -137,11 +167,6 @@ export function describeUnpaidWork(
   return amount > 0
     ? `${formatAmount(amount)} of work isn’t paid yet. Set aside ${formatAmount(tax)} of it for tax.`
     : null;
-}
-
-/** A due date counts until it has passed, so it still gets a share after it was paid. */
-function isQuarterPaid({ dueDates, paidThisQuarter }: TaxEstimate): boolean {
-  return dueDates.length > 1 && paidThisQuarter > 0;
 }
 
 /** At New Year the records replace the typed profit, though they may cover only part of the year. */
@@ -164,9 +189,12 @@ export function explainNextPayment(
   if (isBelowExpectedProfit(estimate)) {
     return `${taxYear} is over, so this uses your recorded profit of ${formatAmount(yearProfit.amount)}, which is less than you expected. Add any missing income as a 1099.`;
   }
-  return isQuarterPaid(estimate) && nextPayment > 0
+  if (!hasQuarterPayment(estimate) || nextPayment === 0) {
+    return null;
+  }
+  return isQuarterPaid(estimate)
     ? `You’ve already paid ${formatAmount(paidThisQuarter)} for this date. Anything more lowers the later payments.`
-    : null;
+    : `You’ve paid ${formatAmount(paidThisQuarter)} of the ${formatAmount(getQuarterShare(estimate))} for this date. Anything above that lowers the later payments.`;
 }
 
 /** Returns `null` unless the year is paid, or a payment is due soon. */

@@ -1,5 +1,9 @@
 import { toAmount, toRate } from '../../data/money/arithmetic';
-import { describeTaxStatus, explainNextPayment } from '../../data/tax/taxTexts';
+import {
+  describeNextPayment,
+  describeTaxStatus,
+  explainNextPayment,
+} from '../../data/tax/taxTexts';
 import { createTestContext } from '../../test/createTestContext';
 import {
   buildExpense,
@@ -90,11 +94,18 @@ describe('status', () => {
       'Due in 5 days',
     ],
     [
-      'does not warn of a quarter with a payment',
+      'does not warn of a quarter whose share is paid',
+      '2026-06-10',
+      2,
+      6_967_88,
+      undefined,
+    ],
+    [
+      'warns of a partly paid quarter',
       '2026-06-10',
       2,
       5_000_00,
-      undefined,
+      'Due in 5 days',
     ],
     [
       'warns of what the last payment left open',
@@ -113,6 +124,40 @@ describe('status', () => {
     );
 
     expect(describeTaxStatus(result, today)?.label).toBe(expected);
+  });
+});
+
+describe('with $5,225.91 due on April 15', () => {
+  const today = '2026-04-14';
+
+  function estimateAfterPayment(cents: number) {
+    return estimateFromRecords(
+      {
+        taxRecords: [buildTaxRecord('quarterlyPayment', cents, { quarter: 1 })],
+      },
+      { today, settings: { expectedProfits: { 2026: toAmount(80_000_00) } } },
+    );
+  }
+
+  test.each([
+    [5_225_90, 'Pay by Apr 15'],
+    [5_225_91, 'Optional by Apr 15'],
+    [20_903_64, 'Nothing due Apr 15'],
+  ])(
+    'a payment of %d cents labels the next one "%s"',
+    async (cents, expected) => {
+      const result = await estimateAfterPayment(cents);
+
+      expect(describeNextPayment(result, testFormatter)).toBe(expected);
+    },
+  );
+
+  test('a partial payment is compared with the quarter’s share', async () => {
+    const result = await estimateAfterPayment(100_00);
+
+    expect(explainNextPayment(result, testFormatter)).toContain(
+      '$100.00 of the $5,225.91',
+    );
   });
 });
 
