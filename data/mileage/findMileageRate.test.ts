@@ -27,6 +27,12 @@ test.each(['2028-02-01', '2021-05-01'])(
   },
 );
 
+test('a date before the first row of its year uses that row', () => {
+  const rates = IRS_RATES.slice(1);
+
+  expect(findMileageRate(rates, '2022-03-01')?.ratePerMile).toBe(6250);
+});
+
 test('an empty table has no rate', () => {
   expect(findMileageRate([], '2027-01-14')).toBeNull();
 });

@@ -3,7 +3,7 @@ import type { MileageRate } from '../../models/records/mileageRate';
 import type { CalendarDate } from '../../models/time';
 
 export type AppliedRate = MileageRate & {
-  /** True when the date's year has no row, so the rate comes from another year. */
+  /** True when no row of the date's year has started by that date. */
   isFallback: boolean;
 };
 
@@ -14,6 +14,9 @@ export function findMileageRate(
 ): AppliedRate | null {
   const rate =
     rates.filter(({ effectiveFrom }) => effectiveFrom <= date).at(-1) ??
+    rates.find(
+      ({ effectiveFrom }) => getYear(effectiveFrom) === getYear(date),
+    ) ??
     rates.at(-1);
   if (!rate) {
     return null;

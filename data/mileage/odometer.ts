@@ -1,9 +1,11 @@
 import { sumBy } from '../../utils/arithmetic';
+import { MS_PER_SECOND } from '../../utils/duration';
 import { getDistanceMeters } from '../../utils/geodesy';
 import {
   advanceSpeedIntegral,
   getSeconds,
   isAwaitingSpeed,
+  MAXIMUM_METERS_PER_SECOND,
 } from './speedIntegral';
 import type {
   GpsPoint,
@@ -12,8 +14,6 @@ import type {
 } from '../../models/recordingTrip';
 
 const MAXIMUM_ACCURACY_METERS = 50;
-/** About 135 mph. */
-const MAXIMUM_METERS_PER_SECOND = 60;
 const MINIMUM_STEP_METERS = 50;
 /** A step is this many times its ends' summed accuracy, so jitter never makes one. */
 const STEP_ACCURACY_FACTOR = 3;
@@ -26,6 +26,8 @@ const GAP_SECONDS = 30;
 /** A step this long at this mean speed is parking or walking, whose speeds are not mileage. */
 const PARKING_SECONDS = 300;
 const WALKING_METERS_PER_SECOND = 2;
+/** Speeds that sum to this many times a step's length are stale: the vehicle was stationary. */
+const STALE_SPEED_FACTOR = 16;
 
 export const INITIAL_ODOMETER: Odometer = {
   routeMeters: 0,
@@ -101,9 +103,12 @@ function measureBySpeed(
   const seconds = getSeconds(from, to);
   const isParking =
     seconds > PARKING_SECONDS && meters < WALKING_METERS_PER_SECOND * seconds;
-  const jitterMeters = getStepMeters(from, to) / 2;
-  const isTooShort = meters < getDistanceMeters(from, to) - jitterMeters;
-  return isParking || isTooShort ? null : meters;
+  const stepMeters = getStepMeters(from, to);
+  const straightMeters = getDistanceMeters(from, to);
+  const isTooShort = meters < straightMeters - stepMeters / 2;
+  const isTooLong =
+    meters > STALE_SPEED_FACTOR * Math.max(stepMeters, straightMeters);
+  return isParking || isTooShort || isTooLong ? null : meters;
 }
 
 function startStep(
@@ -123,7 +128,11 @@ function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
   if (!vertex || !previous || !odometer.speedIntegral) {
     return { ...odometer, ...startStep(point) };
   }
-  const speedIntegral = advanceSpeedIntegral(odometer.speedIntegral, point);
+  const speedIntegral = advanceSpeedIntegral(
+    odometer.speedIntegral,
+    previous,
+    point,
+  );
   if (
     getDistanceMeters(vertex, point) < getStepMeters(vertex, point) ||
     isAwaitingSpeed(speedIntegral, point)
@@ -147,11 +156,18 @@ function confirmPoint(odometer: Odometer, point: GpsPoint): Odometer {
   };
 }
 
+function getLatestPoint({
+  candidate,
+  stepPoints,
+}: Odometer): GpsPoint | undefined {
+  return candidate ?? stepPoints.at(-1);
+}
+
 /** Ignores a point that is inaccurate, out of order or an impossible jump. */
 export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
   const { candidate } = odometer;
   const confirmed = odometer.stepPoints.at(-1);
-  const latest = candidate ?? confirmed;
+  const latest = getLatestPoint(odometer);
   if (
     !isAccurate(point) ||
     (latest && point.timeMs <= latest.timeMs) ||
@@ -168,11 +184,16 @@ export function advanceOdometer(odometer: Odometer, point: GpsPoint): Odometer {
   };
 }
 
-/** Includes the unfinished last step, unless the vehicle has never moved. */
-export function getOdometerMeters(odometer: Odometer): number {
-  const { routeMeters, vertex, stepPoints, speedIntegral } = odometer.candidate
+function confirmCandidate(odometer: Odometer): Odometer {
+  return odometer.candidate
     ? confirmPoint(odometer, odometer.candidate)
     : odometer;
+}
+
+/** Includes the unfinished last step, unless the vehicle has never moved. */
+export function getOdometerMeters(odometer: Odometer): number {
+  const { routeMeters, vertex, stepPoints, speedIntegral } =
+    confirmCandidate(odometer);
   const last = stepPoints.at(-1);
   if (routeMeters === 0 || !vertex || !last || !speedIntegral) {
     return 0;
@@ -183,6 +204,15 @@ export function getOdometerMeters(odometer: Odometer): number {
   return routeMeters + stepMeters;
 }
 
-export function hasPosition({ candidate, vertex }: Odometer): boolean {
-  return candidate !== null || vertex !== null;
+/** Returns the part of `getOdometerMeters` that bridges a loss of signal. */
+export function getGapMeters(odometer: Odometer): number {
+  return confirmCandidate(odometer).gapMeters;
+}
+
+/** False before the first point, and when the latest is over `GAP_SECONDS` old. */
+export function hasSignal(odometer: Odometer, nowMs: number): boolean {
+  const latest = getLatestPoint(odometer);
+  return (
+    latest !== undefined && nowMs - latest.timeMs <= GAP_SECONDS * MS_PER_SECOND
+  );
 }

@@ -7,17 +7,20 @@ import type { GpsPoint, SpeedIntegral } from '../../models/recordingTrip';
 
 /** A lower speed is noise at a standstill, or stands for a missing one. */
 const MINIMUM_METERS_PER_SECOND = 1.5;
+/** About 135 mph. */
+export const MAXIMUM_METERS_PER_SECOND = 60;
 const MAXIMUM_INTERPOLATION_SECONDS = 10;
-/** A short interval without speeds is a stop when the speeds at its ends are this low. */
+/** A short run of points without speeds is a stop when the speeds at its ends are this low. */
 const STOPPING_METERS_PER_SECOND = 4;
 const MINIMUM_STOP_SECONDS = 2.5;
-/** A long one is a stop when its ends are within this multiple of their summed accuracy. */
+/** A long interval is a stop when its ends are within this multiple of their summed accuracy. */
 const STOP_ACCURACY_FACTOR = 2;
-/** Of a stop, the time spent coming to rest and pulling away. */
-const ROLLING_SECONDS = 1;
 
+/** Returns 0 for an absent, negative or impossible `metersPerSecond`. */
 function getMetersPerSecond({ metersPerSecond = 0 }: GpsPoint): number {
-  return Math.max(metersPerSecond, 0);
+  const isValid =
+    metersPerSecond > 0 && metersPerSecond <= MAXIMUM_METERS_PER_SECOND;
+  return isValid ? metersPerSecond : 0;
 }
 
 function isMoving(point: GpsPoint): boolean {
@@ -29,25 +32,36 @@ export function getSeconds(from: GpsPoint, to: GpsPoint): number {
 }
 
 /** Returns `null` when the vehicle moved at a speed that cannot be interpolated. */
-function findMovingSeconds(from: GpsPoint, to: GpsPoint): number | null {
+function findMovingSeconds(
+  from: GpsPoint,
+  previous: GpsPoint,
+  to: GpsPoint,
+): number | null {
   const seconds = getSeconds(from, to);
+  // Around a stop the vehicle moves for about one interval between points.
+  const intervalSeconds = getSeconds(previous, to);
   if (seconds > MAXIMUM_INTERPOLATION_SECONDS) {
     const jitterMeters =
       STOP_ACCURACY_FACTOR * (from.accuracyMeters + to.accuracyMeters);
-    return getDistanceMeters(from, to) <= jitterMeters ? ROLLING_SECONDS : null;
+    const isStop =
+      intervalSeconds <= MAXIMUM_INTERPOLATION_SECONDS &&
+      getDistanceMeters(from, to) <= jitterMeters;
+    return isStop ? intervalSeconds : null;
   }
   const topMetersPerSecond = Math.max(...[from, to].map(getMetersPerSecond));
   if (topMetersPerSecond <= STOPPING_METERS_PER_SECOND) {
-    return seconds >= MINIMUM_STOP_SECONDS ? ROLLING_SECONDS : seconds;
+    return seconds >= MINIMUM_STOP_SECONDS ? intervalSeconds : seconds;
   }
   return isMoving(from) ? seconds : null;
 }
 
+/** `previous` is the point before `point`, with or without a speed. */
 export function advanceSpeedIntegral(
   { meters, sample }: SpeedIntegral,
+  previous: GpsPoint,
   point: GpsPoint,
 ): SpeedIntegral {
-  const seconds = findMovingSeconds(sample, point);
+  const seconds = findMovingSeconds(sample, previous, point);
   if (meters === null || seconds === null) {
     return { meters: null, sample: isMoving(point) ? point : sample };
   }

@@ -18,8 +18,10 @@ export function describeRate(
   }
   const fromText = formatter.formatDate(tableRate.effectiveFrom, 'full');
   const year = getYear(date);
-  const period = year === getYear(tableRate.effectiveFrom) ? 'this date' : year;
-  return tableRate.isFallback
-    ? `No rate for ${period}, so this is the latest, from ${fromText}`
-    : `In effect from ${fromText}`;
+  if (!tableRate.isFallback) {
+    return `In effect from ${fromText}`;
+  }
+  return year === getYear(tableRate.effectiveFrom)
+    ? `No rate for this date, so this is the first, from ${fromText}`
+    : `No rate for ${year}, so this is the latest, from ${fromText}`;
 }
