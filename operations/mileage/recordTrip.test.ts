@@ -85,6 +85,23 @@ test('a killed process loses no distance, and the next one resumes updates', asy
   );
 });
 
+test('reports the distance driven while the process was killed as a gap', async () => {
+  const runtime = await setUp();
+  const { tripTracker } = runtime.services;
+  const points = await startDrive(runtime);
+  await tripTracker.deliverPoints(points.slice(0, 30));
+  runtime.stop();
+  const nextRuntime = await startRuntime(runtime);
+  await tripTracker.deliverPoints(points.slice(79, 80));
+
+  const trip = await endTrip(nextRuntime);
+
+  expect(trip).toMatchObject({
+    mileage: { milesTenths: 1_1 },
+    gapMilesTenths: 7,
+  });
+});
+
 test('stops updates that outlived their trip', async () => {
   const context = await createTestContext();
   await context.services.tripTracker.start();

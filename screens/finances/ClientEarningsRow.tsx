@@ -1,10 +1,16 @@
+import { StyleSheet } from 'react-native';
 import ProgressBar from '../../components/ProgressBar';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useIsValueStacked } from '../../components/useIsValueStacked';
 import { useFormatter } from '../../context/useFormatter';
+import { size } from '../../styles/metrics';
 import type { ProfitSummary } from '../../models/finances';
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.touchTarget, justifyContent: 'center' },
+});
 
 type Props = {
   client: ProfitSummary;
@@ -26,6 +32,7 @@ export default function ClientEarningsRow({
   return (
     <Touchable
       accessibilityLabel={`${name}, earned ${amountText}`}
+      style={styles.row}
       onPress={onPress}
     >
       <Stack gap="sm">

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Modal } from 'react-native';
 import Row from '../../components/Row';
 import { formatCoordinates } from '../../data/map/coordinates';
 import LocationPicker from './LocationPicker';
@@ -23,15 +22,7 @@ export default function ProjectLocationRow({ value, onChange }: Props) {
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      {/* Not a Sheet, whose drag gesture would compete with panning the map. */}
-      <Modal
-        visible={isOpen}
-        animationType="slide"
-        presentationStyle="pageSheet"
-        statusBarTranslucent
-        navigationBarTranslucent
-        onRequestClose={handleClose}
-      >
+      {isOpen && (
         <LocationPicker
           location={value}
           onSubmit={location => {
@@ -40,7 +31,7 @@ export default function ProjectLocationRow({ value, onChange }: Props) {
           }}
           onCancel={handleClose}
         />
-      </Modal>
+      )}
     </>
   );
 }

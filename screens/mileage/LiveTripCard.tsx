@@ -6,22 +6,24 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useClockTick } from '../../context/useClockTick';
 import { useFormatter } from '../../context/useFormatter';
 import { useTheme } from '../../context/useTheme';
+import { formatDuration } from '../../data/format/text';
 import { formatMiles } from '../../data/mileage/formatMiles';
-import { hasPosition } from '../../data/mileage/odometer';
 import { useGetPermissionStatusQuery } from '../../store/coreApi';
 import { useFindProjectQuery } from '../../store/projectsApi';
 import { iconSize } from '../../styles/metrics';
-import { useElapsedText } from './useElapsedText';
+import { MS_PER_MINUTE } from '../../utils/duration';
+import { useHasSignal } from './useHasSignal';
 import type { TagProps } from '../../components/Tag';
 import type { LiveTrip } from '../../models/recordingTrip';
 
-function getStatusTag(trip: LiveTrip, isLocationOff: boolean): TagProps {
+function getStatusTag(hasSignal: boolean, isLocationOff: boolean): TagProps {
   if (isLocationOff) {
     return { label: 'Location off', tone: 'danger' };
   }
-  return hasPosition(trip.odometer)
+  return hasSignal
     ? { label: 'Recording' }
     : { label: 'Finding GPS', tone: 'warning' };
 }
@@ -44,9 +46,13 @@ export default function LiveTripCard({
     trip.projectId ?? skipToken,
   );
   const { data: status = 'granted' } = useGetPermissionStatusQuery('location');
-  const elapsedText = useElapsedText(trip.startMs);
+  const hasSignal = useHasSignal(trip);
+  const nowMs = useClockTick(MS_PER_MINUTE, trip.startMs);
+  const elapsedMinutes = (nowMs - trip.startMs) / MS_PER_MINUTE;
+  const elapsedText =
+    elapsedMinutes > 0 ? formatDuration(elapsedMinutes) : 'just started';
   const isLargeText = useIsLargeText();
-  const statusTag = <Tag {...getStatusTag(trip, status !== 'granted')} />;
+  const statusTag = <Tag {...getStatusTag(hasSignal, status !== 'granted')} />;
 
   return (
     <HeroCard>

@@ -6,7 +6,6 @@ import Card from '../../components/Card';
 import Screen from '../../components/Screen';
 import SelectRow from '../../components/SelectRow';
 import { useServices } from '../../context/useServices';
-import { hasPosition } from '../../data/mileage/odometer';
 import { useGetPermissionStatusQuery } from '../../store/coreApi';
 import {
   useDiscardTripMutation,
@@ -20,6 +19,7 @@ import LiveTripCard from './LiveTripCard';
 import LocationNotice from './LocationNotice';
 import RouteDrawing from './RouteDrawing';
 import { useEndTrip } from './useEndTrip';
+import { useHasSignal } from './useHasSignal';
 import type { LiveTrip } from '../../models/recordingTrip';
 
 type Props = { trip: LiveTrip; onEnded: (tripId: string | null) => void };
@@ -30,6 +30,7 @@ export default function LiveTripView({ trip, onEnded }: Props): ReactElement {
   const { data: route = [] } = useGetRecordedRouteQuery(
     trip.mileage.milesTenths,
   );
+  const hasSignal = useHasSignal(trip);
   const projectOptions = useProjectOptions(trip.projectId);
   const [setProject] = useSetRecordingProjectMutation();
   const [discardTrip] = useDiscardTripMutation();
@@ -61,12 +62,16 @@ export default function LiveTripView({ trip, onEnded }: Props): ReactElement {
     >
       <LiveTripCard trip={trip} isLarge />
       {status !== 'granted' && <LocationNotice status={status} />}
-      {status === 'granted' && !hasPosition(trip.odometer) && (
+      {status === 'granted' && !hasSignal && (
         <Banner
           tone="info"
           icon="crosshair"
           title="Waiting for an accurate position"
-          message="This takes longer indoors. Precise location must be on for Straight Time."
+          message={
+            trip.mileage.milesTenths > 0
+              ? 'The miles since the last one are added when it arrives. This takes longer indoors.'
+              : 'This takes longer indoors. Precise location must be on for Straight Time.'
+          }
         />
       )}
       {route.length > 1 && <RouteDrawing route={route} />}

@@ -6,14 +6,13 @@ import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import Sheet from '../../components/Sheet';
 import { useFormatter } from '../../context/useFormatter';
 import { useToday } from '../../context/useToday';
 import { findMileageRate } from '../../data/mileage/findMileageRate';
 import { useListMileageRatesQuery } from '../../store/mileageApi';
 import { getYear } from '../../utils/calendarDate';
 import QueryView from '../shared/QueryView';
-import MileageRateForm from './MileageRateForm';
+import MileageRateSheet from './MileageRateSheet';
 import type { MileageRate } from '../../models/records/mileageRate';
 
 export default function MileageRatesScreen(): ReactElement {
@@ -77,19 +76,13 @@ export default function MileageRatesScreen(): ReactElement {
           )
         }
       </QueryView>
-      <Sheet
-        isOpen={editing !== null}
-        title={editing?.rate ? 'Mileage rate' : 'New mileage rate'}
-        onClose={() => setEditing(null)}
-      >
-        {editing && (
-          <MileageRateForm
-            rate={editing.rate}
-            rates={query.data ?? []}
-            onDone={() => setEditing(null)}
-          />
-        )}
-      </Sheet>
+      {editing && (
+        <MileageRateSheet
+          rate={editing.rate}
+          rates={query.data ?? []}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,14 +12,13 @@ import TextField from '../../components/form/TextField';
 import OptionRow from '../../components/OptionRow';
 import Sheet from '../../components/Sheet';
 import { useFormatter } from '../../context/useFormatter';
-import { useServices } from '../../context/useServices';
 import { findChosenArea } from '../../data/perDiem/findDailyRate';
 import {
   createPerDiemFormSchema,
   toPerDiemFormValues,
 } from '../../data/perDiem/perDiemForm';
 import { ZIP_LENGTH } from '../../data/perDiem/findPerDiemAreas';
-import { DISCARD_CHANGES } from '../shared/useDiscardGuard';
+import { useDiscardConfirmation } from '../shared/useDiscardConfirmation';
 import { describeArea } from './describeArea';
 import { useZipLookup } from './useZipLookup';
 import type { ProjectPerDiem } from '../../models/records/projectPerDiem';
@@ -36,7 +35,6 @@ export default function ProjectPerDiemSheet({
   onClose,
 }: Props): ReactElement {
   const formatter = useFormatter();
-  const { dialogs } = useServices();
   const hasGsaRates = formatter.currency === 'USD';
   // The schema depends on the lookup, so the ZIP is known before the form is.
   const [zip, setZip] = useState(perDiem?.zip ?? '');
@@ -50,12 +48,7 @@ export default function ProjectPerDiemSheet({
     areas,
     useWatch({ control, name: 'areaId' }),
   );
-
-  const confirmAndClose = async (): Promise<void> => {
-    if (!formState.isDirty || (await dialogs.confirm(DISCARD_CHANGES))) {
-      onClose();
-    }
-  };
+  const confirmAndClose = useDiscardConfirmation(formState.isDirty, onClose);
 
   return (
     <Sheet
@@ -64,9 +57,7 @@ export default function ProjectPerDiemSheet({
       title="Per diem"
       subtitle="Billed once for each day that you mark"
       isPanDownDisabled={formState.isDirty}
-      onClose={() => {
-        confirmAndClose();
-      }}
+      onClose={confirmAndClose}
     >
       {hasGsaRates && (
         <Card>
@@ -126,7 +117,7 @@ export default function ProjectPerDiemSheet({
       <Button label="Use this rate" onPress={handleSubmit(onSubmit)} />
       {perDiem && (
         <Button
-          variant="plain"
+          variant="destructive"
           label="Remove per diem"
           onPress={() => onSubmit(null)}
         />

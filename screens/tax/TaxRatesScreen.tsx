@@ -90,7 +90,7 @@ export default function TaxRatesScreen({ route }: ScreenProps<'TaxRates'>) {
               name="expectedProfit"
               label={`Expected profit in ${taxYear}`}
               prefix={formatter.currencySymbol}
-              placeholder="Auto"
+              placeholder="–"
             />
           </Card>
         </Section>

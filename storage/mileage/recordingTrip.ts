@@ -1,4 +1,4 @@
-import { getOdometerMeters } from '../../data/mileage/odometer';
+import { getGapMeters, getOdometerMeters } from '../../data/mileage/odometer';
 import { priceMileage, toMilesTenths } from '../../data/mileage/priceMileage';
 import { recordingTrips, tripPoints } from '../tables/expenseTables';
 import type { LiveTrip, RecordingTrip } from '../../models/recordingTrip';
@@ -14,7 +14,7 @@ export function findRecordingTrip({ orm }: Reader): LiveTrip | null {
   return {
     ...trip,
     mileage: priceMileage(milesTenths, trip.ratePerMile),
-    gapMilesTenths: toMilesTenths(trip.odometer.gapMeters),
+    gapMilesTenths: toMilesTenths(getGapMeters(trip.odometer)),
   };
 }
 

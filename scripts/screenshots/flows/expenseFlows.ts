@@ -78,10 +78,17 @@ export const flows: Flow[] = [
       await pressButton(page, 'Back');
       await pressControl(page, 'Receipts');
       await capture('tab', { isMainScreen: true });
+      await pressControl(page, 'Trips');
+      await pressButton(page, 'Show trip');
+      await page.evaluate(() => {
+        const { clock } = window.preview.services;
+        clock.setTimeMs(clock.getTimeMs() + 60_000);
+      });
+      await waitForText(page, 'Finding GPS');
+      await capture('no-signal');
       await pressButton(page, 'End trip');
       await capture('ended', { isTall: true });
       await pressButton(page, 'Done');
-      await pressControl(page, 'Trips');
       await pressButton(page, 'Type it in');
       await pressButton(page, 'Save trip');
       await capture('manual-errors');
@@ -101,6 +108,9 @@ export const flows: Flow[] = [
       await fillField(page, 'Rate per mile', '70');
       await pressButton(page, 'Save rate');
       await capture('mileage-error');
+      await pressButton(page, 'Close');
+      await capture('mileage-discard');
+      await pressButton(page, 'Keep editing');
       await fillField(page, 'Rate per mile', '0.70');
       await pressButton(page, 'Save rate');
       await capture('reprice');

@@ -48,6 +48,9 @@ export const flows: Flow[] = [
       await fillField(page, 'Coordinates', '134, 20');
       await pressButton(page, 'Use this location');
       await capture('location-denied');
+      await pressButton(page, 'Cancel');
+      await capture('location-discard');
+      await pressButton(page, 'Keep editing');
       await pressControl(page, 'Map');
       await pressButton(page, 'Use this location');
       await pressButton(page, /^Save/);
