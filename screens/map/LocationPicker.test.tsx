@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClient, buildProject } from '../../test/factories';
 import { pressButton, renderApp } from '../../test/renderApp';
 
-test('asks before discarding a new pin', async () => {
+test('asks before Android’s back button discards a new pin', async () => {
   await renderApp({
     records: { clients: [buildClient()], projects: [buildProject()] },
   });
@@ -12,7 +12,7 @@ test('asks before discarding a new pin', async () => {
   await pressButton('Use where I am now');
   await screen.findByDisplayValue('34.09280, -118.32870');
 
-  await pressButton('Cancel');
+  await fireEvent(screen.getByLabelText('Coordinates'), 'requestClose');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });

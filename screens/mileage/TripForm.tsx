@@ -113,9 +113,7 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
           control={control}
           name="miles"
           label="Distance"
-          description={
-            route ? 'Measured by GPS. You can correct it.' : undefined
-          }
+          description={route ? 'From GPS. You can correct it.' : undefined}
           suffix="mi"
           autoFocus={trip.mileage.milesTenths === 0}
         />
@@ -131,7 +129,7 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
           control={control}
           name="purpose"
           label="Purpose"
-          placeholder="Drive to set, client meeting…"
+          placeholder="What the trip is for"
         />
         <DateRow label="Date" value={date} onChange={handleDateChange} />
         <NumberField

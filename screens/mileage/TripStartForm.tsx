@@ -43,7 +43,8 @@ export default function TripStartForm({
   const { data: status } = useGetPermissionStatusQuery('location');
   const { data: rates } = useListMileageRatesQuery();
   const rate = findMileageRate(rates ?? [], useToday());
-  const [startTrip] = useStartTripMutation();
+  // The form stays mounted until the recording query updates, so it blocks a second tap.
+  const [startTrip, { isSuccess: isStarted }] = useStartTripMutation();
   const { run, isRunning } = useAction();
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: { projectId: defaultProjectId, purpose: '' },
@@ -96,7 +97,7 @@ export default function TripStartForm({
           <Button
             label="Start recording"
             icon="navigation"
-            isLoading={isRunning}
+            isLoading={isRunning || isStarted}
             isDisabled={rates?.length === 0}
             onPress={handleStart}
           />
@@ -145,7 +146,7 @@ export default function TripStartForm({
             control={control}
             name="purpose"
             label="Purpose"
-            placeholder="Drive to set, client meeting…"
+            placeholder="What the trip is for"
           />
         </Card>
       </Section>
