@@ -1,7 +1,7 @@
 """Serves Django's WSGI application inside the ASGI process that holds the WebSockets.
 
 Django's ASGI handler starts a thread per request and switches to it for each signal and middleware
-hook, which slows a pull by a third. a2wsgi reads the body in the view, so a slow upload holds a
+hook, which adds 2 ms to a request. a2wsgi reads the body in the view, so a slow upload would hold a
 database connection. asgiref's WsgiToAsgi runs all requests on one thread and closes no response.
 """
 
