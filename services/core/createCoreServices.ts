@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 import { createExecuteSql } from './createExecuteSql';
+import { createGetUtcOffset } from './createGetUtcOffset';
 import { createLinks } from './createLinks';
 import { createNotifications } from './createNotifications';
 import { files } from './files';
@@ -17,7 +18,7 @@ export function createCoreServices(): CoreServices {
     executeSql: createExecuteSql(),
     clock: {
       getTimeMs: Date.now,
-      getUtcOffset: timeMs => 0 - new Date(timeMs).getTimezoneOffset(),
+      getUtcOffset: createGetUtcOffset(),
     },
     createId: randomUUID,
     locale: getDeviceLocale(),
