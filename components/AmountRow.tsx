@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 
 type Props = {
   label: string;
-  /** How the value comes about, such as `8 h × $50`. */
+  /** The calculation of `value`, such as `8 h × $50`. */
   detail?: string;
   value: string;
   valueColor?: ContentColor;

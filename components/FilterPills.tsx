@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 });
 
 type Props<Value> = SelectionProps<Value> & {
-  /** Wraps onto more lines instead of scrolling sideways. */
+  /** Wraps onto more lines instead of scrolling horizontally. */
   isWrapping?: boolean;
 };
 

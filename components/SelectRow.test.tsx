@@ -36,7 +36,7 @@ test('choosing an option reports it and closes the sheet', async () => {
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
-test('search leaves only the matching options', async () => {
+test('search filters the options', async () => {
   await openSheet();
 
   await fireEvent.changeText(screen.getByLabelText('Search'), ' eur');

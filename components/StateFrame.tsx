@@ -1,5 +1,6 @@
 import { use } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PropsWithChildren } from 'react';
 import { columnStyle } from '../styles/columnStyle';
 import { spacing } from '../styles/metrics';
@@ -11,10 +12,11 @@ const styles = StyleSheet.create({
 
 /** Adds the column, the gutter and scrolling to a state that is shown in place of a `CardList`. */
 export default function StateFrame({ children }: PropsWithChildren) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   return use(ListBodyContext) ? (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}
     </ScrollView>

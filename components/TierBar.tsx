@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 export type TierSegment = {
   tier: PayTier;
   value: number;
-  /** The segment's full length; what `value` leaves of it is an unfilled track. */
+  /** The segment's full length; the part beyond `value` is an unfilled track. */
   capacity?: number;
 };
 

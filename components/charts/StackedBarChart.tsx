@@ -7,7 +7,7 @@ import { mixColors } from '../../styles/mixColors';
 import ChartGrid from './ChartGrid';
 import ChartLabels from './ChartLabels';
 
-const BAR_SHARE = 0.62;
+const BAR_WIDTH_RATIO = 0.62;
 
 const styles = StyleSheet.create({
   chart: { marginTop: spacing.sm },
@@ -43,7 +43,7 @@ export default function StackedBarChart({
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const slotWidth = width / bars.length;
-  const barWidth = Math.min(slotWidth * BAR_SHARE, size.chartBar);
+  const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, size.chartBar);
   const cornerRadius = Math.min(barWidth / 4, radius.tag);
 
   const stackData = bars.map(({ key, segments }) => {

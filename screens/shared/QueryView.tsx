@@ -10,7 +10,7 @@ import { getErrorText } from '../../data/errors/getErrorText';
 import type { ScreenProps } from '../../components/Screen';
 
 const UNEXPECTED_ERROR_TEXT =
-  'Your records are safe. If this keeps happening, close the app and open it again.';
+  'Your records are safe. If this keeps happening, restart the app.';
 
 type Props<Data> = {
   query: {

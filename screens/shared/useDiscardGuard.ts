@@ -12,8 +12,8 @@ export const DISCARD_CHANGES: ConfirmationRequest = {
 };
 
 /**
- * Asks before a screen with unsaved changes is removed. The returned `leave`
- * skips the question, and runs `navigate` or else goes back.
+ * Requires a confirmation to remove the screen while `isDirty`. The returned
+ * `leave` skips the confirmation and calls `navigate`, which defaults to `goBack`.
  */
 export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();

@@ -6,8 +6,8 @@ function isEqual(first: unknown, second: unknown): boolean {
 }
 
 /**
- * Takes changes of the stored record into an open form, except in the fields
- * edited there. The form's own `keepDirtyValues` brings removed list items back.
+ * Applies changes of `storedValues` to `form`, except in its edited fields.
+ * The library's `keepDirtyValues` would restore removed array items.
  */
 export function useStoredValues<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
