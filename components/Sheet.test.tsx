@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Sheet from './Sheet';
 import Text from './Text';
@@ -20,13 +21,15 @@ test('closes on a press of Close', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test.each(['requestClose', 'accessibilityEscape'])(
-  'closes on the system event %s',
-  async eventName => {
-    const onClose = await renderSheet();
+test.each([
+  ['requestClose', 'onRequestClose'],
+  ['accessibilityEscape', 'onAccessibilityEscape'],
+])('closes on the system event %s', async (eventName, handlerName) => {
+  const onClose = await renderSheet();
+  const [target] = screen.container.queryAll(({ props }) => props[handlerName]);
+  assert(target);
 
-    await fireEvent(screen.getByText('Amount'), eventName);
+  await fireEvent(target, eventName);
 
-    expect(onClose).toHaveBeenCalledTimes(1);
-  },
-);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
