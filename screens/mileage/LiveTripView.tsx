@@ -69,7 +69,7 @@ export default function LiveTripView({ trip, onEnded }: Props): ReactElement {
           title="Waiting for an accurate position"
           message={
             trip.mileage.milesTenths > 0
-              ? 'The miles since the last one are added when it arrives. This takes longer indoors.'
+              ? 'Miles driven without GPS are added once it’s back. This takes longer indoors.'
               : 'This takes longer indoors. Precise location must be on for Straight Time.'
           }
         />
