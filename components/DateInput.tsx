@@ -5,7 +5,10 @@ import { getYear } from '../utils/calendarDate';
 import Text from './Text';
 import type { DatePickerProps } from '../models/services/uiServices';
 
-export type DateInputProps = Omit<DatePickerProps, 'valueText'> & {
+export type DateInputProps = Omit<
+  DatePickerProps,
+  'valueText' | 'getUtcOffset'
+> & {
   isDisabled?: boolean;
 };
 
@@ -14,7 +17,7 @@ export default function DateInput({
   isDisabled = false,
   ...pickerProps
 }: DateInputProps) {
-  const { DatePicker } = useServices();
+  const { DatePicker, clock } = useServices();
   const { formatDate } = useFormatter();
   const isCurrentYear = getYear(value) === getYear(useToday());
 
@@ -26,6 +29,11 @@ export default function DateInput({
   return isDisabled ? (
     <Text color="muted">{valueText}</Text>
   ) : (
-    <DatePicker {...pickerProps} value={value} valueText={valueText} />
+    <DatePicker
+      {...pickerProps}
+      value={value}
+      valueText={valueText}
+      getUtcOffset={clock.getUtcOffset}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { CalendarDate } from '../time';
+import type { CalendarDate, GetUtcOffset } from '../time';
 
 export type DialogText = { title: string; message?: string };
 
@@ -40,6 +40,7 @@ type PickerProps<Value> = {
 export type DatePickerProps = PickerProps<CalendarDate> & {
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
+  getUtcOffset: GetUtcOffset;
 };
 
 /** `value` is in minutes since midnight. */

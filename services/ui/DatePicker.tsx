@@ -1,25 +1,31 @@
-import { parseISO } from 'date-fns/parseISO';
-import { toCalendarDate } from '../../utils/calendarDate';
+import { MINUTES_PER_DAY } from '../../utils/duration';
+import { toTimeMs, toWallClock } from '../../utils/wallClock';
 import NativePicker from './NativePicker';
 import type { DatePickerProps } from '../../models/services/uiServices';
 import type { CalendarDate } from '../../models/time';
 
-/**
- * Noon stays on `date` when the time zone that Hermes cached is up to 11 hours
- * from the device's. A picker in UTC would mark the wrong day as today.
- */
-function toLocalNoon(date: CalendarDate): Date {
-  return parseISO(`${date}T12:00`);
-}
+const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
+/**
+ * Converts with `getUtcOffset`, because Hermes caches the time zone of
+ * `Date`. A picker in UTC would mark the wrong day as today.
+ */
 export default function DatePicker({
   accessibilityLabel,
   value,
   valueText,
   minimumDate,
   maximumDate,
+  getUtcOffset,
   onChange,
 }: DatePickerProps) {
+  const toLocalNoon = (date: CalendarDate) =>
+    new Date(toTimeMs({ date, minuteOfDay: NOON_MINUTE }, getUtcOffset));
+  const handleChange = (date: Date) => {
+    const timeMs = date.getTime();
+    onChange(toWallClock(timeMs, getUtcOffset(timeMs)).date);
+  };
+
   return (
     <NativePicker
       mode="date"
@@ -28,7 +34,7 @@ export default function DatePicker({
       valueText={valueText}
       minimumDate={minimumDate ? toLocalNoon(minimumDate) : undefined}
       maximumDate={maximumDate ? toLocalNoon(maximumDate) : undefined}
-      onChange={date => onChange(toCalendarDate(date))}
+      onChange={handleChange}
     />
   );
 }

@@ -41,6 +41,7 @@ async function renderDatePicker() {
       valueText="Mon, Jan 4"
       minimumDate="2027-01-01"
       maximumDate="2027-01-14"
+      getUtcOffset={() => 13 * 60}
       onChange={onChange}
     />,
   );
@@ -61,20 +62,20 @@ async function renderTimePicker() {
   return onChange;
 }
 
-test('the date picker passes its dates at local noon', async () => {
+test('the date picker passes its dates at noon in the device’s zone', async () => {
   await renderDatePicker();
 
   expect(await getPickerOptions('Date')).toMatchObject({
-    value: new Date(2027, 0, 4, 12),
-    minimumDate: new Date(2027, 0, 1, 12),
-    maximumDate: new Date(2027, 0, 14, 12),
+    value: new Date('2027-01-04T12:00+13:00'),
+    minimumDate: new Date('2027-01-01T12:00+13:00'),
+    maximumDate: new Date('2027-01-14T12:00+13:00'),
   });
 });
 
 test('the date picker reports the local calendar date', async () => {
   const onChange = await renderDatePicker();
 
-  await pickDate('Date', new Date(2027, 0, 7, 23, 30));
+  await pickDate('Date', new Date('2027-01-07T12:00+13:00'));
 
   expect(onChange).toHaveBeenCalledWith('2027-01-07');
 });
