@@ -43,7 +43,7 @@ test('quotes the balance at 9:00 on the reminder day', () => {
   ]);
 });
 
-test('keeps 9:00 after the clocks change', () => {
+test('keeps 9:00 after a daylight saving transition', () => {
   const [reminder] = listReminders(
     [buildSummary({ reminderDays: [45] })],
     OPTIONS,
@@ -52,7 +52,7 @@ test('keeps 9:00 after the clocks change', () => {
   expect(reminder?.timeMs).toBe(Date.parse('2027-03-24T09:00:00-07:00'));
 });
 
-test('leaves out reminders whose time has passed', () => {
+test('excludes reminders whose time has passed', () => {
   const invoice = buildSummary({ reminderDays: [1, 2, 3] });
 
   expect(listReminders([invoice], OPTIONS).map(({ id }) => id)).toEqual([

@@ -14,6 +14,7 @@ import {
   TIER_PERCENTS,
 } from './tiers';
 import type { WorkDate } from './types';
+import type { Amount } from '../../models/money';
 import type { PayLine } from '../../models/payLine';
 import type { TimeEntry } from '../../models/records/timeEntry';
 
@@ -115,4 +116,19 @@ export function priceAdjustment(
     ...line,
     adjustmentId: getAdjustmentId(entry, pricedLines),
   }));
+}
+
+/** An adjustment is billed only if it is positive and its amount is not waived. */
+export function listDueLines(
+  adjustment: PayLine[],
+  waivedAmount: Amount | null = null,
+): PayLine[] {
+  const amount = sumAmounts(adjustment);
+  return amount > 0 && amount !== waivedAmount ? adjustment : [];
+}
+
+export function listOverbilledKinds(adjustment: PayLine[]): PayLine['kind'][] {
+  return sumAmounts(adjustment) < 0
+    ? adjustment.filter(line => line.amount < 0).map(line => line.kind)
+    : [];
 }

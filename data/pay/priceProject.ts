@@ -1,10 +1,13 @@
 import { groupBy, sortBy } from '../../utils/collections';
-import { sumAmounts } from '../money/arithmetic';
 import { getBilledRecordId } from './billing';
 import { createWeeklyCounter } from './createWeeklyCounter';
 import { countMinutes, isPayable } from './getPaidMinutes';
 import { isSuperseded } from './payRules';
-import { priceAdjustment } from './priceAdjustment';
+import {
+  listDueLines,
+  listOverbilledKinds,
+  priceAdjustment,
+} from './priceAdjustment';
 import { priceExemptEntry } from './priceExemptEntry';
 import { priceRemainder } from './priceRemainder';
 import { priceWorkDate } from './priceWorkDate';
@@ -103,13 +106,9 @@ export function priceProject({
       !billedRules.some(it => isSuperseded(it, day, weekStartDay))
         ? priceAdjustment(pricedDays, billedEntry, [...ruleLines, ...remainder])
         : [];
-    const adjustmentAmount = sumAmounts(adjustment);
-    const isAdjustmentDue =
-      adjustmentAmount > 0 &&
-      adjustmentAmount !== billing.waivedAmountsByDate.get(date);
     const unbilledLines = [
       ...remainder,
-      ...(isAdjustmentDue ? adjustment : []),
+      ...listDueLines(adjustment, billing.waivedAmountsByDate.get(date)),
     ];
     weeklyCounter.countLines(date, pricedDays.length > 0 ? pricedDays : [day], [
       ...ruleLines,
@@ -130,9 +129,7 @@ export function priceProject({
         ...exemptLines,
       ],
       billedDays,
-      overbilledKinds: adjustment
-        .filter(line => adjustmentAmount < 0 && line.amount < 0)
-        .map(line => line.kind),
+      overbilledKinds: listOverbilledKinds(adjustment),
     };
   });
 }

@@ -10,34 +10,33 @@ function buildBlocks(
   return [...names].map(html => ({ html, height: 10, ...fields }));
 }
 
-function paginate(blocks: PrintBlock[]): string[] {
+function listPageTexts(blocks: PrintBlock[]): string[] {
   return paginateBlocks(blocks, PAGE_HEIGHT).map(page =>
     page.map(block => block.html).join(''),
   );
 }
 
 test('fills a page exactly before starting the next', () => {
-  expect(paginate(buildBlocks('abcde'))).toEqual(['abcd', 'e']);
+  expect(listPageTexts(buildBlocks('abcde'))).toEqual(['abcd', 'e']);
 });
 
 test('repeats a header on each further page', () => {
   const header = buildBlocks('H');
   const rows = buildBlocks('abcdefg', { repeatedHeader: header });
 
-  expect(paginate([...header, ...rows])).toEqual(['Habc', 'Hdef', 'Hg']);
+  expect(listPageTexts([...header, ...rows])).toEqual(['Habc', 'Hdef', 'Hg']);
 });
 
 test('moves a kept block to the page of the block after it', () => {
   const heading = buildBlocks('H', { isKeptWithNext: true });
 
   expect(
-    paginate([...buildBlocks('abc'), ...heading, ...buildBlocks('d')]),
+    listPageTexts([...buildBlocks('abc'), ...heading, ...buildBlocks('d')]),
   ).toEqual(['abc', 'Hd']);
 });
 
 test('splits kept blocks that cannot share a page', () => {
-  expect(paginate(buildBlocks('abcdef', { isKeptWithNext: true }))).toEqual([
-    'abcd',
-    'ef',
-  ]);
+  expect(
+    listPageTexts(buildBlocks('abcdef', { isKeptWithNext: true })),
+  ).toEqual(['abcd', 'ef']);
 });

@@ -62,6 +62,24 @@ test('bills the selected work with a discount and sales tax, and sends it', asyn
   ]);
 });
 
+test('warns in the preview when a premium of the draft has lapsed', async () => {
+  const { database } = await openInvoices({
+    timeEntries: [
+      buildTimeEntry({ id: 'monday', start: '15:00', end: '23:00' }),
+      buildTimeEntry({ date: '2027-01-05', start: '07:00', end: '15:00' }),
+    ],
+  });
+  await pressButton('New invoice');
+  await pressButton('Harbor Light Films');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Jan 4/ }));
+  await pressButton('Preview');
+  await screen.findByRole('button', { name: 'Mark as sent' });
+
+  await act(() => database.write(it => it.remove('timeEntries', 'monday')));
+
+  expect(await screen.findByText('Tue, Jan 5 is billed too high')).toBeTruthy();
+});
+
 test('warns about overlapping entries', async () => {
   await openInvoices({
     timeEntries: [

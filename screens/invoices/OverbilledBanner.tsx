@@ -18,14 +18,14 @@ export default function OverbilledBanner({ invoice, dates }: Props) {
   const dateText = formatDate(firstDate, 'weekdayMonthDay');
   const title =
     otherDates.length === 0
-      ? `${dateText} now pays less`
-      : `${dateText} and ${formatCount(otherDates.length, 'more day')} now pay less`;
+      ? `${dateText} is billed too high`
+      : `${dateText} and ${formatCount(otherDates.length, 'more day')} are billed too high`;
 
   return invoice.sent ? (
     <Banner
       tone="warning"
       title={title}
-      message="Other hours changed after you sent this invoice. To correct it, void and reissue it."
+      message="A change to other hours lowered the pay. Void and reissue to correct it."
     />
   ) : (
     <Banner
@@ -33,7 +33,7 @@ export default function OverbilledBanner({ invoice, dates }: Props) {
       title={title}
       message="Save this draft again to correct it."
       action={{
-        label: 'Open',
+        label: 'Update',
         onPress: () =>
           navigation.navigate('InvoiceBuilder', { invoiceId: invoice.id }),
       }}

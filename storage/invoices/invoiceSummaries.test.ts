@@ -6,6 +6,7 @@ import {
   buildSentInvoice,
 } from '../../test/invoiceFactories';
 import { createBillingContext } from '../../test/invoiceHelpers';
+import { addDays } from '../../utils/calendarDate';
 import { getReceivables, listInvoiceSummaries } from './invoiceSummaries';
 import type { InvoiceQuery } from './invoiceSummaries';
 import type { Reader } from '../database/types';
@@ -79,7 +80,7 @@ test.each([
   expect(await listIds({ search })).toEqual(expected);
 });
 
-test('what is owed leaves out drafts, void invoices and overpayments', async () => {
+test('receivables exclude drafts, void invoices and overpayments', async () => {
   expect(getReceivables(await createDatabase(), TODAY)).toEqual({
     invoiceCount: 5,
     owed: 1600_00,
@@ -96,4 +97,32 @@ test('lists a draft whose client has not arrived', async () => {
   expect(
     listInvoiceSummaries(database, { today: TODAY, filter: 'all' }),
   ).toMatchObject([{ clientName: 'Unknown client' }]);
+});
+
+test('pages through old overdue invoices and then the newest, each once', async () => {
+  const numbers = [1, 2, 3, 4, 5, 6, 7];
+  const { database } = await createBillingContext({
+    invoices: numbers.map(number => {
+      const issueDate = addDays('2026-01-01', number);
+      const content = { issueDate, dueDate: issueDate };
+      return buildSentInvoice({ id: `invoice${number}`, number, content });
+    }),
+    payments: [2, 3, 4, 5, 7].map(number =>
+      buildPayment({
+        id: `payment${number}`,
+        invoiceId: `invoice${number}`,
+        amount: toAmount(1000_00),
+      }),
+    ),
+  });
+
+  const pages = [0, 3, 6].map(offset =>
+    listInvoiceSummaries(
+      database,
+      { filter: 'all', today: TODAY },
+      { offset, limit: 3 },
+    ).map(invoice => invoice.number),
+  );
+
+  expect(pages).toEqual([[1, 6, 7], [5, 4, 3], [2]]);
 });

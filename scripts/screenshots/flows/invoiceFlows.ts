@@ -177,6 +177,41 @@ export const flows: Flow[] = [
     },
   },
   {
+    name: 'invoices-overbilled',
+    data: 'fresh',
+    run: async (page, capture) => {
+      await completeOnboarding(page);
+      await pressButton(page, 'Create project');
+      await fillField(page, 'Project name', 'Northlight Pilot');
+      await fillField(page, 'Client name', 'Harbor Light Films');
+      await fillField(page, 'Rate per hour', '50');
+      await pressButton(page, 'Create project');
+      await fillNewEntry(page, LATE_SHIFT);
+      await saveEntry(page);
+      await fillNewEntry(page, EARLY_SHIFT);
+      await saveEntry(page);
+      await pressButton(page, 'New invoice');
+      await pressControl(page, /^Mon, Jan 4/);
+      await pressButton(page, 'Preview');
+      await page.getByRole('button', { name: 'Mark as sent' }).waitFor();
+      await page.evaluate(workDate => {
+        const { database } = window.preview.runtime;
+        const { rows } = database.executeSql(
+          'select id from timeEntries where workDate = ?',
+          [workDate],
+        );
+        database.write(it => it.remove('timeEntries', String(rows[0]?.[0])));
+      }, LATE_SHIFT.date);
+      await capture('draft', { isMainScreen: true });
+      await pressButton(page, 'Mark as sent');
+      await fillField(page, 'Name', 'Focus Pull LLC');
+      await pressButton(page, 'Save and continue');
+      await page.getByRole('button', { name: 'Cancel' }).waitFor();
+      await pressButton(page, 'Mark as sent');
+      await capture('sent', { isMainScreen: true });
+    },
+  },
+  {
     name: 'invoices-empty',
     data: 'fresh',
     run: async (page, capture) => {
