@@ -1,5 +1,4 @@
-import { isKnownCollection } from '../../models/collections';
-import { getRecordSchema } from '../../models/getRecordSchema';
+import { isKnownCollection, RECORD_SCHEMAS } from '../../models/collections';
 import { isDeleted } from './envelopes';
 import type { Collection, RecordOf } from '../../models/collections';
 import type { Envelope } from '../../models/envelope';
@@ -10,5 +9,5 @@ export function readRecord(envelope: Envelope): RecordOf<Collection> | null {
   if (!isKnownCollection(collection) || isDeleted(envelope)) {
     return null;
   }
-  return getRecordSchema(collection).safeParse({ ...fields, id }).data ?? null;
+  return RECORD_SCHEMAS[collection].safeParse({ ...fields, id }).data ?? null;
 }

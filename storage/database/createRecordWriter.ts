@@ -1,6 +1,6 @@
 import { createMinimumClock } from '../../data/merge/clocks';
 import { isDeleted, isSameValue } from '../../data/merge/envelopes';
-import { getRecordSchema } from '../../models/getRecordSchema';
+import { RECORD_SCHEMAS } from '../../models/collections';
 import { findEnvelope, findRecord } from '../records';
 import type { EnvelopeWriter, Reader, RecordWriter } from './types';
 import type { Collection } from '../../models/collections';
@@ -40,7 +40,7 @@ export function createRecordWriter(
     fields: Fields,
   ): Fields {
     const current: Fields | null = findRecord(reader, collection, id);
-    const next: Fields = getRecordSchema(collection).parse({
+    const next: Fields = RECORD_SCHEMAS[collection].parse({
       ...current,
       ...fields,
       id,
