@@ -9,18 +9,17 @@ const PAGE_SIZE = 50;
 type ThunkApi = { extra: unknown };
 type Outcome<Result> = { data: Result } | { error: Failure };
 
-async function runInContext<Result>(
-  { extra }: ThunkApi,
-  run: (context: Context) => Promise<Result> | Result,
+async function catchFailure<Result>(
+  { services }: Context,
+  run: () => Promise<Result> | Result,
 ): Promise<Outcome<Result>> {
-  const context = extra as Context;
   try {
     // RTK Query rejects `undefined` as data.
-    return { data: ((await run(context)) ?? null) as Result };
+    return { data: ((await run()) ?? null) as Result };
   } catch (error) {
     const failure = toFailure(error);
     if (failure.code === 'unexpected') {
-      context.services.logError(error);
+      services.logError(error);
     }
     return { error: failure };
   }
@@ -32,12 +31,12 @@ export function defineQuery<Result, Argument = void>(
 ) {
   return {
     queryFn: async (argument: NoInfer<Argument>, thunkApi: ThunkApi) => {
-      const outcome = await runInContext(thunkApi, context =>
-        context.database.trackReads(() => read(context, argument)),
+      const context = thunkApi.extra as Context;
+      // A failed read keeps its tags, so that restoring a deleted record runs it again.
+      const { result, tableNames } = context.database.trackReads(() =>
+        catchFailure(context, () => read(context, argument)),
       );
-      return 'error' in outcome
-        ? outcome
-        : { data: outcome.data.result, meta: outcome.data.tableNames };
+      return { ...(await result), meta: tableNames };
     },
     providesTags: (
       _result: unknown,
@@ -75,8 +74,10 @@ export function defineMutation<Result, Argument = void>(
   operate: (context: Context, argument: Argument) => Promise<Result> | Result,
 ) {
   return {
-    queryFn: (argument: NoInfer<Argument>, thunkApi: ThunkApi) =>
-      runInContext(thunkApi, context => operate(context, argument)),
+    queryFn: (argument: NoInfer<Argument>, thunkApi: ThunkApi) => {
+      const context = thunkApi.extra as Context;
+      return catchFailure(context, () => operate(context, argument));
+    },
   };
 }
 
