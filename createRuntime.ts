@@ -33,22 +33,26 @@ export async function createRuntime(
     ...SYSTEM_LISTENERS,
     ...INVOICE_LISTENERS,
     ...EXPENSE_LISTENERS,
-    ...createTransferListeners(),
     ...SYNC_LISTENERS,
   ]);
+  // A separate loop, so that a slow answer from the app store delays no live status.
+  const transferListeners = startListeners(context, createTransferListeners());
   const stopWatchingToday = watchToday(context);
   return {
     ...context,
     store,
     waitUntilIdle: async () => {
       // A listener may write something to sync, and a pull may start listeners.
+      await transferListeners.waitUntilIdle();
       await listeners.waitUntilIdle();
       await syncEngine.waitUntilIdle();
+      await transferListeners.waitUntilIdle();
       await listeners.waitUntilIdle();
     },
     stop: () => {
       stopWatchingToday();
       listeners.stop();
+      transferListeners.stop();
       syncEngine.stop();
     },
   };
