@@ -27,14 +27,26 @@ type UnbilledLines = {
 const IN_ID_LIST = 'in (select value from json_each(?))';
 const IS_ENTRY_BILLED =
   'exists (select 1 from "billedRecords" where recordId = entryId)';
-// SQLite builds the objects, which is several times faster than drizzle without a JIT.
-const SELECT_LINES = `select json_group_array(json_object('entryId', entryId,
-    'projectId', projectId, 'workDate', workDate, 'kind', kind, 'workedMinutes', workedMinutes,
-    'unit', unit, 'quantity', quantity, 'rate', rate, 'amount', amount) order by rowid)
-  from "payLines" where not ${IS_ENTRY_BILLED}`;
-const SELECT_PROJECT_LINES = `${SELECT_LINES} and isUnbilled = 1 and projectId ${IN_ID_LIST}`;
-// The plus keeps SQLite on the index of `entryId`.
-const SELECT_ENTRY_LINES = `${SELECT_LINES} and +isUnbilled = 1 and entryId ${IN_ID_LIST}`;
+
+/**
+ * SQLite builds the objects, which is several times faster than drizzle without
+ * a JIT. Selecting by `rowid` returns them in insertion order with no sort;
+ * the plus keeps SQLite from using the index of `isUnbilled` instead.
+ */
+function createLineQuery(condition: string): string {
+  return `select json_group_array(json_object('entryId', entryId,
+      'projectId', projectId, 'workDate', workDate, 'kind', kind, 'workedMinutes', workedMinutes,
+      'unit', unit, 'quantity', quantity, 'rate', rate, 'amount', amount))
+    from (select * from "payLines"
+      where rowid in (select rowid from "payLines" where ${condition})
+        and +isUnbilled = 1 and not ${IS_ENTRY_BILLED}
+      order by rowid)`;
+}
+
+const SELECT_PROJECT_LINES = createLineQuery(
+  `isUnbilled = 1 and projectId ${IN_ID_LIST}`,
+);
+const SELECT_ENTRY_LINES = createLineQuery(`entryId ${IN_ID_LIST}`);
 const SELECT_ADJUSTMENT_DATES = `select distinct projectId, workDate from "payLines"
   where isUnbilled = 1 and projectId ${IN_ID_LIST} and ${IS_ENTRY_BILLED}`;
 
