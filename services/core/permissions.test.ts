@@ -2,6 +2,7 @@ import { getForegroundPermissionsAsync } from 'expo-location';
 import type { LocationPermissionResponse } from 'expo-location';
 import { permissions } from './permissions';
 
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: async () => ({
