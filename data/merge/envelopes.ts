@@ -24,17 +24,17 @@ export function replaceClocks(
   envelope: Envelope,
   replacements: Map<Clock, Clock>,
 ): Envelope {
-  const replace = (clock: Clock) => replacements.get(clock) ?? clock;
+  const replaceClock = (clock: Clock) => replacements.get(clock) ?? clock;
   return {
     ...envelope,
-    updatedAt: replace(envelope.updatedAt),
+    updatedAt: replaceClock(envelope.updatedAt),
     fieldUpdatedAt: Object.fromEntries(
       Object.entries(envelope.fieldUpdatedAt).map(([name, clock]) => [
         name,
-        replace(clock),
+        replaceClock(clock),
       ]),
     ),
-    deletedAt: envelope.deletedAt && replace(envelope.deletedAt),
+    deletedAt: envelope.deletedAt && replaceClock(envelope.deletedAt),
   };
 }
 

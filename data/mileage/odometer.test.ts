@@ -40,7 +40,7 @@ function getErrorPercent(points: GpsPoint[], expectedMeters: number): number {
 }
 
 /** Moves the points at `indexes` east. */
-function displace(
+function displacePoints(
   points: GpsPoint[],
   indexes: number[],
   degrees: number,
@@ -170,7 +170,7 @@ test.each<[string, number[], number]>([
   const points = generateDrive(STRAIGHT, { startMs: 0, accuracyMeters: 0 });
 
   expect(
-    getErrorPercent(displace(points, indexes, degrees), 1940),
+    getErrorPercent(displacePoints(points, indexes, degrees), 1940),
   ).toBeLessThan(2);
 });
 

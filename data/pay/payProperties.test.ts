@@ -150,15 +150,16 @@ test('splitting an entry at a meal keeps each date’s hours by tier and fees', 
 test('any order of billing and voiding gives the same total', () => {
   fc.assert(
     fc.property(workArbitrary, stepsArbitrary, (work, steps) => {
-      const price = (billedLines: PayLine[]) =>
+      const priceWithBilledLines = (billedLines: PayLine[]) =>
         priceEntries(work.entries, { ...work, billedLines });
       const billed = steps.reduce<PayLine[]>(
-        (lines, step) => toggleBilling(lines, price(lines), step),
+        (lines, step) =>
+          toggleBilling(lines, priceWithBilledLines(lines), step),
         [],
       );
 
-      expect(sumAmounts([...billed, ...price(billed)])).toBe(
-        sumAmounts(price([])),
+      expect(sumAmounts([...billed, ...priceWithBilledLines(billed)])).toBe(
+        sumAmounts(priceWithBilledLines([])),
       );
     }),
     RUNS,

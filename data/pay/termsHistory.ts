@@ -6,9 +6,9 @@ import type { CalendarDate } from '../../models/time';
 /** Whether both pay the same, whatever their effective dates. */
 export function areTermsEqual(first: PayTerms, second: PayTerms): boolean {
   // Parsing gives both the same key order.
-  const serialize = (terms: PayTerms): string =>
+  const serializeTerms = (terms: PayTerms): string =>
     JSON.stringify(payTermsSchema.parse({ ...terms, effectiveFrom: null }));
-  return serialize(first) === serialize(second);
+  return serializeTerms(first) === serializeTerms(second);
 }
 
 /** The first date on which two histories differ: `''` from the start, `null` if never. */

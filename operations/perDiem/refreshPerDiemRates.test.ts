@@ -29,11 +29,11 @@ async function setUp(
   ...results: HttpResult[]
 ): Promise<TestContext & { requests: HttpRequest[] }> {
   const requests: HttpRequest[] = [];
-  const send = async (request: HttpRequest): Promise<HttpResult> => {
+  const sendRequest = async (request: HttpRequest): Promise<HttpResult> => {
     requests.push(request);
     return results.shift() ?? { outcome: 'unreachable' };
   };
-  const context = await createTestContext({}, { http: { send } });
+  const context = await createTestContext({}, { http: { send: sendRequest } });
   await saveDeviceSettings(context, { serverAddress: 'https://sync.example' });
   return { ...context, requests };
 }

@@ -141,12 +141,12 @@ test('shows a timer whose project has not arrived', async () => {
 });
 
 test('a forecast frame equals the snapshot that is taken at its time', async () => {
-  const minutes = (max: number) => fc.integer({ min: 0, max });
+  const createMinutesArbitrary = (max: number) => fc.integer({ min: 0, max });
   await fc.assert(
     fc.asyncProperty(
-      minutes(1439),
-      minutes(600),
-      minutes(90),
+      createMinutesArbitrary(1439),
+      createMinutesArbitrary(600),
+      createMinutesArbitrary(90),
       fc.nat(),
       async (startMinute, workMinutes, breakMinutes, frameIndex) => {
         const context = await startShift(

@@ -49,7 +49,7 @@ export function useSteps<Step extends { name: string }>(): Steps<Step> {
   const step = progress
     ? { name: 'working' as const, ...progress }
     : history.at(-1);
-  const push = (next: Step | FailedStep) =>
+  const pushStep = (next: Step | FailedStep) =>
     setHistory(steps => [...steps, next]);
   const goBack = () => setHistory(steps => steps.slice(0, -1));
 
@@ -69,17 +69,17 @@ export function useSteps<Step extends { name: string }>(): Steps<Step> {
     if (isTaskRunningRef.current) {
       return;
     }
-    const retry = () => {
+    const retryTask = () => {
       goBack();
       runTask(options, task);
     };
     isTaskRunningRef.current = true;
     await trackProgress(work, async onProgress => {
       try {
-        push(await task(onProgress));
+        pushStep(await task(onProgress));
       } catch (error) {
-        const onRetry = isRetryable ? retry : undefined;
-        push({ name: 'failed', title: errorTitle, error, onRetry });
+        const onRetry = isRetryable ? retryTask : undefined;
+        pushStep({ name: 'failed', title: errorTitle, error, onRetry });
       }
     });
     isTaskRunningRef.current = false;
@@ -87,7 +87,7 @@ export function useSteps<Step extends { name: string }>(): Steps<Step> {
 
   return {
     step,
-    push,
+    push: pushStep,
     reset: () => setHistory([]),
     showWork: trackProgress,
     runTask,

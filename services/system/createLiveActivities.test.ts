@@ -48,10 +48,10 @@ async function startActivity(appState: AppStateStatus = 'active') {
   Object.assign(mockSystem, { activities: [], startCount: 0, isEnabled: true });
   const liveStatus = createLiveActivities();
   setAppState(appState);
-  const publish = async (state: keyof typeof SNAPSHOT_STATES) =>
+  const publishState = async (state: keyof typeof SNAPSHOT_STATES) =>
     liveStatus.publishShift(await SNAPSHOT_STATES[state]());
-  await publish('regular');
-  return publish;
+  await publishState('regular');
+  return publishState;
 }
 
 test('updates the running activity in place', async () => {

@@ -241,7 +241,10 @@ describe('incremental updates', () => {
     ),
   );
 
-  function rebuild({ database, services }: TestContext): Promise<Database> {
+  function rebuildDatabase({
+    database,
+    services,
+  }: TestContext): Promise<Database> {
     database.write(it => updateDeviceState(it, { derivedDataVersion: 0 }));
     return openDatabase(services);
   }
@@ -264,7 +267,7 @@ describe('incremental updates', () => {
           }
           const incrementalLines = listStoredLines(context.database);
 
-          expect(listStoredLines(await rebuild(context))).toEqual(
+          expect(listStoredLines(await rebuildDatabase(context))).toEqual(
             incrementalLines,
           );
         },

@@ -68,7 +68,7 @@ function buildContent(
   });
 }
 
-function render(
+function renderInvoice(
   fields: Partial<InvoiceSnapshot>,
   payments: Payment[] = [],
 ): PrintDocument {
@@ -113,7 +113,9 @@ INVOICE_LAYOUTS.forEach(layout => {
   describe(`the ${layout} layout`, () => {
     test('prints 3 lines and a payment on one page, before the time sheet', async () => {
       const payment = buildPayment({ amount: toAmount(100_00) });
-      const document = render({ layout, content: buildContent(3) }, [payment]);
+      const document = renderInvoice({ layout, content: buildContent(3) }, [
+        payment,
+      ]);
 
       const pages = await printToPdf(browser, document, `${layout}-3`);
 
@@ -125,7 +127,7 @@ INVOICE_LAYOUTS.forEach(layout => {
     describe('with 80 lines', () => {
       let pages: string[];
       before(async () => {
-        const document = render({ layout, content: buildContent(80) });
+        const document = renderInvoice({ layout, content: buildContent(80) });
         pages = await printToPdf(browser, document, `${layout}-80`);
       });
 
@@ -166,7 +168,7 @@ INVOICE_LAYOUTS.forEach(layout => {
     describe('with the longest texts and amounts, on A4', () => {
       const name = 'Wm '.repeat(40);
       const manyLines = 'Suite W\n'.repeat(250);
-      const document = render({
+      const document = renderInvoice({
         layout,
         paperSize: 'a4',
         color: 'green',
@@ -220,7 +222,7 @@ test('names the page of each receipt', async () => {
     description: 'Lot 9 Parking',
     receiptMediaId: 'image.png',
   });
-  const document = render({
+  const document = renderInvoice({
     content: buildContent(1, { lines: [receiptLine] }),
   });
 
@@ -233,7 +235,11 @@ test('names the page of each receipt', async () => {
 test('prints markup and other scripts as typed', async () => {
   const client = { name: '<b>A&B</b>', address: 'Łódź 東京 שלום ₹', email: '' };
 
-  const [page = ''] = await printToPdf(browser, render({ client }), 'scripts');
+  const [page = ''] = await printToPdf(
+    browser,
+    renderInvoice({ client }),
+    'scripts',
+  );
 
   for (const text of ['<b>A&B</b>', 'Łódź', '東京', 'שלום', '₹']) {
     assert.ok(page.includes(text), `page must contain ${text}`);

@@ -3,7 +3,7 @@ import type { Files } from '../../../models/services/files';
 
 /** `contents` maps each URI to its bytes. */
 export function createFakeFiles(contents: Map<string, Uint8Array>): Files {
-  function read(uri: string): Uint8Array {
+  function readFile(uri: string): Uint8Array {
     const bytes = contents.get(uri);
     if (!bytes) {
       throw new Error(`uri ${uri} does not exist`);
@@ -23,11 +23,14 @@ export function createFakeFiles(contents: Map<string, Uint8Array>): Files {
     },
     getSizeBytes: uri => contents.get(uri)?.length ?? null,
     getFreeBytes: () => 64e9,
-    readBytes: async uri => read(uri),
-    readText: async uri => strFromU8(read(uri)),
-    readBase64: async uri => btoa(strFromU8(read(uri), true)),
+    readBytes: async uri => readFile(uri),
+    readText: async uri => strFromU8(readFile(uri)),
+    readBase64: async uri => btoa(strFromU8(readFile(uri), true)),
     computeSha256: async uri => {
-      const digest = await crypto.subtle.digest('SHA-256', read(uri).slice());
+      const digest = await crypto.subtle.digest(
+        'SHA-256',
+        readFile(uri).slice(),
+      );
       return Array.from(new Uint8Array(digest), byte =>
         byte.toString(16).padStart(2, '0'),
       ).join('');
@@ -39,17 +42,18 @@ export function createFakeFiles(contents: Map<string, Uint8Array>): Files {
       );
     },
     copy: async (sourceUri, targetUri) => {
-      contents.set(targetUri, read(sourceUri));
+      contents.set(targetUri, readFile(sourceUri));
     },
     move: async (sourceUri, targetUri) => {
-      contents.set(targetUri, read(sourceUri));
+      contents.set(targetUri, readFile(sourceUri));
       contents.delete(sourceUri);
     },
     remove: uri => {
       contents.delete(uri);
     },
     openReader: uri => ({
-      read: async (offset, length) => read(uri).slice(offset, offset + length),
+      read: async (offset, length) =>
+        readFile(uri).slice(offset, offset + length),
       close: () => undefined,
     }),
     openWriter: uri => {

@@ -20,7 +20,7 @@ export function createFakeDialogs(): FakeDialogs {
   const queue: OpenDialog[] = [];
   const changes = createEmitter<void>();
 
-  function choose<Value>({
+  function showChoice<Value>({
     title,
     message,
     actions,
@@ -43,14 +43,14 @@ export function createFakeDialogs(): FakeDialogs {
   }
 
   return {
-    choose,
+    choose: showChoice,
     confirm: async ({ confirmLabel, isDestructive, ...request }) =>
-      (await choose({
+      (await showChoice({
         ...request,
         actions: [{ value: true, label: confirmLabel, isDestructive }],
       })) ?? false,
     alert: async text => {
-      await choose({ ...text, actions: [], cancelLabel: 'OK' });
+      await showChoice({ ...text, actions: [], cancelLabel: 'OK' });
     },
     getOpenDialog: () => queue[0],
     subscribe: changes.subscribe,
