@@ -22,6 +22,8 @@ const styles = StyleSheet.create({
 type Props = {
   title: string;
   subtitle?: string;
+  /** For text without spaces to wrap at, such as an email address. */
+  isSubtitleTruncated?: boolean;
   /** Decorative, and omitted when the text needs its space. */
   glyph?: GlyphProps;
   /** In place of `glyph`, such as an image. */
@@ -46,6 +48,7 @@ type Props = {
 export default function Row({
   title,
   subtitle,
+  isSubtitleTruncated,
   glyph,
   leading,
   value,
@@ -106,7 +109,12 @@ export default function Row({
       error={error}
     >
       {glyph ? !isGlyphHidden && <Glyph {...glyph} /> : leading}
-      <RowLabel title={title} subtitle={subtitle} isMuted={isDisabled}>
+      <RowLabel
+        title={title}
+        subtitle={subtitle}
+        isSubtitleTruncated={isSubtitleTruncated}
+        isMuted={isDisabled}
+      >
         {children}
         {isStacked && values}
       </RowLabel>

@@ -5,6 +5,7 @@ import Text from './Text';
 type Props = {
   title: string;
   subtitle?: string;
+  isSubtitleTruncated?: boolean;
   isMuted?: boolean;
   children?: ReactNode;
 };
@@ -12,6 +13,7 @@ type Props = {
 export default function RowLabel({
   title,
   subtitle,
+  isSubtitleTruncated = false,
   isMuted = false,
   children,
 }: Props) {
@@ -21,7 +23,11 @@ export default function RowLabel({
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="secondary" color="muted">
+        <Text
+          variant="secondary"
+          color="muted"
+          numberOfLines={isSubtitleTruncated ? 1 : undefined}
+        >
           {subtitle}
         </Text>
       )}

@@ -41,6 +41,7 @@ export default function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
                 }}
                 title={client.name}
                 subtitle={client.email || 'No email yet'}
+                isSubtitleTruncated
                 hasChevron
                 onPress={() =>
                   navigation.navigate('ClientEdit', { clientId: client.id })

@@ -5,6 +5,7 @@ import { useFormatter } from '../../context/useFormatter';
 import { useListFlatItemsInfiniteQuery } from '../../store/flatItemsApi';
 import { groupBy } from '../../utils/collections';
 import QueryView from '../shared/QueryView';
+import { useProjectScopedQuery } from '../shared/useProjectScopedQuery';
 import FlatItemListRow from './FlatItemListRow';
 import type { ScreenProps } from '../../models/routes/routes';
 
@@ -14,7 +15,10 @@ export default function FlatItemsScreen({
 }: ScreenProps<'FlatItems'>) {
   const { projectId } = route.params;
   const { formatDate } = useFormatter();
-  const query = useListFlatItemsInfiniteQuery(projectId);
+  const query = useProjectScopedQuery(
+    projectId,
+    useListFlatItemsInfiniteQuery(projectId),
+  );
   const addAction = {
     label: 'Add item',
     icon: 'plus',
@@ -26,7 +30,7 @@ export default function FlatItemsScreen({
       variant="pushed"
       title="Flat-rate items"
       body="list"
-      actions={[addAction]}
+      actions={query.data ? [addAction] : []}
     >
       <QueryView query={query}>
         {({ pages }) => (

@@ -5,6 +5,7 @@ import Section from '../../components/Section';
 import { useListRecurrencesQuery } from '../../store/templatesApi';
 import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import QueryView from '../shared/QueryView';
+import { useProjectScopedQuery } from '../shared/useProjectScopedQuery';
 import RecurrenceListRow from './RecurrenceListRow';
 import type { ScreenProps } from '../../models/routes/routes';
 
@@ -14,7 +15,10 @@ export default function RecurrencesScreen({
 }: ScreenProps<'Recurrences'>) {
   const { projectId } = route.params;
   const requireUnlock = useRequireUnlock();
-  const query = useListRecurrencesQuery(projectId);
+  const query = useProjectScopedQuery(
+    projectId,
+    useListRecurrencesQuery(projectId),
+  );
   const createAction = {
     label: 'New recurring entry',
     icon: 'plus',

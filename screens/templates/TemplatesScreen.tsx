@@ -13,6 +13,7 @@ import {
 } from '../../store/templatesApi';
 import { useRequireUnlock } from '../purchase/useRequireUnlock';
 import QueryView from '../shared/QueryView';
+import { useProjectScopedQuery } from '../shared/useProjectScopedQuery';
 import { useRecordDeletion } from '../shared/useRecordDeletion';
 import type { Template } from '../../models/records/template';
 import type { ScreenProps } from '../../models/routes/routes';
@@ -26,7 +27,10 @@ export default function TemplatesScreen({
   const requireUnlock = useRequireUnlock();
   const [deleteTemplate] = useDeleteTemplateMutation();
   const runDeletion = useRecordDeletion();
-  const query = useListTemplatesQuery(projectId);
+  const query = useProjectScopedQuery(
+    projectId,
+    useListTemplatesQuery(projectId),
+  );
   const createAction = {
     label: 'New template',
     icon: 'plus',
