@@ -23,7 +23,7 @@ import {
   useSavePaymentMutation,
 } from '../../../store/invoicesApi';
 import { useAction } from '../../shared/useAction';
-import { DISCARD_CHANGES } from '../../shared/useDiscardGuard';
+import { useDiscardConfirmation } from '../../shared/useDiscardConfirmation';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 import type { Payment } from '../../../models/records/payment';
 
@@ -41,7 +41,7 @@ type Props = {
 
 export default function PaymentSheet({ detail, payment, onClose }: Props) {
   const formatter = useFormatter();
-  const { dialogs, haptics } = useServices();
+  const { haptics } = useServices();
   const today = useToday();
   const { invoice, snapshot, state, payments } = detail;
   const schema = createPaymentFormSchema(formatter);
@@ -62,6 +62,7 @@ export default function PaymentSheet({ detail, payment, onClose }: Props) {
   const [deletePayment] = useDeletePaymentMutation();
   const [restorePayment] = useRestorePaymentMutation();
   const { run, isRunning } = useAction();
+  const confirmAndClose = useDiscardConfirmation(formState.isDirty, onClose);
 
   const handleSave = handleSubmit(fields => {
     const saved = { ...fields, id: payment?.id, invoiceId: invoice.id };
@@ -82,21 +83,13 @@ export default function PaymentSheet({ detail, payment, onClose }: Props) {
       onSuccess: onClose,
     });
 
-  const confirmAndClose = async (): Promise<void> => {
-    if (!formState.isDirty || (await dialogs.confirm(DISCARD_CHANGES))) {
-      onClose();
-    }
-  };
-
   return (
     <Sheet
       isOpen
       title={payment ? 'Edit payment' : 'Record payment'}
       subtitle={`Invoice ${invoice.number} · ${snapshot.client.name}`}
       isPanDownDisabled={formState.isDirty}
-      onClose={() => {
-        confirmAndClose();
-      }}
+      onClose={confirmAndClose}
     >
       <Stack gap="xs" align="center">
         <LargeAmountField control={control} name="amount" label="Amount" />
