@@ -4,7 +4,7 @@ import { clockIn } from '../../operations/timer/clockIn';
 import { listRecords } from '../../storage/records';
 import { findActiveTimer } from '../../storage/timer/activeTimer';
 import { buildClient, buildProject } from '../../test/factories';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { fillField, pressButton, renderApp } from '../../test/renderApp';
 import { toTestTimeMs } from '../../test/systemFactories';
 import type { TestContext } from '../../test/createTestContext';
 
@@ -41,6 +41,20 @@ test.each(['projects/other', 'shift'])(
     expect(screen.getByText('Trade Show')).toBeVisible();
   },
 );
+
+test('returns to an edited entry that the user keeps after a shift link', async () => {
+  const { services } = await launchWithLink(
+    'projects/other',
+    clockInAt(toTestTimeMs('07:00')),
+  );
+  await pressButton('Add entry');
+  await fillField('Notes', 'Load-in');
+  await act(() => services.links.open('straighttime://shift'));
+
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Load-in');
+});
 
 test('clocks in from a link only once confirmed', async () => {
   const { database } = await launchWithLink('clock-in?projectId=other');
