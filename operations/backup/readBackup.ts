@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
 
 import { createDamageError, parseEntry } from '../../data/backup/backupErrors';
@@ -16,7 +17,6 @@ import { stripRootDirectory } from '../../data/backup/stripRootDirectory';
 import { AppError } from '../../data/errors/AppError';
 import { envelopeSchema } from '../../models/envelope';
 import { sumBy } from '../../utils/arithmetic';
-import { computeCrc32 } from '../../utils/crc32';
 import { scaleProgress } from '../../utils/progress';
 import { withTemporaryFiles } from '../transfer/withTemporaryFiles';
 import { assertFreeSpace } from './assertFreeSpace';

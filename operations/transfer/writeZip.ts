@@ -1,8 +1,8 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { Deflate, Zip } from 'fflate';
 
 import type { ZipInputFile } from 'fflate';
 import { sumBy } from '../../utils/arithmetic';
-import { computeCrc32 } from '../../utils/crc32';
 
 import type { Files } from '../../models/services/files';
 import type { OnProgress } from '../../utils/progress';
