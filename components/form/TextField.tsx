@@ -11,14 +11,15 @@ import type { FieldProps } from './fieldProps';
 
 const styles = StyleSheet.create({
   // The input extends over its label, so that the whole row focuses it.
-  input: {
+  singleLine: {
     marginTop: -spacing.xxl,
     paddingTop: spacing.xxl + spacing.xxs,
     marginBottom: -spacing.md,
     paddingBottom: spacing.md,
   },
   multiline: {
-    minHeight: size.multilineInput + spacing.xxl,
+    minHeight: size.multilineInput,
+    paddingTop: spacing.xxs,
     textAlignVertical: 'top',
   },
 });
@@ -83,7 +84,7 @@ export default function TextField<Values extends FieldValues, Output>({
           multiline={isMultiline}
           editable={!isDisabled}
           returnKeyType={isMultiline ? 'default' : 'done'}
-          style={[styles.input, isMultiline && styles.multiline]}
+          style={isMultiline ? styles.multiline : styles.singleLine}
           onChangeText={onChange}
           onBlur={onBlur}
         />

@@ -6,6 +6,8 @@ import type { BillableItem } from '../../models/invoiceDraft';
 import type { PayLine } from '../../models/payLine';
 import type { Formatter } from '../format/createFormatter';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function joinParts(parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -26,7 +28,7 @@ export function describeBillableItem(
     return {
       label: joinParts([
         formatter.formatDate(item.date, 'weekdayMonthDay'),
-        formatDuration(item.workedMinutes),
+        formatDuration(item.workedMinutes).replace(' ', NO_BREAK_SPACE),
       ]),
       description: joinParts([
         item.hasOverlap && 'Overlaps',

@@ -20,6 +20,7 @@ export function useRecordDeletion(): (
   return ({ name, recordKey, deleteRecord, onDeleted }) =>
     run(() => deleteRecord(recordKey.id).unwrap(), {
       successMessage: `${name.charAt(0).toUpperCase()}${name.slice(1)} deleted`,
+      errorTitle: `Couldn’t delete the ${name}`,
       undo: () => restoreRecord(recordKey).unwrap(),
       onSuccess: onDeleted,
     });
