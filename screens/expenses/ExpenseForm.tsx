@@ -17,6 +17,7 @@ import {
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useRecordId } from '../shared/useRecordId';
 import BillingFields from './BillingFields';
 import DuplicateBanner from './DuplicateBanner';
 import ReceiptCard from './ReceiptCard';
@@ -51,13 +52,14 @@ export default function ExpenseForm({
   const [saveExpense] = useSaveExpenseMutation();
   const [deleteExpense] = useDeleteExpenseMutation();
   const { run, isRunning } = useAction();
+  const recordId = useRecordId(expenseId);
   const { leave } = useDiscardGuard(isDirty || receipt !== undefined);
   const photo = useReceiptPhoto(form, receipt);
   const isUnread =
     photo.receipt && Object.values(photo.receipt).every(value => !value);
 
   const handleSave = handleSubmit(fields =>
-    run(() => saveExpense({ id: expenseId, ...fields }).unwrap(), {
+    run(() => saveExpense({ id: recordId, ...fields }).unwrap(), {
       successMessage: 'Expense saved',
       errorTitle: 'Couldn’t save this expense',
       onSuccess: () => leave(),

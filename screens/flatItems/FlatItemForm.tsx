@@ -22,6 +22,7 @@ import BilledBanner from '../shared/BilledBanner';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useRecordId } from '../shared/useRecordId';
 import { useStoredValues } from '../shared/useStoredValues';
 import type { FlatItem } from '../../models/records/flatItem';
 import type { FlatItemRow } from '../../store/flatItemsApi';
@@ -47,12 +48,13 @@ export default function FlatItemForm({ projectId, item, invoice }: Props) {
   const [saveFlatItem] = useSaveFlatItemMutation();
   const [deleteFlatItem] = useDeleteFlatItemMutation();
   const { run, isRunning } = useAction();
+  const recordId = useRecordId(item?.id);
   const { leave } = useDiscardGuard(formState.isDirty);
   const isLocked = invoice !== null;
   const fieldProps = { control, isDisabled: isLocked };
 
   const handleSave = handleSubmit(fields =>
-    run(() => saveFlatItem({ ...fields, id: item?.id, projectId }).unwrap(), {
+    run(() => saveFlatItem({ ...fields, id: recordId, projectId }).unwrap(), {
       errorTitle: 'Couldn’t save the item',
       onSuccess: () => leave(),
     }),

@@ -10,6 +10,7 @@ import { useListRecentProjectsQuery } from '../../store/systemApi';
 import { toWallClock } from '../../utils/wallClock';
 import Banner from '../../components/Banner';
 import QueryView from '../shared/QueryView';
+import { useRecordId } from '../shared/useRecordId';
 import EntryForm from '../time/EntryForm';
 import NoProjectsScreen from './NoProjectsScreen';
 import ProjectChoiceScreen from './ProjectChoiceScreen';
@@ -22,8 +23,8 @@ export default function AddEntryLinkScreen({
   route,
 }: ScreenProps<'AddEntryLink'>) {
   const { projectId: linkedProjectId, ...parameters } = route.params ?? {};
-  const { clock, createId } = useServices();
-  const [entryId] = useState(createId);
+  const { clock } = useServices();
+  const entryId = useRecordId();
   const [times] = useState(() => {
     const request = parseRequestedEntry(parameters);
     const nowMs = clock.getTimeMs();

@@ -22,6 +22,7 @@ import BillingFields from '../expenses/BillingFields';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useRecordId } from '../shared/useRecordId';
 import { useStoredValues } from '../shared/useStoredValues';
 import { describeRate } from './describeRate';
 import GapBanner from './GapBanner';
@@ -50,6 +51,7 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   const [saveTrip] = useSaveTripMutation();
   const [deleteTrip] = useDeleteTripMutation();
   const { run, isRunning } = useAction();
+  const recordId = useRecordId(trip.id);
   const { leave } = useDiscardGuard(formState.isDirty);
   // A recorded trip is saved when it ends, before this form opens.
   const isSaved = id !== undefined && !formState.isDirty;
@@ -80,7 +82,7 @@ export default function TripForm({ trip, rates }: Props): ReactElement {
   };
 
   const handleSave = handleSubmit(fields =>
-    run(() => saveTrip({ ...trip, ...fields }).unwrap(), {
+    run(() => saveTrip({ ...trip, ...fields, id: recordId }).unwrap(), {
       successMessage: 'Trip saved',
       errorTitle: 'Couldn’t save this trip',
       onSuccess: () => leave(),

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ReactElement } from 'react';
 import Banner from '../../components/Banner';
@@ -43,8 +44,9 @@ export default function TripStartForm({
   const { data: status } = useGetPermissionStatusQuery('location');
   const { data: rates } = useListMileageRatesQuery();
   const rate = findMileageRate(rates ?? [], useToday());
+  const [startTrip] = useStartTripMutation();
   // The form stays mounted until the recording query updates, so it blocks a second tap.
-  const [startTrip, { isSuccess: isStarted }] = useStartTripMutation();
+  const [isStarted, setIsStarted] = useState(false);
   const { run, isRunning } = useAction();
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: { projectId: defaultProjectId, purpose: '' },
@@ -59,7 +61,10 @@ export default function TripStartForm({
   const handleStart = handleSubmit(details =>
     run(() => startTrip(details).unwrap(), {
       errorTitle: 'Couldn’t start the trip',
-      onSuccess: () => haptics.play('impact'),
+      onSuccess: () => {
+        setIsStarted(true);
+        haptics.play('impact');
+      },
     }),
   );
 

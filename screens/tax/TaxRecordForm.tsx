@@ -25,6 +25,7 @@ import { getYear } from '../../utils/calendarDate';
 import DeleteRecordCard from '../shared/DeleteRecordCard';
 import { useAction } from '../shared/useAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useRecordId } from '../shared/useRecordId';
 import { useStoredValues } from '../shared/useStoredValues';
 import { FORM_1099_HINTS, TAX_RECORD_TEXTS } from './taxRecordTexts';
 import type { TaxRecordDraft } from '../../data/tax/taxForms';
@@ -54,6 +55,7 @@ export default function TaxRecordForm({ record }: Props) {
   const [saveTaxRecord] = useSaveTaxRecordMutation();
   const [deleteTaxRecord] = useDeleteTaxRecordMutation();
   const { run, isRunning } = useAction();
+  const recordId = useRecordId(id);
   const { leave } = useDiscardGuard(formState.isDirty);
   const quarterOptions = US_DUE_MONTHS.map((month, index) => ({
     value: index + 1,
@@ -77,7 +79,7 @@ export default function TaxRecordForm({ record }: Props) {
   };
 
   const handleSave = handleSubmit(fields =>
-    run(() => saveTaxRecord({ ...fields, id }).unwrap(), {
+    run(() => saveTaxRecord({ ...fields, id: recordId }).unwrap(), {
       successMessage: `Saved for tax year ${fields.taxYear}`,
       errorTitle: `Couldn’t save the ${name}`,
       onSuccess: () => leave(),

@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useState } from 'react';
 import { useServices } from '../../context/useServices';
 import { toEntryValues } from '../../data/time/entryForm';
 import {
@@ -8,14 +7,15 @@ import {
 } from '../../store/entriesApi';
 import QueryView from '../shared/QueryView';
 import { useLastFound } from '../shared/useLastFound';
+import { useRecordId } from '../shared/useRecordId';
 import BilledEntryView from './BilledEntryView';
 import EntryForm from './EntryForm';
 import type { ScreenProps } from '../../models/routes/routes';
 
 export default function EntryEditScreen({ route }: ScreenProps<'EntryEdit'>) {
   const { entryId, ...request } = route.params;
-  const { clock, createId } = useServices();
-  const [newId] = useState(createId);
+  const { clock } = useServices();
+  const newId = useRecordId();
   const rowQuery = useLastFound(useFindEntryRowQuery(entryId ?? skipToken));
   const draftQuery = useGetEntryDraftQuery(entryId ? skipToken : request);
 

@@ -24,6 +24,7 @@ import {
 } from '../../../store/invoicesApi';
 import { useAction } from '../../shared/useAction';
 import { useDiscardConfirmation } from '../../shared/useDiscardConfirmation';
+import { useRecordId } from '../../shared/useRecordId';
 import type { InvoiceDetail } from '../../../models/invoiceSummary';
 import type { Payment } from '../../../models/records/payment';
 
@@ -62,10 +63,11 @@ export default function PaymentSheet({ detail, payment, onClose }: Props) {
   const [deletePayment] = useDeletePaymentMutation();
   const [restorePayment] = useRestorePaymentMutation();
   const { run, isRunning } = useAction();
+  const recordId = useRecordId(payment?.id);
   const confirmAndClose = useDiscardConfirmation(formState.isDirty, onClose);
 
   const handleSave = handleSubmit(fields => {
-    const saved = { ...fields, id: payment?.id, invoiceId: invoice.id };
+    const saved = { ...fields, id: recordId, invoiceId: invoice.id };
     return run(() => savePayment(saved).unwrap(), {
       successMessage: 'Payment saved',
       errorTitle: 'Couldn’t save the payment',
