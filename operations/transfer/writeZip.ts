@@ -12,8 +12,6 @@ const STORE_METHOD = { id: 0, chunkBytes: 512 * 1024, costPerByte: 1 };
 /** The chunk is small, because it is deflated without yielding. */
 const DEFLATE_METHOD = { id: 8, chunkBytes: 64 * 1024, costPerByte: 12 };
 
-/** The fastest level, which already shrinks records to a tenth. */
-const DEFLATE_LEVEL = 1;
 const INCOMPRESSIBLE_PATH = /\.(jpg|png|pdf)$/;
 
 export type ZipSource = {
@@ -36,6 +34,14 @@ function getMethod({ path }: ZipSource) {
   return INCOMPRESSIBLE_PATH.test(path) ? STORE_METHOD : DEFLATE_METHOD;
 }
 
+/**
+ * Level 1 already shrinks records to a tenth. The parts of an export are small,
+ * so they use level 0, which streaming readers accept unlike `STORE_METHOD`.
+ */
+function getDeflateLevel({ path }: ZipSource): 0 | 1 {
+  return path.endsWith('.csv') ? 0 : 1;
+}
+
 /** fflate's own entry classes are not used, because their CRC-32 is slower than `computeCrc32`. */
 function addEntry(zip: Zip, source: ZipSource): Encoder {
   const method = getMethod(source);
@@ -50,7 +56,7 @@ function addEntry(zip: Zip, source: ZipSource): Encoder {
     entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isLast);
   const encoder: Encoder =
     method === DEFLATE_METHOD
-      ? new Deflate({ level: DEFLATE_LEVEL }, emitChunk)
+      ? new Deflate({ level: getDeflateLevel(source) }, emitChunk)
       : { push: emitChunk };
   return {
     push: (chunk, isLast) => {
